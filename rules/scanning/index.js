@@ -1,0 +1,2 @@
+export { barcodeKey } from './barcodeKey.js';
+export { checkDigit, isGtin } from './gtin.js';

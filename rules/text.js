@@ -1,0 +1,28 @@
+// Letters that Unicode does not split into a base letter and an accent.
+const PLAIN_LETTERS = { ς: 'σ', ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ı: 'i', æ: 'ae', œ: 'oe' };
+
+/** One line of text: control characters and runs of spaces become a single space. */
+export const tidyText = (text) =>
+    String(text ?? '')
+        .replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ')
+        .trim();
+
+/** Text without letter case, accents or stray spaces, for comparing and searching. */
+export const foldText = (text) =>
+    tidyText(text)
+        .normalize('NFKD')
+        .replace(/\p{M}/gu, '')
+        .toLowerCase()
+        .replace(/[ςßłøđıæœ]/g, (letter) => PLAIN_LETTERS[letter]);
+
+export const searchWords = (search) => foldText(search).split(' ').filter(Boolean);
+
+/** A test that passes when each word of `search` occurs somewhere in the texts given to it. */
+export function searchFor(search) {
+    const words = searchWords(search);
+    return (...texts) => {
+        if (!words.length) return true;
+        const haystack = foldText(texts.join(' '));
+        return words.every((word) => haystack.includes(word));
+    };
+}
