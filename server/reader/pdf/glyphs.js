@@ -1,0 +1,143 @@
+import { normalizeUnicode, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+
+const IDENTITY = [1, 0, 0, 1, 0, 0];
+const THOUSANDTHS = [0.001, 0, 0, 0.001, 0, 0];
+const INVISIBLE_MODES = [3, 7];
+
+/**
+ * Follows a page's drawing operations as far as they move text (ISO 32000, 9.3 and 9.4). pdf.js's own text
+ * items give one box for a whole phrase, which is too coarse to tell which column a word stands in.
+ */
+class Pen {
+    glyphs = [];
+    #saved = [];
+
+    constructor(pageMatrix, fonts) {
+        this.fonts = fonts;
+        this.initial = {
+            matrix: pageMatrix,
+            line: IDENTITY,
+            offset: 0,
+            size: 0,
+            charSpacing: 0,
+            wordSpacing: 0,
+            stretch: 1,
+            leading: 0,
+            rise: 0,
+            mode: 0,
+        };
+        this.state = this.initial;
+    }
+
+    set(changes) {
+        this.state = { ...this.state, ...changes };
+    }
+
+    save() {
+        this.#saved.push(this.state);
+    }
+
+    restore() {
+        this.state = this.#saved.pop() ?? this.state;
+    }
+
+    transform(matrix) {
+        if (matrix) this.set({ matrix: Util.transform(this.state.matrix, matrix) });
+    }
+
+    moveLine(x, y) {
+        this.set({ line: Util.transform(this.state.line, [1, 0, 0, 1, x, y]), offset: 0 });
+    }
+
+    setFont(name, size) {
+        this.set({ font: this.fonts.get(name), size });
+    }
+
+    write(items) {
+        const { font, size, charSpacing, wordSpacing, stretch, rise, mode } = this.state;
+        const [a, b, c, d, e, f] = Util.transform(this.state.matrix, this.state.line);
+        const unit = (font?.fontMatrix ?? THOUSANDTHS)[0] * size * stretch;
+        const scale = Math.hypot(a, b);
+        const shared = {
+            size: Math.abs((emHeight(font) * size * (a * d - b * c)) / scale),
+            angle: Math.atan2(b * unit, a * unit),
+            isInvisible: INVISIBLE_MODES.includes(mode),
+        };
+        let { offset } = this.state;
+        for (const item of items) {
+            if (typeof item === 'number') {
+                offset -= (item * size * stretch) / 1000;
+                continue;
+            }
+            this.glyphs.push({
+                text: normalizeUnicode(item.unicode),
+                x: a * offset + c * rise + e,
+                y: b * offset + d * rise + f,
+                width: Math.abs(item.width * unit * scale),
+                ...shared,
+            });
+            offset += item.width * unit + (charSpacing + (item.isSpace ? wordSpacing : 0)) * stretch;
+        }
+        this.set({ offset });
+    }
+}
+
+/** A Type 3 font may draw at any scale, so its stated size says little without its bounding box. */
+function emHeight(font) {
+    if (!font?.isType3Font || !font.bbox) return 1;
+    const height = Math.abs((font.bbox[3] - font.bbox[1]) * font.fontMatrix[3]);
+    return height > 3 || (height > 0 && height < 0.3) ? height : 1;
+}
+
+const OPERATIONS = {
+    [OPS.save]: (pen) => pen.save(),
+    [OPS.restore]: (pen) => pen.restore(),
+    [OPS.transform]: (pen, matrix) => pen.transform(matrix),
+    [OPS.paintFormXObjectBegin]: (pen, [matrix]) => {
+        pen.save();
+        pen.transform(matrix);
+    },
+    [OPS.paintFormXObjectEnd]: (pen) => pen.restore(),
+    [OPS.beginAnnotation]: (pen, [, , placement, matrix]) => {
+        pen.set(pen.initial);
+        pen.transform(placement);
+        pen.transform(matrix);
+    },
+    [OPS.setGState]: (pen, [entries]) =>
+        entries.forEach(([key, value]) => key === 'Font' && pen.setFont(...value)),
+    [OPS.setFont]: (pen, [name, size]) => pen.setFont(name, size),
+    [OPS.beginText]: (pen) => pen.set({ line: IDENTITY, offset: 0 }),
+    [OPS.setTextMatrix]: (pen, [line]) => pen.set({ line, offset: 0 }),
+    [OPS.setCharSpacing]: (pen, [charSpacing]) => pen.set({ charSpacing }),
+    [OPS.setWordSpacing]: (pen, [wordSpacing]) => pen.set({ wordSpacing }),
+    [OPS.setHScale]: (pen, [percent]) => pen.set({ stretch: percent / 100 }),
+    [OPS.setLeading]: (pen, [leading]) => pen.set({ leading }),
+    [OPS.setTextRise]: (pen, [rise]) => pen.set({ rise }),
+    [OPS.setTextRenderingMode]: (pen, [mode]) => pen.set({ mode }),
+    [OPS.moveText]: (pen, [x, y]) => pen.moveLine(x, y),
+    [OPS.setLeadingMoveText]: (pen, [x, y]) => {
+        pen.set({ leading: -y });
+        pen.moveLine(x, y);
+    },
+    [OPS.nextLine]: (pen) => pen.moveLine(0, -pen.state.leading),
+    [OPS.showText]: (pen, [items]) => pen.write(items),
+};
+
+async function loadFonts(page, { fnArray, argsArray }) {
+    const names = new Set(
+        argsArray.filter((_, index) => fnArray[index] === OPS.setFont).map(([name]) => name),
+    );
+    await Promise.all([...names].map((name) => new Promise((loaded) => page.commonObjs.get(name, loaded))));
+    return new Map(page.commonObjs);
+}
+
+/**
+ * Every glyph of a page in drawing order, in points from the top left corner.
+ * @returns {Promise<{text, x, y, width, size, angle, isInvisible}[]>} `x` and `y` lie on the baseline.
+ */
+export async function placeGlyphs(page) {
+    const operations = await page.getOperatorList();
+    const pen = new Pen(page.getViewport({ scale: 1 }).transform, await loadFonts(page, operations));
+    operations.fnArray.forEach((code, index) => OPERATIONS[code]?.(pen, operations.argsArray[index]));
+    return pen.glyphs.filter((glyph) => glyph.text && glyph.size > 0);
+}

@@ -1,0 +1,76 @@
+import { createCanvas } from '@napi-rs/canvas';
+import sharp from 'sharp';
+import { loadDocument } from './document.js';
+import { placeGlyphs } from './glyphs.js';
+import { uprightViews } from './upright.js';
+import { wordsOf } from './words.js';
+
+const MOST_PICTURE_PIXELS = 80_000_000;
+
+/** A PDF's text, pictures and attachments. Pages count from 0. Call `close` when done. */
+export async function openPdf(bytes) {
+    // Text is read without decoding any picture; a second copy with pictures is opened on first need.
+    const document = await loadDocument(bytes);
+    let illustrated;
+
+    return {
+        pageCount: document.numPages,
+
+        /**
+         * The page's words, turned so that most of them read upright. `turns` says by how many quarters,
+         * and `sidewaysWords` holds what is printed along the margins.
+         */
+        async textOf(index) {
+            const page = await document.getPage(index + 1);
+            const [view, sideways] = uprightViews(await placeGlyphs(page), page.getViewport({ scale: 1 }));
+            page.cleanup();
+            const { glyphs, ...frame } = view;
+            return {
+                ...frame,
+                origin: 'text',
+                words: wordsOf(glyphs),
+                sidewaysWords: wordsOf(sideways.glyphs),
+                isInvisible: glyphs.filter((glyph) => glyph.isInvisible).length > glyphs.length / 2,
+            };
+        },
+
+        /** The page as a sharp image whose longer side has `longEdge` pixels, turned like its text. */
+        async pictureOf(index, { longEdge, turns = 0 }) {
+            illustrated ??= await loadDocument(bytes, MOST_PICTURE_PIXELS);
+            const page = await illustrated.getPage(index + 1);
+            const size = page.getViewport({ scale: 1 });
+            const viewport = page.getViewport({
+                scale: longEdge / Math.max(size.width, size.height),
+                rotation: page.rotate - 90 * turns,
+            });
+            const [width, height] = [viewport.width, viewport.height].map((side) =>
+                Math.max(1, Math.round(side)),
+            );
+            const canvas = createCanvas(width, height);
+            await page.render({ canvas, viewport }).promise;
+            page.cleanup();
+            const { data } = canvas.getContext('2d').getImageData(0, 0, width, height);
+            return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
+        },
+
+        async attachments() {
+            return Object.values((await document.getAttachments()) ?? {});
+        },
+
+        async close() {
+            await Promise.all([document.destroy(), illustrated?.destroy()]);
+        },
+    };
+}
+
+/** The text layer of every page. */
+export async function readTextPages(bytes) {
+    const pdf = await openPdf(bytes);
+    try {
+        const pages = [];
+        for (let index = 0; index < pdf.pageCount; index += 1) pages.push(await pdf.textOf(index));
+        return pages;
+    } finally {
+        await pdf.close();
+    }
+}
