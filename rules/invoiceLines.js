@@ -1,0 +1,18 @@
+import { LIMITS } from './limits.js';
+import { fromThousandths, toThousandths } from './quantity.js';
+
+/**
+ * The receiver counts pieces, so 5 cases of 12 become a line that expects 60.
+ * Gives the fields that change, or null if the line cannot be counted that way.
+ */
+export function inPieces({ unit, expectedQty }, packSize) {
+    const pieces = fromThousandths(toThousandths(expectedQty) * packSize);
+    if (unit !== 'case' || !packSize || !Number.isInteger(pieces) || pieces > LIMITS.quantity) return null;
+    return { unit: 'pcs', expectedQty: pieces, billedCases: expectedQty, packSize };
+}
+
+/** A line as billed, from the reader or a tax service, turned into a line to count. */
+export function lineToCount({ quantity, packSize = null, reason = null, ...billed }) {
+    const line = { ...billed, expectedQty: quantity, packSize, leftOut: reason };
+    return { ...line, ...inPieces(line, packSize) };
+}

@@ -1,0 +1,145 @@
+import { LIMITS } from './limits.js';
+import { barcodeKey } from './scanning/index.js';
+import { foldText, searchWords } from './text.js';
+
+const byCode = (supplierId, code) => `code ${supplierId ?? ''} ${foldText(code)}`;
+const byName = (supplierId, description) => `name ${supplierId ?? ''} ${foldText(description)}`;
+const byMisreading = (supplierId, { code, description }) =>
+    `read ${supplierId ?? ''} ${foldText(code)}\t${foldText(description)}`;
+
+export const barcodeLookupKey = (barcode) => `bar ${barcodeKey(barcode)}`;
+
+// Long enough for any real text, and short enough for a database index.
+const cut = (key) => [...key].slice(0, 600).join('');
+
+/** Every key under which a product is found, on the phone and on the server. */
+export function productKeys({ supplierId, code, description, barcodes, misreadings }) {
+    const keys = [
+        ...misreadings.map((misreading) => byMisreading(supplierId, misreading)),
+        ...(code ? [byCode(supplierId, code)] : []),
+        ...barcodes.map(barcodeLookupKey),
+        byName(supplierId, description),
+    ];
+    return [...new Set(keys.map((key) => (key.length > 600 ? cut(key) : key)))];
+}
+
+export const hasBarcode = (product, barcode) =>
+    product.barcodes.some((known) => barcodeKey(known) === barcodeKey(barcode));
+
+function shareAWord(a, b) {
+    const words = searchWords(a).filter((word) => /\p{L}{3}/u.test(word));
+    return searchWords(b).some((word) => words.includes(word));
+}
+
+/** The lookups that lead from an invoice line to its product, best first, each with what must also hold. */
+function lookups(line, supplierId) {
+    const any = () => true;
+    const sameBarcode = (product) =>
+        !line.barcode || !product.barcodes.length || hasBarcode(product, line.barcode);
+    const sameCode = (product) =>
+        !line.code || !product.code || foldText(line.code) === foldText(product.code);
+    // A code with no supplier behind it may be anyone's, so the description has to agree too.
+    const alike = (product) => sameBarcode(product) && shareAWord(line.description, product.description);
+    return [
+        [byMisreading(supplierId, line), any],
+        supplierId && line.code && [byCode(supplierId, line.code), any],
+        line.barcode && [barcodeLookupKey(line.barcode), any],
+        [byName(supplierId, line.description), (product) => sameCode(product) && sameBarcode(product)],
+        line.code && [byCode(null, line.code), alike],
+        supplierId && [byName(null, line.description), sameBarcode],
+    ]
+        .filter(Boolean)
+        .map(([key, accepts]) => ({ key: cut(key), accepts }));
+}
+
+export const lineKeys = (line, supplierId) => lookups(line, supplierId).map(({ key }) => key);
+
+/** The product that an invoice line stands for. `productsAt(key)` lists the products under one key. */
+export function matchProduct(line, supplierId, productsAt) {
+    for (const { key, accepts } of lookups(line, supplierId)) {
+        const product = productsAt(key).find(accepts);
+        if (product) return product;
+    }
+    return null;
+}
+
+/** The product with one more unit barcode. Past the limit, the oldest gives way. */
+export const withBarcode = (product, barcode) =>
+    hasBarcode(product, barcode)
+        ? product
+        : { ...product, barcodes: [...product.barcodes, barcode].slice(-LIMITS.barcodesPerProduct) };
+
+export const withoutBarcode = (product, barcode) => ({
+    ...product,
+    barcodes: product.barcodes.filter((known) => barcodeKey(known) !== barcodeKey(barcode)),
+});
+
+export const newProduct = (id, { code, description, unit }, supplierId) => ({
+    id,
+    supplierId: supplierId ?? null,
+    code,
+    description,
+    unit,
+    packSize: null,
+    barcodes: [],
+    misreadings: [],
+});
+
+const MISREADINGS_KEPT = 10;
+
+/**
+ * The product with what a confirmed line teaches about it: its barcode, the pieces in its case, and
+ * how the reader spelt it before a person put that right. The same object if nothing is new.
+ */
+export function learnFromLine(product, line) {
+    let learned = line.barcode ? withBarcode(product, line.barcode) : product;
+    if (line.billedCases && line.packSize && line.packSize !== product.packSize) {
+        learned = { ...learned, packSize: line.packSize };
+    }
+    if (line.readAs) {
+        const key = byMisreading(null, line.readAs);
+        const others = product.misreadings.filter((misreading) => byMisreading(null, misreading) !== key);
+        const misreadings = [
+            ...others,
+            { ...line.readAs, as: { code: line.code, description: line.description } },
+        ];
+        learned = { ...learned, misreadings: misreadings.slice(-MISREADINGS_KEPT) };
+    }
+    return learned;
+}
+
+/** The code and description that a person once gave to this very reading, if any. */
+export const correctionOf = (product, line) =>
+    product.misreadings.find((misreading) => byMisreading(null, misreading) === byMisreading(null, line))?.as;
+
+/** Products by id and by lookup key. */
+export class ProductIndex {
+    #byId = new Map();
+    #idsByKey = new Map();
+
+    constructor(products = []) {
+        for (const product of products) this.set(product);
+    }
+
+    get = (id) => this.#byId.get(id);
+
+    at = (key) => (this.#idsByKey.get(key) ?? []).map(this.get);
+
+    values = () => this.#byId.values();
+
+    set(product) {
+        const before = this.#byId.get(product.id);
+        for (const key of before && !before.removed ? productKeys(before) : []) {
+            this.#idsByKey.set(
+                key,
+                this.#idsByKey.get(key).filter((id) => id !== product.id),
+            );
+        }
+        this.#byId.set(product.id, product);
+        for (const key of product.removed ? [] : productKeys(product)) {
+            const ids = this.#idsByKey.get(key);
+            if (ids) ids.push(product.id);
+            else this.#idsByKey.set(key, [product.id]);
+        }
+    }
+}

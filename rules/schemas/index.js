@@ -1,0 +1,4 @@
+export * from './accounts.js';
+export * from './catalogue.js';
+export * from './fields.js';
+export * from './receipts.js';

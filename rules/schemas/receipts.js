@@ -1,0 +1,140 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits.js';
+import { fitsUnit } from '../quantity.js';
+import {
+    amountField,
+    barcodeField,
+    blankAsNull,
+    dayField,
+    idField,
+    momentField,
+    piecesPerBoxField,
+    requiredText,
+    scanField,
+    textField,
+    textOrEmpty,
+    unitField,
+} from './fields.js';
+
+export const lineFields = {
+    code: textOrEmpty(LIMITS.codeLength),
+    barcode: blankAsNull(barcodeField),
+    description: requiredText(LIMITS.descriptionLength, 'Enter a description'),
+    expectedQty: amountField,
+    unit: unitField,
+    packSize: piecesPerBoxField.nullable(),
+    billedCases: amountField.positive().nullable(),
+    note: blankAsNull(textField(LIMITS.noteLength)),
+};
+
+/** What is wrong with a line's expected quantity, or null. */
+export function expectedQtyProblem({ expectedQty, unit, isExtra }) {
+    if (isExtra) return expectedQty === 0 ? null : 'An extra line expects 0';
+    if (expectedQty <= 0) return 'The expected quantity must be more than 0';
+    return fitsUnit(expectedQty, unit) ? null : 'Only kg and l take decimals';
+}
+
+const line = z
+    .object({
+        ...lineFields,
+        id: idField,
+        productId: idField.nullish(),
+        code: lineFields.code.default(''),
+        barcode: lineFields.barcode.default(null),
+        unit: unitField.default('pcs'),
+        packSize: lineFields.packSize.default(null),
+        billedCases: lineFields.billedCases.default(null),
+        note: lineFields.note.default(null),
+        isExtra: z.boolean().default(false),
+        readAs: z
+            .object({ code: lineFields.code, description: lineFields.description })
+            .optional()
+            .describe('What the reader gave, if a person corrected it'),
+    })
+    .superRefine((fields, context) => {
+        const message = expectedQtyProblem(fields);
+        if (message) context.addIssue({ code: 'custom', path: ['expectedQty'], message });
+    });
+
+const knownRevision = z
+    .int()
+    .min(0)
+    .optional()
+    .describe('The receipt’s revision that the sender had; work from before a closing is still taken');
+
+export const invoiceFields = {
+    invoiceNumber: textOrEmpty(LIMITS.invoiceNumberLength),
+    invoiceDate: blankAsNull(dayField),
+    supplierName: textOrEmpty(LIMITS.nameLength),
+    supplierVat: blankAsNull(textField(LIMITS.vatLength)),
+};
+
+export const receiptEditSchema = z.object({ ...invoiceFields, supplierId: idField.nullable() }).partial();
+
+export const receiptSchema = receiptEditSchema.extend({
+    id: idField,
+    source: z.enum(['photo', 'pdf', 'qr', 'manual']),
+    status: z.enum(['draft', 'receiving']),
+    createdAt: momentField.optional(),
+    knownRevision,
+    lines: z
+        .array(z.unknown())
+        .max(LIMITS.linesPerReceipt, `A receipt holds at most ${LIMITS.linesPerReceipt} lines`)
+        .pipe(z.array(line))
+        .refine((lines) => new Set(lines.map(({ id }) => id)).size === lines.length, 'Two lines share an id')
+        .default([]),
+});
+
+export const newLineSchema = z.object({ line, knownRevision });
+
+export const lineEditSchema = z.object(lineFields).partial().extend({ knownRevision });
+
+const scanEvent = z
+    .object({
+        id: idField,
+        lineId: idField.nullish(),
+        scannedCode: scanField.nullish(),
+        qtyAdded: amountField,
+        kind: z.enum(['unit', 'box', 'manual', 'undo']),
+        deviceId: textField(100).nullish(),
+        at: momentField,
+        scanId: idField.nullish().describe('Shared by the events of one scan that was split over lines'),
+        undoes: idField.nullish().describe('The event that an undo reverses'),
+        typedQty: amountField.min(0).nullish().describe('The total that was typed'),
+        seen: z.array(idField).max(100).nullish().describe('The typed quantities that this one replaces'),
+    })
+    .refine(({ kind, qtyAdded }) => qtyAdded >= 0 || kind === 'manual' || kind === 'undo', {
+        path: ['qtyAdded'],
+        error: 'A scan cannot be negative',
+    })
+    .refine(({ kind, undoes }) => !undoes || kind === 'undo', {
+        path: ['undoes'],
+        error: 'Only an undo reverses an event',
+    });
+
+export const scanEventsSchema = z.object({
+    events: z
+        .array(z.unknown())
+        .max(LIMITS.eventsPerUpload, `Send at most ${LIMITS.eventsPerUpload} events at a time`)
+        .pipe(z.array(scanEvent)),
+});
+
+export const actSchema = z.object({ id: idField.describe('The id of this act'), at: momentField.optional() });
+
+export const invoiceQrSchema = z.object({
+    text: z.string('Must be text').max(LIMITS.invoiceQrLength, 'That is longer than any QR code'),
+    receiptId: idField.optional().describe('A draft that takes the result as its reading'),
+});
+
+export const receiptSearchSchema = z
+    .object({
+        search: textField(LIMITS.nameLength),
+        status: z.enum(['open', 'closed']),
+        outcome: z.enum(['complete', 'short', 'discrepancies']),
+        supplierId: idField,
+        shortProductId: idField.describe('Only receipts on which this product is short'),
+        closedFrom: momentField,
+        closedBefore: momentField,
+        after: idField.describe('The last receipt of the page before'),
+    })
+    .partial();
