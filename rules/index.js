@@ -1,4 +1,5 @@
 export * from './counting.js';
+export * from './invoice-qr/index.js';
 export * from './invoiceLines.js';
 export * from './limits.js';
 export * from './lineState.js';

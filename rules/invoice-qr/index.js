@@ -1,0 +1,2 @@
+export { describeInvoiceQr, isTaxServiceHost, parseInvoiceQr } from './describe.js';
+export { dayFirstDate, nationalTaxNumber, yearFirstDate } from './fields.js';
