@@ -1,0 +1,3 @@
+export { ActionButton } from './ActionButton.js';
+export { RoundButton } from './RoundButton.js';
+export { Touch } from './Touch.js';

@@ -1,0 +1,26 @@
+import { StyleSheet } from 'react-native';
+import { space } from '../../utils/tokens.js';
+import { BayText } from '../common/BayText.js';
+import { IconDisc } from '../common/IconDisc.js';
+import { Card } from './Card.js';
+
+/** One figure with its caption. Several in a row share the width equally. */
+export function FigureCard({ icon, tone, value, caption, onPress, style }) {
+    return (
+        <Card onPress={onPress} label={`${caption}: ${value}`} style={[styles.card, style]}>
+            <IconDisc icon={icon} tone={tone} style={styles.disc} />
+            <BayText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
+                {value}
+            </BayText>
+            <BayText variant="caption" tone="muted" centred style={styles.caption}>
+                {caption}
+            </BayText>
+        </Card>
+    );
+}
+
+const styles = StyleSheet.create({
+    card: { flex: 1, alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.md },
+    disc: { marginBottom: space.sm },
+    caption: { maxWidth: '100%' },
+});

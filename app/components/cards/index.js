@@ -1,0 +1,4 @@
+export { Card } from './Card.js';
+export { FigureCard } from './FigureCard.js';
+export { IconRow } from './IconRow.js';
+export { RowGroup } from './RowGroup.js';

@@ -1,0 +1,30 @@
+import { useId } from 'react';
+import { View } from 'react-native';
+import Svg, { G, Mask, Path, Rect } from 'react-native-svg';
+import { LOGO } from '../../utils/logoShape.js';
+import { inkOf, useColors } from '../../utils/themed.js';
+import { size as sizes } from '../../utils/tokens.js';
+
+const TICK = { d: LOGO.tick, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+
+/** Tallybay's mark in one colour: white for the gradient, or `tone="brand"` on a page. */
+export function Logo({ size = sizes.target, tone = 'onBrand' }) {
+    const ink = inkOf(useColors(), tone);
+    const gap = useId();
+    return (
+        <View accessible role="img" aria-label="Tallybay">
+            <Svg width={size} height={size} viewBox={`0 0 ${LOGO.side} ${LOGO.side}`}>
+                <Mask id={gap}>
+                    <Rect width={LOGO.side} height={LOGO.side} fill="white" />
+                    <Path {...TICK} stroke="black" strokeWidth={LOGO.gapWidth} />
+                </Mask>
+                <G mask={`url(#${gap})`} fill={ink}>
+                    {LOGO.bars.map((bar) => (
+                        <Rect key={bar.x} {...bar} />
+                    ))}
+                </G>
+                <Path {...TICK} stroke={ink} strokeWidth={LOGO.tickWidth} />
+            </Svg>
+        </View>
+    );
+}

@@ -1,0 +1,78 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { themed } from '../../utils/themed.js';
+import { radius, size, space } from '../../utils/tokens.js';
+import { BayText } from './BayText.js';
+import { BrandWash } from './BrandWash.js';
+import { Icon } from './Icon.js';
+import { pageColumn } from './Page.js';
+
+const WATERMARK_BARS = [4, 14, 4, 8, 22, 4, 12, 6];
+
+/**
+ * The gradient header of a tab. The circle holds an `icon`, or an `emblem` such as the logo.
+ * `right` is a slot for a control, and children sit under the title.
+ */
+export function TallHeader({ title, subtitle, icon, emblem, right, children }) {
+    const styles = useStyles();
+    const { top } = useSafeAreaInsets();
+    const mark = emblem ?? (icon && <Icon name={icon} size={size.iconLarge} tone="onBrand" />);
+    return (
+        <BrandWash style={[styles.header, { paddingTop: Math.max(top + space.md, space.xxl) }]}>
+            <View style={styles.watermark}>
+                {WATERMARK_BARS.map((width, place) => (
+                    <View key={place} style={[styles.bar, { width }]} />
+                ))}
+            </View>
+            <View style={styles.column}>
+                <View style={styles.row}>
+                    {mark && <View style={styles.circle}>{mark}</View>}
+                    <View style={styles.words}>
+                        <BayText variant="title" tone="onBrand" role="heading" numberOfLines={2}>
+                            {title}
+                        </BayText>
+                        {Boolean(subtitle) && (
+                            <BayText variant="caption" tone="onBrandMuted" numberOfLines={2}>
+                                {subtitle}
+                            </BayText>
+                        )}
+                    </View>
+                    {right}
+                </View>
+                {children}
+            </View>
+        </BrandWash>
+    );
+}
+
+const useStyles = themed((colors) =>
+    StyleSheet.create({
+        header: {
+            paddingBottom: space.xxl,
+            borderBottomLeftRadius: radius.header,
+            borderBottomRightRadius: radius.header,
+            overflow: 'hidden',
+        },
+        watermark: {
+            position: 'absolute',
+            top: 0,
+            bottom: 0,
+            right: -space.lg,
+            flexDirection: 'row',
+            gap: space.sm,
+            transform: [{ rotate: '14deg' }, { scaleY: 2 }],
+        },
+        bar: { backgroundColor: colors.sheen },
+        column: { ...pageColumn, gap: space.lg, paddingHorizontal: space.lg },
+        row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+        circle: {
+            width: size.button,
+            height: size.button,
+            borderRadius: radius.pill,
+            backgroundColor: colors.glass,
+            alignItems: 'center',
+            justifyContent: 'center',
+        },
+        words: { flex: 1 },
+    }),
+);

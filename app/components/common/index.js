@@ -1,0 +1,14 @@
+export { Badge, LINE_STATE_LOOK, StateBadge } from './Badge.js';
+export { BayPicture } from './BayPicture.js';
+export { BayText } from './BayText.js';
+export { BrandWash } from './BrandWash.js';
+export { EmptyBay } from './EmptyBay.js';
+export { GhostCards } from './GhostCards.js';
+export { Icon } from './Icon.js';
+export { IconDisc } from './IconDisc.js';
+export { Logo } from './Logo.js';
+export { Notice } from './Notice.js';
+export { Page, pageColumn, pageContent } from './Page.js';
+export { ProgressBar } from './ProgressBar.js';
+export { SlimHeader } from './SlimHeader.js';
+export { TallHeader } from './TallHeader.js';
