@@ -3,18 +3,69 @@ import { foldText } from './text.js';
 /** What a line can be counted in. */
 export const UNITS = ['pcs', 'case', 'kg', 'l'];
 
+// Whatever is sold and scanned as one thing (a bottle, a roll, a retail pack) is a piece.
+// `codes` are those of UN/ECE Recommendations 20 and 21, which e-invoices use.
 const SPELLINGS = {
-    pcs: 'pcs pc piece pieces ea each unit units',
-    case: 'case cases cs box boxes ctn carton cartons',
-    kg: 'kg kgs kgm kilo kilos kilogram kilograms',
-    l: 'l lt ltr litre litres liter liters',
+    pcs: {
+        codes: 'H87 C62 EA PCE NAR NMP NPR PR SET XPP XUN XPK XPA XBO XBG XSA XRO XCA XCX XJR XTU XBA XKG XBJ',
+        en: `pcs pc piece pieces each unit units unt item items no nos pack packs pk pck pkg pkt packet packets
+            bottle bottles btl btls can cans tin tins jar jars bag bags bg sack sacks roll rolls rl pair pairs
+            prs sets kit tub tubs tube tubes keg kegs drum pail bunch ream reams sheet sheets`,
+        el: `τεμ τμχ τεμάχιο τεμάχια τεμαχ φιάλη φιάλες φιαλ πακέτο πακέτα πακ συσκευασία συσκ ζεύγος ζεύγη
+            ρολό ρολά δοχείο δοχεία σακί σακιά σετ μάτσο βαρέλι`,
+        de: `st stk stck stück stueck flasche flaschen fl dose dosen ds packung packungen pckg beutel
+            rolle rollen paar satz glas becher eimer fass bund kanister`,
+        fr: `pièce pièces pces u unité unités bouteille bouteilles bt btle bte boîte boîtes sac sacs sachet
+            sachets paquet paquets pqt rouleau rouleaux rlx paire paires pot pots bidon seau fût botte barquette`,
+        es: `ud uds un und unds uni unid unidad unidades pza pzas pieza piezas bot botella botellas lata latas
+            bolsa bolsas paq paquete paquetes rollo rollos par pares saco sacos barril brl garrafa bote manojo`,
+        pt: 'unidade pç pçs peça peças pct pacote pacotes frasco rolo rolos emb embalagem jogo jg balde',
+        it: `pz pezzo pezzi nr n num cad conf cf confezione confezioni bottiglia bottiglie rotolo rotoli paio
+            sacco fusto`,
+        nl: 'stuk stuks stks fles flessen blik zak zakken rol pak pakken emmer',
+        pl: 'szt sztuka sztuki sztuk op opak opakowanie kpl komplet butelka but rolka para worek puszka',
+    },
+    case: {
+        codes: 'XBX XCT XCS XCR XPU BX CT CS CR',
+        en: 'case cases cse box boxes ctn ctns carton cartons crate crates tray trays outer outers',
+        el: 'κιβ κβ κιβώτιο κιβώτια κούτα κούτες κουτί κουτιά χαρτοκιβώτιο τελάρο τελάρα',
+        de: 'karton kartons kart krt kt ktn kiste kisten kasten kästen kst gebinde geb kolli steige',
+        fr: 'colis col caisse caisses crt cart cagette plateau fardeau',
+        es: 'caja cajas caj cja cj cjs bulto bultos cartones bandeja fardo fardos',
+        pt: 'caixa caixas cx cxa cxs fd grade engradado',
+        it: 'cartone cartoni collo colli cassa casse scatola scatole',
+        nl: 'doos dozen krat kratten omdoos',
+        pl: 'kartony kartonów skrzynka skrzynki zgrzewka zgrzewki zgrz',
+    },
+    kg: {
+        codes: 'KGM',
+        en: 'kg kgs kgr kilo kilos kilogram kilograms',
+        el: 'κιλό κιλά κιλ κγ χγρ χλγ χιλιόγραμμα',
+        de: 'kilogramm',
+        fr: 'kilogramme kilogrammes',
+        es: 'kilogramo kilogramos',
+        pt: 'quilo quilos quilograma quilogramas',
+        it: 'chilo chili chilogrammo chilogrammi',
+        pl: 'kilogramy kilogramów',
+    },
+    l: {
+        codes: 'LTR',
+        en: 'l lt lts ltrs lit litre litres liter liters',
+        el: 'λίτρο λίτρα λιτ λτ',
+        es: 'litro litros',
+        it: 'litri',
+        pl: 'litr litry litrów',
+    },
 };
 
 const spelling = (text) => foldText(text).replace(/[^\p{L}\p{N}]/gu, '');
 
 const UNIT_BY_SPELLING = new Map(
-    Object.entries(SPELLINGS).flatMap(([unit, words]) =>
-        words.split(' ').map((word) => [spelling(word), unit]),
+    Object.entries(SPELLINGS).flatMap(([unit, languages]) =>
+        Object.values(languages)
+            .join(' ')
+            .split(/\s+/)
+            .map((word) => [spelling(word), unit]),
     ),
 );
 
