@@ -5,7 +5,7 @@ const SEPARATORS = /(?:[<{[](?:GS|FNC1|F1|0?29|(?:0x)?1D)[>}\]]|\\(?:x|u00)1D|%1
 
 /** The fields that bear on a count: GTINs, counts and measures. */
 const TELLING = /^(0[12]|3[07]|3[1-6]\d\d)$/;
-const MOST_READINGS = 16;
+const MOST_READINGS = 64;
 
 const isGtinField = ([ai]) => ai === '01' || ai === '02';
 const fieldsIn = (reading) => reading.match(/\d+=\d+/g)?.map((field) => field.split('=')) ?? [];

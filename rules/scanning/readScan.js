@@ -26,6 +26,7 @@ function readingsOf(text) {
 export function readScan(scan) {
     if (typeof scan !== 'string' || scan.length > LIMITS.scanLength) return [];
     const text = tidyText(scan);
+    if (!withoutSymbology(text)) return [];
     return [...new Set([text, ...layoutRepairs(text)])].flatMap(readingsOf);
 }
 
