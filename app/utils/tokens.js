@@ -38,6 +38,9 @@ export const typeScale = {
 
 export const motion = { settle: 220, pulse: 800 };
 
+/** The system's launch screen, which the app repeats while it opens the phone's store. */
+export const splash = { ground: '#5658cc', logo: 120 };
+
 /** A hue is `ink` for words and icons, the `tint` behind them, and a `solid` that carries white. */
 const hue = (ink, tint, solid = ink) => ({ ink, tint, solid });
 

@@ -10,5 +10,6 @@ export { Logo } from './Logo.js';
 export { Notice } from './Notice.js';
 export { Page, pageColumn, pageContent } from './Page.js';
 export { ProgressBar } from './ProgressBar.js';
+export { SafetyNet } from './SafetyNet.js';
 export { SlimHeader } from './SlimHeader.js';
 export { TallHeader } from './TallHeader.js';

@@ -1,0 +1,12 @@
+import * as SecureStore from 'expo-secure-store';
+
+const KEY = 'tallybay.session';
+// Readable while the phone is locked in a pocket, and never restored onto another phone.
+const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+/** Holds the session token in the iOS keychain or behind Android's keystore. */
+export const vault = {
+    read: () => SecureStore.getItemAsync(KEY, OPTIONS),
+    write: (text) => SecureStore.setItemAsync(KEY, text, OPTIONS),
+    clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
+};
