@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { tidyText } from '../text.js';
+import { textWithin } from './fields.js';
 import { FORMATS } from './formats/index.js';
 import { readLink } from './link.js';
 
@@ -15,12 +15,6 @@ const NOT_AN_INVOICE = {
     canFetchLines: false,
     reference: null,
 };
-
-/** Cutting a number short would make it another invoice's, so an overlong value counts as absent. */
-function withinLength(value, length) {
-    const text = tidyText(value);
-    return text && text.length <= length ? text : null;
-}
 
 /**
  * All that a scanned text says without a network.
@@ -45,8 +39,8 @@ export function describeInvoiceQr(scanned, { extraHosts = [] } = {}) {
             isInvoice: true,
             format: id,
             country,
-            invoiceNumber: withinLength(found.invoiceNumber, LIMITS.invoiceNumberLength),
-            supplierName: withinLength(found.supplierName, LIMITS.nameLength),
+            invoiceNumber: textWithin(found.invoiceNumber, LIMITS.invoiceNumberLength),
+            supplierName: textWithin(found.supplierName, LIMITS.nameLength),
             canFetchLines: Boolean(found.reference),
         };
     }

@@ -1,4 +1,11 @@
 import { LIMITS } from '../limits.js';
+import { tidyText } from '../text.js';
+
+/** Tidied text, or null if it is empty or too long: a number cut short would be another invoice's. */
+export function textWithin(value, length) {
+    const text = tidyText(value);
+    return text && text.length <= length ? text : null;
+}
 
 /** YYYY-MM-DD, or null if the calendar has no such day. */
 export function calendarDate(year, month, day) {

@@ -1,2 +1,2 @@
 export { describeInvoiceQr, isTaxServiceHost, parseInvoiceQr } from './describe.js';
-export { dayFirstDate, nationalTaxNumber, yearFirstDate } from './fields.js';
+export { dayFirstDate, nationalTaxNumber, textWithin, yearFirstDate } from './fields.js';

@@ -4,7 +4,7 @@ const CONSUMER_MODEL = '65';
 
 // Every town and agency has a .gov.br address, so only the states' tax offices are asked for lines.
 const TAX_OFFICE =
-    /^([a-z\d-]+\.)*(sefaz|sefaznet|fazenda|sefa|sef|sefin|set|receita|svrs|dfe)\.[a-z]{2}\.gov\.br$/;
+    /^([a-z\d-]+\.)*(sefaz|sefaznet|fazenda|sefa|sef|sefin|set|receita|svrs|dfe|nfe|nfce)\.[a-z]{2}\.gov\.br$/;
 
 function hasCheckDigit(key) {
     let sum = 0;
@@ -31,7 +31,7 @@ export const brNfe = {
         return {
             invoiceNumber: `${Number(series)}-${Number(number)}`,
             supplierVat,
-            reference: model === CONSUMER_MODEL && TAX_OFFICE.test(host) ? { host, path, query, key } : null,
+            reference: model === CONSUMER_MODEL && TAX_OFFICE.test(host) ? { host, path, query } : null,
         };
     },
 };

@@ -14,7 +14,7 @@ const PROVIDERS = [
     {
         name: 'epsilon',
         hosts: /^(epsilondigital[a-z\d-]*\.epsilonnet|srv[a-z\d-]*\.parochos)\.gr$/,
-        paths: new RegExp(`^/(fd/[\\da-f]{32}(:|%3A)\\d+|DocViewer/${UUID_PATTERN})$`, 'i'),
+        paths: new RegExp(`^/(fd/[\\da-f]{32}((:|%3A)\\d+)?|DocViewer/${UUID_PATTERN})$`, 'i'),
     },
     {
         name: 'megasoft',
