@@ -6,6 +6,7 @@ const SEPARATORS = /(?:[<{[](?:GS|FNC1|F1|0?29|(?:0x)?1D)[>}\]]|\\(?:x|u00)1D|%1
 /** The fields that bear on a count: GTINs, counts and measures. */
 const TELLING = /^(0[12]|3[07]|3[1-6]\d\d)$/;
 const MOST_READINGS = 64;
+const LONGEST_TO_REDIVIDE = 120;
 
 const isGtinField = ([ai]) => ai === '01' || ai === '02';
 const fieldsIn = (reading) => reading.match(/\d+=\d+/g)?.map((field) => field.split('=')) ?? [];
@@ -36,6 +37,7 @@ function possibleReadings(elements, known = new Map([['', ['']]])) {
 
 /** The fields on which all readings that hold a GTIN agree, so that nothing is guessed. */
 function certainFields(elements) {
+    if (elements.length > LONGEST_TO_REDIVIDE) return [];
     const all = possibleReadings(elements);
     if (all.length === MOST_READINGS) return [];
     const [first = [], ...others] = all.map(fieldsIn).filter((fields) => fields.some(isGtinField));

@@ -1,5 +1,6 @@
 export { barcodeKey } from './barcodeKey.js';
 export { checkDigit, isGtin } from './gtin.js';
+export { createBurstWatch, createScanCutter, textEdit } from './keystrokes.js';
 export { likelyLines } from './likelyLines.js';
 export { scannedBarcode } from './readScan.js';
 export { matchScan, resolveScan } from './resolveScan.js';

@@ -1,0 +1,38 @@
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../utils/tokens.js';
+import { ActionButton } from '../buttons/index.js';
+import { BayText, IconDisc } from '../common/index.js';
+
+/** Stands where the camera's picture would be, and says why it is not there. */
+export function CameraMessage({ icon, title, message, action }) {
+    return (
+        <View style={styles.message}>
+            <View style={styles.row}>
+                <IconDisc icon={icon} tone="neutral" solid />
+                <View style={styles.words}>
+                    <BayText variant="strong" tone="onBrand">
+                        {title}
+                    </BayText>
+                    <BayText variant="caption" tone="onBrandMuted">
+                        {message}
+                    </BayText>
+                </View>
+            </View>
+            <ActionButton kind="secondary" compact {...action} />
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    message: {
+        flexGrow: 1,
+        justifyContent: 'center',
+        alignSelf: 'center',
+        width: '100%',
+        maxWidth: size.dialog,
+        gap: space.md,
+        padding: space.lg,
+    },
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    words: { flex: 1 },
+});

@@ -1,0 +1,69 @@
+import { CameraView } from 'expo-camera';
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { themed } from '../../utils/themed.js';
+import { space } from '../../utils/tokens.js';
+import { RoundButton } from '../buttons/index.js';
+import { AimMarks } from './AimMarks.js';
+import { CameraMessage } from './CameraMessage.js';
+
+/** The running camera of a `Viewfinder`, with its marks and torch. */
+export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, onScan, torch, onTorch }) {
+    const styles = useStyles();
+    const [successes, setSuccesses] = useState(0);
+    const [failed, setFailed] = useState(false);
+
+    // The camera may hold on to the first handler that it is given.
+    const latest = useRef(null);
+    useLayoutEffect(() => {
+        latest.current = async (text) => {
+            if (!sightings.isScan(text, performance.now(), { paused, trusted: isTrusted?.(text) })) return;
+            if ((await onScan(text)) === true) setSuccesses((count) => count + 1);
+        };
+    });
+    const readFrame = useCallback(({ raw, data }) => latest.current(raw ?? data), []);
+
+    useEffect(() => () => sightings.cameraStopped(performance.now()), [sightings]);
+
+    if (failed) {
+        return (
+            <CameraMessage
+                icon="videocam-off"
+                title="The camera did not start"
+                message="Another app may be using it."
+                action={{ label: 'Try again', onPress: () => setFailed(false) }}
+            />
+        );
+    }
+    return (
+        <>
+            <CameraView
+                facing="back"
+                enableTorch={torch}
+                barcodeScannerSettings={{ barcodeTypes }}
+                onBarcodeScanned={readFrame}
+                onCameraReady={() => sightings.cameraStarted(performance.now())}
+                onMountError={() => setFailed(true)}
+                style={StyleSheet.absoluteFill}
+            />
+            <AimMarks hint={hint} successes={successes} />
+            <RoundButton
+                icon={torch ? 'flashlight' : 'flashlight-outline'}
+                label="Torch"
+                role="switch"
+                aria-checked={torch}
+                kind="solid"
+                tone="warning"
+                onPress={() => onTorch(!torch)}
+                style={[styles.torch, !torch && styles.unlit]}
+            />
+        </>
+    );
+}
+
+const useStyles = themed(({ camera }) =>
+    StyleSheet.create({
+        torch: { position: 'absolute', top: space.sm, right: space.sm },
+        unlit: { backgroundColor: camera.pill },
+    }),
+);

@@ -1,0 +1,4 @@
+export { CameraGate } from './CameraGate.js';
+export { HandheldInput } from './HandheldInput.js';
+export { useScanGuard } from './useScanGuard.js';
+export { Viewfinder } from './Viewfinder.js';

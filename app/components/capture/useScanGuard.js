@@ -1,0 +1,44 @@
+import { createBurstWatch } from '@tallybay/rules';
+import { useLayoutEffect, useRef, useState } from 'react';
+import { frontListener } from './handheldListeners.js';
+
+/**
+ * Props for a visible field that a handheld may fire into. The scan is taken out of the field again and
+ * handed to the screen's `HandheldInput`, and its Enter submits nothing.
+ */
+export function useScanGuard({ value, onChangeText, onSubmit, onBlur }) {
+    const [watch] = useState(createBurstWatch);
+    // Keys can arrive faster than React draws them.
+    const text = useRef(value);
+    useLayoutEffect(() => {
+        text.current = value;
+    }, [value]);
+
+    function show(typed) {
+        text.current = typed;
+        onChangeText(typed);
+    }
+
+    function catchScan() {
+        const burst = watch.end(performance.now());
+        if (!burst) return false;
+        show(burst.before);
+        frontListener()?.hear(burst.scan);
+        return true;
+    }
+
+    return {
+        value,
+        onChangeText(typed) {
+            const oneLine = typed.replace(/[\r\n\t]+$/, '');
+            if (oneLine !== text.current) watch.note(text.current, oneLine, performance.now());
+            if (oneLine === typed || !catchScan()) show(typed);
+        },
+        onSubmitEditing: () => catchScan() || onSubmit?.(text.current),
+        onBlur() {
+            catchScan();
+            onBlur?.(text.current);
+            setTimeout(() => frontListener()?.takeFocus());
+        },
+    };
+}
