@@ -5,7 +5,7 @@ import { LOGO } from '../../utils/logoShape.js';
 import { inkOf, useColors } from '../../utils/themed.js';
 import { size as sizes } from '../../utils/tokens.js';
 
-const TICK = { d: LOGO.tick, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
+const STRIKE = { d: LOGO.strike, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
 /** Tallybay's mark in one colour: white for the gradient, or `tone="brand"` on a page. */
 export function Logo({ size = sizes.target, tone = 'onBrand' }) {
@@ -16,14 +16,14 @@ export function Logo({ size = sizes.target, tone = 'onBrand' }) {
             <Svg width={size} height={size} viewBox={`0 0 ${LOGO.side} ${LOGO.side}`}>
                 <Mask id={gap}>
                     <Rect width={LOGO.side} height={LOGO.side} fill="white" />
-                    <Path {...TICK} stroke="black" strokeWidth={LOGO.gapWidth} />
+                    <Path {...STRIKE} stroke="black" strokeWidth={LOGO.gapWidth} />
                 </Mask>
                 <G mask={`url(#${gap})`} fill={ink}>
                     {LOGO.bars.map((bar) => (
                         <Rect key={bar.x} {...bar} />
                     ))}
                 </G>
-                <Path {...TICK} stroke={ink} strokeWidth={LOGO.tickWidth} />
+                <Path {...STRIKE} stroke={ink} strokeWidth={LOGO.strikeWidth} />
             </Svg>
         </View>
     );
