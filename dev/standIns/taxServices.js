@@ -11,9 +11,9 @@ const PIECES = 1;
 const KILOGRAMS = 2;
 
 const GOODS = [
-    ['5209999000011', 'Extra virgin olive oil 750 ml', 12, PIECES],
-    ['5209999000028', 'Kalamata olives 250 g', 24, PIECES],
-    ['5209999000035', 'Thyme honey 450 g', 6, PIECES],
+    ['9529999000019', 'Extra virgin olive oil 750 ml', 12, PIECES],
+    ['9529999000026', 'Kalamata olives 250 g', 24, PIECES],
+    ['9529999000033', 'Thyme honey 450 g', 6, PIECES],
     ['FT-200', 'Feta, cut from the barrel', 7.5, KILOGRAMS],
 ];
 
