@@ -1,0 +1,30 @@
+import { median } from 'd3-array';
+import { findBlobs } from '../image/blobs.js';
+import { shadeQuantiles } from '../image/raster.js';
+import { gapBetween, heightOf, sharedRows, widthOf } from './boxes.js';
+
+/** A stray must be this dark, as a share of the usual ink, which keeps out print showing through the sheet. */
+const MIN_DARKNESS = 0.5;
+/** In letter heights. */
+const HEIGHT = { min: 0.5, max: 1.5 };
+const MIN_WIDTH = 0.1;
+
+/** Marks the size of a letter that the detector passed over, such as a quantity "1" alone in its column. */
+export function findStrays(ink, boxes, letterHeight) {
+    const usualInk = median(boxes, (box) => shadeQuantiles(ink, box, [0.05])[0]);
+    return findBlobs(ink, 255 - MIN_DARKNESS * (255 - usualInk))
+        .filter((mark) => {
+            const height = heightOf(mark);
+            if (height < HEIGHT.min * letterHeight || height > HEIGHT.max * letterHeight) return false;
+            if (widthOf(mark) < MIN_WIDTH * letterHeight) return false;
+            const row = boxes.filter((box) => sharedRows(box, mark) > height / 2);
+            return row.length > 0 && row.every((box) => gapBetween(box, mark) > -widthOf(mark));
+        })
+        .map(({ left, top, right, bottom }) => ({
+            left: left - 1,
+            top,
+            right: right + 1,
+            bottom,
+            isStray: true,
+        }));
+}

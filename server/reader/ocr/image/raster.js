@@ -1,0 +1,59 @@
+import sharp from 'sharp';
+
+/** A raster is a grey picture, `{ width, height, data }`, with one byte a pixel and 0 for black. */
+export function blankRaster(width, height) {
+    return { width, height, data: new Uint8ClampedArray(width * height) };
+}
+
+async function fromSharp(pipeline) {
+    const { data, info } = await pipeline.greyscale().raw().toBuffer({ resolveWithObject: true });
+    return { width: info.width, height: info.height, data: new Uint8ClampedArray(data) };
+}
+
+export function toSharp({ width, height, data }) {
+    return sharp(data, { raw: { width, height, channels: 1 } }).toColourspace('b-w');
+}
+
+/** Decodes a picture the way a viewer shows it, shrunk to `maxPixels` if it has more. */
+export async function decodeRaster(bytes, maxPixels) {
+    const picture = sharp(bytes, { autoOrient: true, failOn: 'error' });
+    const { width, height } = (await picture.metadata()).autoOrient;
+    const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
+    return fromSharp(picture.flatten({ background: 'white' }).resize(Math.ceil(width * scale)));
+}
+
+export function resize(raster, width, height) {
+    return fromSharp(toSharp(raster).resize(width, height, { fit: 'fill' }));
+}
+
+/** Swaps x and y, so that code written for rows serves columns too. */
+export function transpose({ width, height, data }) {
+    const swapped = blankRaster(height, width);
+    for (let y = 0; y < height; y++) {
+        for (let x = 0; x < width; x++) swapped.data[x * height + y] = data[y * width + x];
+    }
+    return swapped;
+}
+
+/** The whole pixels of a box that lie on the raster. */
+export function clip({ width, height }, { left, top, right, bottom }) {
+    return {
+        left: Math.max(0, Math.round(left)),
+        top: Math.max(0, Math.round(top)),
+        right: Math.min(width, Math.round(right)),
+        bottom: Math.min(height, Math.round(bottom)),
+    };
+}
+
+/** The shades below which the given shares of a box's pixels lie. */
+export function shadeQuantiles(raster, box, shares) {
+    const { left, top, right, bottom } = clip(raster, box);
+    const counts = new Uint32Array(256);
+    for (let y = top; y < bottom; y++) {
+        for (let x = left; x < right; x++) counts[raster.data[y * raster.width + x]]++;
+    }
+    return shares.map((share) => {
+        let toPass = share * (right - left) * (bottom - top);
+        return counts.findIndex((count) => (toPass -= count) <= 0);
+    });
+}

@@ -1,0 +1,29 @@
+import { findCells } from './cells/index.js';
+import { decodeRaster, toSharp } from './image/raster.js';
+import { releaseModels } from './models.js';
+import { straighten } from './straighten/index.js';
+import { readCells } from './text/index.js';
+
+const MAX_PHOTO_PIXELS = 6_000_000;
+
+async function pageOf(raster, words) {
+    const picture = await toSharp(raster).normalise({ lower: 0, upper: 99 }).jpeg().toBuffer();
+    return { width: raster.width, height: raster.height, origin: 'ocr', words, picture };
+}
+
+/**
+ * Reads a JPEG, PNG or WebP of a page into words, `{ text, left, top, right, bottom, confidence }`. Their
+ * boxes are pixels of `picture`, a JPEG of the page turned upright and straightened.
+ */
+export async function readPicture(bytes) {
+    const photo = await decodeRaster(bytes, MAX_PHOTO_PIXELS);
+    const straightened = await straighten(photo);
+    if (!straightened) return pageOf(photo, []);
+    const found = findCells(straightened);
+    return pageOf(straightened.page, await readCells(found));
+}
+
+/** Releases the engines. The next picture loads them again. */
+export async function closeOcr() {
+    await releaseModels();
+}

@@ -1,0 +1,51 @@
+import { least } from 'd3-array';
+import { ruleTies } from './ruleTies.js';
+import { ShiftField } from './shiftField.js';
+import { piecesOf, textTies } from './textTies.js';
+
+/** Fine across, to follow a fold. Paper bends much alike in neighbouring rows, so it is stiff downwards. */
+const GRID = {
+    columns: 29,
+    rows: 12,
+    stiffness: [
+        { alongX: 2, alongY: 0, weight: 0.3 },
+        { alongX: 2, alongY: 1, weight: 1 },
+        { alongX: 1, alongY: 2, weight: 1 },
+        { alongX: 1, alongY: 1, weight: 0.1 },
+        { alongX: 1, alongY: 0, weight: 0.001 },
+    ],
+};
+const DIRECTION_PATIENCE = [20, 8, 4];
+const NEIGHBOUR_PATIENCE = [3, 2];
+/** In letter heights: how far off level two cells of one row may still be, and how level they should get. */
+const SAME_ROW = 0.7;
+const NEIGHBOUR_SLACK = 0.15;
+
+/** Ties each run of text to the next one on its right that is nearly level with it. */
+function neighbourTies(lines, field, letterHeight) {
+    const starts = lines.map(([first]) => ({ ...first, level: field.levelOf(first) }));
+    return lines.flatMap((pieces) => {
+        const from = pieces.at(-1);
+        const level = field.levelOf(from);
+        const sameRow = starts.filter(
+            (start) => start.x > from.x && Math.abs(start.level - level) < SAME_ROW * letterHeight,
+        );
+        const to = least(sameRow, ({ x }) => x);
+        return to ? [{ from, to, slack: NEIGHBOUR_SLACK * letterHeight }] : [];
+    });
+}
+
+/**
+ * The shifts that make a page's rows level. The directions of text and rules bring a row's cells close; tying
+ * neighbours together then takes out the drift that builds up over the gaps between columns.
+ */
+export function levelRows(page, cores, letterHeight) {
+    const lines = cores.map((core) => piecesOf(core, letterHeight));
+    const directions = [...textTies(page, lines.flat(), letterHeight), ...ruleTies(page, letterHeight)];
+    const field = new ShiftField(page, GRID);
+    for (const patience of DIRECTION_PATIENCE) field.refit(directions, patience);
+    for (const patience of NEIGHBOUR_PATIENCE) {
+        field.refit([...directions, ...neighbourTies(lines, field, letterHeight)], patience);
+    }
+    return field;
+}
