@@ -5,9 +5,11 @@ import { toUint8Array } from 'js-base64';
  * A space is a `+` that has passed through a web address.
  */
 export function base64Bytes(text) {
-    const digits = /^([\w+/ -]+)={0,2}$/.exec(text.replace(/[\r\n]/g, ''))?.[1];
-    if (!digits || digits.length % 4 === 1) return new Uint8Array(0);
-    return toUint8Array(digits.replace(/ /g, '+'));
+    try {
+        return toUint8Array(text.replace(/ /g, '+').replace(/[\r\n=]/g, ''));
+    } catch {
+        return new Uint8Array(0);
+    }
 }
 
 export const utf8Text = (bytes) => new TextDecoder().decode(bytes);

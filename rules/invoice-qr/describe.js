@@ -20,7 +20,7 @@ const NOT_AN_INVOICE = {
  * All that a scanned text says without a network.
  *
  * `canFetchLines` tells whether a service holds the lines, and `reference` is what the server asks it for.
- * `lines` are those written in the code itself, as `{ description, quantity }`.
+ * `lines` are those written in the code itself, as `{ description, quantity, reason? }`.
  *
  * @param {unknown} scanned
  * @param {{ extraHosts?: string[] }} [options] further hosts of Greek e-invoicing providers

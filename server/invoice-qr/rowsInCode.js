@@ -10,10 +10,10 @@ const fromBig5 = (name) =>
 export function rowsInCode({ format, lines, hasBig5Names }) {
     if (!lines.length) return { failure: format === 'tw-einvoice' ? 'partial-code' : 'header-only' };
     return {
-        rows: lines.map(({ description: name, quantity }) => {
+        rows: lines.map(({ description: name, ...row }) => {
             const description = hasBig5Names ? fromBig5(name) : name;
             const doubt = MISREAD.test(description) && 'The scanner could not read the name’s characters.';
-            return { description, quantity, doubt };
+            return { ...row, description, doubt };
         }),
     };
 }

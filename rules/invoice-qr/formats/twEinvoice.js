@@ -31,13 +31,13 @@ function completeLines(fields, linesOnInvoice) {
     for (let start = 0; start + 3 <= fields.length; start += 3) {
         const [name, quantity, price] = fields.slice(start, start + 3);
         if (!name.trim() || !AMOUNT.test(quantity) || !AMOUNT.test(price)) break;
-        const sign = Number(price) < 0 || Number(quantity) < 0 ? -1 : 1;
-        lines.push({ description: name.trim(), quantity: sign * Math.abs(quantity) });
+        const line = { description: name.trim(), quantity: Number(quantity) };
+        lines.push(Number(price) < 0 ? { ...line, reason: 'discount' } : line);
     }
     return lines.length === Number(linesOnInvoice) ? lines : [];
 }
 
-/** The left-hand code of an e-invoice's pair. A line that takes money off has a negative quantity. */
+/** The left-hand code of an e-invoice's pair. */
 export const twEinvoice = {
     id: 'tw-einvoice',
     country: 'Taiwan',

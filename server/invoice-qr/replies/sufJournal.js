@@ -29,18 +29,20 @@ export function readSufJournal(journal) {
     if (heading < 0 || end < 0) return UNREADABLE;
 
     const rows = [];
-    let name = '';
+    let nameRows = [];
     for (const row of printed.slice(heading + 1, end)) {
         const figures = FIGURES.exec(row.trim());
+        // The label itself may be wrapped over two rows.
+        const isNameComplete = TAX_LABEL.test(nameRows.slice(-2).join('').trim());
+        if (Boolean(figures) !== isNameComplete) return UNREADABLE;
         if (!figures) {
-            name += row.padEnd(SLIP_WIDTH);
+            nameRows.push(row.padEnd(SLIP_WIDTH));
             continue;
         }
-        if (!TAX_LABEL.test(name.trim())) return UNREADABLE;
-        const description = name.trim().replace(TAX_LABEL, '').trim();
+        const description = nameRows.join('').trim().replace(TAX_LABEL, '').trim();
         const quantity = commaNumber(figures[1]);
         rows.push({ description, quantity, ...unitIn(description, quantity) });
-        name = '';
+        nameRows = [];
     }
-    return name.trim() ? UNREADABLE : { rows };
+    return nameRows.join('').trim() ? UNREADABLE : { rows };
 }

@@ -46,12 +46,16 @@ async function* providerReplies(reference, ask) {
     if (aadeCode) yield askAade(aadeCode, ask);
 }
 
-/** The first reply with rows, else the first with a header, else the first failure. */
+/** The first reply with rows; failing that, one with a header, or the failure that says most. */
 export async function askGreekProvider({ reference }, ask) {
-    let best;
+    const replies = [];
     for await (const reply of providerReplies(reference, ask)) {
         if (reply.rows?.length) return reply;
-        if (!reply.aadeCode && (!best || (best.failure && reply.rows))) best = reply;
+        if (!reply.aadeCode) replies.push(reply);
     }
-    return best;
+    return (
+        replies.find(({ invoiceNumber, supplierVat }) => invoiceNumber || supplierVat) ??
+        replies.find(({ failure }) => failure === 'slow' || failure === 'unavailable') ??
+        replies[0]
+    );
 }
