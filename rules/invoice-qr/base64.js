@@ -5,8 +5,9 @@ import { toUint8Array } from 'js-base64';
  * A space is a `+` that has passed through a web address.
  */
 export function base64Bytes(text) {
+    const digits = text.replace(/ /g, '+').replace(/[\r\n=]/g, '');
     try {
-        return toUint8Array(text.replace(/ /g, '+').replace(/[\r\n=]/g, ''));
+        return toUint8Array(digits.padEnd(Math.ceil(digits.length / 4) * 4, '='));
     } catch {
         return new Uint8Array(0);
     }

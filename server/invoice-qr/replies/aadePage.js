@@ -1,6 +1,8 @@
 import { dayFirstDate, describeInvoiceQr, foldText, tidyText } from '@tallybay/rules';
+import { selectAll, selectOne } from 'css-select';
+import { parseHtml, textOf } from './html.js';
 import { MYDATA_UNITS, myDataHeader } from './myData.js';
-import { parseHtml, printedQuantity, UNREADABLE } from './parsing.js';
+import { printedQuantity, UNREADABLE } from './parsing.js';
 
 // Row number, code, description, unit, quantity, net value and VAT.
 const COLUMNS = 7;
@@ -19,22 +21,21 @@ function readRow([, code, description, unit, quantity]) {
     };
 }
 
-function readGoodsTable($) {
-    const rows = $('#tableDiakinisis tr')
-        .toArray()
+function readGoodsTable(page) {
+    const rows = selectAll('#tableDiakinisis tr', page)
         .slice(1)
-        .map((row) => $(row).children('td').toArray())
+        .map((row) => row.children.filter(({ name }) => name === 'td' || name === 'th'))
         // A row with merged cells holds totals or a remark.
-        .filter((cells) => cells.length && !cells.some((cell) => $(cell).attr('colspan') > 1));
+        .filter((cells) => cells.length && !cells.some((cell) => cell.attribs.colspan > 1));
     // With a column more or fewer, a price could be taken for the quantity.
     if (rows.some((cells) => cells.length !== COLUMNS)) return UNREADABLE;
-    return { rows: rows.flatMap((cells) => readRow(cells.map((cell) => tidyText($(cell).text())))) };
+    return { rows: rows.flatMap((cells) => readRow(cells.map(textOf))) };
 }
 
 /** AADE's page for an invoice. Only a delivery note's has a table of goods. */
 export function readAadePage(html) {
-    const $ = parseHtml(html);
-    const field = (id) => tidyText($(`input#${id}`).attr('value'));
+    const page = parseHtml(html);
+    const field = (id) => tidyText(selectOne(`input#${id}`, page)?.attribs.value);
     const [aa, vatNumber] = ['saa', 'vatnumber'].map(field);
     if (!aa && !vatNumber) return UNREADABLE;
     return {
@@ -42,7 +43,7 @@ export function readAadePage(html) {
         supplierName: field('bname'),
         invoiceDate: dayFirstDate(field('tdate')),
         isCreditNote: foldText(field('dtype')).includes('πιστωτικ'),
-        ...readGoodsTable($),
+        ...readGoodsTable(page),
     };
 }
 
@@ -52,7 +53,7 @@ export function readProviderPage(html) {
     if (invoice !== UNREADABLE) return invoice;
     const aadeCode = (html.match(AADE_LINK) ?? [])
         .slice(0, MAX_LINKS)
-        .map((link) => describeInvoiceQr(parseHtml(link).text()))
+        .map((link) => describeInvoiceQr(textOf(parseHtml(link))))
         .find(({ format }) => format === 'gr-aade');
     return aadeCode ? { aadeCode } : UNREADABLE;
 }

@@ -1,10 +1,11 @@
-import { dayFirstDate, nationalTaxNumber, tidyText } from '@tallybay/rules';
-import { parseHtml, printedQuantity, UNREADABLE } from './parsing.js';
+import { dayFirstDate, nationalTaxNumber } from '@tallybay/rules';
+import { selectAll, selectOne } from 'css-select';
+import { parseHtml, textOf } from './html.js';
+import { printedQuantity, UNREADABLE } from './parsing.js';
 
 function readRow(row) {
-    const textOf = (selector) => tidyText(row.find(selector).first().text());
-    const afterLabel = (selector) => textOf(selector).replace(/^[^:]*: ?/, '');
-    const description = textOf('span.txtTit, span.txtTit2');
+    const afterLabel = (selector) => textOf(selectOne(selector, row)).replace(/^[^:]*: ?/, '');
+    const description = textOf(selectOne('span.txtTit, span.txtTit2', row));
     const quantity = afterLabel('.Rqtd');
     if (!description && !quantity) return [];
     return {
@@ -17,21 +18,19 @@ function readRow(row) {
 
 /** A Brazilian state's page for a consumer invoice (NFC-e). */
 export function readNfcePage(html) {
-    const $ = parseHtml(html);
-    const rows = $('#tabResult tr')
-        .toArray()
-        .flatMap((row) => readRow($(row)));
+    const page = parseHtml(html);
+    const rows = selectAll('#tabResult tr', page).flatMap(readRow);
     if (!rows.length) return UNREADABLE;
 
-    const supplier = $('#u20').first();
-    const page = tidyText($.text());
-    const [, number, series] = /Número: ?(\d+) ?Série: ?(\d+)/.exec(page) ?? [];
+    const text = textOf(page);
+    const [, number, series] = /Número: ?(\d+) ?Série: ?(\d+)/.exec(text) ?? [];
+    // A CNPJ below the goods is the buyer's.
+    const aboveGoods = text.slice(0, text.indexOf(textOf(selectOne('.Rqtd', page))));
     return {
         invoiceNumber: number && `${Number(series)}-${Number(number)}`,
-        // A buyer's CNPJ may stand further down the page.
-        supplierVat: nationalTaxNumber(/CNPJ: ?([\w./-]{14,18})/.exec(tidyText(supplier.next().text()))?.[1]),
-        supplierName: supplier.text(),
-        invoiceDate: dayFirstDate(/Emissão: ?([\d/]{10})/.exec(page)?.[1]),
+        supplierVat: nationalTaxNumber(/CNPJ: ?((?:\w[./-]?){13}\d)/.exec(aboveGoods)?.[1]),
+        supplierName: textOf(selectOne('#u20', page)),
+        invoiceDate: dayFirstDate(/Emissão: ?([\d/]{10})/.exec(text)?.[1]),
         rows,
     };
 }

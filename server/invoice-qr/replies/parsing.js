@@ -1,29 +1,8 @@
 import { tidyText } from '@tallybay/rules';
-import { load } from 'cheerio/slim';
-import { Parser } from 'htmlparser2';
 import { z } from 'zod';
-
-const MAX_NESTING = 200;
 
 export const UNREADABLE = Object.freeze({ failure: 'changed' });
 export const NOT_FOUND = Object.freeze({ failure: 'not-found' });
-
-function isTooDeep(html) {
-    let depth = 0;
-    let tooDeep = false;
-    const parser = new Parser({
-        onopentagname() {
-            tooDeep ||= ++depth > MAX_NESTING;
-            if (tooDeep) parser.pause();
-        },
-        onclosetag: () => depth--,
-    });
-    parser.write(html);
-    return tooDeep;
-}
-
-/** A page to query. Parsing slows with the square of the nesting, so an absurdly deep page counts as blank. */
-export const parseHtml = (html) => load(isTooDeep(html) ? '' : html);
 
 /** The JSON in a text if it fits the schema, else undefined. */
 export function parseJson(text, schema) {
