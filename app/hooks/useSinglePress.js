@@ -1,7 +1,14 @@
 import { useRef, useState } from 'react';
+import { useDevice } from '../contexts/DeviceContext.js';
+import { useToast } from '../contexts/ToastContext.js';
 
-/** Wraps a press handler so that further presses are ignored until its promise settles. */
+/**
+ * Wraps a press handler so that further presses are ignored until its promise settles.
+ * A failure that the handler did not expect is shown and reported, so a tap never ends in silence.
+ */
 export function useSinglePress(onPress) {
+    const device = useDevice();
+    const toast = useToast();
     // The ref stops a second tap that arrives before React has drawn the busy state.
     const underWay = useRef(false);
     const [running, setRunning] = useState(false);
@@ -14,6 +21,9 @@ export function useSinglePress(onPress) {
         setRunning(true);
         try {
             await outcome;
+        } catch (error) {
+            toast('That did not work. Please try again.', { tone: 'danger' });
+            device.crashReporter.report(error);
         } finally {
             underWay.current = false;
             setRunning(false);

@@ -1,6 +1,7 @@
-import { createContext, useCallback, useContext, useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ToastContext } from '../../contexts/ToastContext.js';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useEntrance } from '../../hooks/useEntrance.js';
 import { themed } from '../../utils/themed.js';
@@ -12,8 +13,6 @@ import { IconDisc } from '../common/IconDisc.js';
 const GLANCE_MS = 3500;
 const READ_MS = 7000;
 const SIGNS = { success: 'checkmark', warning: 'alert', danger: 'alert' };
-
-const ToastContext = createContext(null);
 
 /** Shows the latest toast at the top, clear of the keyboard and the main action, and above any sheet. */
 export function ToastProvider({ children }) {
@@ -30,9 +29,6 @@ export function ToastProvider({ children }) {
         </ToastContext>
     );
 }
-
-/** Gives `toast(message, { tone, icon, action: { label, onPress } })`. The tone is `success` unless given. */
-export const useToast = () => useContext(ToastContext);
 
 function Toast({ message, tone = 'success', icon = SIGNS[tone] ?? 'information', action, onDone }) {
     const styles = useStyles();

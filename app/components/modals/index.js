@@ -1,4 +1,5 @@
+export { useToast } from '../../contexts/ToastContext.js';
 export { LayerHost, useCovered } from './Layers.js';
 export { QuestionProvider, useConfirm } from './Questions.js';
 export { Sheet } from './Sheet.js';
-export { ToastProvider, useToast } from './Toasts.js';
+export { ToastProvider } from './Toasts.js';
