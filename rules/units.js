@@ -4,7 +4,7 @@ import { foldText } from './text.js';
 export const UNITS = ['pcs', 'case', 'kg', 'l'];
 
 // Whatever is sold and scanned as one thing (a bottle, a roll, a retail pack) is a piece.
-// `codes` are those of UN/ECE Recommendations 20 and 21, which e-invoices use.
+// `codes` are those of UN/ECE Recommendations 20 and 21, which e-invoices use; `others` come from tax services.
 const SPELLINGS = {
     pcs: {
         codes: 'H87 C62 EA PCE NAR NMP NPR PR SET XPP XUN XPK XPA XBO XBG XSA XRO XCA XCX XJR XTU XBA XKG XBJ',
@@ -24,6 +24,7 @@ const SPELLINGS = {
             sacco fusto`,
         nl: 'stuk stuks stks fles flessen blik zak zakken rol pak pakken emmer',
         pl: 'szt sztuka sztuki sztuk op opak opakowanie kpl komplet butelka but rolka para worek puszka',
+        others: 'kom komad ком ks copë',
     },
     case: {
         codes: 'XBX XCT XCS XCR XPU BX CT CS CR',
@@ -36,6 +37,7 @@ const SPELLINGS = {
         it: 'cartone cartoni collo colli cassa casse scatola scatole',
         nl: 'doos dozen krat kratten omdoos',
         pl: 'kartony kartonów skrzynka skrzynki zgrzewka zgrzewki zgrz',
+        others: 'kut kutija kuti',
     },
     kg: {
         codes: 'KGM',
@@ -47,6 +49,7 @@ const SPELLINGS = {
         pt: 'quilo quilos quilograma quilogramas',
         it: 'chilo chili chilogrammo chilogrammi',
         pl: 'kilogramy kilogramów',
+        others: 'кг',
     },
     l: {
         codes: 'LTR',
@@ -55,6 +58,7 @@ const SPELLINGS = {
         es: 'litro litros',
         it: 'litri',
         pl: 'litr litry litrów',
+        others: 'litar litër л',
     },
 };
 
