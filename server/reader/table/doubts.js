@@ -1,0 +1,93 @@
+import { sum } from './lists.js';
+
+// OCR scores below which a field is doubted, where nothing else vouches for it.
+const LEAST_SCORE = { code: 0.9, count: 0.9, name: 0.75 };
+
+const meanScore = (tokens) =>
+    sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);
+
+// Each check has the confidence that is left when it applies, and what the receiver is told.
+const CHECKS = [
+    {
+        applies: (item, table) => item.evidence === 'assumed' && !(table.isRoll && table.addsUp),
+        confidence: 0.4,
+        doubt: () => 'No quantity was found, so 1 is assumed.',
+    },
+    {
+        applies: (item, table) => item.evidence === 'implied' && (item.count.token || !table.addsUp),
+        confidence: 0.65,
+        doubt: () => 'The quantity was worked out from the price and the amount.',
+    },
+    {
+        applies: (item, table) =>
+            item.evidence === 'contradicted' &&
+            (item.row.isOcr || !table.isCountHeaded || table.isMostlyProven),
+        confidence: 0.55,
+        doubt: () => 'Quantity times price does not give the amount.',
+    },
+    {
+        applies: ({ evidence, count }) =>
+            evidence === 'printed' && (count.token.isRepaired || count.token.confidence < LEAST_SCORE.count),
+        confidence: 0.6,
+        doubt: () => 'The quantity was hard to read.',
+    },
+    {
+        applies: (item, table) =>
+            item.evidence === 'printed' && item.amount === undefined && table.isMostlyProven,
+        confidence: 0.7,
+        doubt: () => 'This line has no amount. It may be free, or part of another line.',
+    },
+    {
+        applies: ({ evidence, count }) => evidence !== 'proven' && count.guessed,
+        confidence: 0.6,
+        doubt: ({ count }) => `The quantity could also mean ${count.otherwise.value}.`,
+    },
+    {
+        applies: (item) => item.measure === 'other' && !Number.isInteger(item.quantity),
+        confidence: 0.75,
+        doubt: (item) => `The invoice counts this in "${item.unit}". Check the unit.`,
+    },
+    {
+        applies: (item) =>
+            !Number.isInteger(item.quantity) &&
+            !['kg', 'l', 'other'].includes(item.measure) &&
+            item.evidence !== 'proven',
+        confidence: 0.7,
+        doubt: () => 'The quantity is not a whole number, so it is taken as kg.',
+    },
+    {
+        applies: (item) => item.hasBadBarcode && item.row.isOcr,
+        confidence: 0.6,
+        doubt: () => 'The barcode could not be read.',
+    },
+    {
+        applies: (item) => item.codeConfidence < LEAST_SCORE.code,
+        confidence: 0.7,
+        doubt: () => 'The code was hard to read.',
+    },
+    {
+        applies: (item, table) => !item.code && !item.barcode && table.isMostlyCoded,
+        confidence: 0.7,
+        doubt: () => 'No code was found, though other lines have one.',
+    },
+    {
+        applies: (item) => !item.description,
+        confidence: 0.4,
+        doubt: () => 'No description was found.',
+    },
+    {
+        applies: (item) => item.description && meanScore(item.nameTokens) < LEAST_SCORE.name,
+        confidence: 0.7,
+        doubt: () => 'The description was hard to read.',
+    },
+];
+
+/** How far an item can be trusted, and each reason for doubt in a sentence for the receiver. */
+export function judge(item, table) {
+    const failed = CHECKS.filter((check) => check.applies(item, table));
+    const earned = 0.85 + (item.evidence === 'proven' ? 0.1 : 0) + (table.addsUp ? 0.04 : 0);
+    return {
+        confidence: Number(Math.min(earned, ...failed.map((check) => check.confidence)).toFixed(2)),
+        doubts: failed.map((check) => check.doubt(item)),
+    };
+}

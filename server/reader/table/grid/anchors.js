@@ -1,0 +1,94 @@
+import { chargeNamed } from '../items/notGoods.js';
+import { countOf, shareOf } from '../lists.js';
+import { openingOf } from '../page/rows.js';
+import { lettersIn, textOf } from '../page/tokens.js';
+import { countsIn, provenCount } from './count.js';
+
+// The share of the usual columns that a row must fill: within the table, and after something has ended it.
+const LEAST_FILL = 0.55;
+const LEAST_FILL_TO_REOPEN = 0.85;
+const MOST_WORDS_IN_A_SUM_LABEL = 2;
+
+const wordsOf = (tokens) => tokens.filter((token) => token.kind === 'word');
+
+/** Whether a row has a code, barcode or position of its own. */
+export function isIdentified({ cells }, { code, barcode, position }) {
+    const isIdentifier = (cell, column) =>
+        cell?.length > 0 &&
+        cell.length <= 3 &&
+        (/\d/.test(textOf(cell)) || column.holdsWords) &&
+        !openingOf(cell);
+    return [code, barcode, position].some((column) => isIdentifier(cells.get(column), column));
+}
+
+/** Whether a row's text starts where that of items does. The parts of a bundle are set in from it. */
+function isFlush({ row, cells }, { names }) {
+    const first = cells.get(names[0])?.[0];
+    return (
+        Boolean(first) &&
+        first.kind !== 'mark' &&
+        Math.abs(first.left - names[0].start) < row.characterWidth * (row.isOcr ? 2 : 0.5)
+    );
+}
+
+function isItem(entry, layout, isOpen) {
+    const { row, cells, numbers } = entry;
+    const { usual, price, amount } = layout;
+    if (row.isHeading) return false;
+    const identified = isIdentified(entry, layout);
+    const isAside = !identified && (row.sumKind || openingOf(row.tokens) === 'note');
+    if (provenCount(numbers, layout))
+        return !(row.sumKind && !identified && wordsOf(row.tokens).length <= MOST_WORDS_IN_A_SUM_LABEL);
+    if (isAside) return false;
+
+    const fill = shareOf(usual, (column) =>
+        column.holdsFigures && column !== layout.code ? numbers.has(column) : cells.get(column).length,
+    );
+    const strayWords = countOf(
+        usual,
+        (column) => column.holdsFigures && !numbers.has(column) && lettersIn(cells.get(column)) > 3,
+    );
+    const isCounted = countsIn(numbers, layout).length > 0;
+    const hasMoney = numbers.has(price) || numbers.has(amount);
+    const isNamed = identified || lettersIn(row.tokens) > 2;
+    if (!isOpen || row.sumKind)
+        return (
+            isCounted &&
+            fill >= LEAST_FILL_TO_REOPEN &&
+            !strayWords &&
+            (identified || (!layout.hasIdentifiers && isFlush(entry, layout)))
+        );
+    if (strayWords > (identified && isCounted ? 2 : 0)) return false;
+    if (!isCounted) {
+        if (!layout.quantity) return hasMoney && isNamed;
+        return layout.hasIdentifiers
+            ? identified &&
+                  (hasMoney || (row.isOcr && fill >= LEAST_FILL && isFlush(entry, layout))) &&
+                  fill >= 0.4
+            : isNamed && numbers.has(price) && numbers.has(amount);
+    }
+    if (!hasMoney && (usual.includes(price) || usual.includes(amount))) {
+        return (
+            numbers.has(layout.position) ||
+            (!layout.position && isFlush(entry, layout) && (identified || !layout.hasIdentifiers))
+        );
+    }
+    return (fill >= LEAST_FILL || identified) && (isNamed || !layout.isNamedInRow);
+}
+
+/**
+ * Marks each entry that is the main row of an item (`isItem`), and each that only adds a sum to the invoice,
+ * such as freight or a discount on the line above (`isExtra`).
+ */
+export function markItems(entries, layout, startsOpen) {
+    let isOpen = startsOpen;
+    entries.forEach((entry, at) => {
+        const { row, numbers } = entry;
+        if (at > 0 && row.page !== entries[at - 1].row.page) isOpen = false;
+        entry.isItem = isItem(entry, layout, isOpen);
+        if (entry.isItem) isOpen = true;
+        else if (row.endsItems) isOpen = false;
+        entry.isExtra = isOpen && !entry.isItem && numbers.has(layout.amount) && lettersIn(row.tokens) > 2;
+        entry.isCharge = entry.isExtra && Boolean(chargeNamed(textOf(wordsOf(row.tokens))));
+    });
+}

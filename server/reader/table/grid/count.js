@@ -1,0 +1,140 @@
+import { COUNT_ROLES } from '../headings/roles.js';
+import { best } from '../lists.js';
+import { overlap } from '../page/geometry.js';
+import { readOtherwise } from '../page/numbers.js';
+import { likelyMeasureOf } from '../vocabulary/measures.js';
+import { explainRow } from './figures.js';
+
+const MEASURE_BY_ROLE = { cases: 'case', pieces: 'pcs', weight: 'kg' };
+const DIRECT_FORMS = ['plain', 'adjusted'];
+
+const isPackSize = (value) => Number.isInteger(value) && value >= 2;
+
+/** The numbers of a row that may be its quantity, the likeliest first. */
+export function countsIn(numbers, { quantity, price, amount }) {
+    const others = [...numbers.values()].filter(
+        ({ column, role }) => COUNT_ROLES.includes(role) && ![quantity, price, amount].includes(column),
+    );
+    return [
+        numbers.get(quantity) ?? [],
+        others.sort((a, b) => COUNT_ROLES.indexOf(a.role) - COUNT_ROLES.indexOf(b.role)),
+    ].flat();
+}
+
+/** The count that the row's price and amount bear out best, with how they do. */
+export function provenCount(numbers, layout) {
+    const counts = countsIn(numbers, layout);
+    const readings = [...counts, ...counts.filter((count) => count.otherwise).map(readOtherwise)];
+    const options = readings
+        .map((count) => ({ count, ...explainRow(numbers, count, layout) }))
+        .filter(({ form }) => form && form !== 'free');
+    const isPerThousand =
+        layout.price?.meanings.includes('thousand') ||
+        [...numbers.values()].some(({ value, column }) => value === 1000 && column !== layout.quantity);
+    return best(options, ({ count, proof, form }) =>
+        count === counts[0]
+            ? proof + (form === 'based' && !isPerThousand ? 0 : 0.12)
+            : DIRECT_FORMS.includes(form) || count.column === counts[0].column
+              ? proof - (isPerThousand ? 0.3 : 0)
+              : -Infinity,
+    );
+}
+
+/** The quantity that price and amount imply, if it is a round one. */
+function impliedCount(numbers, layout, decimals) {
+    const [price, amount] = [numbers.get(layout.price), numbers.get(layout.amount)];
+    if (!price?.value || !amount?.value) return undefined;
+    const discounts = [...numbers.values()].filter(({ role, value }) => role === 'discount' && value);
+    const pack = layout.isPricedByPiece
+        ? ([...numbers.values()].find(({ role }) => role === 'pack')?.value ?? 1)
+        : 1;
+    const fulls = [
+        ...discounts.flatMap(({ value }) => [amount.value / (1 - value / 100), amount.value + value]),
+        amount.value,
+    ];
+    return fulls
+        .map((full) => ({
+            value: Number((full / price.value / pack).toFixed(decimals)),
+            column: layout.quantity,
+            role: layout.quantity?.role,
+        }))
+        .find(
+            (count) =>
+                count.value > 0 &&
+                [...DIRECT_FORMS, 'packed'].includes(explainRow(numbers, count, layout)?.form),
+        );
+}
+
+/** The unit as printed: glued to the count, beside it, or in the nearest column of units. */
+function printedUnit({ row, cells }, count, layout) {
+    if (count.unit) return count.unit;
+    const next = count.token && row.tokens.find((token) => token.left > count.token.left);
+    if (
+        next?.kind === 'unit' &&
+        (next.tight || !layout.names.some((column) => cells.get(column).includes(next)))
+    )
+        return next.text;
+    if (count.column !== layout.quantity || count.role === 'weight') return undefined;
+    const column = best(
+        layout.columns.filter((one) => one.role === 'unit'),
+        (one) => overlap(one, count.column ?? one),
+    );
+    return cells.get(column)?.findLast((token) => token.kind === 'unit' || token.kind === 'word')?.text;
+}
+
+function measureAndPack(entry, { count, pack }, layout) {
+    const unit = printedUnit(entry, count, layout);
+    const measure =
+        (unit && likelyMeasureOf(unit)) ??
+        MEASURE_BY_ROLE[count.role] ??
+        (count.column?.meanings.includes('weight') ? 'kg' : undefined);
+    const valueOf = (...roles) =>
+        [...entry.numbers.values()].find(
+            ({ role, column }) => roles.includes(role) && column !== count.column,
+        )?.value;
+    if (pack && pack.role !== 'weight' && isPackSize(pack.value))
+        return { unit, measure: 'case', packSize: pack.value };
+    const ratio =
+        measure === 'case' ? valueOf('pieces', 'quantity') / count.value : count.value / valueOf('cases');
+    return { unit, measure, packSize: [valueOf('pack'), ratio].find(isPackSize) };
+}
+
+function chooseCount({ row, numbers }, layout) {
+    const proven = provenCount(numbers, layout);
+    if (proven) return { ...proven, evidence: 'proven' };
+    const counts = countsIn(numbers, layout);
+    const [printed] = counts;
+    const isCharged = numbers.get(layout.amount)?.value > 0;
+    if (printed?.role === 'ordered' && printed.column !== layout.quantity && !isCharged) {
+        return { count: { ...printed, value: 0 }, evidence: 'printed' };
+    }
+    const isChecked = isCharged && numbers.has(layout.price);
+    if (printed && !(row.isOcr && isChecked))
+        return { count: printed, evidence: isChecked ? 'contradicted' : 'printed' };
+    const implied =
+        impliedCount(numbers, layout, 0) ?? (printed ? undefined : impliedCount(numbers, layout, 3));
+    if (implied) return { count: { ...printed, ...implied }, evidence: 'implied' };
+    return printed
+        ? { count: printed, evidence: 'contradicted' }
+        : { count: { value: 1 }, evidence: 'assumed' };
+}
+
+/**
+ * How much an item row bills. `evidence` says how that is known: `proven` by the arithmetic, `printed` with
+ * nothing to check it against, `contradicted` by the arithmetic, `implied` by it alone, or `assumed`.
+ */
+export function readCount(entry, layout) {
+    const choice = chooseCount(entry, layout);
+    const { count, evidence } = choice;
+    const amount = entry.numbers.get(layout.amount);
+    return {
+        quantity: count.negative ? -count.value : count.value,
+        ordered: [...entry.numbers.values()].find(
+            ({ role, value }) => ['ordered', 'outstanding'].includes(role) && value,
+        )?.value,
+        amount: amount && (amount.negative ? -amount.value : amount.value),
+        count,
+        evidence,
+        ...measureAndPack(entry, choice, layout),
+    };
+}

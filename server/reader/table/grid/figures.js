@@ -1,0 +1,158 @@
+import { explainAmount } from '../arithmetic.js';
+import { COUNT_ROLES } from '../headings/roles.js';
+import { best, sample, shareOf, sum } from '../lists.js';
+import { readOtherwise } from '../page/numbers.js';
+import { figureIn } from './contents.js';
+
+const MOST_ROWS_TRIED = 16;
+const MOST_COLUMNS_TRIED = 14;
+const ARITHMETIC_WEIGHT = 6;
+const LEAST_PROOF = 0.25;
+// One times a price proves little about which column holds the one.
+const PROOF_OF_ONE = 0.75;
+
+// What a heading says for or against a column's being the quantity, the price or the amount.
+// A role that is not listed rules the column out.
+const HEADING_SUPPORT = {
+    quantity: {
+        shipped: 2.6,
+        quantity: 2.2,
+        pieces: 1.8,
+        cases: 1.6,
+        ordered: 1.2,
+        weight: 0.6,
+        undefined: 0,
+        number: 0,
+        pack: -0.5,
+        item: -0.5,
+        amount: -2.5,
+        position: -2.5,
+        price: -3,
+    },
+    price: { price: 1, undefined: 0, amount: -0.3, pieces: -1, tax: -1.5, weight: -1.5, quantity: -3 },
+    amount: { amount: 1, undefined: 0, price: -0.3, tax: -1.2, discount: -1.5 },
+};
+const ADJUSTER_ROLES = ['discount', 'tax', 'amount', 'price', undefined];
+const PACK_ROLES = ['pack', 'pieces', 'cases', 'quantity', 'weight', undefined];
+
+/** The number in each of a row's cells that holds one, by column. */
+export function numbersOf(cells, isOcr) {
+    const numbers = new Map();
+    for (const [column, cell] of cells) {
+        const token = (column.holdsFigures || column.isEmpty) && figureIn(cell, isOcr && column.holdsFigures);
+        if (token) numbers.set(column, { ...token.number, token, column, role: column.role });
+    }
+    return numbers;
+}
+
+/** Explains a row's amount with `count` as its quantity; see `explainAmount`. */
+export function explainRow(numbers, count, { price, amount }) {
+    if (!numbers.has(price) || !numbers.has(amount)) return null;
+    const others = [...numbers.values()].filter(
+        ({ column }) => ![count.column, price, amount].includes(column),
+    );
+    return explainAmount(count.value, numbers.get(price), numbers.get(amount), {
+        adjusters: others.filter(({ role }) => ADJUSTER_ROLES.includes(role)),
+        packs: others.filter(
+            ({ role, percent, value }) =>
+                PACK_ROLES.includes(role) && !percent && (role || Number.isInteger(value)),
+        ),
+    });
+}
+
+function proofOf(rows, figures) {
+    return (
+        sum(rows, (numbers) => {
+            const count = numbers.get(figures.quantity);
+            if (!count) return 0;
+            const proofs = [count, ...(count.otherwise ? [readOtherwise(count)] : [])].map(
+                (one) => explainRow(numbers, one, figures)?.proof ?? 0,
+            );
+            return Math.max(...proofs) * (count.value === 1 ? PROOF_OF_ONE : 1);
+        }) / rows.length
+    );
+}
+
+/** How much a column's cells look like counts and unlike money, from about -1 to 1. */
+function countLikeness(column, columns, rows) {
+    const numbers = rows.flatMap((row) => row.get(column) ?? []);
+    const at = columns.indexOf(column);
+    const besideUnit = columns[at + 1]?.role === 'unit' ? 0.3 : columns[at - 1]?.role === 'unit' ? 0.2 : 0;
+    return (
+        besideUnit +
+        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
+        0.3 * shareOf(numbers, (number) => number.decimals !== 2) -
+        2 * shareOf(numbers, (number) => number.money || number.percent)
+    );
+}
+
+function byArithmetic(columns, rows) {
+    const numeric = columns.filter((column) => column.holdsFigures).slice(-MOST_COLUMNS_TRIED);
+    const [quantities, prices, amounts] = Object.values(HEADING_SUPPORT).map((support) =>
+        numeric.filter((column) => column.role in support),
+    );
+    const options = quantities.flatMap((quantity) => {
+        const likeness = countLikeness(quantity, columns, rows);
+        return prices.flatMap((price) =>
+            amounts
+                .filter(
+                    (amount) =>
+                        new Set([quantity, price, amount]).size === 3 &&
+                        amount.left > price.left &&
+                        (amount.left > quantity.left || amount.role),
+                )
+                .map((amount) => {
+                    const figures = { quantity, price, amount };
+                    const proof = proofOf(rows, figures);
+                    const support = sum(
+                        Object.entries(figures),
+                        ([name, column]) => HEADING_SUPPORT[name][column.role],
+                    );
+                    return {
+                        figures,
+                        proof,
+                        score:
+                            ARITHMETIC_WEIGHT * proof +
+                            support +
+                            likeness +
+                            (quantity.left < price.left ? 0.2 : 0),
+                    };
+                }),
+        );
+    });
+    return best(
+        options.filter(({ proof }) => proof >= LEAST_PROOF),
+        ({ score }) => score,
+    );
+}
+
+function byHeadings(columns, rows) {
+    const filled = (column) => shareOf(rows, (numbers) => numbers.has(column));
+    const support = (column) =>
+        HEADING_SUPPORT.quantity[column.role] * filled(column) + countLikeness(column, columns, rows);
+    const quantity = best(
+        columns.filter((column) => column.holdsFigures && COUNT_ROLES.includes(column.role)),
+        support,
+    );
+    const [price, amount] = ['price', 'amount'].map((role) =>
+        best(
+            columns.filter((column) => column.role === role),
+            filled,
+        ),
+    );
+    return {
+        figures: { quantity, price, amount },
+        score: quantity ? support(quantity) + (price ? 1 : 0) + (amount ? 1 : 0) : -Infinity,
+    };
+}
+
+/**
+ * Picks the columns of quantity, price and amount: the three for which the arithmetic works best, given what
+ * their headings say, or by headings alone in a table with no arithmetic. Any of them may be undefined.
+ */
+export function chooseFigureColumns(columns, seedNumbers) {
+    const rows = sample(seedNumbers, MOST_ROWS_TRIED);
+    const headed = byHeadings(columns, rows);
+    const worked = byArithmetic(columns, rows);
+    return worked?.score > headed.score ? worked.figures : headed.figures;
+}

@@ -1,0 +1,83 @@
+import { gtinIn } from '../items/codes.js';
+import { splitRuns } from '../lists.js';
+import { boxAround, overlap, widthOf } from '../page/geometry.js';
+import { lettersIn, phrasesOf, textOf } from '../page/tokens.js';
+
+/** The tokens of a row that are part of an item's name. */
+export function nameIn({ row, cells, isItem }, { names, code, columns }) {
+    const inColumns = names.flatMap((column) => cells.get(column));
+    if (isItem) return inColumns;
+    if (!names.length)
+        return phrasesOf(row.tokens)
+            .filter((phrase) => lettersIn(phrase) > 2)
+            .flat();
+    const startsName = (token) => Math.abs(token.left - names[0].start) < row.characterWidth / 2;
+    const phrases = splitRuns(
+        row.tokens,
+        (token, before) => !token.tight || (startsName(token) && before.kind !== 'word'),
+    );
+    const isName = (phrase) => {
+        if (phrase.some((token) => inColumns.includes(token))) return true;
+        // A row of its own under the figures may start anywhere, unless it is the wrapped cell of another column.
+        const home = columns.find((column) => cells.get(column).includes(phrase[0]));
+        return (
+            names[0].isEmpty &&
+            lettersIn(phrase) > 2 &&
+            (home === code || home.holdsFigures || overlap(home, boxAround(phrase)) <= 0)
+        );
+    };
+    return phrases.filter(isName).flat();
+}
+
+/** Whether the second line of a cell is the rest of a code that did not fit on the first. */
+function continuesCode(first, second, column, { columns }) {
+    if (
+        second?.length !== 1 ||
+        gtinIn(second[0].text) ||
+        gtinIn(textOf(first)) ||
+        /[(:]/.test(textOf([...first, ...second]))
+    )
+        return false;
+    if (/[-_/]$/.test(first.at(-1).text)) return true;
+    const characterWidth = widthOf(second[0]) / second[0].text.length;
+    const room = (columns[columns.indexOf(column) + 1]?.left ?? Infinity) - first.at(-1).right;
+    return (
+        room < 3 * characterWidth &&
+        second[0].text.length < textOf(first).length &&
+        !/\p{Ll}/u.test(second[0].text) &&
+        !column.meanings.some((meaning) => ['buyer', 'aside', 'barcode', 'taxCode'].includes(meaning))
+    );
+}
+
+/** Sorts the text of an item's rows into what `readIdentities` takes. */
+export function partsOf(entries, layout) {
+    const { code, barcode } = layout;
+    const linesIn = (column) =>
+        entries
+            .map((entry) =>
+                (entry.cells.get(column) ?? []).filter(
+                    (token) => !entry.name.includes(token) && !entry.isNote,
+                ),
+            )
+            .filter((line) => line.length);
+    const codeLines = linesIn(code);
+    if (continuesCode(codeLines[0], codeLines[1], code, layout)) {
+        const [first, [rest]] = codeLines;
+        codeLines.splice(0, 2, [
+            ...first.slice(0, -1),
+            { ...first.at(-1), text: first.at(-1).text + rest.text },
+        ]);
+    }
+    return {
+        nameLines: entries.filter((entry) => !entry.isNote && entry.name.length).map((entry) => entry.name),
+        codeLines,
+        barcodeCell: linesIn(barcode).flat(),
+        runs: [
+            linesIn(code).flat(),
+            ...entries.map((entry) => (entry.isItem ? entry.name : entry.row.tokens)),
+            ...entries
+                .filter((entry) => entry.isItem)
+                .flatMap((entry) => entry.row.tokens.map((token) => [token])),
+        ],
+    };
+}

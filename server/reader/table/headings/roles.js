@@ -1,0 +1,87 @@
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
+import { spell } from '../vocabulary/lexicon.js';
+
+const MOST_WORDS_IN_A_TERM = 4;
+
+/** The roles of columns that say how much arrived, the most telling first. */
+export const COUNT_ROLES = ['shipped', 'quantity', 'pieces', 'cases', 'ordered', 'weight'];
+export const MONEY_ROLES = ['price', 'amount'];
+export const NAME_ROLES = ['description', 'item', 'code', 'supplierCode', 'barcode'];
+export const FIGURE_ROLES = [...COUNT_ROLES, ...MONEY_ROLES, 'outstanding', 'free', 'discount', 'tax'];
+
+// The first rule whose meanings a heading all has gives its role. `a|b` asks for either.
+const RULES = [
+    ['taxCode', 'taxCode'],
+    ['barcode', 'barcode'],
+    ['discount', 'description amount'],
+    ['description', 'description'],
+    ['tax', 'tax code'],
+    ['price', 'price discount qualifier'],
+    ['amount', 'amount|total discount qualifier'],
+    ['discount', 'discount'],
+    ['price', 'price|amount each|unit'],
+    ['amount', 'price amount|total'],
+    ['price', 'price'],
+    ['outstanding', 'outstanding'],
+    ['aside', 'aside'],
+    ['free', 'free'],
+    ['shipped', 'shipped'],
+    ['aside', 'ordered number|code'],
+    ['ordered', 'ordered'],
+    ['pack', 'pieces|unit|pack|each cases'],
+    ['pack', 'pieces|each pack'],
+    ['cases', 'cases'],
+    ['quantity', 'quantity'],
+    ['weight', 'weight'],
+    ['pieces', 'pieces'],
+    ['pack', 'pack'],
+    ['amount', 'amount|total tax qualifier'],
+    ['tax', 'tax'],
+    ['amount', 'amount|total'],
+    ['unit', 'unit'],
+    ['buyerCode', 'buyer'],
+    ['supplierCode', 'supplier code|item|number'],
+    ['code', 'code'],
+    ['position', 'position'],
+    ['code', 'item number'],
+    ['item', 'item'],
+    ['number', 'number'],
+    ['price', 'each'],
+].map(([role, needs]) => ({ role, needs: needs.split(' ').map((options) => options.split('|')) }));
+
+export const roleOf = (meanings) =>
+    RULES.find(({ needs }) => needs.every((options) => options.some((one) => meanings.includes(one))))?.role;
+
+function meaningsOfWord({ text, spelling }) {
+    const whole = HEADING_WORDS.guess(spelling);
+    if (whole.length || /\d{2}/.test(text)) return whole;
+    const parts = text
+        .split(/[^\p{L}\p{N}]+/u)
+        .map(spell)
+        .filter((part) => part.length > 1 && part !== spelling);
+    return parts.flatMap((part) => HEADING_WORDS.guess(part));
+}
+
+/** Groups a phrase's tokens into terms, each with its meanings; those of an unknown word are empty. */
+export function termsOf(tokens) {
+    const terms = [];
+    for (let at = 0; at < tokens.length; at += terms.at(-1).tokens.length) {
+        let term;
+        for (
+            let length = Math.min(MOST_WORDS_IN_A_TERM, tokens.length - at);
+            length > 1 && !term;
+            length -= 1
+        ) {
+            const run = tokens.slice(at, at + length);
+            const meaning =
+                run[0].spelling &&
+                run.at(-1).spelling &&
+                HEADING_WORDS.meaningOf(run.map((token) => token.spelling).join(''));
+            if (meaning) term = { tokens: run, meanings: [meaning] };
+        }
+        terms.push(term ?? { tokens: [tokens[at]], meanings: meaningsOfWord(tokens[at]) });
+    }
+    return terms;
+}
+
+export const meaningsIn = (terms) => terms.flatMap((term) => term.meanings);

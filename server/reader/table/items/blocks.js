@@ -1,0 +1,113 @@
+import { best, countOf, shareOf, takeWhile } from '../lists.js';
+
+// Distances between rows, in text heights.
+const WIDEST_PITCH = 2.3;
+const CLEARLY_WIDER = 0.15;
+
+const pitch = (a, b) => Math.abs(a.row.middle - b.row.middle) / Math.max(a.row.height, b.row.height);
+
+/** Those of `entries` that follow on from `start` with no break between them. */
+const chainFrom = (start, entries) =>
+    takeWhile(
+        entries,
+        (entry, at) =>
+            entry.row.page === start.row.page &&
+            !entry.row.endsItems &&
+            pitch(entry, entries[at - 1] ?? start) <= WIDEST_PITCH,
+    );
+
+/** The rows between two items, with those that the upper could claim (`down`) and the lower (`up`). */
+function findGaps(entries) {
+    const gaps = [{ between: [] }];
+    for (const entry of entries) {
+        if (entry.isItem) {
+            gaps.at(-1).lower = entry;
+            gaps.push({ upper: entry, between: [] });
+        } else gaps.at(-1).between.push(entry);
+    }
+    return gaps.map(({ upper, lower, between }) => {
+        const down = upper ? chainFrom(upper, between) : [];
+        const up = lower ? chainFrom(lower, between.toReversed()).reverse() : [];
+        return { upper, lower, between, down, up, isShared: down.length + up.length > between.length };
+    });
+}
+
+/** How many rows of a gap the lower item has if the widest space parts the two; undefined if spaces are even. */
+function aboveBySpace({ upper, lower, between, up, isShared }) {
+    if (!isShared) return up.length;
+    const chain = [upper, ...between, lower];
+    const pitches = chain
+        .slice(1)
+        .map((entry, at) => (entry.row.middle - chain[at].row.middle) / lower.row.height);
+    const widest = pitches.indexOf(Math.max(...pitches));
+    const margin = CLEARLY_WIDER * (lower.row.isOcr ? 2 : 1);
+    return pitches.every((other, at) => at === widest || other < pitches[widest] - margin)
+        ? between.length - widest
+        : undefined;
+}
+
+const reach = (item, entry) => (entry ? Math.abs(entry.row.middle - item.row.middle) / item.row.height : 0);
+
+/** For cells centred on their figures: each item reaches as far up as down, so the last settles all before it. */
+function aboveWhenCentred(gaps) {
+    const counts = [];
+    gaps.forEach((gap, at) => {
+        const { upper, between, isShared, up } = gap;
+        if (!isShared) return counts.push(up.length - up.findLastIndex((entry) => entry.isNote) - 1);
+        const upward = reach(upper, counts[at - 1] ? gaps[at - 1].between.at(-counts[at - 1]) : null);
+        const rest = between.filter((entry) => reach(upper, entry) > upward + 0.4);
+        return counts.push(aboveBySpace(gap) ?? rest.length);
+    });
+    return counts;
+}
+
+// The ways in which an item's rows can stand around its figures. Each gives, gap by gap, the rows above.
+const ARRANGEMENTS = [
+    { bias: 0.5, above: (gaps) => gaps.map(() => 0) },
+    { bias: 0, above: (gaps) => gaps.map(({ up }) => up.length) },
+    { bias: -0.1, above: (gaps) => gaps.map(({ up }) => Math.min(up.length, 1)) },
+    { bias: -0.2, above: aboveWhenCentred },
+];
+
+function toBlocks(gaps, counts) {
+    return gaps.slice(1).map(({ upper, between, down }, at) => ({
+        item: upper,
+        above: gaps[at].between.slice(gaps[at].between.length - counts[at]),
+        below: down.slice(0, between.length - counts[at + 1]),
+    }));
+}
+
+/** An arrangement is good if it cuts at wide spaces, strands no text, and gives each item a name and a code. */
+function merit(gaps, counts) {
+    const blocks = toBlocks(gaps, counts);
+    const has = (trait) =>
+        countOf(blocks, ({ item, above, below }) => [item, ...above, ...below].some((entry) => entry[trait]));
+    const cutsAtSpace = countOf(
+        gaps,
+        (gap, at) => gap.isShared && aboveBySpace(gap) === counts[at] && !gap.between.at(-1).isNote,
+    );
+    const stranded = countOf(gaps, ({ up, isShared }, at) => !isShared && up.at(-1 - counts[at])?.hasName);
+    const startsMidSentence = countOf(
+        blocks,
+        ({ item, above, below }) => [...above, item, ...below].find((entry) => entry.hasName)?.startsSmall,
+    );
+    const isNamedInRow = shareOf(blocks, ({ item }) => item.hasName) === 1;
+    return (
+        2 * has('hasName') +
+        has('isIdentified') +
+        cutsAtSpace -
+        stranded * (isNamedInRow ? 0.4 : 1) -
+        0.7 * startsMidSentence
+    );
+}
+
+/**
+ * Gives each item the wrapped rows that belong to it, whether they stand below its figures, above or around.
+ * @param {{row, isItem, hasName, startsSmall, isIdentified, isNote}[]} entries the rows of a table
+ * @returns {{item: object, above: object[], below: object[]}[]}
+ */
+export function findBlocks(entries) {
+    const gaps = findGaps(entries);
+    const options = ARRANGEMENTS.map(({ bias, above }) => ({ bias, counts: above(gaps) }));
+    return toBlocks(gaps, best(options, ({ bias, counts }) => bias + merit(gaps, counts)).counts);
+}

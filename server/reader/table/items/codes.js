@@ -1,0 +1,98 @@
+import { isGtin } from '@tallybay/rules';
+import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
+import { asDigits } from '../page/numbers.js';
+import { spell } from '../vocabulary/lexicon.js';
+
+const MOST_WORDS_IN_A_LABEL = 3;
+const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'taxCode', 'aside'];
+const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d)$/;
+const SIZE =
+    /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^\d+[.,]\d{1,2}$|^\d\/\d$/i;
+
+/** Whether a word could be an article code, as against a word, a size, a price or a date. */
+export const looksLikeCode = (text) =>
+    text.length >= 3 &&
+    /^[\p{L}\d][\p{L}\d._/+-]*$/u.test(text) &&
+    (/\d/.test(text) || /^\p{Lu}+([_-]\p{Lu}+)+$/u.test(text)) &&
+    !DATE.test(text) &&
+    !SIZE.test(text);
+
+export const withoutPunctuation = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '');
+
+/** The GTIN that a word spells, or null. Its check digit vouches for any letters read back as digits. */
+export function gtinIn(text) {
+    const digits = asDigits(withoutPunctuation(text)).replace(/[ -]/g, '');
+    return isGtin(digits) && Number(digits) > 0 ? digits : null;
+}
+
+/** Parts "SKU:123" and "Ref.123" into a label and a value. */
+function partLabel(token) {
+    const [, label, value] =
+        /^(\(?\p{L}[\p{L}.-]*(?:13)?[:#]|#|\p{L}{3,}\.)(.*\d.*)$/u.exec(token.text) ?? [];
+    if (!label) return token;
+    return [
+        { ...token, text: label, spelling: spell(label), whole: token },
+        { ...token, text: value, tight: true, whole: token },
+    ];
+}
+
+function labelBefore(tokens, at) {
+    for (let length = Math.min(MOST_WORDS_IN_A_LABEL, at); length > 0; length -= 1) {
+        const label = tokens.slice(at - length, at);
+        const terms = termsOf(label.filter((token) => token.spelling));
+        const isKnown =
+            label[0].spelling &&
+            terms.every((term) => term.meanings.length) &&
+            LABEL_ROLES.concat('number').includes(
+                roleOf(terms[0].meanings) ?? (terms[0].meanings[0] === 'supplier' && 'code'),
+            );
+        const role = isKnown && roleOf(meaningsIn(terms));
+        if (LABEL_ROLES.includes(role) && (role !== 'item' || /[:.]$/.test(label.at(-1).text)))
+            return { role, label };
+    }
+    return null;
+}
+
+/**
+ * Finds the values that carry their own label, as in "Art.-Nr. 4711" or "EAN: 9520000000004".
+ * @returns {{role: string, value: object, tokens: object[]}[]}
+ */
+export function labelledValues(run) {
+    const tokens = run.flatMap(partLabel);
+    return tokens.flatMap((token, at) => {
+        const text = withoutPunctuation(token.text);
+        const isValue =
+            at > 0 &&
+            (looksLikeCode(text) ||
+                (text && tokens[at - 1].text.endsWith(':') && text === text.toUpperCase()));
+        const found = isValue && labelBefore(tokens, at);
+        return found
+            ? {
+                  role: found.role,
+                  value: { ...token, text },
+                  tokens: [...found.label, token].map((one) => one.whole ?? one),
+              }
+            : [];
+    });
+}
+
+/**
+ * Finds a code that stands in a name with no label: before it, on a row of its own, or in brackets after it.
+ * `isMarked` says that brackets or a row of its own set it apart; a bare first word may be part of the name.
+ */
+export function codeWithin(lines) {
+    const found = (token, isMarked) => ({
+        value: { ...token, text: withoutPunctuation(token.text) },
+        tokens: [token],
+        isMarked,
+    });
+    const all = lines.flat();
+    if (all.length < 2) return null;
+    const [first] = all;
+    if (/^(\[.+\]|\*.*\d.*\*)$/.test(first.text)) return found(first, true);
+    const isCode = ({ text }) => looksLikeCode(withoutPunctuation(text));
+    if (isCode(first)) return found(first, lines[0].length === 1);
+    const alone = lines.find((line) => line.length === 1 && isCode(line[0]) && line[0].text.length > 4);
+    const bracketed = all.findLast((token) => /^[[(].{4,}[\])]$/.test(token.text) && isCode(token));
+    return (alone ?? bracketed) ? found(alone?.[0] ?? bracketed, false) : null;
+}

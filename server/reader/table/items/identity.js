@@ -1,0 +1,81 @@
+import { shareOf } from '../lists.js';
+import { openingOf } from '../page/rows.js';
+import { textOf } from '../page/tokens.js';
+import { codeWithin, gtinIn, labelledValues } from './codes.js';
+
+const LEAST_SHARE_WITH_CODES = 0.6;
+const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
+
+const asOne = (tokens) => ({
+    text: textOf(tokens),
+    confidence: Math.min(...tokens.map((token) => token.confidence)),
+});
+
+function findBarcode({ barcodeCell = [], runs }, labelled) {
+    const claimed = new Set(
+        labelled.filter(({ role }) => ['aside', 'taxCode'].includes(role)).flatMap(({ tokens }) => tokens),
+    );
+    const stated = [
+        ...barcodeCell,
+        ...(barcodeCell.length > 1 ? [asOne(barcodeCell)] : []),
+        ...labelled.filter(({ role }) => role === 'barcode').map(({ value }) => value),
+    ];
+    const bare = runs
+        .flat()
+        .filter(
+            (token) =>
+                !claimed.has(token) &&
+                token.text.length >= LEAST_DIGITS_OF_A_BARE_GTIN &&
+                gtinIn(token.text)?.length >= LEAST_DIGITS_OF_A_BARE_GTIN,
+        );
+    const token = [...stated, ...bare].find(({ text }) => gtinIn(text));
+    return {
+        token,
+        barcode: token ? gtinIn(token.text) : null,
+        hasBadBarcode: !token && stated.some(({ text }) => /\d{7}/.test(text)),
+    };
+}
+
+function readParts(parts) {
+    const labelled = parts.runs.flatMap(labelledValues);
+    const { token: barcodeToken, ...barcode } = findBarcode(parts, labelled);
+    const taken = new Set([
+        barcodeToken,
+        ...labelled.filter(({ role }) => role !== 'aside').flatMap(({ tokens }) => tokens),
+    ]);
+    const labelledAs = (...roles) => labelled.find(({ role }) => roles.includes(role))?.value;
+    const cell = (parts.codeLines ?? [])
+        .map((line) => line.filter((token) => !taken.has(token)))
+        .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
+    const code = (cell && asOne(cell)) ?? labelledAs('supplierCode') ?? labelledAs('code', 'item');
+    const lines = parts.nameLines
+        .filter((line, at) => at === 0 || openingOf(line) !== 'note')
+        .map((line, at) =>
+            line.filter((token) => token !== barcodeToken && (!taken.has(token) || (cell && at === 0))),
+        )
+        .filter((line) => line.some((token) => token.kind !== 'mark'));
+    return { ...barcode, code, lines, within: code ? null : codeWithin(lines) };
+}
+
+/**
+ * Reads the code, barcode and description of each item of a table. A bare code at the start of a name counts
+ * only if most items have one.
+ * @param {{nameLines: object[][], runs: object[][], codeLines?: object[][], barcodeCell?: object[]}[]} items
+ *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
+ */
+export function readIdentities(items) {
+    const read = items.map(readParts);
+    const codesAreUsual = shareOf(read, ({ within }) => within) >= LEAST_SHARE_WITH_CODES;
+    return read.map(({ code: stated, within, lines, ...barcode }) => {
+        const inner = within && (within.isMarked || codesAreUsual) ? within : null;
+        const code = stated ?? inner?.value;
+        const nameTokens = lines.flat().filter((token) => !inner?.tokens.includes(token));
+        return {
+            ...barcode,
+            code: code?.text ?? '',
+            codeConfidence: code?.confidence ?? 1,
+            description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,\s]+$/g, ''),
+            nameTokens,
+        };
+    });
+}

@@ -1,0 +1,42 @@
+import {
+    CHARGE_ENDINGS,
+    CHARGE_FILLERS,
+    CHARGE_NAMES,
+    CHARGE_OPENINGS,
+    INCLUSIONS,
+} from '../vocabulary/chargeWords.js';
+import { spell } from '../vocabulary/lexicon.js';
+
+const MOST_WORDS_IN_A_CHARGE = 4;
+
+/** The kind of charge that a description names, if any. In doubt it names none: goods must not go missing. */
+export function chargeNamed(description) {
+    const words = description
+        .split(/[\s/,:()]+/)
+        .map(spell)
+        .filter((word) => word && !/\d/.test(word));
+    for (let length = MOST_WORDS_IN_A_CHARGE; length > 0; length -= 1) {
+        const opening = CHARGE_OPENINGS.meaningOf(words.slice(0, length).join(''));
+        if (opening) return opening;
+    }
+    const telling = words.filter((word) => !CHARGE_FILLERS.has(word));
+    const name = CHARGE_NAMES.meaningOf(
+        telling.every((word) => CHARGE_NAMES.meaningOf(word)) ? telling[0] : telling.join(''),
+    );
+    const mayEndInCharge =
+        words.length <= MOST_WORDS_IN_A_CHARGE && !words.some((word) => INCLUSIONS.has(word));
+    return name ?? (mayEndInCharge ? CHARGE_ENDINGS.meaningOf(words.at(-1)) : undefined);
+}
+
+/**
+ * Why an invoice row is nothing to receive, or null if it is goods.
+ * @returns {'freight' | 'deposit' | 'discount' | 'fee' | 'not-shipped' | 'return' | null}
+ */
+export function reasonToLeaveOut({ description, quantity, amount }) {
+    const charge = chargeNamed(description);
+    if (charge) return charge;
+    if (quantity === 0) return 'not-shipped';
+    if (quantity < 0) return 'return';
+    if (amount < 0) return quantity > 1 ? 'return' : 'discount';
+    return null;
+}

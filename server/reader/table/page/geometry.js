@@ -1,0 +1,18 @@
+export const centreOf = (box) => (box.left + box.right) / 2;
+export const middleOf = (box) => (box.top + box.bottom) / 2;
+export const widthOf = (box) => box.right - box.left;
+export const heightOf = (box) => box.bottom - box.top;
+
+/** How far two boxes overlap from left to right. A negative figure is the gap between them. */
+export const overlap = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
+export function boxAround(boxes) {
+    const around = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
+    for (const box of boxes) {
+        around.left = Math.min(around.left, box.left);
+        around.top = Math.min(around.top, box.top);
+        around.right = Math.max(around.right, box.right);
+        around.bottom = Math.max(around.bottom, box.bottom);
+    }
+    return around;
+}

@@ -1,0 +1,104 @@
+import { multiplies } from '../arithmetic.js';
+import { splitRuns, sum } from '../lists.js';
+import { spell } from '../vocabulary/lexicon.js';
+import { measureOf } from '../vocabulary/measures.js';
+import { boxAround, widthOf } from './geometry.js';
+import { isCurrency, parseNumber } from './numbers.js';
+
+// Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
+const WIDEST_SPACE = 1.35;
+const LEAST_DIGITS_OF_A_CODE = 7;
+
+export const textOf = (tokens) => tokens.map((token) => token.text).join(' ');
+
+/** The runs of tokens that only ordinary spaces separate. */
+export const phrasesOf = (tokens) => splitRuns(tokens, (token) => !token.tight);
+
+export const lettersIn = (tokens) =>
+    sum(tokens, (token) => (token.kind === 'word' ? token.spelling.length : 0));
+
+function kindOf(text, number) {
+    if (number) return /^\d+$/.test(text) && text.length >= LEAST_DIGITS_OF_A_CODE ? 'code' : 'number';
+    if (isCurrency(text) || !/[\p{L}\p{Nd}]/u.test(text)) return 'mark';
+    if (measureOf(text)) return 'unit';
+    return /\d/.test(text) && !/\p{Ll}{4}/u.test(text) ? 'code' : 'word';
+}
+
+function toToken({ text, left, top, right, bottom, confidence = 1 }, tight) {
+    const parsed = parseNumber(text);
+    // "1/3" and "12/500ml" are sizes; only a price has something to be "per".
+    const number = parsed?.per && !parsed.decimals && !parsed.money ? null : parsed;
+    return {
+        text,
+        left,
+        top,
+        right,
+        bottom,
+        confidence,
+        tight,
+        number,
+        kind: kindOf(text, number),
+        spelling: spell(text),
+    };
+}
+
+function join(first, second, between) {
+    const confidence = Math.min(first.confidence, second.confidence);
+    return toToken(
+        { ...boxAround([first, second]), text: first.text + between + second.text, confidence },
+        first.tight,
+    );
+}
+
+function joinWhere(tokens, belongTogether, between) {
+    const joined = [];
+    for (const token of tokens) {
+        const both =
+            token.tight && belongTogether(joined.at(-1), token) && join(joined.at(-1), token, between);
+        if (both?.number) joined[joined.length - 1] = both;
+        else joined.push(token);
+    }
+    return joined;
+}
+
+const splitAtThousands = (first, second) =>
+    /^[-−\p{Sc}]{0,2}[1-9]\d{0,2}( \d{3})*$/u.test(first.text) && /^\d{3}(?![\d\p{L}])/u.test(second.text);
+const splitAtMark = (first, second) =>
+    (first.number && second.text === '%') || (/^\d+[.,]$/.test(first.text) && /^\d\d$/.test(second.text));
+
+/** "3 301,50" is one number, unless the row's arithmetic works only when it is two. */
+function joinThousands(tokens) {
+    const joined = joinWhere(tokens, splitAtThousands, ' ');
+    return joined.length < tokens.length && !multiplies(joined) && multiplies(tokens, { plainly: true })
+        ? tokens
+        : joined;
+}
+
+/** Cuts a word at table rules and dot leaders, and around the "x" of "2x1.50". */
+function cutWord(word) {
+    const pieces = [
+        ...word.text
+            .replace(/\.{4,}|_{3,}|-{4,}|={3,}|[|¦│]/g, (run) => ' '.repeat(run.length))
+            .matchAll(/^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\S+/g),
+    ];
+    const at = (index) => word.left + (widthOf(word) * index) / word.text.length;
+    return pieces.map(({ 0: text, index }) => ({
+        ...word,
+        text,
+        left: at(index),
+        right: at(index + text.length),
+    }));
+}
+
+/**
+ * Turns a row's words, left to right, into tokens. Each has a `kind` (number, code, unit, word or mark), a
+ * `number` if it reads as one, and is `tight` if no more than a space parts it from the token before.
+ */
+export function tokenise(rowWords) {
+    const words = rowWords.flatMap(cutWord);
+    const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
+    const tokens = words.map((word, at) =>
+        toToken(word, at > 0 && word.left - words[at - 1].right < WIDEST_SPACE * characterWidth),
+    );
+    return { tokens: joinThousands(joinWhere(tokens, splitAtMark, '')), characterWidth };
+}

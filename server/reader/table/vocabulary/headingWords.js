@@ -1,0 +1,71 @@
+import { Lexicon } from './lexicon.js';
+
+// The words that column headings are made of, by meaning. Each list runs through English, Greek, German,
+// French, Spanish, Portuguese, Italian, Dutch and Polish. headings/roles.js says how meanings combine.
+export const HEADING_WORDS = new Lexicon({
+    quantity: `quantity quantities qty qnty qnt qtty quan qt oty count ποσότητα ποσότης ποσοτ ποσ ποστα menge mge
+        anzahl anz quantité quantités qté qtés nombre-de nb nbre nbr cantidad cant cdad ctd ctdad cantd quantitat
+        quantidade quant qtd qtde qtdade qde quantità qtà aantal aant hoeveelheid hoev ilość liczba`,
+    shipped: `shipped ship shp shpd delivered deliv dlvd supplied despatched dispatched sent invoiced billed picked
+        received παράδοση παραδοθείσα geliefert gelief liefermenge berechnet livré livrée livrés livrées liv
+        facturée expédiée servido servida servidas serv entregado entregada entregadas enviado enviada facturada
+        entregue fornecida faturada consegnata consegnato spedita evasa geleverd wydano wydana dostarczono`,
+    ordered: `ordered order ord ordr requested παραγγελία παραγγελθείσα bestellt bestell best commandé commandée
+        commandés cdée cde cmd pedido pedida pedidas solicitada encomendado encomendada ordinata ordinato besteld
+        zamówiono zamówiona`,
+    outstanding: `backorder backordered back-order back-ordered back-ord bo bko to-follow outstanding remaining
+        balance pending υπόλοιπο rückstand offen rest reliquat reste reste-à-livrer pendiente pdte pendente
+        residuo residua nalevering pozostało`,
+    free: 'free foc bonus δώρο gratis gratuit offert regalo omaggio',
+    pieces: `pieces pcs units eaches τεμάχια τεμ τμχ stück stk stck stückzahl einheiten pièces unités uvc unidades
+        uds unds piezas pzas unitats peças pezzi pz stuks eenheden sztuk szt`,
+    cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
+        kisten gebinde geb colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo
+        cartoni ct dozen doos kartony`,
+    pack: `pack packing packsize pk size inner συσκευασία συσκ inhalt inh vpe ve vke colisage pcb conditionnement
+        cond cdt uc uxc formato embalagem emb confezione conf imballo inhoud verpakking opakowanie opak`,
+    weight: `weight wt wgt kg kgs kilos kilo lbs βάρος κιλά gewicht poids peso waga masa litres litros`,
+    unit: `unit uom um measure μμ μονάδα μονάδας μονάδος μον μέτρησης μετρ einheit einh me eh unité uv unidad unid
+        und ud un uni udm medida unidade unità misura eenheid eenh jm miara miary jednostka`,
+    each: `each ea per unitary ανά einzel je pro unitaire par unitario unitaria unitário unitari por stuk jedn
+        jednostkowa za`,
+    price: `price prices rate cost up mrp rrp rsp sprice uprice τιμή preis epreis ep ek vk prix pu puht puttc tarif
+        precio preu prec pvp punit punitario tarifa costo preço pr prç prezzo prz prijs tarief cena`,
+    amount: `amount amt value extension extended ext extn αξία ποσό betrag wert entgelt gpreis gp montant mt mnt
+        valeur importe import imp monto valor vlr vl vr importo valore imponibile bedrag waarde wartość kwota`,
+    total: `total totals tot subtotal sum σύνολο συνολική συνολικό συν gesamt ges summe totale totaal subtotaal
+        razem suma`,
+    discount: `discount disc dis allowance έκπτωση έκπτωσης έκπτ rabatt rab nachlass remise rem rse descuento dto dtos
+        dcto dscto dte bonif desconto sconto sconti sc korting kort rabat upust`,
+    tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
+        impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu`,
+    taxCode: `hsn sac hs hts tariff commodity taric cpv zolltarif warennummer douane douanier arancel ncm sh cfop cst
+        csosn cest sat nomenclatura goederencode pkwiu pkwu pkob cn gtu sww`,
+    barcode: `barcode bar-code ean ean13 gtin upc isbn γραμμωτός strichcode gencod gencode code-barre code-barres
+        barres barras cbarras barre streepjescode kreskowy`,
+    description: `description descriptions descr descrip desc name particulars details title activity περιγραφή
+        ονομασία bezeichnung bez beschreibung benennung text leistung désignation libellé intitulé dénomination
+        nom descripción descripció concepto conceptos concepte detalle denominación nombre descrição designação
+        discriminação nome descrizione denominazione omschrijving beschrijving benaming naam nazwa opis`,
+    item: `item items product products prod article articles art goods material part model stock service services
+        είδος είδους ειδών προϊόν προϊόντος artikel produkt ware produit produits marchandise artículo artículos
+        producto productos mercancía modelo artigo produto produtos serviço serviços articolo articoli prodotto
+        merce beni towar towaru produktu usługi usługa asortyment`,
+    code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
+        referenz referenzen bestellnummer bestell-nr best-nr sachnummer référence código cód codi referencia
+        referência clave codice riferimento referentie kod indeks index symbol`,
+    number: `# no nr num number n nº αρ αριθμός nummer numéro número nro numer`,
+    position: `pos position line ln sl sr sno srno slno sn αα lfd ligne poste línea lín linha seq riga regel lp poz`,
+    buyer: `your customer cust buyer client πελάτη ihre kunde kunden kd votre su cliente vostro vs uw klant nabywcy
+        klienta odbiorcy`,
+    supplier: `our supplier vendor vend seller προμηθευτή unsere lieferant lieferanten lief notre fournisseur nuestra
+        proveedor fornecedor nostro ns fornitore ons onze leverancier dostawcy`,
+    aside: `lot batch serial expiry exp date origin location bin brand manufacturer mfr mfg colour color notes remarks
+        comments po παρτίδα λήξη ημερομηνία προέλευση charge mhd datum termin herkunft farbe bemerkung dlc dluo
+        ddm origine provenance marque couleur lote caducidad cad fecha origen marca observaciones albarán validade
+        data lotto scadenza note partij tht kleur partia seria uwagi`,
+    qualifier: `net nett gross incl excl inc ex with without of and or the list taxable original eur euro euros usd gbp
+        chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto brutto inkl exkl ohne mit ht htva ttc brut de du des
+        ou et la neto neta bruto con sin del líquido liq ilíquido do dos da com sem di dei della lordo ivato en van
+        lub bez po sprzedaży`,
+});

@@ -1,0 +1,66 @@
+import { foldText } from '@tallybay/rules';
+
+// Greek capitals that look like Latin ones. OCR and hurried typists mix the two alphabets.
+const LOOKALIKES = Object.fromEntries(
+    [...'αβεζηικμνορτυχ'].map((letter, at) => [letter, 'abezhikmnoptyx'[at]]),
+);
+const LEAST_LETTERS_FOR_A_SLIP = 6;
+const LEAST_LETTERS_CUT_SHORT = 5;
+const LEAST_LETTERS_IN_COMPOUND = 3;
+const MOST_LETTERS = 32;
+
+/** A word or phrase as it is compared: its letters and digits, without case, accents or alphabet. */
+export const spell = (text) =>
+    foldText(text)
+        .replace(/[^\p{L}\p{N}#]/gu, '')
+        .replace(/[α-ω]/g, (letter) => LOOKALIKES[letter] ?? letter);
+
+/** Terms are listed with spaces between them and hyphens within a phrase. */
+export const spellAll = (terms) => terms.trim().split(/\s+/).map(spell);
+
+const withOneLetterLess = (word) => [...word].map((_, at) => word.slice(0, at) + word.slice(at + 1));
+
+/** Looks up what words mean, in a table of `{ meaning: terms }`. A term listed twice keeps its first meaning. */
+export class Lexicon {
+    #exact = new Map();
+    #near = new Map();
+
+    constructor(termsByMeaning) {
+        const add = (map, key, meaning) => map.has(key) || map.set(key, meaning);
+        for (const [meaning, terms] of Object.entries(termsByMeaning)) {
+            for (const term of spellAll(terms)) {
+                add(this.#exact, term, meaning);
+                if (term.length < LEAST_LETTERS_FOR_A_SLIP) continue;
+                for (const variant of [term, ...withOneLetterLess(term)]) add(this.#near, variant, meaning);
+                for (let end = LEAST_LETTERS_CUT_SHORT; end < term.length; end += 1) {
+                    add(this.#near, `${term.slice(0, end)}.`, meaning);
+                }
+            }
+        }
+    }
+
+    meaningOf(spelling) {
+        return this.#exact.get(spelling);
+    }
+
+    /** The meanings of a word that may be a compound, cut short, or wrong in one letter. */
+    guess(spelling) {
+        if (spelling.length > MOST_LETTERS) return [];
+        const parts = this.#split(spelling);
+        if (parts) return parts;
+        const slips = spelling.length < LEAST_LETTERS_FOR_A_SLIP ? [] : withOneLetterLess(spelling);
+        const known = [`${spelling}.`, spelling, ...slips].find((variant) => this.#near.has(variant));
+        return known ? [this.#near.get(known)] : [];
+    }
+
+    #split(spelling) {
+        if (this.#exact.has(spelling)) return [this.#exact.get(spelling)];
+        for (let end = spelling.length - 1; end >= LEAST_LETTERS_IN_COMPOUND; end -= 1) {
+            const first = this.#exact.get(spelling.slice(0, end));
+            const ending = spelling.slice(end);
+            const rest = first && (ending.length > 1 || ending === '#') && this.#split(ending);
+            if (rest) return [first, ...rest];
+        }
+        return null;
+    }
+}

@@ -1,0 +1,23 @@
+import { Lexicon } from './lexicon.js';
+
+// Words that begin a row which is no item: a sum, a note on an item, or the title of a list of returns.
+export const ROW_WORDS = new Lexicon({
+    total: `total totals totale totali totaal totaux totais totales subtotal subtotale subtotaal sous-total grand-total
+        net-total invoice-total order-total goods-total merchandise-total net-amount amount-due balance-due
+        invoice-amount σύνολο σύνολα συνολική γενικό-σύνολο μερικό-σύνολο καθαρή-αξία αρχική-αξία πληρωτέο summe
+        zwischensumme gesamt gesamtsumme gesamtbetrag gesamtpreis nettobetrag nettosumme nettowert warenwert
+        endbetrag endsumme rechnungsbetrag rechnungssumme positionssumme zu-zahlen net-à-payer montant-total
+        montant-ht base-imponible importe-total suma valor-total valor-a-pagar imponibile te-betalen totaalbedrag
+        razem ogółem łącznie do-zapłaty`,
+    carried: `carried-forward brought-forward carry-over balance-forward page-total continued σε-μεταφορά από-μεταφορά
+        εκ-μεταφοράς übertrag à-reporter report suma-y-sigue suma-anterior a-transportar transportado a-riportare
+        riporto transporteren do-przeniesienia z-przeniesienia`,
+    note: `lot batch serial sn expiry exp best-before use-by delivery-note delivery-date order your-order po tracking
+        country-of-origin hs hsn tariff discount gross-price net-price παρτίδα λήξη δελτίο έκπτωση charge mhd
+        seriennummer lieferschein lieferung auftrag bestellung ursprungsland herkunftsland zolltarifnummer rabatt
+        artikelrabatt bruttopreis abschlag verpackung dlc dluo ddm bl bon-de-livraison commande remise prix-au dont
+        lote cad caducidad albarán nº-albarán pedido descuento validade guia-de-remessa desconto lotto scadenza ddt
+        rif ordine tipo-dato sconto partij tht pakbon serienummer korting partia wz rabat`,
+    returns: `returns returned return credits επιστροφές επιστροφή retouren retoure rückgabe rücknahme retours retour
+        reprise reprises devoluciones devolución devoluções devolução resi reso zwroty zwrot`,
+});
