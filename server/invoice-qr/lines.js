@@ -9,6 +9,7 @@ import {
     textWithin,
     toThousandths,
 } from '@tallybay/rules';
+import { packSizeIn, reasonToLeaveOut } from '../reader/table/index.js';
 
 const DOUBTFUL_CONFIDENCE = 0.5;
 
@@ -39,6 +40,7 @@ function lineFromRow(row) {
     const description = tidyText(tidyText(row.description).slice(0, LIMITS.descriptionLength));
     const { quantity, doubt: quantityDoubt } = countableQuantity(Math.abs(row.quantity));
     const { unit, doubt: unitDoubt } = countingUnit(row.unit, quantity);
+    const packSize = unit === 'case' && packSizeIn(description);
     const doubts = [row.doubt, quantityDoubt, unitDoubt].filter(Boolean);
     return {
         code,
@@ -47,6 +49,7 @@ function lineFromRow(row) {
         description,
         quantity,
         unit,
+        ...(packSize && { packSize }),
         confidence: doubts.length ? DOUBTFUL_CONFIDENCE : 1,
         doubts,
     };
@@ -68,7 +71,8 @@ export function linesFromRows(rows, isCreditNote) {
     for (const row of billed) {
         const line = lineFromRow(row);
         // On a credit note, goods going back are the lines themselves.
-        const reason = row.reason ?? (row.quantity < 0 && !isCreditNote ? 'return' : null);
+        const { quantity } = isCreditNote ? line : row;
+        const reason = row.reason ?? reasonToLeaveOut({ description: line.description, quantity });
         if (reason) leftOut.push({ ...line, reason });
         else lines.push(line);
     }

@@ -78,6 +78,17 @@ test('rows that are not goods are left out, and rows that bill nothing are skipp
     assert.deepEqual(reasons(await lookUp(taiwanCode('2:2:1:白米:2:70:折扣:1:-10'))), ['discount']);
 });
 
+test('freight that is billed like goods is left out by its name', async () => {
+    const found = await greekRows({ quantity: 3 }, { itemDescr: 'ΜΕΤΑΦΟΡΙΚΑ', quantity: 1 });
+    assert.deepEqual([found.lines.length, reasons(found)], [1, ['freight']]);
+});
+
+test('a case takes its pack size from the description', async () => {
+    const rows = ['CX', 'UN'].map((unit) => ['ÁGUA 12X500ML', '52', '3', unit]);
+    const { lines } = await lookUp(CODES['br-nfe'], nfcePage({ rows }));
+    assert.deepEqual([lines[0].packSize, lines[1].packSize], [12, undefined]);
+});
+
 test('a credit note’s negative quantities are its lines', async () => {
     const items = [{ name: 'Pršut', unit: 'kg', quantity: -2, priceAfterVat: -40 }];
     const found = await lookUp(CODES['me-efi'], verifyReply({ invoiceType: 'CREDIT_NOTE', items }));
