@@ -1,5 +1,5 @@
-const WEB_ADDRESS = /^https?:\/\/[^\p{Cc}]+$/iu;
-const WEB_PORTS = ['', '80', '443'];
+// A plain host and nothing else before the path: Node's URL and Expo's read other characters differently.
+const WEB_ADDRESS = /^https?:\/\/[a-z\d.-]+(:80|:443)?([/?#][^\p{Cc}\p{Cs}]*)?$/iu;
 
 /** Looks up parameters by name in any letter case. An absent one is an empty string. */
 export function parametersOf(query) {
@@ -20,7 +20,6 @@ export function readLink(text) {
     if (!WEB_ADDRESS.test(text)) return NO_LINK;
     try {
         const url = new URL(text);
-        if (url.username || url.password || !WEB_PORTS.includes(url.port)) return NO_LINK;
         const host = url.hostname.toLowerCase();
         const path = url.pathname.replace(/\/$/, '');
         return {

@@ -75,6 +75,7 @@ for (const [format, text] of Object.entries(CODES)) {
                 `${host}@example.com`,
                 `me@${host}`,
                 `${host}:8443`,
+                host.replace('.', '。'),
             ];
             assertNotInvoices(
                 ...hosts.map((other) => `https://${other}${path}?${query}`),
