@@ -108,6 +108,21 @@ export function learnFromLine(product, line) {
     return learned;
 }
 
+/** The product after a person corrected one of its lines. A barcode that was struck out is forgotten. */
+export function learnFromEdit(product, before, after) {
+    const struckOut = before.barcode && before.barcode !== after.barcode;
+    const { code, description } = before;
+    const reworded = code !== after.code || description !== after.description;
+    const learned = learnFromLine(struckOut ? withoutBarcode(product, before.barcode) : product, {
+        ...after,
+        barcode: before.barcode === after.barcode ? null : after.barcode,
+        readAs: reworded ? { code, description } : null,
+    });
+    // A product that was made from the wrong wording takes the right one.
+    const madeFromIt = reworded && product.code === code && product.description === description;
+    return madeFromIt ? { ...learned, code: after.code, description: after.description } : learned;
+}
+
 /** The code and description that a person once gave to this very reading, if any. */
 export const correctionOf = (product, line) =>
     product.misreadings.find((misreading) => byMisreading(null, misreading) === byMisreading(null, line))?.as;
@@ -122,6 +137,9 @@ export class ProductIndex {
     }
 
     get = (id) => this.#byId.get(id);
+
+    /** The product that an id stands for now, which differs once it was merged into another. */
+    current = (id) => this.get(this.get(id)?.mergedInto ?? id);
 
     at = (key) => (this.#idsByKey.get(key) ?? []).map(this.get);
 

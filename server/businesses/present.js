@@ -1,0 +1,9 @@
+import { pick } from '../http/replies.js';
+
+export const presentBusiness = (business, role) => ({
+    ...pick(business, ['id', 'name', 'vatNumber', 'managementEmails', 'timeZone', 'createdAt']),
+    ...(role === 'manager' && { inviteCode: business.inviteCode }),
+});
+
+export const presentMember = (member) =>
+    pick(member, ['id', 'businessId', 'userId', 'email', 'role', 'joinedAt']);

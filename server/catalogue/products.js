@@ -1,0 +1,106 @@
+import { randomUUID } from 'node:crypto';
+import {
+    learnFromLine,
+    lineKeys,
+    matchProduct,
+    newProduct,
+    ProductIndex,
+    productKeys,
+    withBarcode,
+    withoutBarcode,
+} from '@tallybay/rules';
+import { notFound } from '../http/errors.js';
+import { catalogueRecords, PRODUCT_FIELDS } from './records.js';
+
+const loadProducts = (books, ids) =>
+    books.table('Product').findAll({ id: ids }, { attributes: PRODUCT_FIELDS, order: ['id'], raw: true });
+
+/** The products with any of these ids or lookup keys, and those that they were merged into. */
+export async function findProducts(books, { ids = [], keys = [] }) {
+    const found = await books.sql(
+        `SELECT product_id AS id FROM product_keys WHERE business_id = $businessId AND key = ANY($keys::text[])
+        UNION SELECT merged_into FROM products
+        WHERE business_id = $businessId AND id = ANY($ids::uuid[]) AND merged_into IS NOT NULL`,
+        { keys, ids },
+    );
+    return new ProductIndex(await loadProducts(books, [...ids, ...found.map(({ id }) => id)]));
+}
+
+export async function getProduct(books, id) {
+    const product = (await findProducts(books, { ids: [id] })).current(id);
+    if (!product) throw notFound('product');
+    return product;
+}
+
+/** Stores new and changed products, given whole, together with their lookup keys. */
+export async function saveProducts(books, products) {
+    if (!products.length) return;
+    const ids = products.map(({ id }) => id);
+    const keyed = products.map((product) => ({
+        ...product,
+        keys: product.removed ? [] : productKeys(product),
+    }));
+    await books.sql(
+        'DELETE FROM product_keys WHERE business_id = $businessId AND product_id = ANY($ids::uuid[])',
+        { ids },
+    );
+    await books.sql(
+        `WITH given AS (
+            SELECT * FROM jsonb_to_recordset($products::jsonb) AS given (
+                id uuid, "supplierId" uuid, code text, description text, unit text, "packSize" int,
+                barcodes text[], misreadings jsonb, "mergedInto" uuid, removed boolean, keys text[])
+        ), keyed AS (
+            INSERT INTO product_keys (business_id, key, product_id) SELECT $businessId::uuid, unnest(keys), id FROM given
+        )
+        INSERT INTO products
+            (business_id, id, supplier_id, code, description, unit, pack_size, barcodes, misreadings, merged_into, removed)
+        SELECT $businessId::uuid, id, "supplierId", code, description, unit, "packSize", barcodes, misreadings,
+            "mergedInto", coalesce(removed, false) FROM given
+        ON CONFLICT (business_id, id) DO UPDATE SET supplier_id = excluded.supplier_id, code = excluded.code,
+            description = excluded.description, unit = excluded.unit, pack_size = excluded.pack_size,
+            barcodes = excluded.barcodes, misreadings = excluded.misreadings`,
+        { products: JSON.stringify(keyed) },
+    );
+    books.changes.catalogue('products', ids);
+}
+
+/**
+ * Gives each line its product. A phone proposes an id; if the business already has that product under
+ * another, the proposed id is kept as a pointer to it, so that the phone's later requests still find it.
+ */
+export async function linkToProducts(books, lines, supplierId) {
+    const index = await findProducts(books, {
+        ids: lines.flatMap((line) => line.productId ?? []),
+        keys: lines.flatMap((line) => lineKeys(line, supplierId)),
+    });
+    const changed = new Map();
+    function keep(product) {
+        if (index.get(product.id) === product) return;
+        index.set(product);
+        changed.set(product.id, product);
+    }
+
+    const linked = lines.map((line) => {
+        const proposed = newProduct(line.productId ?? randomUUID(), line, supplierId);
+        const known = index.current(proposed.id) ?? matchProduct(line, supplierId, index.at);
+        if (known && line.productId && !index.get(proposed.id))
+            keep({ ...proposed, removed: true, mergedInto: known.id });
+        const product = learnFromLine(known ?? proposed, line);
+        keep(product);
+        return { ...line, productId: product.id };
+    });
+    await saveProducts(books, [...changed.values()]);
+    return linked;
+}
+
+const changeBarcodes =
+    (change) =>
+    async ({ books, params, body }) => {
+        const product = change(await getProduct(books, params.id), body.barcode);
+        await saveProducts(books, [product]);
+        return (await catalogueRecords(books, 'products', [product.id]))[0];
+    };
+
+export const teachBarcode = changeBarcodes(withBarcode);
+
+export const forgetBarcode = changeBarcodes(withoutBarcode);

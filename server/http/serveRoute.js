@@ -1,0 +1,83 @@
+import express from 'express';
+import { transact } from '../database/transact.js';
+import { claimAct } from '../sync/acts.js';
+import { latestPosition } from '../sync/changeLog.js';
+import { writeCursor } from '../sync/cursor.js';
+import { authenticate, checkRole, needsBusiness } from './access.js';
+import { ApiError } from './errors.js';
+import { readInput } from './input.js';
+import { phoneClock } from './phoneClock.js';
+import { Reply } from './replies.js';
+
+const REPEATED = { repeated: true };
+
+/** The role is read again in the transaction, so that a member who was just removed does nothing more. */
+async function enterBusiness(work, { member, user }, { access, lock }) {
+    const books = work.booksOf(member.businessId);
+    const business = lock ? await books.business({ lock }) : undefined;
+    const current = await books.table('Member').findOne({ userId: user.id }, { raw: true });
+    checkRole(current, access);
+    return { books, business, member: current };
+}
+
+/**
+ * Serves one route definition:
+ * - `route`, `summary`, `status`, and `access` ('public', 'user', 'member' or 'manager')
+ * - `body` and `query`: schemas; `parseBody`: middleware in place of the JSON parser; `bodyLimit`
+ * - `prepare(call)`: slow work before the transaction; its result reaches `handle` as `prepared`
+ * - `handle(call)`: the work, in a transaction. An ApiError that it returns, rather than throws, is
+ *   answered after the commit.
+ * - `finish(result, call)`: slow work after the commit
+ * - `readOnly`: sees one snapshot, as every GET does; `concurrent`: writes without the business's lock
+ * - `actId(body)`: the id under which a repeat is recognised, in place of the Idempotency-Key header
+ */
+export function serveRoute(app, definition, services) {
+    const { route, access, prepare, handle, finish, status = 200, bodyLimit = '100kb' } = definition;
+    const [method, path] = route.split(' ');
+    const readOnly = definition.readOnly ?? method === 'GET';
+    const lock = !readOnly && !definition.concurrent;
+
+    async function doWork(work, call) {
+        if (!needsBusiness(access)) return { result: await handle({ ...work, ...call }) };
+        const inBusiness = await enterBusiness(work, call, { access, lock });
+        const { books } = inBusiness;
+        const isRepeat = !readOnly && call.actId && !(await claimAct(books, call.actId));
+        const result = isRepeat ? REPEATED : await handle({ ...work, ...call, ...inBusiness });
+        if (!readOnly && !books.changes.entries().length)
+            books.changes.position = await latestPosition(books);
+        return { result, changes: books.changes };
+    }
+
+    async function answer(request, response) {
+        const hangUp = new AbortController();
+        response.once('close', () => response.writableFinished || hangUp.abort());
+        const call = {
+            ...response.locals.caller,
+            ...readInput(definition, request),
+            services,
+            ip: request.ip,
+            signal: hangUp.signal,
+            fromPhoneClock: response.locals.fromPhoneClock,
+        };
+        call.prepared = await prepare?.(call);
+
+        const { result, changes } = await transact(services, (work) => doWork(work, call), {
+            snapshot: readOnly,
+        });
+        if (changes?.position) response.set('Change-Position', writeCursor(changes.position));
+        if (result instanceof ApiError) throw result;
+
+        const reply = finish && result !== REPEATED ? await finish(result, call) : result;
+        if (reply instanceof Reply) reply.send(response);
+        else response.status(status).json(reply ?? {});
+    }
+
+    function noteArrival(request, response, next) {
+        response.locals.route = route;
+        response.locals.fromPhoneClock = phoneClock(request.get('Sent-At'), services.clock());
+        next();
+    }
+
+    const parseBody = definition.parseBody ?? express.json({ limit: bodyLimit });
+    app[method.toLowerCase()](path, noteArrival, authenticate(access, services), parseBody, answer);
+}

@@ -1,0 +1,11 @@
+import { clearExpired } from '../accounts/clearExpired.js';
+import { readInvoice } from '../receipts/readInvoice.js';
+
+/**
+ * Every job, as `(services, payload, { attempt, isLastAttempt })`. A job can run twice after a crash, so
+ * each is safe to repeat. Reading has a lane of its own, so that a long invoice holds up no mail.
+ */
+export const LANES = [
+    { concurrency: 1, jobs: { readInvoice } },
+    { concurrency: 4, jobs: { clearExpired }, crontab: '17 * * * * clearExpired' },
+];

@@ -1,0 +1,28 @@
+-- Phones keep the copy of a record with the highest revision, in whatever order copies reach them.
+CREATE FUNCTION next_revision() RETURNS trigger LANGUAGE plpgsql AS '
+BEGIN
+    NEW.revision = OLD.revision + 1;
+    RETURN NEW;
+END';
+
+-- Its row stays locked until commit, so a business's changes commit in the order of their numbers.
+CREATE TABLE change_counters (
+    business_id uuid PRIMARY KEY REFERENCES businesses ON DELETE CASCADE,
+    seq bigint NOT NULL,
+    mark integer NOT NULL
+);
+
+CREATE TABLE changes (
+    business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
+    seq bigint NOT NULL,
+    mark integer NOT NULL,
+    weight integer NOT NULL,
+    touched jsonb NOT NULL,
+    PRIMARY KEY (business_id, seq)
+);
+
+CREATE TABLE acts (
+    business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
+    id uuid NOT NULL,
+    PRIMARY KEY (business_id, id)
+);

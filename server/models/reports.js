@@ -1,0 +1,19 @@
+import { DataTypes } from 'sequelize';
+import { key, revision, texts } from './columns.js';
+
+const { DATE, TEXT, UUID } = DataTypes;
+
+export const reportModels = () => ({
+    ReportSend: {
+        businessId: key(),
+        id: key(),
+        receiptId: UUID,
+        recipients: texts(),
+        status: TEXT,
+        error: TEXT,
+        requestedBy: UUID,
+        requestedAt: DATE,
+        sentAt: DATE,
+        revision: revision(),
+    },
+});

@@ -1,0 +1,79 @@
+import { LIMITS } from '@tallybay/rules';
+import { linkToProducts } from '../catalogue/products.js';
+import { conflict } from '../http/errors.js';
+
+const SET_BY_A_PERSON = [
+    ...['position', 'productId', 'code', 'barcode', 'description', 'expectedQty', 'unit', 'packSize'],
+    ...['billedCases', 'leftOut', 'isExtra', 'note', 'removed'],
+];
+
+/** Puts `lines` in place of a draft's. A line that stays keeps the place on the page it was read from. */
+export async function replaceDraftLines(books, receipt, lines) {
+    const table = books.table('ReceiptLine');
+    const replaced = await table.update({ removed: true }, { receiptId: receipt.id, removed: false });
+    const stored = await table.bulkCreate(
+        lines.map((line, position) => ({
+            leftOut: null,
+            productId: null,
+            ...line,
+            receiptId: receipt.id,
+            position,
+        })),
+        { updateOnDuplicate: SET_BY_A_PERSON },
+    );
+    return [...replaced, ...stored].map(({ id }) => id);
+}
+
+/**
+ * Adds those of `lines` that the receipt lacks. One that another phone has added already is stored as a
+ * pointer to that line, so the counts of both end up on one.
+ */
+export async function appendLines(books, receipt, lines, { mergeInvoiceLines = false } = {}) {
+    const table = books.table('ReceiptLine');
+    const stored = await table.findAll({ receiptId: receipt.id }, { order: ['position'] });
+    const storedIds = new Set(stored.map(({ id }) => id));
+    const fresh = lines.filter(({ id }) => !storedIds.has(id));
+    if (!fresh.length) return [];
+
+    const givenIds = new Set(lines.map(({ id }) => id));
+    const likeness = (line) => `${line.productId} ${line.expectedQty}`;
+    const live = stored.filter((line) => !line.removed);
+    const twins = new Map(
+        live
+            .filter((line) => line.isExtra || (mergeInvoiceLines && !givenIds.has(line.id)))
+            .map((line) => [likeness(line), line.id]),
+    );
+
+    const rows = (await linkToProducts(books, fresh, receipt.supplierId)).map((line, index) => {
+        const mergedInto = twins.get(likeness(line)) ?? null;
+        return {
+            ...line,
+            receiptId: receipt.id,
+            position: stored.length + index,
+            mergedInto,
+            removed: Boolean(mergedInto),
+        };
+    });
+    if (live.length + rows.filter((row) => !row.removed).length > LIMITS.linesPerReceipt) {
+        throw conflict('too_many_lines', `A receipt holds at most ${LIMITS.linesPerReceipt} lines.`);
+    }
+    await table.bulkCreate(rows);
+    return rows.map(({ id }) => id);
+}
+
+/** The lines that these ids stand for, with merged ones followed to where they went. */
+export async function currentLines(books, receiptId, ids) {
+    const load = (wanted) =>
+        books.sql(
+            `SELECT id, unit, removed, merged_into AS "mergedInto", is_extra AS "isExtra",
+                expected_qty::float8 AS "expectedQty", received_qty::float8 AS "receivedQty"
+            FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId AND id = ANY($wanted::uuid[])`,
+            { receiptId, wanted },
+        );
+    const named = await load(ids);
+    const targetIds = named.flatMap((line) => line.mergedInto ?? []);
+    const byId = new Map(
+        [...named, ...(targetIds.length ? await load(targetIds) : [])].map((line) => [line.id, line]),
+    );
+    return new Map(named.map(({ id, mergedInto }) => [id, byId.get(mergedInto ?? id)]));
+}

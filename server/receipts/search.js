@@ -1,0 +1,43 @@
+import { searchWords } from '@tallybay/rules';
+import { presentReceipt } from './present.js';
+
+const PAGE_SIZE = 100;
+
+const linesIn = (...states) => states.map((state) => `(tally->'${state}')::int`).join(' + ');
+
+/** SQL over a row of `receipts` for each way in which a delivery can turn out. */
+export const OUTCOME_SQL = {
+    short: `${linesIn('missing', 'partial')} > 0`,
+    discrepancies: `${linesIn('missing', 'partial', 'over', 'extra')} > 0`,
+    complete: `${linesIn('missing', 'partial')} = 0`,
+};
+
+const FILTERS = {
+    status: (status) => (status === 'open' ? `status <> 'closed'` : `status = 'closed'`),
+    outcome: (outcome) => OUTCOME_SQL[outcome],
+    search: () => 'search_text LIKE ALL($patterns::text[])',
+    supplierId: () => 'supplier_id = $supplierId',
+    closedFrom: () => 'closed_at >= $closedFrom',
+    closedBefore: () => 'closed_at < $closedBefore',
+    shortProductId: () => `id IN (SELECT receipt_id FROM receipt_lines WHERE business_id = $businessId
+        AND product_id = $shortProductId AND received_qty < expected_qty AND NOT removed)`,
+    after: () => `(created_at, id) <
+        ((SELECT created_at FROM receipts WHERE business_id = $businessId AND id = $after), $after::uuid)`,
+};
+
+/** One page of receipts without their lines, newest first. */
+export async function searchReceipts(books, filters) {
+    const conditions = Object.keys(FILTERS)
+        .filter((name) => filters[name])
+        .map((name) => `AND ${FILTERS[name](filters[name])}`);
+    const patterns = searchWords(filters.search).map((word) => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
+    const found = await books.sql(
+        `SELECT id FROM receipts WHERE business_id = $businessId AND NOT removed ${conditions.join(' ')}
+        ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
+        { ...filters, patterns },
+    );
+    const ids = found.slice(0, PAGE_SIZE).map(({ id }) => id);
+    const receipts = await books.table('Receipt').findAll({ id: ids }, { raw: true });
+    const byId = new Map(receipts.map((receipt) => [receipt.id, receipt]));
+    return { receipts: ids.map((id) => presentReceipt(byId.get(id))), more: found.length > PAGE_SIZE };
+}

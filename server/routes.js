@@ -1,0 +1,24 @@
+import { accountRoutes } from './accounts/routes.js';
+import { businessRoutes } from './businesses/routes.js';
+import { catalogueRoutes } from './catalogue/routes.js';
+import { invoiceQrRoutes } from './invoice-qr/routes.js';
+import { receiptRoutes } from './receipts/routes.js';
+import { syncRoutes } from './sync/routes.js';
+
+const health = {
+    route: 'GET /health',
+    summary: 'Answers 200 when the server and its database are ready.',
+    access: 'public',
+    handle: () => ({ status: 'ready' }),
+};
+
+/** Every route of the API. `http/serveRoute.js` says what a definition holds. */
+export const routes = [
+    health,
+    ...accountRoutes,
+    ...businessRoutes,
+    ...syncRoutes,
+    ...receiptRoutes,
+    ...invoiceQrRoutes,
+    ...catalogueRoutes,
+];

@@ -1,0 +1,76 @@
+import { once } from 'node:events';
+import { connectDatabase } from './database/connect.js';
+import { migrate } from './database/migrate.js';
+import { buildApp } from './http/app.js';
+import { createRateLimits } from './http/rateLimits.js';
+import { createInvoiceLookup } from './invoice-qr/lookup.js';
+import { startWorkers } from './jobs/workers.js';
+import { createReader } from './reader/index.js';
+import { SettingError } from './settings.js';
+import { openChangeFeed } from './sync/changeFeed.js';
+
+async function reachDatabase({ sequelize }) {
+    try {
+        await sequelize.authenticate();
+    } catch (error) {
+        throw new SettingError(`DATABASE_URL leads to no database: ${error.message || error.parent?.code}`);
+    }
+}
+
+async function serveApi(services, middleware) {
+    const { port, host } = services.settings;
+    const server = buildApp(services, middleware).listen(port, host);
+    // Longer than a proxy keeps an idle connection, so that it never reuses one that we have closed.
+    server.keepAliveTimeout = 75_000;
+    // Leaves time for the largest invoice on a slow link.
+    server.requestTimeout = 30 * 60_000;
+    await once(server, 'listening').catch((error) => {
+        throw new SettingError(`PORT ${port} cannot be used: ${error.code}`);
+    });
+
+    async function finishRequests() {
+        const hangingUp = setInterval(() => server.closeIdleConnections(), 50);
+        await once(server.close(), 'close');
+        clearInterval(hangingUp);
+    }
+    return { port: server.address().port, finishRequests };
+}
+
+/**
+ * Migrates the database and starts the API, the workers or both. The mailer, the clock and outbound
+ * HTTP are handed in, and so is any `middleware` that should come first.
+ */
+export async function startServer({ settings, mailer, clock, fetch, log, middleware = [] }) {
+    const database = connectDatabase(settings, log);
+    const services = {
+        settings,
+        mailer,
+        clock,
+        log,
+        database,
+        reader: createReader(),
+        rateLimits: createRateLimits(database),
+        lookUpInvoice: createInvoiceLookup({ fetch, extraHosts: settings.invoiceQrHosts }),
+    };
+    let api;
+    let stopWorkers;
+
+    async function close() {
+        await Promise.all([api?.finishRequests(), services.changeFeed?.close(), stopWorkers?.()]);
+        await Promise.all([services.reader.close(), database.close()]);
+    }
+
+    try {
+        await reachDatabase(database);
+        await migrate(services);
+        if (settings.role !== 'api') stopWorkers = await startWorkers(services);
+        if (settings.role !== 'worker') {
+            services.changeFeed = await openChangeFeed(services);
+            api = await serveApi(services, middleware);
+        }
+    } catch (error) {
+        await close();
+        throw error;
+    }
+    return { port: api?.port, services, close };
+}
