@@ -1,7 +1,7 @@
 // Distances are shares of the font size.
 const ASCENT = 0.8;
 const DESCENT = 0.2;
-const WORD_GAP = 0.15;
+const WORD_GAP = 0.2;
 const LEAST_SPACE = 0.05;
 const MOST_OVERLAP = 0.3;
 const MOST_TRACKING = 0.7;

@@ -1,0 +1,47 @@
+import { LIMITS, tidyText, vatKey } from '@tallybay/rules';
+import { parseXml } from '../../xml.js';
+import { isoDate } from '../header/calendar.js';
+import { DIALECTS } from './dialects.js';
+import { readLines } from './lines.js';
+
+// The kinds of credit note in UNTDID 1001.
+const CREDIT_TYPES = ['81', '83', '261', '262', '296', '308', '381', '396', '420', '458', '532'];
+
+function dateOf(text) {
+    const parts = /^(\d{4})-?(\d\d)-?(\d\d)/.exec(text);
+    return parts && isoDate(...parts.slice(1).map(Number));
+}
+
+/** A seller may also give a local tax number ("FC"), which no other document would match. */
+function vatAmong(taxIds) {
+    const ids = taxIds.filter(({ attributes }) => attributes.schemeID !== 'FC').map(({ value }) => value);
+    return vatKey(ids.find((id) => /^[A-Z]{2}/i.test(id)) ?? ids[0]).slice(0, LIMITS.vatLength) || null;
+}
+
+function readEinvoice(xml) {
+    const root = parseXml(xml);
+    const paths = DIALECTS.get(root?.name);
+    if (!paths || !root.first(...paths.number)) return null;
+    const field = (name, length) => tidyText(root.text(...paths[name])).slice(0, length) || null;
+    const isNegative = Number(field('total')) < 0;
+    const isCreditNote = isNegative || root.name === 'CreditNote' || CREDIT_TYPES.includes(field('typeCode'));
+    return {
+        header: {
+            supplierName: field('supplierName', LIMITS.nameLength),
+            supplierVat: vatAmong(paths.supplierTaxIds.flatMap((path) => root.all(path))),
+            invoiceNumber: field('number', LIMITS.invoiceNumberLength),
+            invoiceDate: dateOf(field('date')),
+            isCreditNote,
+        },
+        table: readLines(root.all(paths.lines), paths.line),
+    };
+}
+
+/** The e-invoice among a PDF's attachments as `{header, table}`, or null. Its table may have no rows. */
+export function findEinvoice(attachments) {
+    const invoices = attachments
+        .filter(({ filename }) => /\.xml$/i.test(filename))
+        .map(({ content }) => readEinvoice(new TextDecoder().decode(content)))
+        .filter(Boolean);
+    return invoices.find(({ table }) => table.lines.length) ?? invoices[0] ?? null;
+}

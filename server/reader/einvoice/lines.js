@@ -1,0 +1,74 @@
+import { isGtin, tidyText } from '@tallybay/rules';
+import { statedLine } from '../statedLine.js';
+import { reasonToLeaveOut } from '../table/index.js';
+import { isPackSize } from '../table/items/packSize.js';
+
+// UN/ECE codes of units that cannot be counted at the door, in words for the doubt that says so.
+const UNIT_WORDS = new Map(
+    Object.entries({
+        GRM: 'g',
+        TNE: 't',
+        MLT: 'ml',
+        MTR: 'm',
+        MTK: 'm²',
+        MTQ: 'm³',
+        KMT: 'km',
+        KWH: 'kWh',
+        DZN: 'dozen',
+        XPX: 'pallets',
+        MIN: 'minutes',
+        HUR: 'hours',
+        DAY: 'days',
+        MON: 'months',
+    }),
+);
+
+function rowOf(element, paths) {
+    const text = (field) => element.text(...paths[field]);
+    const quantity = element.first(...paths.quantity);
+    const isStated = Boolean(quantity?.value) && Number.isFinite(Number(quantity.value));
+    const amount = Number(text('amount'));
+    const standardIds = paths.standardId.flatMap((path) => element.all(path)).map(({ value }) => value);
+    const packSize = Number(text('packSize'));
+    return {
+        id: text('id'),
+        parentId: text('parentId'),
+        role: text('role'),
+        code: text('code'),
+        barcode: standardIds.find(isGtin),
+        description: tidyText(text('description') ?? text('code') ?? standardIds[0]) || 'Unnamed item',
+        quantity: isStated ? Number(quantity.value) : 1,
+        doubt: !isStated && 'The invoice states no quantity, so 1 is assumed.',
+        unit: UNIT_WORDS.get(quantity?.attributes.unitCode) ?? quantity?.attributes.unitCode,
+        packSize: isPackSize(packSize) ? packSize : undefined,
+        amount,
+        isNote: !isStated && !amount,
+    };
+}
+
+/** An e-invoice's line elements as `{lines, leftOut, mayMissLines}`, shaped like a table read from a page. */
+export function readLines(elements, paths) {
+    const rows = elements.map((element) => rowOf(element, paths));
+    // A GROUP line only sums up the DETAIL lines under it, and an INFORMATION line describes a bundle's part.
+    const billed = rows.filter(({ role, isNote }) => role !== 'INFORMATION' && (role === 'GROUP' || !isNote));
+    const parentIds = new Set(billed.map(({ parentId }) => parentId));
+    const counted = billed.filter(
+        ({ role, id, isNote }) => !isNote && !(role === 'GROUP' && parentIds.has(id)),
+    );
+    // Some programs write a credit note as an invoice with every sign turned.
+    const signOf = (field) => (counted.some((row) => row[field] > 0) ? 1 : -1);
+    const [quantitySign, amountSign] = [signOf('quantity'), signOf('amount')];
+
+    const table = { lines: [], leftOut: [], mayMissLines: false };
+    for (const row of counted) {
+        const line = { ...statedLine({ ...row, quantity: row.quantity || 1 }), region: null };
+        const reason = reasonToLeaveOut({
+            description: line.description,
+            quantity: row.quantity * quantitySign,
+            amount: row.amount * amountSign,
+        });
+        if (reason) table.leftOut.push({ ...line, reason });
+        else table.lines.push(line);
+    }
+    return table;
+}

@@ -1,0 +1,109 @@
+import { foldText, TRUSTED_CONFIDENCE } from '@tallybay/rules';
+import { findEinvoice } from './einvoice/index.js';
+import { previewOfRecognised, recognise } from './fromPhotos.js';
+import { readHeader } from './header/index.js';
+import { openPdf } from './pdf/index.js';
+import { hasUnreadInk, isGarbled, isSparse } from './pdf/legibility.js';
+import { readDistinctPages } from './repeatedPages.js';
+import { findTaxCode } from './taxCode.js';
+
+// Pixels along a page's longer side: about 200 and 135 to the inch on A4.
+const OCR_EDGE = 2400;
+const PREVIEW_EDGE = 1600;
+const TAX_CODE_CAPTION =
+    /^(QR|ATCUD|TBAI|VERI.?FACTU|KSeF|IRN|CUFE|CAE|CFDI|DANFE|myDATA|MARK|Μ\.?ΑΡ\.?Κ)(?!\p{L})/u;
+
+async function recognisePage(pdf, index) {
+    const picture = await pdf.pictureOf(index, { longEdge: OCR_EDGE });
+    return recognise(await picture.png({ compressionLevel: 0 }).toBuffer());
+}
+
+async function readPage(pdf, index) {
+    const page = await pdf.textOf(index);
+    const needsOcr = isGarbled(page) || (isSparse(page) && (await hasUnreadInk(pdf, index, page)));
+    return needsOcr ? recognisePage(pdf, index) : page;
+}
+
+const trustedLines = ({ lines }) => lines.filter(({ confidence }) => confidence >= TRUSTED_CONFIDENCE).length;
+
+/** A text layer may hold only a stamp or a letterhead, or be a scanner's own invisible OCR. */
+function isTextInDoubt(pages, table) {
+    if (!table.lines.length) return true;
+    return (
+        pages.some((page) => page.isInvisible) &&
+        (table.mayMissLines || trustedLines(table) < table.lines.length)
+    );
+}
+
+function showsMore(seen, text) {
+    const known = foldText(text.words.map((word) => word.text).join(''));
+    return (
+        seen.words.filter((word) => !known.includes(foldText(word.text))).length > 0.25 * seen.words.length
+    );
+}
+
+/** The pages again by OCR, up to the first whose text layer turns out to have told everything. */
+async function lookAgain(pdf, pages) {
+    const again = [...pages];
+    for (const [index, page] of pages.entries()) {
+        if (page.origin === 'ocr' || isSparse(page)) continue;
+        const seen = await recognisePage(pdf, index);
+        if (!page.isInvisible && !showsMore(seen, page)) break;
+        again[index] = seen;
+    }
+    return again;
+}
+
+async function readPrinted(pdf, onPageRead) {
+    const pages = [];
+    while (pages.length < pdf.pageCount) onPageRead(pages.push(await readPage(pdf, pages.length)));
+    const table = readDistinctPages(pages);
+    if (!isTextInDoubt(pages, table)) return { pages, table };
+
+    const seenPages = await lookAgain(pdf, pages);
+    const seenTable = readDistinctPages(seenPages);
+    const worth = (one) => one.lines.length + trustedLines(one);
+    return worth(seenTable) > worth(table) ? { pages: seenPages, table: seenTable } : { pages, table };
+}
+
+async function previewOf(pdf, index, page) {
+    if (page?.origin === 'ocr') return previewOfRecognised(page);
+    const picture = await pdf.pictureOf(index, { longEdge: PREVIEW_EDGE, turns: page?.turns });
+    const { data, info } = await picture.jpeg().toBuffer({ resolveWithObject: true });
+    return { jpeg: data, width: info.width, height: info.height };
+}
+
+/** A text layer is exact, and drawing a page takes longer than reading it, so that is done only to fill a gap. */
+async function taxCodeOf(pdf, pages, { invoiceNumber, invoiceDate, supplierVat }) {
+    let taxCode = pages.find((page) => page.taxCode)?.taxCode;
+    for (const index of new Set([0, pages.length - 1])) {
+        const { origin, words } = pages[index];
+        const mayGiveVat = !supplierVat && words.some(({ text }) => TAX_CODE_CAPTION.test(text));
+        if (origin === 'text' && (!invoiceNumber || !invoiceDate || mayGiveVat)) {
+            taxCode ??= await findTaxCode(await pdf.pictureOf(index, { longEdge: PREVIEW_EDGE }));
+        }
+    }
+    return taxCode;
+}
+
+/** The table of a PDF: from its embedded e-invoice, else from each page's text layer, else by OCR. */
+export async function fromPdf([bytes], { buyer, withPages, onPageRead }) {
+    const pdf = await openPdf(bytes);
+    try {
+        const einvoice = findEinvoice(await pdf.attachments());
+        const isItemised = einvoice && einvoice.table.lines.length + einvoice.table.leftOut.length > 0;
+        const { pages, table } = isItemised
+            ? { pages: [], table: einvoice.table }
+            : await readPrinted(pdf, onPageRead);
+        if (isItemised) onPageRead(pdf.pageCount);
+        const printed = readHeader(pages, buyer);
+        const taxCode = einvoice ? null : await taxCodeOf(pdf, pages, printed);
+
+        const previews = [];
+        for (let index = 0; withPages && index < pdf.pageCount; index += 1)
+            previews.push(await previewOf(pdf, index, pages[index]));
+        return { pages, table, previews, headers: { embedded: einvoice?.header, taxCode, printed } };
+    } finally {
+        await pdf.close();
+    }
+}

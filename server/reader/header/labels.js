@@ -1,0 +1,83 @@
+import { LANGUAGES, NUMBER_SIGNS } from './languages.js';
+import { spelling, spellings } from './spelling.js';
+
+const MOST_TOKENS = 8;
+const PAPERS = ['invoice', 'credit', 'delivery', 'document'];
+const PARTIES = ['seller', 'buyer', 'thirdParty'];
+
+/** Every label by its spelling: the `field` it names and, if it says so, what that field is `of`. */
+const LABELS = new Map();
+
+function define(terms, meaning) {
+    for (const term of terms) if (!LABELS.has(term)) LABELS.set(term, meaning);
+}
+
+const vocabularies = Object.values(LANGUAGES).map((language) =>
+    Object.fromEntries(Object.entries(language).map(([kind, list]) => [kind, spellings(list)])),
+);
+
+for (const words of vocabularies) {
+    const numbers = [...words.number, ...spellings(NUMBER_SIGNS)];
+    const combined = (fields, things) =>
+        fields.flatMap((field) =>
+            things.flatMap((thing) => [thing + field, ...['', ...words.of].map((of) => field + of + thing)]),
+        );
+    define([...words.vat, ...combined(numbers, words.vat)], { field: 'vat' });
+    define(words.issued, { field: 'date', of: 'document' });
+    for (const of of PAPERS) define(words[of], { field: 'title', of });
+    for (const of of [...PAPERS, 'other']) {
+        define(combined(numbers, words[of]), { field: 'number', of });
+        define(combined(words.date, words[of]), { field: 'date', of });
+    }
+    for (const of of PARTIES) {
+        define([...words[of], ...combined([...words.details, ...words.name], words[of])], {
+            field: 'party',
+            of,
+        });
+        define(
+            combined(
+                [...words.vat, ...words.vat.flatMap((vat) => numbers.map((number) => vat + number))],
+                words[of].slice(0, 3),
+            ),
+            { field: 'vat', of },
+        );
+    }
+    define(numbers, { field: 'number' });
+    define(words.date, { field: 'date' });
+    define(words.name, { field: 'name' });
+}
+for (const words of vocabularies) define(words.other, { field: 'other', of: 'other' });
+
+const DATE_LINKS = new Set(vocabularies.flatMap((words) => words.on));
+
+/** Whether this text may stand between a number and its date. */
+export const linksToDate = (text) => !spelling(text) || DATE_LINKS.has(spelling(text));
+
+/** The labels in a text, the longest at each place: `{field, of, start, end}`. */
+export function findLabels(text) {
+    // "º" counts as a letter, but it ends a word: "NºFACTURA".
+    const tokens = [...text.matchAll(/(?:(?!º)[\p{L}\p{M}])+º?|[#№º]|\d+/gu)].map((match) => ({
+        key: spelling(match[0]),
+        start: match.index,
+        end: match.index + match[0].length,
+    }));
+    const labels = [];
+    for (let first = 0; first < tokens.length; first += 1) {
+        let key = '';
+        let longest = null;
+        for (let last = first; last < Math.min(tokens.length, first + MOST_TOKENS); last += 1) {
+            key += tokens[last].key;
+            if (LABELS.has(key)) longest = { key, last };
+            if (text.slice(tokens[last].end, tokens[last + 1]?.start).includes(':')) break;
+        }
+        if (!longest) continue;
+        labels.push({
+            ...LABELS.get(longest.key),
+            key: longest.key,
+            start: tokens[first].start,
+            end: tokens[longest.last].end,
+        });
+        first = longest.last;
+    }
+    return labels;
+}

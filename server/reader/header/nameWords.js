@@ -1,0 +1,69 @@
+// What company names and the lines around them look like.
+
+const alternatives = (list) =>
+    list
+        .trim()
+        .split(/\s*,\s*/)
+        .join('|');
+const dotted = (list) =>
+    list
+        .split(' ')
+        .map((letters) => [...letters].join(String.raw`(?:\. ?)?`))
+        .join('|');
+const wholeWord = (pattern, flags) =>
+    new RegExp(String.raw`(?<![\p{L}\d@.])(?:${pattern})(?![\p{L}\d@])`, flags);
+
+const SPELLED_FORMS = alternatives(String.raw`
+    g?GmbH(?: ?(?:&|und|\+) ?Co\.?(?: ?KG)?)?, mbH, e\. ?K, Ltda?, Limited, Limitada, Lda, Inc, Incorporated, Corp, Corporation,
+    Company, & ?Co, Co\., LLC, LLP, PLC, Pty, Pvt, Sdn\.? ?Bhd, Eireli, Unipessoal, S\.? ?Coop, Oy, ApS, Kft, d\.o\.o, s\.r\.o,
+    Sp\.? ?z ?o\.? ?o, Sp\. ?[jk], S\.?r\.?l\.?s?, S\.p\.A, S\.?n\.?c, S\.a\.s, S\.?[aà]\.?r\.?l`);
+const INITIAL_FORMS = dotted(
+    'SASU SAS SAU SAC SLU SLL SCP SpA SPA SA SL CB CA EURL AG KG OHG GbR UG BVBA BV NV VOF AB ΑΕΒΕ ΑΒΕΕ ΜΕΠΕ ΕΠΕ ΙΚΕ ΑΕ ΟΕ ΕΕ ABEE AEBE IKE AE OE',
+);
+
+/** The legal forms in a text, such as "GmbH" and "S.L.", in order. Initials count only in capitals. */
+export const legalFormsIn = (text) =>
+    LEGAL_FORMS.flatMap((form) => [...text.matchAll(form)])
+        .map(({ 0: form, index }) => ({ start: index, end: index + form.length }))
+        .sort((a, b) => a.start - b.start);
+
+const LEGAL_FORMS = [wholeWord(SPELLED_FORMS, 'giu'), wholeWord(INITIAL_FORMS, 'gu')];
+
+export const TRADE_WORD = wholeWord(
+    alternatives(String.raw`
+    enterprises?, trading, traders, wholesale, supplies, supply, distri\p{L}*, industries, foods, sons, brothers, group[eo]?, grupp?o,
+    ste, société, ets, \p{L}*handel, comercial, hermanos, hnos, fratelli, hurtownia, αφοί, σια, εμπορική`),
+    'iu',
+);
+
+export const STREET = wholeWord(
+    alternatives(String.raw`
+    street, st, road, rd, avenue, ave?, avda, avenida, lane, drive, way, blvd, boulevard, bd, suite, p\.? ?o\.? box, jalan, rue, chemin,
+    route, allée, z\.?[ai]\.?c?, calle, c/\p{L}*, carrer, ctra, carretera, plaza, pol, polígono, rua, via, viale, piazza, corso, ul, al,
+    οδός, λεωφ\p{L}*, χλμ, postfach, postbus, \p{L}*(?:stra(?:ss|ß)e|str|weg|allee|platz|gasse|straat|laan|plein|kade)`),
+    'iu',
+);
+
+export const POSTCODE =
+    /(?<![\d.,/-])(\d{4,6}|\d\d-\d{3}|\d{3} \d\d|\d{4,5}-\d{3})[ ,-]+\p{Lu}|\p{L}[ ,-]+\d{5,6}$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/u;
+
+/** What a firm prints about itself, and seldom about its customer. */
+export const OWN_DETAILS = new RegExp(
+    String.raw`@|www\.|\+\d\d|` +
+        wholeWord(
+            alternatives(
+                'tel, tél, telf, tlf, tfno, telefone?, teléfono, phone, ph, fone, fax, τηλ, iban, siret, rcs, hrb, kvk, rea, γεμη, krs, capital, capitale',
+            ),
+            'u',
+        ).source,
+    'iu',
+);
+
+/** Phrases that open with these are stamps, greetings and notes, never names. */
+export const NOT_A_NAME = new RegExp(
+    String.raw`^(?:${alternatives(String.raw`
+    original\p{L}*, oryginał, copy, copia, cópia, copie, kopi[ae], dupli[ck]\p{L}+, πρωτ[οό]τυπο, αντ[ιί]γραφο, draft, paid, sample, specimen,
+    thank\p{L}*, please, dear, welcome, terms, total\p{L}*, subtotal, balance, amount, description, notes?, powered by, generated, merci, gracias, vielen dank, sehr geehrte,
+    add?ress?e?, anschrift, indirizzo, direcci[oó]n, domicilio, morada, endereço, διε[υύ]θυνση, e-?mail, web, contact\p{L}*, firma$`)})(?!\p{L})`,
+    'iu',
+);

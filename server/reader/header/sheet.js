@@ -1,0 +1,181 @@
+import { findLabels } from './labels.js';
+
+// No real page comes near this many words; the cap keeps a hostile one from taking quadratic time.
+const MOST_WORDS = 4000;
+
+const heightOf = (box) => box.bottom - box.top;
+const middleOf = (box) => (box.top + box.bottom) / 2;
+const overlapOf = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
+
+const shareRow = (a, b) =>
+    Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 0.5 * Math.min(heightOf(a), heightOf(b));
+
+function continues(last, word) {
+    const [small, large] = [heightOf(last), heightOf(word)].sort((a, b) => a - b);
+    const gap = word.left - last.right;
+    // On a typewriter or a till, one space is as wide as a letter.
+    const letter = Math.min(
+        small,
+        (last.right - last.left + word.right - word.left) / (last.text.length + word.text.length),
+    );
+    return (
+        gap < Math.max(0.9 * small, 1.5 * letter) &&
+        gap > -small &&
+        large < 2.2 * small &&
+        shareRow(last, word)
+    );
+}
+
+function toPhrase(words) {
+    let start = 0;
+    const text = words.map((word) => word.text).join(' ');
+    return {
+        text,
+        words: words.map((word) => ({ ...word, start, end: (start += word.text.length + 1) - 1 })),
+        labels: findLabels(text),
+        left: words[0].left,
+        right: words.at(-1).right,
+        top: words[0].top,
+        bottom: words[0].bottom,
+        size: words.reduce((sum, word) => sum + heightOf(word), 0) / words.length,
+        confidence: Math.min(...words.map((word) => word.confidence)),
+    };
+}
+
+/** Words are chained to their left neighbours, so a phrase may slope as it does in a photo. */
+function phrasesOf(words) {
+    const chains = [];
+    for (const word of words.slice(0, MOST_WORDS).sort((a, b) => a.left - b.left)) {
+        const chain = chains.findLast(
+            (open) => word.left - open.at(-1).right < 1.5 * heightOf(word) && continues(open.at(-1), word),
+        );
+        if (chain) chain.push(word);
+        else chains.push([word]);
+    }
+    return chains
+        .map(toPhrase)
+        .filter(({ text }) => /[\p{L}\d#]/u.test(text))
+        .sort((a, b) => a.top - b.top);
+}
+
+/** A page as phrases (words that stand close together on a row), with what lies beside and below each. */
+export class Sheet {
+    constructor({ width, height, origin, words }) {
+        Object.assign(this, { width, height, origin });
+        this.phrases = phrasesOf(words);
+        this.labels = this.phrases.flatMap((phrase) => phrase.labels.map((label) => ({ ...label, phrase })));
+        this.usualSize = this.phrases.map(({ size }) => size).sort((a, b) => a - b)[this.phrases.length >> 1];
+    }
+
+    /** How far down the page a phrase stands, from 0 at the first text to about 1 at the foot. */
+    depthOf(phrase) {
+        return (phrase.top - this.phrases[0].top) / this.height;
+    }
+
+    /** How much a phrase stands out by its size, from 0 to 1. */
+    prominenceOf(phrase) {
+        return Math.max(0, Math.min(1, phrase.size / this.usualSize - 1));
+    }
+
+    rightOf(phrase) {
+        const last = phrase.words.at(-1);
+        return this.phrases
+            .filter((other) => other.left > last.left && other !== phrase && shareRow(last, other))
+            .sort((a, b) => a.left - b.left)[0];
+    }
+
+    leftOf(phrase) {
+        return this.phrases
+            .filter((other) => other.left < phrase.left && shareRow(other.words.at(-1), phrase))
+            .sort((a, b) => b.left - a.left)[0];
+    }
+
+    /** The phrase on the left whose value this one is, as "Name:" is to a name. */
+    captionOf(phrase) {
+        const neighbour = this.leftOf(phrase);
+        if (!neighbour) return null;
+        const [label] = neighbour.labels;
+        const asksName =
+            label?.field === 'name' && label.start === 0 && neighbour.text.length - label.end < 3;
+        const isCaption = asksName || neighbour.text.endsWith(':') || phrase.text.startsWith(':');
+        return isCaption && phrase.left - neighbour.right < (asksName ? 0.45 : 0.2) * this.width
+            ? neighbour
+            : null;
+    }
+
+    /** The nearest phrase under a box, at most `lines` of its own height away. */
+    below(box, lines = 3) {
+        const reach = box.bottom + lines * Math.max(heightOf(box), this.usualSize);
+        return this.phrases.find(
+            (other) =>
+                other.top < reach &&
+                middleOf(other) > box.bottom &&
+                !shareRow(other, box) &&
+                overlapOf(other, box) > 0,
+        );
+    }
+
+    /** The phrases that follow each other under this one, as the lines of an address do. */
+    blockUnder(phrase, most = 7) {
+        const next = most > 0 && this.below(phrase, 1.6);
+        return next
+            ? [next, ...this.blockUnder({ ...next, left: phrase.left, right: phrase.right }, most - 1)]
+            : [];
+    }
+
+    /** Where a label's value may stand: `{place: 'inline' | 'beside' | 'below', phrase, text}`. */
+    placesFor(label) {
+        const { phrase } = label;
+        const rest = phrase.text.slice(label.end);
+        const places = [{ place: 'inline', phrase, text: rest }];
+        if (/\d/.test(rest)) return places;
+        const beside = this.rightOf(phrase);
+        if (beside) places.push({ place: 'beside', phrase: beside, text: beside.text });
+        const below = this.#valueBelow(label, beside);
+        return below ? [...places, { place: 'below', ...below }] : places;
+    }
+
+    #valueBelow({ phrase, start, end }, beside) {
+        const words = phrase.words.filter((word) => word.end > start && word.start < end);
+        const box = { ...words[0], right: words.at(-1).right };
+        // In a ruled box, the value may be centred or set to the right under a label on the left.
+        const cell = {
+            ...box,
+            right: Math.min(phrase.right + 6 * phrase.size, (beside?.left ?? Infinity) - 2 * phrase.size),
+        };
+        let under = this.below(box) ?? this.below(cell);
+        // The label may run on to a second line, or be repeated there in another language.
+        if (
+            under &&
+            !/\d/.test(under.text) &&
+            under.words.length <= 2 &&
+            under.top < box.bottom + phrase.size
+        )
+            under = this.below({ ...under, left: box.left, right: box.right }, 1.5);
+        if (!under) return null;
+        const isShared = phrase.labels.length > 1 || under.left < box.left - 8 * phrase.size;
+        const first = (isShared && under.words.find((word) => word.right > box.left)) || under.words[0];
+        return { phrase: under, text: under.text.slice(first.start) };
+    }
+}
+
+/** The candidate with the highest score, if any reaches `least`. The earlier one wins a tie. */
+export const bestOf = (candidates, least) =>
+    candidates.reduce(
+        (best, next) => (next.score >= least && next.score > (best?.score ?? -Infinity) ? next : best),
+        null,
+    );
+
+/** The words between a label and whatever ends the field before it: "Your" in "Tel 123 Your ref". */
+export const wordsBefore = ({ phrase, start }) =>
+    phrase.text
+        .slice(0, start)
+        .split(/\d\S*|[:;,|·•]|\s[-–—/]\s|(?<=\p{L}{2}\.?)\/\s*$/u)
+        .at(-1)
+        .match(/\p{L}{2,}/gu) ?? [];
+
+/** The label that stands right before this one in its phrase, if any. */
+export const labelBefore = ({ phrase, start }) =>
+    phrase.labels.findLast(
+        (other) => other.end <= start && !/[\p{L}\d]/u.test(phrase.text.slice(other.end, start)),
+    );

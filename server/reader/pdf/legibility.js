@@ -1,0 +1,36 @@
+const FEWEST_WORDS = 12;
+const PROBE_EDGE = 600;
+const PAPER = 200;
+const LEAST_INK = 0.001;
+
+// A font with no map to Unicode comes out as control codes, private characters or rare symbols.
+const NONSENSE = /[\p{Cc}\p{Co}\p{Cn}\uFFFD]/u;
+// Greek in an old 8-bit font comes out as whole words of accented Latin letters.
+const WRONG_CODE_PAGE = /[À-ÿ]{4}/;
+
+/** Whether a text layer says something other than what the page shows. */
+export function isGarbled({ words }) {
+    const shareOf = (pattern) =>
+        words.filter(({ text }) => pattern.test(text) && text.length > 1).length / words.length;
+    return shareOf(NONSENSE) > 0.15 || shareOf(WRONG_CODE_PAGE) > 0.1;
+}
+
+export const isSparse = ({ words }) => words.length < FEWEST_WORDS;
+
+/** Whether a page shows anything that its text layer lacks, as a scan does. */
+export async function hasUnreadInk(pdf, index, page) {
+    const picture = await pdf.pictureOf(index, { longEdge: PROBE_EDGE, turns: page.turns });
+    const { data, info } = await picture.greyscale().raw().toBuffer({ resolveWithObject: true });
+    const scale = info.width / page.width;
+    const within = (value, most) => Math.max(0, Math.min(most, Math.round(value * scale)));
+    for (const { left, top, right, bottom } of page.words) {
+        for (let y = within(top - 2, info.height); y < within(bottom + 2, info.height); y += 1) {
+            data.fill(
+                255,
+                y * info.width + within(left - 2, info.width),
+                y * info.width + within(right + 2, info.width),
+            );
+        }
+    }
+    return data.reduce((ink, grey) => ink + (grey < PAPER), 0) > LEAST_INK * data.length;
+}

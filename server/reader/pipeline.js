@@ -1,0 +1,65 @@
+import { LIMITS } from '@tallybay/rules';
+import { cause, failedReading } from './causes.js';
+import { contentTypeOf, PDF } from './fileSet.js';
+import { fromPdf } from './fromPdf.js';
+import { fromPhotos } from './fromPhotos.js';
+import { mergeHeaders } from './header/index.js';
+import { inspectFiles } from './inspect.js';
+
+/** The most exact source of each field wins. */
+function headerOf({ pages, headers: { embedded, taxCode, printed } }) {
+    // A text layer is exact too, and spells the number as people see it on the paper.
+    const spelled =
+        pages[0]?.origin === 'text' && agree(printed, taxCode)
+            ? { invoiceNumber: printed.invoiceNumber }
+            : null;
+    return mergeHeaders([
+        embedded,
+        spelled,
+        taxCode && { ...taxCode, isCreditNote: taxCode.isCreditNote || null },
+        printed,
+    ]);
+}
+
+/** Whether two invoice numbers end in the same serial, as "000.012.345" and "1-12345" do. */
+function agree(printed, taxCode) {
+    const serial = taxCode?.invoiceNumber?.match(/[1-9]\d*(?=\D*$)/)?.[0];
+    return Boolean(serial && printed.invoiceNumber?.replace(/\D/g, '').endsWith(serial));
+}
+
+function faultOf({ pages, table }) {
+    if (table.lines.length > LIMITS.linesPerReceipt) return 'too-many-lines';
+    if (table.lines.length) return null;
+    return pages.length && pages.every(({ words }) => !words.length) ? 'no-text' : 'no-lines';
+}
+
+/** Reads one PDF, or the photos of one invoice, in this process. The server goes through `createReader`. */
+export async function readDocument(files, { buyer, withPages, onProgress } = {}) {
+    const { fault, pageCount } = await inspectFiles(files);
+    if (fault) return failedReading(cause(fault));
+
+    const onPageRead = (pagesRead) => onProgress?.({ pagesRead, pageCount });
+    onPageRead(0);
+    const from = contentTypeOf(files[0]) === PDF ? fromPdf : fromPhotos;
+    const document = await from(files, { buyer, withPages, onPageRead });
+    const header = headerOf(document);
+
+    const failure = faultOf(document);
+    // With no lines and no number, this is no invoice, and whatever looked like a supplier is not one.
+    if (failure)
+        return {
+            ...failedReading(cause(failure)),
+            ...(header.invoiceNumber && header),
+            pages: document.previews,
+        };
+    const { mayMissLines, lines, leftOut } = document.table;
+    return {
+        status: 'done',
+        failure: null,
+        ...header,
+        mayMissLines,
+        lines,
+        leftOut,
+        pages: document.previews,
+    };
+}
