@@ -24,7 +24,7 @@ const SPELLINGS = {
             sacco fusto`,
         nl: 'stuk stuks stks fles flessen blik zak zakken rol pak pakken emmer',
         pl: 'szt sztuka sztuki sztuk op opak opakowanie kpl komplet butelka but rolka para worek puszka',
-        others: 'kom komad ком ks copë',
+        others: 'kom ko komad komada ком комад ks copë',
     },
     case: {
         codes: 'XBX XCT XCS XCR XPU BX CT CS CR',
@@ -58,7 +58,7 @@ const SPELLINGS = {
         es: 'litro litros',
         it: 'litri',
         pl: 'litr litry litrów',
-        others: 'litar litër л',
+        others: 'litar litër л лит',
     },
 };
 

@@ -72,7 +72,9 @@ function withoutSideTables(tables) {
     const main = best(tables, worthOf);
     return tables.filter(
         (table) =>
-            table === main || table.items.some(isProven) || table.topics >= Math.min(main.topics ?? 3, 3),
+            table === main ||
+            (table.items.some((item) => item.description) &&
+                (table.items.some(isProven) || table.topics >= Math.min(main.topics ?? 3, 3))),
     );
 }
 

@@ -17,7 +17,8 @@ export function isIdentified({ cells }, { code, barcode, position }) {
         cell?.length > 0 &&
         cell.length <= 3 &&
         (/\d/.test(textOf(cell)) || column.holdsWords) &&
-        !openingOf(cell);
+        !openingOf(cell) &&
+        !cell.some(({ text }) => text.endsWith(':'));
     return [code, barcode, position].some((column) => isIdentifier(cells.get(column), column));
 }
 
@@ -46,7 +47,7 @@ function isItem(entry, layout, isOpen) {
     );
     const strayWords = countOf(
         usual,
-        (column) => column.holdsFigures && !numbers.has(column) && lettersIn(cells.get(column)) > 3,
+        (column) => column.holdsFigures && !column.holdsWords && lettersIn(cells.get(column)) > 3,
     );
     const isCounted = countsIn(numbers, layout).length > 0;
     const hasMoney = numbers.has(price) || numbers.has(amount);
@@ -58,7 +59,7 @@ function isItem(entry, layout, isOpen) {
             !strayWords &&
             (identified || (!layout.hasIdentifiers && isFlush(entry, layout)))
         );
-    if (strayWords > (identified && isCounted ? 2 : 0)) return false;
+    if (strayWords > (identified && isCounted && hasMoney ? 2 : 0)) return false;
     if (!isCounted) {
         if (!layout.quantity) return hasMoney && isNamed;
         return layout.hasIdentifiers

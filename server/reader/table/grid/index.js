@@ -1,7 +1,7 @@
 import { findBlocks } from '../items/blocks.js';
 import { readIdentities } from '../items/identity.js';
 import { sample, shareOf } from '../lists.js';
-import { openingOf } from '../page/rows.js';
+import { isNote } from '../page/rows.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 import { isIdentified, markItems } from './anchors.js';
 import { cellsOf, findColumns } from './columns.js';
@@ -54,8 +54,7 @@ function readEntries(rows, layout, startsOpen) {
         entry.name = nameIn(entry, layout);
         entry.isNote =
             !entry.isItem &&
-            ((entry.isExtra && layout.usual.includes(layout.amount)) ||
-                openingOf(entry.row.tokens) === 'note');
+            ((entry.isExtra && layout.usual.includes(layout.amount)) || isNote(entry.row.tokens));
         entry.hasName = !entry.isNote && lettersIn(entry.name) > 2;
         entry.startsSmall = /^\p{Ll}/u.test(textOf(entry.name));
         entry.isIdentified = isIdentified(entry, layout);

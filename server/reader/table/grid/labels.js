@@ -4,34 +4,48 @@ import { boxAround, overlap, widthOf } from '../page/geometry.js';
 
 const FIT = { paired: 1, overlapping: 1, suited: 0.6, unsuited: -1.5, perHeightApart: -0.08 };
 
-/** Cuts a phrase where its terms stand over different columns: tight headings are only a space apart. */
+// Meanings that are never part of one heading, however close they stand.
+const APART = [
+    ['quantity', 'shipped', 'ordered', 'outstanding'],
+    ['price', 'amount'],
+    ['description'],
+    ['position'],
+];
+const topicOf = ({ meanings }) => APART.find((topic) => topic.some((meaning) => meanings.includes(meaning)));
+const linksOn = ({ meanings, tokens: [{ text }] }) =>
+    /^[/&x]$/.test(text) || (meanings.includes('each') && text.length <= 3);
+
+/** Cuts a phrase where a new heading starts, since tight headings are only a space apart. */
 function splitPhrase(terms, columns) {
-    let current;
-    return splitRuns(terms, (term, before) => {
-        const columnUnder = (one) =>
-            best(
-                columns.filter((column) => overlap(column, one) > 0),
-                (column) => overlap(column, one),
-            );
-        current = columnUnder(before) ?? current;
-        const column = columnUnder(term);
+    const columnUnder = (term) =>
+        best(
+            columns.filter((column) => overlap(column, term) > 0),
+            (column) => overlap(column, term),
+        );
+    const runs = [];
+    for (const term of terms) {
+        const run = runs.at(-1);
+        const differsIn = (trait) =>
+            trait(term) && run.some(trait) && trait(term) !== trait(run.findLast(trait));
         if (
-            !roleOf(term.meanings) ||
-            before.meanings.includes('each') ||
-            (!before.tokens[0].spelling && before.tokens[0].text !== '%')
+            !run ||
+            (roleOf(term.meanings) && !linksOn(run.at(-1)) && (differsIn(columnUnder) || differsIn(topicOf)))
         )
-            return false;
-        return Boolean(column && current && column !== current);
-    }).map((run) => ({ ...boxAround(run), terms: run }));
+            runs.push([term]);
+        else run.push(term);
+    }
+    return runs.map((run) => ({ ...boxAround(run), terms: run }));
 }
+
+const isStacked = (a, b) => overlap(a, b) > Math.min(widthOf(a), widthOf(b)) / 2;
 
 /** Joins what stands one above the other into cells. A heading that spans several cells joins each of them. */
 function stackCells(heading, columns) {
     const stacked = heading.lines.reduce((above, phrases) => {
         const cells = phrases.flatMap((terms) => splitPhrase(terms, columns));
-        const under = (upper) => cells.filter((cell) => overlap(cell, upper) > 0);
+        const under = (upper) => cells.filter((cell) => isStacked(cell, upper));
         const joined = cells.flatMap((cell) => {
-            const uppers = above.filter((upper) => overlap(cell, upper) > 0);
+            const uppers = above.filter((upper) => isStacked(cell, upper));
             if (!uppers.length) return cell;
             return uppers.map((upper) => {
                 const narrowest =

@@ -4,6 +4,7 @@ import { phrasesOf } from '../page/tokens.js';
 import { meaningsIn, termsOf } from './roles.js';
 
 const MOST_ROWS = 5;
+const MOST_TERMS_IN_A_CELL = 4;
 const WIDEST_PITCH = 1.9;
 const LEAST_KNOWN_SHARE = 0.4;
 
@@ -49,10 +50,10 @@ function trimBand(lines) {
     const main = lines.reduce((a, b) =>
         topicsOf([b]).size * 2 + knownTerms(b) > topicsOf([a]).size * 2 + knownTerms(a) ? b : a,
     );
-    const belongs = (line) =>
-        line === main ||
-        line.phrases.length > 1 ||
-        shareOf(line.phrases[0], (term) => term.meanings.length || term.tokens[0].spelling.length < 3) > 0.6;
+    const completesCell = ([terms]) =>
+        terms.length <= MOST_TERMS_IN_A_CELL &&
+        shareOf(terms, (term) => term.meanings.length || term.tokens[0].spelling.length < 3) > 0.6;
+    const belongs = (line) => line === main || line.phrases.length > 1 || completesCell(line.phrases);
     const at = lines.indexOf(main);
     return lines.filter((line, index) => Math.abs(index - at) <= MOST_ROWS / 2 && belongs(line));
 }

@@ -61,12 +61,22 @@ function aboveWhenCentred(gaps) {
     return counts;
 }
 
+const isLopsided = ({ item, above, below }) =>
+    item.hasName &&
+    Math.abs(
+        reach(item, above[0]) -
+            reach(
+                item,
+                below.findLast((entry) => !entry.isNote),
+            ),
+    ) > 0.5;
+
 // The ways in which an item's rows can stand around its figures. Each gives, gap by gap, the rows above.
 const ARRANGEMENTS = [
     { bias: 0.5, above: (gaps) => gaps.map(() => 0) },
     { bias: 0, above: (gaps) => gaps.map(({ up }) => up.length) },
     { bias: -0.1, above: (gaps) => gaps.map(({ up }) => Math.min(up.length, 1)) },
-    { bias: -0.2, above: aboveWhenCentred },
+    { bias: -0.2, above: aboveWhenCentred, breaks: isLopsided },
 ];
 
 function toBlocks(gaps, counts) {
@@ -78,7 +88,7 @@ function toBlocks(gaps, counts) {
 }
 
 /** An arrangement is good if it cuts at wide spaces, strands no text, and gives each item a name and a code. */
-function merit(gaps, counts) {
+function merit(gaps, { counts, bias, breaks = () => false }) {
     const blocks = toBlocks(gaps, counts);
     const has = (trait) =>
         countOf(blocks, ({ item, above, below }) => [item, ...above, ...below].some((entry) => entry[trait]));
@@ -93,6 +103,8 @@ function merit(gaps, counts) {
     );
     const isNamedInRow = shareOf(blocks, ({ item }) => item.hasName) === 1;
     return (
+        bias -
+        0.8 * countOf(blocks, breaks) +
         2 * has('hasName') +
         has('isIdentified') +
         cutsAtSpace -
@@ -108,6 +120,6 @@ function merit(gaps, counts) {
  */
 export function findBlocks(entries) {
     const gaps = findGaps(entries);
-    const options = ARRANGEMENTS.map(({ bias, above }) => ({ bias, counts: above(gaps) }));
-    return toBlocks(gaps, best(options, ({ bias, counts }) => bias + merit(gaps, counts)).counts);
+    const options = ARRANGEMENTS.map((option) => ({ ...option, counts: option.above(gaps) }));
+    return toBlocks(gaps, best(options, (option) => merit(gaps, option)).counts);
 }

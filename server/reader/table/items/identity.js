@@ -1,5 +1,5 @@
 import { shareOf } from '../lists.js';
-import { openingOf } from '../page/rows.js';
+import { isNote } from '../page/rows.js';
 import { textOf } from '../page/tokens.js';
 import { codeWithin, gtinIn, labelledValues } from './codes.js';
 
@@ -47,9 +47,10 @@ function readParts(parts) {
     const cell = (parts.codeLines ?? [])
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
-    const code = (cell && asOne(cell)) ?? labelledAs('supplierCode') ?? labelledAs('code', 'item');
+    const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
+    const code = cell && !(named && taken.has(parts.codeLines[0][0])) ? asOne(cell) : named;
     const lines = parts.nameLines
-        .filter((line, at) => at === 0 || openingOf(line) !== 'note')
+        .filter((line, at) => at === 0 || !isNote(line))
         .map((line, at) =>
             line.filter((token) => token !== barcodeToken && (!taken.has(token) || (cell && at === 0))),
         )

@@ -3,11 +3,12 @@ import { median } from '../lists.js';
 import { ROW_WORDS } from '../vocabulary/rowWords.js';
 import { boxAround, heightOf, middleOf, overlap, widthOf } from './geometry.js';
 import { decimalMarkOf, readOtherwise } from './numbers.js';
-import { phrasesOf, tokenise } from './tokens.js';
+import { phrasesOf, textOf, tokenise } from './tokens.js';
 
 const SAME_ROW_HEIGHTS = 0.45;
 const MOST_WORDS_IN_A_ROW = 120;
 const MOST_WORDS_IN_A_TERM = 3;
+const LABELLED_REFERENCE = /^\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
 
 const standsOver = (a, b) =>
     overlap(a, b) > 0.5 * Math.min(widthOf(a), widthOf(b)) &&
@@ -38,6 +39,19 @@ export function openingOf(tokens) {
     }
 }
 
+/** Whether a line says something about an item (its lot, a date, a reference) without being part of its name. */
+export const isNote = (tokens) => openingOf(tokens) === 'note' || LABELLED_REFERENCE.test(textOf(tokens));
+
+/** `total` or `carried` for a row with such a label, at the start of a phrase or just before a sum of money. */
+function sumKindOf(tokens) {
+    const beforeMoney = tokens
+        .filter((token, at) => token.text.endsWith(':') && tokens[at + 1]?.number?.decimals >= 2)
+        .map((token) => [token]);
+    return [...phrasesOf(tokens), ...beforeMoney]
+        .map(openingOf)
+        .find((meaning) => meaning === 'total' || meaning === 'carried');
+}
+
 function toRow({ tokens, characterWidth }, page, isOcr) {
     return {
         ...boxAround(tokens),
@@ -47,9 +61,7 @@ function toRow({ tokens, characterWidth }, page, isOcr) {
         characterWidth,
         middle: median(tokens.map(middleOf)),
         height: median(tokens.map(heightOf)),
-        sumKind: phrasesOf(tokens)
-            .map(openingOf)
-            .find((meaning) => meaning === 'total' || meaning === 'carried'),
+        sumKind: sumKindOf(tokens),
     };
 }
 

@@ -21,7 +21,8 @@ function kindOf(text, number) {
     if (number) return /^\d+$/.test(text) && text.length >= LEAST_DIGITS_OF_A_CODE ? 'code' : 'number';
     if (isCurrency(text) || !/[\p{L}\p{Nd}]/u.test(text)) return 'mark';
     if (measureOf(text)) return 'unit';
-    return /\d/.test(text) && !/\p{Ll}{4}/u.test(text) ? 'code' : 'word';
+    const isWorded = /\p{Ll}{4}/u.test(text) || (/\p{L}{4}/u.test(text) && /[,;"+]/.test(text));
+    return /\d/.test(text) && !isWorded ? 'code' : 'word';
 }
 
 function toToken({ text, left, top, right, bottom, confidence = 1 }, tight) {
