@@ -1,0 +1,114 @@
+import {
+    addQuantities,
+    fitsUnit,
+    LIMITS,
+    formatQuantity,
+    matchScan,
+    scanField,
+    subtractQuantities,
+} from '@tallybay/rules';
+import { Refusal } from '../faults.js';
+import { scanIdOf } from '../Ledger.js';
+
+/** Changes that record events, as few as the size of an upload allows. */
+export function scanChanges({ newId, deviceId }, receiptId, events) {
+    const at = new Date().toISOString();
+    const stamped = events.map((event) => ({ id: newId(), scannedCode: '', deviceId, at, ...event }));
+    const changes = [];
+    for (let from = 0; from < stamped.length; from += LIMITS.eventsPerUpload) {
+        changes.push({
+            type: 'scan',
+            receiptId,
+            body: { events: stamped.slice(from, from + LIMITS.eventsPerUpload) },
+        });
+    }
+    return changes;
+}
+
+function checkCount(count, unit) {
+    if (!(count >= 0)) throw new Refusal('A count cannot go below 0');
+    if (count > LIMITS.quantity) throw new Refusal(`The most is ${formatQuantity(LIMITS.quantity)}`);
+    if (!fitsUnit(count, unit)) throw new Refusal('Only kg and l take decimals');
+}
+
+/** Stores a matched scan, after any changes that it depends on. Gives the match with its `scanId`. */
+export async function recordMatch(context, receiptId, match, ...earlier) {
+    const scanId = context.newId();
+    const scannedCode = scanField.parse((match.code ?? '').slice(0, LIMITS.scanLength));
+    const events = match.adds.map(({ lineId, qty }) => ({
+        ...(match.adds.length > 1 ? { scanId } : { id: scanId }),
+        lineId,
+        scannedCode,
+        qtyAdded: qty,
+        kind: match.outcome,
+    }));
+    if (events.some(({ qtyAdded }) => qtyAdded > LIMITS.quantity))
+        throw new Refusal('That label’s quantity is too large');
+    await context.commit(...earlier, ...scanChanges(context, receiptId, events));
+    return { ...match, scanId };
+}
+
+export const reversalOf = ({ id, lineId, qtyAdded, scannedCode }) => ({
+    lineId,
+    scannedCode,
+    qtyAdded: subtractQuantities(0, qtyAdded),
+    kind: 'undo',
+    undoes: id,
+});
+
+export const isUndoable = (event, userId) =>
+    event.userId === userId && event.kind !== 'undo' && !event.isUndone;
+
+async function countByHand(context, receiptId, lineId, eventFor) {
+    const delivery = await context.openDelivery(receiptId);
+    const line = context.lineOf(delivery, lineId);
+    const event = { id: context.newId(), lineId: line.id, kind: 'manual', ...eventFor(line, delivery) };
+    checkCount(addQuantities(line.receivedQty, event.qtyAdded), line.unit);
+    await context.commit(...scanChanges(context, receiptId, [event]));
+    return { scanId: event.id, adds: [{ lineId: line.id, qty: event.qtyAdded }] };
+}
+
+async function undoScan(context, receiptId, scanId) {
+    const { ledger } = await context.openDelivery(receiptId);
+    const events = ledger.eventsOf(scanId).map((event) => ({ ...event, isUndone: ledger.isUndone(event) }));
+    if (!events.length || !events.every((event) => isUndoable(event, context.userId))) {
+        throw new Refusal('There is no scan of yours to undo');
+    }
+    if (events.some(({ lineId, qtyAdded }) => ledger.count(lineId) < qtyAdded)) {
+        throw new Refusal('The count was lowered since, so that scan cannot be undone');
+    }
+    const reversals = events.map(reversalOf);
+    await context.commit(...scanChanges(context, receiptId, reversals));
+    return { adds: reversals.map(({ lineId, qtyAdded }) => ({ lineId, qty: qtyAdded })) };
+}
+
+export const countingActions = {
+    /** Gives what `matchScan` gives, and a `scanId` if the scan counted. */
+    async scan(context, receiptId, text) {
+        const delivery = await context.openDelivery(receiptId);
+        const match = matchScan(text, context.scanTables(delivery));
+        return match.adds.length ? recordMatch(context, receiptId, match) : match;
+    },
+
+    /** The + and − buttons. */
+    adjustCount: (context, receiptId, lineId, qtyAdded) =>
+        countByHand(context, receiptId, lineId, () => ({ qtyAdded })),
+
+    /** A typed quantity, or "All arrived". It is stored as the difference, so other phones' scans still add. */
+    setCount: (context, receiptId, lineId, typedQty) =>
+        countByHand(context, receiptId, lineId, (line, { ledger }) => ({
+            qtyAdded: subtractQuantities(typedQty, line.receivedQty),
+            typedQty,
+            seen: ledger.latestTypedIds(line.id),
+        })),
+
+    undoScan,
+
+    /** Undoes the user's own last scan on a line, with its parts on other lines. */
+    async undoLast(context, receiptId, lineId) {
+        const delivery = await context.openDelivery(receiptId);
+        const history = delivery.ledger.history(context.lineOf(delivery, lineId).id);
+        const last = history.find((event) => isUndoable(event, context.userId));
+        return undoScan(context, receiptId, last && scanIdOf(last));
+    },
+};

@@ -1,0 +1,76 @@
+import { learnFromLine, matchProduct, newProduct, ProductIndex, receiptSchema } from '@tallybay/rules';
+import { checked, Refusal } from '../faults.js';
+
+/** The id of the supplier that these fields name, a new one if need be. */
+export const supplierIdFor = ({ catalogue, newId }, fields) =>
+    catalogue.matchSupplier(fields)?.id ?? (fields.supplierName ? newId() : null);
+
+/** Proposes each line's product. New ones are remembered as it goes, so that paid and free lines share one. */
+function withProducts({ catalogue, newId }, lines, supplierId) {
+    const fresh = new ProductIndex();
+    const productsAt = (key) => [...catalogue.productsAt(key), ...fresh.at(key)];
+    return lines.map((line) => {
+        const known = matchProduct(line, supplierId, productsAt);
+        const product = known ?? learnFromLine(newProduct(newId(), line, supplierId), line);
+        if (!known) fresh.set(product);
+        return { ...line, productId: product.id };
+    });
+}
+
+async function uploadChange({ paperwork }, receiptId, files) {
+    await paperwork.noteUploads(receiptId, files);
+    return { type: 'uploadInvoice', receiptId, files };
+}
+
+export const draftActions = {
+    /**
+     * Creates a draft and gives its id. `files` are refs from the device's `files.keep`; `qrText` is a tax
+     * code whose lines the server should fetch; the rest are the invoice's fields, where they are known.
+     */
+    async startDraft(context, { source, files = [], qrText, ...fields }) {
+        const receiptId = context.newId();
+        const body = checked(receiptSchema, {
+            ...fields,
+            id: receiptId,
+            source,
+            status: 'draft',
+            createdAt: new Date().toISOString(),
+        });
+        const changes = [
+            { type: 'saveReceipt', receiptId, creates: true, body },
+            files.length > 0 && (await uploadChange(context, receiptId, files)),
+            qrText && { type: 'lookUpInvoice', receiptId, body: { text: qrText, receiptId } },
+        ];
+        await context.commit(...changes.filter(Boolean));
+        return receiptId;
+    },
+
+    /** Gives a draft other files to read. With none, the server reads those that it has again. */
+    async readInvoice(context, receiptId, files = []) {
+        await context.commit(
+            files.length
+                ? await uploadChange(context, receiptId, files)
+                : { type: 'uploadInvoice', receiptId },
+        );
+    },
+
+    lookUpInvoice: ({ commit }, receiptId, text) =>
+        commit({ type: 'lookUpInvoice', receiptId, body: { text, receiptId } }),
+
+    /** Confirms a draft with the invoice's fields and its `lines`. A line without an id is given one. */
+    async startReceiving(context, receiptId, { lines, ...fields }) {
+        const draft = context.receipt(receiptId);
+        if (!draft) throw new Refusal('This draft has been discarded');
+        const body = checked(receiptSchema, {
+            ...fields,
+            id: receiptId,
+            source: draft.source,
+            status: 'receiving',
+            knownRevision: context.knownRevision(receiptId),
+            lines: lines.map((line) => ({ ...line, id: line.id ?? context.newId() })),
+        });
+        body.supplierId = supplierIdFor(context, body);
+        body.lines = withProducts(context, body.lines, body.supplierId);
+        await context.commit({ type: 'saveReceipt', receiptId, body });
+    },
+};

@@ -1,0 +1,60 @@
+import { expectedQtyProblem, fitsUnit, LIMITS, lineEditSchema, newLineSchema } from '@tallybay/rules';
+import { checked, Refusal } from '../faults.js';
+
+/** Those of `fields` whose value is not the record's already. */
+export const differingFields = (record, fields) =>
+    Object.fromEntries(
+        Object.entries(fields).filter(([name, value]) => value !== undefined && value !== record[name]),
+    );
+
+export function addLineChange(context, { receipt, outline }, fields) {
+    if (outline.length >= LIMITS.linesPerReceipt)
+        throw new Refusal(`A receipt holds at most ${LIMITS.linesPerReceipt} lines`);
+    const body = checked(newLineSchema, {
+        line: { id: context.newId(), ...fields },
+        knownRevision: context.knownRevision(receipt.id),
+    });
+    body.line.productId ??=
+        context.catalogue.matchProduct(body.line, receipt.supplierId)?.id ?? context.newId();
+    return { type: 'addLine', receiptId: receipt.id, supplierId: receipt.supplierId, body };
+}
+
+/** Null if the fields change nothing. */
+export function editLineChange(context, receiptId, line, fields) {
+    const changed = differingFields(line, checked(lineEditSchema, fields));
+    if (!Object.keys(changed).length) return null;
+    const problem = expectedQtyProblem({ ...line, ...changed });
+    if (problem) throw new Refusal(problem);
+    if (changed.unit && !fitsUnit(line.receivedQty, changed.unit))
+        throw new Refusal('The count has decimals, which only kg and l take');
+    const { productId, code, barcode, description, packSize, billedCases } = line;
+    return {
+        type: 'editLine',
+        receiptId,
+        targetId: line.id,
+        before: { productId, code, barcode, description, packSize, billedCases },
+        body: { ...changed, knownRevision: context.knownRevision(receiptId) },
+    };
+}
+
+export const lineActions = {
+    /** Adds a line that the reader missed, or with `isExtra` one that expects 0. Gives its id. */
+    async addLine(context, receiptId, fields) {
+        const change = addLineChange(context, await context.openDelivery(receiptId), fields);
+        await context.commit(change);
+        return change.body.line.id;
+    },
+
+    async editLine(context, receiptId, lineId, fields) {
+        const line = context.lineOf(await context.openDelivery(receiptId), lineId);
+        const change = editLineChange(context, receiptId, line, fields);
+        if (change) await context.commit(change);
+    },
+
+    async removeLine(context, receiptId, lineId) {
+        const line = context.lineOf(await context.openDelivery(receiptId), lineId);
+        if (line.receivedQty > 0)
+            throw new Refusal('Goods have been counted on this line. Set its count to 0 first');
+        await context.commit({ type: 'removeLine', receiptId, targetId: line.id });
+    },
+};
