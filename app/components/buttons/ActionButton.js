@@ -36,7 +36,7 @@ export function ActionButton({
             label={label}
             aria-busy={working}
             disabled={disabled}
-            onPress={working ? undefined : press}
+            onPress={busy ? undefined : press}
             style={[styles.button, compact && styles.compact, ground, style]}
             {...touchProps}
         >
