@@ -1,6 +1,6 @@
 import { writesMonthFirst } from './calendar.js';
 import { findDate } from './date.js';
-import { findNumber } from './number.js';
+import { findNumber, fullNumber } from './number.js';
 import { Parties } from './parties.js';
 import { Sheet } from './sheet.js';
 import { findSupplier } from './supplier.js';
@@ -16,7 +16,7 @@ function readSheet(sheet, buyer) {
     return {
         supplierName: supplier.name,
         supplierVat: findVat(sheet, { parties, supplier, buyer }),
-        invoiceNumber: number?.value ?? null,
+        invoiceNumber: number && fullNumber(number, sheet),
         invoiceDate: findDate(sheet, { title, number, isMonthFirst }),
         isCreditNote: title ? title.of === 'credit' : null,
     };

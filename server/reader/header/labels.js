@@ -1,4 +1,4 @@
-import { LANGUAGES, NUMBER_SIGNS } from './languages.js';
+import { LANGUAGES, NUMBER_SIGNS, POINT_OF_SALE } from './languages.js';
 import { spelling, spellings } from './spelling.js';
 
 const MOST_TOKENS = 8;
@@ -17,12 +17,15 @@ const vocabularies = Object.values(LANGUAGES).map((language) =>
 );
 
 for (const words of vocabularies) {
-    const numbers = [...words.number, ...spellings(NUMBER_SIGNS)];
+    const numbers = [...words.number, ...words.reference, ...spellings(NUMBER_SIGNS)];
     const combined = (fields, things) =>
         fields.flatMap((field) =>
             things.flatMap((thing) => [thing + field, ...['', ...words.of].map((of) => field + of + thing)]),
         );
-    define([...words.vat, ...combined(numbers, words.vat)], { field: 'vat' });
+    const vats = [...words.vat, ...combined(numbers, words.vat)];
+    define(vats, { field: 'vat' });
+    define(combined(vats, words.yours), { field: 'vat', of: 'buyer' });
+    define(words.shipped, { field: 'date', of: 'delivery' });
     define(words.issued, { field: 'date', of: 'document' });
     for (const of of PAPERS) define(words[of], { field: 'title', of });
     for (const of of [...PAPERS, 'other']) {
@@ -34,19 +37,15 @@ for (const words of vocabularies) {
             field: 'party',
             of,
         });
-        define(
-            combined(
-                [...words.vat, ...words.vat.flatMap((vat) => numbers.map((number) => vat + number))],
-                words[of].slice(0, 3),
-            ),
-            { field: 'vat', of },
-        );
+        define(combined(vats, words[of].slice(0, 3)), { field: 'vat', of });
     }
+    define(words.reference, { field: 'number', isVague: true });
     define(numbers, { field: 'number' });
     define(words.date, { field: 'date' });
     define(words.name, { field: 'name' });
 }
 for (const words of vocabularies) define(words.other, { field: 'other', of: 'other' });
+define(spellings(POINT_OF_SALE), { field: 'pointOfSale' });
 
 const DATE_LINKS = new Set(vocabularies.flatMap((words) => words.on));
 

@@ -39,7 +39,7 @@ export const TRADE_WORD = wholeWord(
 export const STREET = wholeWord(
     alternatives(String.raw`
     street, st, road, rd, avenue, ave?, avda, avenida, lane, drive, way, blvd, boulevard, bd, suite, p\.? ?o\.? box, jalan, rue, chemin,
-    route, allée, z\.?[ai]\.?c?, calle, c/\p{L}*, carrer, ctra, carretera, plaza, pol, polígono, rua, via, viale, piazza, corso, ul, al,
+    route, allée, quai, impasse, place, square, z\.?[ai]\.?c?, calle, c/\p{L}*, carrer, ctra, carretera, plaza, pol, polígono, rua, via, viale, piazza, corso, ul, al,
     οδός, λεωφ\p{L}*, χλμ, postfach, postbus, \p{L}*(?:stra(?:ss|ß)e|str|weg|allee|platz|gasse|straat|laan|plein|kade)`),
     'iu',
 );

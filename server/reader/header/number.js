@@ -75,14 +75,27 @@ function scoreLabel(label, sheet, title) {
     const strayWords = wordsBefore({ phrase, start: (paper ?? label).start }).length;
     const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);
     if (!paper) {
-        const isVague = ['id', 'ref', 'reference', 'serialno'].includes(key);
         return (
-            (isVague ? 3.5 : 6) + (isNear(phrase, title, sheet) ? 1.5 : 0) + standing - (strayWords ? 4 : 0)
+            (label.isVague ? 3.8 : 6) +
+            (isNear(phrase, title, sheet) ? 1.5 : 0) +
+            standing -
+            (strayWords ? 4 : 0)
         );
     }
     return (
         (field === 'title' ? 2 : 4) + 7 * relevanceOf(paper, title) + standing - Math.min(3, 1.5 * strayWords)
     );
+}
+
+/** Whether a phrase is a line of a block, such as an address, that merely runs past the label. */
+function isInOtherBlock(phrase, label, sheet) {
+    const above = sheet.phrases.findLast(
+        (other) =>
+            other.top < phrase.top &&
+            other.bottom > phrase.top - phrase.size &&
+            Math.abs(other.left - phrase.left) < phrase.size,
+    );
+    return Boolean(above) && !(sheet.leftOf(above)?.right > label.phrase.left) && !sheet.captionOf(phrase);
 }
 
 function candidateAt({ place, phrase, text }, label, sheet) {
@@ -105,10 +118,12 @@ function candidateAt({ place, phrase, text }, label, sheet) {
             doubt += label.of && !isTitle ? 2 : 5;
         if (isTitle) doubt += /^\d\d? ?\/ ?\d\d?$/.test(value) ? 6 : 1.5;
     }
-    if (place === 'beside')
-        doubt += (4 * Math.max(0, phrase.left - label.phrase.right - 0.1 * sheet.width)) / sheet.width;
+    if (place === 'beside') {
+        const gap = (phrase.left - label.phrase.right) / sheet.width;
+        doubt += 4 * Math.max(0, gap - 0.1) + (isInOtherBlock(phrase, label, sheet) ? 1 : 0);
+    }
     if (place === 'below') {
-        doubt += sheet.captionOf(phrase) ? 3 : 0.7;
+        doubt += sheet.captionOf(phrase) ? 3 : 0.6;
         // Under a bare "No." stands the first row's own number.
         if (!label.of && /^0*10?\b/.test(value)) doubt += 4;
     }
@@ -133,4 +148,16 @@ export function findNumber(sheet, title) {
         candidates.map((one) => ({ ...one, score: one.score + (isRepeated(one) ? 0.5 : 0) })),
         3,
     );
+}
+
+/** The number as it is cited, with the point of sale where that is printed apart. */
+export function fullNumber({ value }, sheet) {
+    const label = sheet.labels.find(({ field }) => field === 'pointOfSale');
+    const point =
+        label &&
+        sheet
+            .placesFor(label)
+            .map(({ text }) => leadingNumber(text))
+            .find(Boolean);
+    return /^\d{4,5}-\d{8}$/.test(`${point}-${value}`) ? `${point}-${value}` : value;
 }

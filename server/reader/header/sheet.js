@@ -72,6 +72,10 @@ export class Sheet {
         return (phrase.top - this.phrases[0].top) / this.height;
     }
 
+    isAtFoot(phrase) {
+        return phrase.top > 0.85 * this.height;
+    }
+
     /** How much a phrase stands out by its size, from 0 to 1. */
     prominenceOf(phrase) {
         return Math.max(0, Math.min(1, phrase.size / this.usualSize - 1));
@@ -82,6 +86,10 @@ export class Sheet {
         return this.phrases
             .filter((other) => other.left > last.left && other !== phrase && shareRow(last, other))
             .sort((a, b) => a.left - b.left)[0];
+    }
+
+    isInTableRow(phrase) {
+        return this.phrases.filter((other) => shareRow(other, phrase)).length >= 4;
     }
 
     leftOf(phrase) {
@@ -131,6 +139,8 @@ export class Sheet {
         if (/\d/.test(rest)) return places;
         const beside = this.rightOf(phrase);
         if (beside) places.push({ place: 'beside', phrase: beside, text: beside.text });
+        if (beside && !beside.labels.length && /^\S*\d/.test(beside.text) && this.captionOf(beside))
+            return places;
         const below = this.#valueBelow(label, beside);
         return below ? [...places, { place: 'below', ...below }] : places;
     }
@@ -172,7 +182,7 @@ export const wordsBefore = ({ phrase, start }) =>
         .slice(0, start)
         .split(/\d\S*|[:;,|·•]|\s[-–—/]\s|(?<=\p{L}{2}\.?)\/\s*$/u)
         .at(-1)
-        .match(/\p{L}{2,}/gu) ?? [];
+        .match(/\p{L}[\p{L}./]+/gu) ?? [];
 
 /** The label that stands right before this one in its phrase, if any. */
 export const labelBefore = ({ phrase, start }) =>

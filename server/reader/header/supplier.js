@@ -2,12 +2,13 @@ import { LIMITS } from '@tallybay/rules';
 import { findDates } from './calendar.js';
 import { findLabels } from './labels.js';
 import { legalFormsIn, NOT_A_NAME, OWN_DETAILS, POSTCODE, STREET, TRADE_WORD } from './nameWords.js';
-import { bestOf } from './sheet.js';
+import { bestOf, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
 
 const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+/;
 const DOMAIN = /(?:@|www\.|https?:\/\/(?!www))([\p{L}\d-]{4,})\./giu;
-const FOOT = 0.8;
+const WEBSITE = /^(?:web\S* )?www\.([\p{L}\d-]{4,}(?:\.\p{L}+)+)$/iu;
+const BANK = /(bank|banc[ao]|banque|sparkasse|τρ[αά]πεζα)(?!\p{L})/iu;
 
 const isAddress = (text) => (STREET.test(text) && /\d|s\/n/i.test(text)) || POSTCODE.test(text);
 const trailingForm = (text) =>
@@ -43,7 +44,7 @@ function leadingName(text) {
         );
         name = name.slice(0, name[end] === '.' ? end + 1 : end);
     } else {
-        name = name.replace(/,[^,]*\d.*$|\s*\([^)]*\d.*$/, '');
+        name = name.replace(/,[^,]*\d.*$|\s*\([^)]*\d.*$| au capital.*/i, '');
         name = name.slice(
             0,
             findLabels(name).find(({ field, start }) => field === 'vat' && start > 0)?.start,
@@ -71,16 +72,16 @@ function leadingName(text) {
 }
 
 function mentionIn(phrase, sheet, parties) {
-    const [opening] = phrase.labels;
-    const isIntroduced =
-        opening?.start === 0 &&
-        ((opening.field === 'name' && /^[\s.]*:/.test(phrase.text.slice(opening.end))) ||
-            parties.headings.some((heading) => heading.phrase === phrase));
-    const text = isIntroduced ? phrase.text.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '') : phrase.text;
+    const opening =
+        parties.headings.find((heading) => heading.phrase === phrase) ??
+        phrase.labels.find(({ field, end }) => field === 'name' && /^[\s.]*:/.test(phrase.text.slice(end)));
+    // "Bank name" and "State name" are not the firm's.
+    if (opening && wordsBefore({ phrase, start: opening.start }).length) return [];
+    const text = opening ? phrase.text.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '') : phrase.text;
     const name = leadingName(text);
     if (!name) return [];
     const caption = sheet.captionOf(phrase);
-    const isNamed = isIntroduced || ['name', 'party'].includes(caption?.labels[0]?.field);
+    const isNamed = Boolean(opening) || ['name', 'party'].includes(caption?.labels[0]?.field);
     return {
         name,
         core: coreOf(name),
@@ -95,9 +96,11 @@ function mentionIn(phrase, sheet, parties) {
 /** The evidence, at this one place on the page, that a mention is the supplier's name. */
 function scoreMention(mention, { sheet, mentions, domains }) {
     const { name, core, phrase, rest, heading } = mention;
-    const block = sheet.blockUnder(phrase).map(({ text }) => text);
+    const block = sheet.blockUnder(phrase);
+    const under = block.map(({ text }) => text);
     const depth = sheet.depthOf(phrase);
     const hasForm = Boolean(trailingForm(name)) || legalFormsIn(name)[0]?.end >= 3;
+    const hasAddress = [rest, ...under.slice(0, 4)].some(isAddress);
     const leadsBlock =
         heading &&
         (mention.isNamed ||
@@ -109,17 +112,20 @@ function scoreMention(mention, { sheet, mentions, domains }) {
         [4, domains.some((domain) => namesDomain(name, core, domain))],
         [3, Math.max(0, 1 - depth / 0.15)],
         [3, depth < 0.3 && sheet.prominenceOf(phrase)],
-        [1.5, hasForm && depth > FOOT],
-        [2.5, isAddress(rest)],
-        [1, isAddress(block[0] ?? '')],
-        [1, block.slice(0, 4).some(isAddress)],
-        [2, [rest, ...block].some((text) => OWN_DETAILS.test(text))],
+        [1.5, hasForm && sheet.isAtFoot(phrase)],
+        [2, isAddress(rest)],
+        [1, isAddress(under[0] ?? '')],
+        [1, hasAddress],
+        [2, [rest, ...under].some((text) => OWN_DETAILS.test(text))],
+        [1, [phrase, ...block].some(({ labels }) => labels.some(({ field }) => field === 'vat'))],
         [1.5, mention.isNamed],
+        [-2.5, !hasForm && !hasAddress && sheet.isInTableRow(phrase)],
+        [-2.5, !hasAddress && !heading && depth > 0.25 && !sheet.isAtFoot(phrase)],
         [leadsBlock ? 8 : 1, heading?.of === 'seller' && heading.score],
         [-8, heading && heading.of !== 'seller' && heading.score],
         [-4, mention.isOtherValue],
-        [-5, /bank|banc[ao]|banque|sparkasse|τρ[αά]πεζα/i.test(name)],
-        [-3, /^\p{Ll}+ \p{Ll}|( \p{Ll}+){3}/u.test(name)],
+        [-5, BANK.test(name)],
+        [-3, /^\p{Ll}+( \p{Ll}|$)|( \p{Ll}+){3}| \p{Ll}{1,3}$|^[^(]*\)/u.test(name) && (hasForm ? 0.5 : 1)],
         [-6, 1 - phrase.confidence],
     ];
     return {
@@ -155,14 +161,18 @@ export function findSupplier(sheet, parties, buyer) {
             );
             return { ...best, score: best.score + (all.length > 1 ? 1 : 0) - (isAddressee ? 4 : 0) };
         });
-    const supplier = bestOf(firms, 3.5);
+    const supplier = bestOf(firms, 2.8);
     const phrasesWhere = (test) => scored.filter(test).map(({ phrase }) => phrase);
     const isSupplier = ({ core }) => supplier && (core === supplier.core || areAlike(core, supplier.core));
     return {
-        name: supplier?.name ?? null,
+        // A name that is only in a logo is often spelled out by the web address.
+        name:
+            supplier?.name ?? sheet.phrases.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean) ?? null,
         ownPhrases: phrasesWhere(isSupplier),
         otherPhrases: phrasesWhere(
-            (mention) => !isSupplier(mention) && (isBuyer(mention) || trailingForm(mention.name)),
+            (mention) =>
+                !isSupplier(mention) &&
+                (isBuyer(mention) || (trailingForm(mention.name) && !BANK.test(mention.name))),
         ),
     };
 }

@@ -83,6 +83,7 @@ export function findVat(sheet, { parties, supplier, buyer }) {
             score:
                 (isValid ? 1 : 0) +
                 (isLabelled ? 1.5 : 0) +
+                (sheet.isAtFoot(phrase) ? 1.5 : 0) +
                 4 * (of === 'seller' ? 1 : parties.leaningOf(phrase)) +
                 4 * closenessTo(supplier.ownPhrases, phrase, sheet) -
                 3.5 * closenessTo(supplier.otherPhrases, phrase, sheet) -
