@@ -2,6 +2,7 @@ export * from './counting.js';
 export * from './invoice-qr/index.js';
 export * from './invoiceLines.js';
 export * from './limits.js';
+export * from './lineForm.js';
 export * from './lineState.js';
 export * from './products.js';
 export * from './quantity.js';

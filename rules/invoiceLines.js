@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { fromThousandths, toThousandths } from './quantity.js';
+import { formatQuantity, fromThousandths, toThousandths } from './quantity.js';
 
 /**
  * The receiver counts pieces, so 5 cases of 12 become a line that expects 60.
@@ -16,3 +16,19 @@ export function lineToCount({ quantity, packSize = null, reason = null, ...bille
     const line = { ...billed, expectedQty: quantity, packSize, leftOut: reason };
     return { ...line, ...inPieces(line, packSize) };
 }
+
+/** Whether a line's pieces are still its billed cases multiplied out. */
+export const isMultipliedOut = ({ unit, expectedQty, billedCases, packSize }) =>
+    unit === 'pcs' &&
+    inPieces({ unit: 'case', expectedQty: billedCases }, packSize)?.expectedQty === expectedQty &&
+    expectedQty > 0;
+
+/** "5 × 12 = 60" for a line that was billed in cases, or null. */
+export const casesSum = (line) =>
+    isMultipliedOut(line)
+        ? `${formatQuantity(line.billedCases)} × ${line.packSize} = ${formatQuantity(line.expectedQty)}`
+        : null;
+
+/** A line's barcode if it stands for one piece. What an invoice prints beside cases may be the case's own. */
+export const pieceBarcodeOf = ({ barcode, unit, billedCases }) =>
+    unit === 'case' || billedCases ? null : (barcode ?? null);

@@ -1,0 +1,117 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { extraLineFormSchema, lineFormSchema, lineFormValues } from '@tallybay/rules';
+import { useRef } from 'react';
+import { useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../utils/tokens.js';
+import { ActionButton, RoundButton } from '../buttons/index.js';
+import { Notice } from '../common/index.js';
+import { FormField } from '../inputs/index.js';
+import { Sheet, useConfirm } from '../modals/index.js';
+import { AmountFields } from './AmountFields.js';
+import { BarcodeField } from './BarcodeField.js';
+import { GuardedField } from './GuardedField.js';
+
+/**
+ * A sheet that adds a line or corrects `line`; mount it only while it is open. `onSave(fields)` closes it
+ * when it likes, and the message of its rejection is shown. With `onSaveAnother`, a second button saves
+ * and clears the form. Children stand above the fields.
+ */
+export function LineFormSheet({
+    line,
+    submitLabel = 'Save',
+    onSave,
+    onSaveAnother,
+    onDelete,
+    onClose,
+    children,
+    ...sheetProps
+}) {
+    const confirm = useConfirm();
+    const description = useRef(null);
+    const quantity = useRef(null);
+    const { control, handleSubmit, reset, setError, formState } = useForm({
+        defaultValues: lineFormValues(line),
+        resolver: zodResolver(line?.isExtra ? extraLineFormSchema : lineFormSchema),
+    });
+    const { isDirty, isSubmitting, errors } = formState;
+
+    const submitTo = (keep) =>
+        isSubmitting
+            ? undefined
+            : handleSubmit((fields) => keep(fields))().catch(({ message }) => setError('root', { message }));
+    const save = () => submitTo(onSave);
+    const saveAnother = () =>
+        submitTo(async (fields) => {
+            await onSaveAnother(fields);
+            reset();
+            description.current?.focus();
+        });
+
+    async function close() {
+        const question = {
+            title: 'Discard what you typed?',
+            confirmLabel: 'Discard',
+            cancelLabel: 'Keep editing',
+            danger: true,
+        };
+        if (!isDirty || (await confirm(question))) onClose();
+    }
+
+    const footer = (
+        <>
+            {errors.root && <Notice tone="danger" message={errors.root.message} />}
+            <View style={styles.actions}>
+                {onDelete && (
+                    <RoundButton
+                        icon="trash-outline"
+                        label="Delete line"
+                        kind="tinted"
+                        tone="danger"
+                        size={size.button}
+                        onPress={onDelete}
+                    />
+                )}
+                {onSaveAnother && (
+                    <ActionButton
+                        label="Add another"
+                        kind="secondary"
+                        onPress={saveAnother}
+                        style={styles.wide}
+                    />
+                )}
+                <ActionButton label={submitLabel} onPress={save} style={styles.wide} />
+            </View>
+        </>
+    );
+
+    return (
+        <Sheet onClose={close} footer={footer} {...sheetProps}>
+            {children}
+            <GuardedField
+                ref={description}
+                control={control}
+                name="description"
+                label="Description"
+                autoFocus={!line?.description}
+                enterKeyHint="next"
+                onSubmit={() => quantity.current?.focus()}
+            />
+            <AmountFields control={control} isExtra={line?.isExtra} quantityRef={quantity} onSubmit={save} />
+            <FormField
+                control={control}
+                name="code"
+                label="Code"
+                placeholder="The supplier’s, if any"
+                autoCapitalize="characters"
+                autoCorrect={false}
+            />
+            <BarcodeField control={control} name="barcode" />
+        </Sheet>
+    );
+}
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', gap: space.sm },
+    wide: { flex: 1 },
+});

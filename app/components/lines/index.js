@@ -1,0 +1,1 @@
+export { LineFormSheet } from './LineFormSheet.js';
