@@ -9,6 +9,9 @@ export function countEvent(count, { qtyAdded }) {
     return sum < 0 ? { count: 0, balance: -sum } : { count: sum, balance: 0 };
 }
 
+/** A draft, or an open receipt on which nothing was ever counted. */
+export const canDiscard = (receipt) => receipt.status !== 'closed' && !receipt.eventCount;
+
 const isTyped = (event) => event.typedQty != null;
 
 /** The typed quantities of a line that no later one has replaced; a new one lists these as `seen`. */

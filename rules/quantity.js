@@ -43,3 +43,13 @@ export function parseQuantity(text, unit) {
     if (/[1-9]/.test(decimals.slice(3))) return { error: 'Use at most three decimals' };
     return { quantity };
 }
+
+const UNIT_WORDS = { pcs: ['pc', 'pcs'], case: ['case', 'cases'] };
+
+/** "12 pcs", "1 case", "2.5 kg" */
+export const formatAmount = (quantity, unit) =>
+    `${formatQuantity(quantity)}\u00a0${UNIT_WORDS[unit]?.[quantity === 1 ? 0 : 1] ?? unit}`;
+
+/** "12 pcs + 2.5 kg", from `totalsByUnit`. */
+export const formatAmounts = (totals) =>
+    totals.map(({ quantity, unit }) => formatAmount(quantity, unit)).join(' + ');

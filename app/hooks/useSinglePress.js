@@ -1,10 +1,11 @@
 import { useRef, useState } from 'react';
 import { useDevice } from '../contexts/DeviceContext.js';
 import { useToast } from '../contexts/ToastContext.js';
+import { ShownError } from '../utils/ShownError.js';
 
 /**
  * Wraps a press handler so that further presses are ignored until its promise settles.
- * A failure that the handler did not expect is shown and reported, so a tap never ends in silence.
+ * A failure is shown, and reported unless it was expected, so a tap never ends in silence.
  */
 export function useSinglePress(onPress) {
     const device = useDevice();
@@ -22,8 +23,9 @@ export function useSinglePress(onPress) {
         try {
             await outcome;
         } catch (error) {
-            toast('That did not work. Please try again.', { tone: 'danger' });
-            device.crashReporter.report(error);
+            const isExpected = error instanceof ShownError;
+            toast(isExpected ? error.message : 'That did not work. Please try again.', { tone: 'danger' });
+            if (!isExpected) device.crashReporter.report(error);
         } finally {
             underWay.current = false;
             setRunning(false);

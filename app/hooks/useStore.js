@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useSyncExternalStore } from 'react';
 import { useShift } from '../contexts/ShiftContext.js';
 
@@ -10,8 +11,16 @@ export function useStored(read) {
     return useSyncExternalStore(store.subscribe, () => read(store));
 }
 
+const NEVER = () => () => {};
+
+/** Like `useStored`, but a screen that is covered is not redrawn by every scan made on top of it. */
+export function useStoredInFront(read) {
+    const store = useStore();
+    return useSyncExternalStore(useIsFocused() ? store.subscribe : NEVER, () => read(store));
+}
+
 /** `{ state, waiting, refused, fault, isOnline, hasReceipts, hasCatalogue }` */
-export const useSyncStatus = () => useStored((store) => store.sync.status);
+export const useSyncStatus = () => useStoredInFront((store) => store.sync.status);
 
 export const useIsOnline = () => useStored((store) => store.sync.status.isOnline);
 

@@ -1,9 +1,10 @@
 import axios from 'axios';
+import { ShownError } from '../utils/ShownError.js';
 
-export const CALL_TIMEOUT_MS = 15_000;
+const CALL_TIMEOUT_MS = 15_000;
 
-/** A call that did not succeed. Its message is fit to show. `status` is 0 if our server never answered. */
-export class CallFailure extends Error {
+/** A call that did not succeed. `status` is 0 if our server never answered. */
+export class CallFailure extends ShownError {
     constructor({ status, code, message, position }) {
         super(message);
         Object.assign(this, { status, code, position });

@@ -115,7 +115,8 @@ export class Delivery {
     }
 
     #show(header) {
-        this.receipt = unlessEqual(this.receipt, this.isWhole ? { ...header, tally: this.#tally } : header);
+        const figures = this.isWhole && { tally: this.#tally, eventCount: this.ledger.scanCount };
+        this.receipt = unlessEqual(this.receipt, { ...header, ...figures });
     }
 
     rebuild() {

@@ -1,10 +1,9 @@
 import { sendChanges } from '../services/changes.js';
 import { fetchWholeReceipt, pullChanges } from '../services/receipts.js';
-import { newestFirst } from './Mirror.js';
+import { newestFirst, RECENT_CLOSED_KEPT } from './Mirror.js';
 import { takingTurns } from './takingTurns.js';
 
 const POSITIONS_PER_PULL = 50;
-const RECENT_CLOSED_KEPT = 100;
 
 const seqOf = (position) => parseInt(position, 10);
 const isFirstCopy = (cursor) => !cursor || cursor.split('.').length > 2;

@@ -86,8 +86,8 @@ export class Ledger {
         return touched;
     }
 
-    get isEmpty() {
-        return !this.#scans.size;
+    get scanCount() {
+        return this.#scans.size;
     }
 
     waiting = () => [...this.#lines.values()].flatMap((line) => [...line.waiting.values()]);

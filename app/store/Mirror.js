@@ -1,5 +1,7 @@
 import { keepLatest, Shelf } from './Shelf.js';
 
+export const RECENT_CLOSED_KEPT = 100;
+
 const pairsOf = (kind, records = []) => records.map((record) => [kind, record]);
 
 export const newestFirst = (a, b) => (a.createdAt + a.id < b.createdAt + b.id ? 1 : -1);

@@ -1,6 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { CallFailure } from '../services/apiClient.js';
-import { StorageFault } from './faults.js';
+import { ShownError } from '../utils/ShownError.js';
 import { Loop } from './Loop.js';
 
 const FAULTS_BEFORE_ATTENTION = 3;
@@ -50,7 +49,7 @@ export class Sync {
         };
         return new Loop(succeed, (error) => {
             const times = (this.#faults.get(step)?.times ?? 0) + 1;
-            const isExpected = error instanceof CallFailure || error instanceof StorageFault;
+            const isExpected = error instanceof ShownError;
             if (!isExpected && times === 1) this.#parts.reportCrash(error);
             if (error.isOffline) this.#faults.delete(step);
             else

@@ -1,8 +1,10 @@
-/** Something that the user asked for cannot be done. Its message is fit to show. */
-export class Refusal extends Error {}
+import { ShownError } from '../utils/ShownError.js';
 
-/** The phone could not store something. Its message is fit to show. */
-export class StorageFault extends Error {
+/** Something that the user asked for cannot be done. */
+export class Refusal extends ShownError {}
+
+/** The phone could not store something. */
+export class StorageFault extends ShownError {
     constructor(cause) {
         super('Not saved: this phone’s storage is full or failing. Free some space and try again.', {
             cause,

@@ -1,3 +1,4 @@
+import { canDiscard } from '@tallybay/rules';
 import { conflict } from '../http/errors.js';
 import { presentReceipt } from './present.js';
 import { lockReceipt, refuseIfClosed, refuseIfDraft, updateReceipt } from './receiptRecords.js';
@@ -41,7 +42,7 @@ export async function markLateChangesSeen({ books, params, body }) {
 export async function discardReceipt({ books, params }) {
     const receipt = await lockReceipt(books, params.id, { evenDiscarded: true });
     refuseIfClosed(receipt);
-    if (receipt.eventCount > 0)
+    if (!canDiscard(receipt))
         throw conflict('receipt_counted', 'Goods have been scanned on this receipt, so it stays.');
     for (const table of ['InvoiceFile', 'InvoicePage'])
         await books.table(table).destroy({ receiptId: receipt.id });

@@ -1,4 +1,4 @@
-import { receiptEditSchema } from '@tallybay/rules';
+import { canDiscard, receiptEditSchema } from '@tallybay/rules';
 import { checked, Refusal } from '../faults.js';
 import { supplierIdFor } from './drafts.js';
 import { differingFields } from './lines.js';
@@ -18,8 +18,9 @@ export const receiptActions = {
     },
 
     async discardReceipt(context, receiptId) {
-        const { ledger } = await context.loadDelivery(receiptId);
-        if (!ledger.isEmpty) throw new Refusal('Goods have been scanned on this receipt, so it stays');
+        const { receipt } = await context.loadDelivery(receiptId);
+        if (!receipt) return;
+        if (!canDiscard(receipt)) throw new Refusal('Goods have been scanned on this receipt, so it stays');
         await context.commit({ type: 'discardReceipt', receiptId });
     },
 

@@ -1,0 +1,1 @@
+export { SyncMark } from './SyncMark.js';
