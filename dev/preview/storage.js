@@ -1,6 +1,8 @@
 import { createStore, del, delMany, get, getMany, keys, set } from 'idb-keyval';
 
-const store = createStore('tallybay-storage', 'values');
+export const STORAGE_PLACE = { database: 'tallybay-storage', table: 'values' };
+
+const store = createStore(STORAGE_PLACE.database, STORAGE_PLACE.table);
 
 /** The part of AsyncStorage that the app uses, on IndexedDB, since localStorage holds only 5 MB. */
 export const storage = {

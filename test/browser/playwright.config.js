@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { findChromium, PHONE } from './support/chromium.js';
 
 export default defineConfig({
+    testDir: '.',
     testMatch: '**/*.spec.js',
     outputDir: 'test-results',
     globalSetup: './support/globalSetup.js',
