@@ -1,3 +1,4 @@
+export * from './boxLinks.js';
 export * from './counting.js';
 export * from './invoice-qr/index.js';
 export * from './invoiceLines.js';

@@ -1,12 +1,8 @@
-import { barcodeKey } from '@tallybay/rules';
-import dayjs from 'dayjs';
+import { barcodeKey, canTakeBackBoxLink } from '@tallybay/rules';
 import { checkRole } from '../http/access.js';
 import { notFound } from '../http/errors.js';
 import { getProduct } from './products.js';
 import { presentBoxLink } from './records.js';
-
-// Long enough for a phone that loses its signal between the match and its undo, even over a weekend.
-const TAKE_BACK_DAYS = 7;
 
 async function getLink(books, where) {
     const link = await books.table('BoxLink').findOne(where);
@@ -49,12 +45,9 @@ export async function removeBoxLink({ books, params }) {
     await update(books, { removed: true }, { id: link.id });
 }
 
-/** A receiver may undo a match of their own; deleting any other link is the manager's. */
 export async function takeBackBoxLink(call) {
     const { books, params, user, member, now } = call;
     const link = await getLink(books, { id: params.id });
-    const isOwnAndRecent =
-        link.createdBy === user.id && dayjs(now).diff(link.createdAt, 'day') < TAKE_BACK_DAYS;
-    if (!isOwnAndRecent) checkRole(member, 'manager');
+    if (!canTakeBackBoxLink(link, user.id, now)) checkRole(member, 'manager');
     await removeBoxLink(call);
 }

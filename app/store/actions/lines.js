@@ -27,12 +27,12 @@ export function editLineChange(context, receiptId, line, fields) {
     if (problem) throw new Refusal(problem);
     if (changed.unit && !fitsUnit(line.receivedQty, changed.unit))
         throw new Refusal('The count has decimals, which only kg and l take');
-    const { productId, code, barcode, description, packSize, billedCases } = line;
+    const { productId, code, barcode, description, unit, expectedQty, packSize, billedCases } = line;
     return {
         type: 'editLine',
         receiptId,
         targetId: line.id,
-        before: { productId, code, barcode, description, packSize, billedCases },
+        before: { productId, code, barcode, description, unit, expectedQty, packSize, billedCases },
         body: { ...changed, knownRevision: context.knownRevision(receiptId) },
     };
 }
