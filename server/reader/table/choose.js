@@ -6,6 +6,7 @@ import { findSections } from './sections.js';
 import { checkTotal } from './totals.js';
 
 const WORTH = { proven: 1, printed: 0.6, implied: 0.5, contradicted: 0.4, assumed: 0.3 };
+const LEAST_UNPROVEN_ITEMS = 3;
 const BONUS = { heading: 1.25, columns: 1.1, total: 1.6 };
 
 const isProven = (item) => item.evidence === 'proven';
@@ -35,6 +36,8 @@ function isCredible(table, rows) {
         (proven.length > 1 || proven.some((item) => item.quantity !== 1))
     )
         return true;
+    const isCounted = (item) => item.evidence === 'printed' && (item.barcode || (item.code && item.measure));
+    if (countOf(named, isCounted) >= Math.max(LEAST_UNPROVEN_ITEMS, 0.8 * table.items.length)) return true;
     return named.length > (table.isRoll && !proven.length ? 1 : 0) && checkTotal(table, rows) === 'agrees';
 }
 
@@ -73,7 +76,7 @@ function withoutSideTables(tables) {
     return tables.filter(
         (table) =>
             table === main ||
-            (table.items.some((item) => item.description) &&
+            (shareOf(table.items, (item) => item.description) > 0.5 &&
                 (table.items.some(isProven) || table.topics >= Math.min(main.topics ?? 3, 3))),
     );
 }

@@ -11,7 +11,7 @@ const CHECKS = [
     {
         applies: (item, table) => item.evidence === 'assumed' && !(table.isRoll && table.addsUp),
         confidence: 0.4,
-        doubt: () => 'No quantity was found, so 1 is assumed.',
+        doubt: (item) => `No quantity was found, so ${item.quantity} is assumed.`,
     },
     {
         applies: (item, table) => item.evidence === 'implied' && (item.count.token || !table.addsUp),
@@ -38,6 +38,12 @@ const CHECKS = [
         doubt: () => 'This line has no amount. It may be free, or part of another line.',
     },
     {
+        applies: (item, table) =>
+            item.evidence === 'printed' && !table.isCountHeaded && !table.isRoll && !table.hasProof,
+        confidence: 0.7,
+        doubt: () => 'No heading or price shows that this is the quantity.',
+    },
+    {
         applies: ({ evidence, count }) => evidence !== 'proven' && count.guessed,
         confidence: 0.6,
         doubt: ({ count }) => `The quantity could also mean ${count.otherwise.value}.`,
@@ -56,9 +62,10 @@ const CHECKS = [
         doubt: () => 'The quantity is not a whole number, so it is taken as kg.',
     },
     {
-        applies: (item) => item.hasBadBarcode && item.row.isOcr,
+        applies: (item) => item.badBarcode && item.row.isOcr,
         confidence: 0.6,
-        doubt: () => 'The barcode could not be read.',
+        doubt: (item) =>
+            item.barcode ? 'One digit of the barcode was unclear.' : 'The barcode could not be read.',
     },
     {
         applies: (item) => item.codeConfidence < LEAST_SCORE.code,

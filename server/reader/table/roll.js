@@ -1,54 +1,20 @@
-import { isProduct, multiplies } from './arithmetic.js';
 import { findBlocks } from './items/blocks.js';
 import { readIdentities } from './items/identity.js';
+import { countMaking, findTimes, isFigure, isMoney, isTimesSign } from './items/times.js';
 import { shareOf, takeWhile } from './lists.js';
-import { readOtherwise } from './page/numbers.js';
+
 import { openingOf } from './page/rows.js';
 import { lettersIn } from './page/tokens.js';
 import { measureOf } from './vocabulary/measures.js';
 
-const TIMES = /^([x×χ*@àa]|at)$/i;
 const MOST_FLAG_CHARACTERS = 2;
 const LEAST_SHARE_COUNTED_FIRST = 0.8;
 
-const isFigure = (token) => token?.kind === 'number' && !token.number.percent;
-const isMoney = (token) => isFigure(token) && token.number.decimals >= 2 && !token.number.unit;
-const isSmallCount = (token) => isFigure(token) && /^\d{1,3}x?$/i.test(token.text);
-
-/** Finds "2 x 1.50" or "0.850 kg 1.99/kg" in a row. */
-function findTimes(tokens) {
-    for (const [at, count] of [...tokens.entries()].reverse()) {
-        if (!isFigure(count)) continue;
-        const between = takeWhile(
-            tokens.slice(at + 1),
-            (token) => ['unit', 'mark'].includes(token.kind) || TIMES.test(token.text),
-        );
-        const price = tokens[at + 1 + between.length];
-        if (!isMoney(price)) continue;
-        const isPerUnit = price.number.per || tokens[at + 2 + between.length]?.text.includes('/');
-        if (
-            isPerUnit ||
-            count.number.timesAfter ||
-            price.number.timesBefore ||
-            between.some((token) => TIMES.test(token.text))
-        ) {
-            return {
-                count,
-                price,
-                unit: count.number.unit ?? between.find((token) => token.kind === 'unit')?.text,
-            };
-        }
-    }
-    return null;
-}
+const isSmallCount = (token) => isFigure(token) && /^[x×]?\d{1,3}[x×]?$/i.test(token.text);
 
 function toEntry(row) {
     const { tokens } = row;
-    const [first, second] = multiplies(tokens, { plainly: true }) ?? [];
-    const isPriceFirst = first && isMoney(first) && !second.number.decimals;
-    const times =
-        findTimes(tokens) ??
-        (first && (isPriceFirst ? { count: second, price: first } : { count: first, price: second }));
+    const times = findTimes(tokens);
     const last = tokens.findLast(
         (token) => token.kind !== 'mark' && token.text.length > MOST_FLAG_CHARACTERS,
     );
@@ -56,29 +22,28 @@ function toEntry(row) {
     return { row, times, amount, isItem: Boolean(amount) };
 }
 
-/** The reading of "count x price" that makes the amount, if one does. */
-const countMaking = (times, amount) =>
-    times &&
-    [times.count.number, readOtherwise(times.count.number)].find(({ value }) =>
-        isProduct(value, times.price.number, amount.number),
-    );
-
 function readCount(entry, neighbours, isCountedFirst) {
     const { amount, row } = entry;
     const source = [entry, ...neighbours.filter((other) => other && !other.isItem && !other.isUsed)].find(
-        ({ times }) => countMaking(times, amount),
+        ({ times }) => countMaking(times, amount.number),
     );
     if (source) {
         source.isUsed = true;
-        return { count: countMaking(source.times, amount), unit: source.times.unit, evidence: 'proven' };
+        return {
+            count: countMaking(source.times, amount.number),
+            unit: source.times.unit,
+            evidence: 'proven',
+        };
     }
     if (entry.times)
         return { count: entry.times.count.number, unit: entry.times.unit, evidence: 'contradicted' };
-    const beforeAmount = row.tokens[row.tokens.indexOf(amount) - 1];
-    const token =
-        isCountedFirst || row.tokens[0].number?.timesAfter
-            ? row.tokens[0]
-            : !beforeAmount?.tight && beforeAmount;
+    const [sign, last] = [2, 1].map((back) =>
+        row.tokens
+            .filter((token) => token.kind !== 'mark' || isTimesSign(token))
+            .findLast((_, at, all) => all[at + back] === amount),
+    );
+    const standsApart = last && (!last.tight || last.number?.timesBefore || (sign && isTimesSign(sign)));
+    const token = isCountedFirst || row.tokens[0].number?.timesAfter ? row.tokens[0] : standsApart && last;
     return token && isSmallCount(token)
         ? { count: { ...token.number, token }, evidence: 'printed' }
         : { count: { value: 1 }, evidence: 'assumed' };
@@ -95,7 +60,7 @@ function nameIn({ row: { tokens }, times, amount }, isCountedFirst) {
         tokens.slice(start),
         (token) => ![times?.count, times?.price, amount].includes(token),
     );
-    return name.filter((token, at) => at > 0 || !TIMES.test(token.text));
+    return name.filter((token, at) => at > 0 || !isTimesSign(token));
 }
 
 /**

@@ -11,6 +11,8 @@ const MOST_WORDS_IN_A_SUM_LABEL = 2;
 
 const wordsOf = (tokens) => tokens.filter((token) => token.kind === 'word');
 
+const isProse = (cell) => lettersIn(cell) > 3 && !(cell[0].number && !cell[0].tight && cell.length <= 2);
+
 /** Whether a row has a code, barcode or position of its own. */
 export function isIdentified({ cells }, { code, barcode, position }) {
     const isIdentifier = (cell, column) =>
@@ -47,7 +49,7 @@ function isItem(entry, layout, isOpen) {
     );
     const strayWords = countOf(
         usual,
-        (column) => column.holdsFigures && !column.holdsWords && lettersIn(cells.get(column)) > 3,
+        (column) => column.holdsFigures && !column.holdsWords && isProse(cells.get(column)),
     );
     const isCounted = countsIn(numbers, layout).length > 0;
     const hasMoney = numbers.has(price) || numbers.has(amount);
@@ -77,6 +79,14 @@ function isItem(entry, layout, isOpen) {
     return (fill >= LEAST_FILL || identified) && (isNamed || !layout.isNamedInRow);
 }
 
+/** Whether a row with no name holds the figures that the row above it lacks, as for goods that are weighed. */
+const completes = (entry, above, layout) =>
+    layout.isNamedInRow &&
+    lettersIn(entry.row.tokens) <= 2 &&
+    !isIdentified(entry, layout) &&
+    entry.numbers.has(layout.amount) &&
+    !above.numbers.has(layout.amount);
+
 /**
  * Marks each entry that is the main row of an item (`isItem`), and each that only adds a sum to the invoice,
  * such as freight or a discount on the line above (`isExtra`).
@@ -87,6 +97,8 @@ export function markItems(entries, layout, startsOpen) {
         const { row, numbers } = entry;
         if (at > 0 && row.page !== entries[at - 1].row.page) isOpen = false;
         entry.isItem = isItem(entry, layout, isOpen);
+        if (entry.isItem && at > 0 && completes(entry, entries[at - 1], layout))
+            entries[at - 1].isItem = false;
         if (entry.isItem) isOpen = true;
         else if (row.endsItems) isOpen = false;
         entry.isExtra = isOpen && !entry.isItem && numbers.has(layout.amount) && lettersIn(row.tokens) > 2;

@@ -54,6 +54,8 @@ function findStrips(rows) {
 const leadersOf = ({ entries }) =>
     splitRuns(entries, (entry, before) => entry.row !== before.row).map(([{ token }]) => token);
 
+const isTight = (strip) => shareOf(leadersOf(strip), (token) => token.tight) >= 0.5;
+
 /** Whether a strip holds one figure, code or unit a row, as against running text. */
 function isUniform(strip) {
     const isKind = (...kinds) =>
@@ -66,7 +68,7 @@ function isUniform(strip) {
 
 /** Whether the gutter between two strips parts columns, rather than words that happen to line up. */
 function partsColumns(strip, before, rows, terms) {
-    if (shareOf(leadersOf(strip), (token) => token.tight) < 0.5) return true;
+    if (!isTight(strip)) return true;
     const uniform = [before, strip].filter(isUniform);
     const isFull = (one) =>
         leadersOf(one).length >= Math.max(LEAST_ROWS_TO_SHOW_A_COLUMN, UNIFORM_SHARE * rows.length);
@@ -108,9 +110,16 @@ export function findColumns(rows, heading) {
                         tokens.length <= 2 * ofKind('number')),
                 holdsWords: ofKind('word') > tokens.length / 3,
                 holdsUnits: ofKind('unit') > tokens.length / 2,
+                isTight: isTight(strips[0]),
             };
         },
     );
+}
+
+function nearness(token, column, row) {
+    const shared = overlap(column, token);
+    if (column.isEmpty) return shared - row.characterWidth;
+    return shared > 0 && token.kind === 'number' && column.holdsFigures ? shared + widthOf(token) : shared;
 }
 
 /** A row's tokens, column by column. Text that overruns its column stays with it. */
@@ -118,11 +127,7 @@ export function cellsOf(row, columns) {
     const cells = new Map(columns.map((column) => [column, []]));
     let previous;
     row.tokens.forEach((token, at) => {
-        const nearest = best(
-            columns,
-            (column) =>
-                Math.min(overlap(column, token), widthOf(token)) - (column.isEmpty ? row.characterWidth : 0),
-        );
+        const nearest = best(columns, (column) => nearness(token, column, row));
         const next = row.tokens[at + 1];
         const isText =
             token.kind === 'word' || (next?.tight && next.kind === 'word' && centreOf(next) < nearest.right);

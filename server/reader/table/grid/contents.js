@@ -1,7 +1,7 @@
 import { isGtin } from '@tallybay/rules';
-import { FIGURE_ROLES } from '../headings/roles.js';
-import { looksLikeCode } from '../items/codes.js';
-import { best, shareOf, sum } from '../lists.js';
+import { FIGURE_ROLES, roleOf } from '../headings/roles.js';
+import { looksLikeCode, withoutPunctuation } from '../items/codes.js';
+import { best, shareOf, sum, takeWhile } from '../lists.js';
 import { asDigits, parseNumber } from '../page/numbers.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 
@@ -11,7 +11,11 @@ const POSITION_STEPS = [1, 10, 100];
 /** The token that holds a cell's number, or undefined if the cell holds none or is running text. */
 export function figureIn(cell = [], isOcr = false) {
     const tokens = cell.filter((token) => token.kind !== 'mark');
-    if (tokens.filter((token) => token.kind === 'word').length > 1) return undefined;
+    if (
+        tokens.filter((token) => token.kind === 'word').length >
+        (tokens[0]?.number && !tokens[0].tight ? 2 : 1)
+    )
+        return undefined;
     const figure = tokens.find((token) => token.kind === 'number');
     if (figure || !isOcr || !tokens.length) return figure;
     const number = parseNumber(
@@ -55,8 +59,9 @@ function settledRole(column, cells, isFirst) {
     if (mayBePosition && holdsFigures && countsUp(cells, column)) return 'position';
     if (holdsUnits && !holdsFigures) return 'unit';
     if (role === 'unit' && holdsFigures) return 'pieces';
-    if (role === 'description' && holdsFigures && !cells.every(([token]) => looksLikeCode(token.text)))
-        return undefined;
+    if (role === 'description' && holdsFigures && !cells.every(([token]) => looksLikeCode(token.text))) {
+        return roleOf(column.meanings.filter((meaning) => !['description', 'item'].includes(meaning)));
+    }
     return role;
 }
 
@@ -84,7 +89,7 @@ function holdsCodes(column, cells, hasName) {
         cells,
         (cell) =>
             cell.length <= 3 &&
-            looksLikeCode(cell[0].text) &&
+            looksLikeCode(withoutPunctuation(cell[0].text)) &&
             !(column.role === 'barcode' && /^\d{8,}$/.test(cell[0].text)),
     );
     if (['supplierCode', 'code', 'buyerCode'].includes(column.role))
@@ -114,7 +119,7 @@ export function chooseNameColumns(columns, seeds, figures) {
 
     const name =
         best(
-            withRole('description').filter((column) => column.isEmpty || column.holdsWords),
+            withRole('description').filter((column) => !column.holdsFigures),
             wordiness,
         ) ??
         best(
@@ -139,19 +144,23 @@ export function chooseNameColumns(columns, seeds, figures) {
             ),
         (column) => CODE_PREFERENCE[column.role] + (3.5 * cellsIn.get(column).length) / seeds.length,
     );
-    const continuesName = (column) =>
-        !column.isHeaded &&
-        !column.role &&
-        !column.holdsFigures &&
-        Math.abs(columns.indexOf(column) - columns.indexOf(name)) === 1;
+    const isPartOfName = (column) =>
+        column !== code &&
+        free.includes(column) &&
+        (['item', 'description'].includes(column.role) ||
+            (!column.isHeaded &&
+                !column.role &&
+                (column.left > name.left
+                    ? column.isTight || isWordy(column) || cellsIn.get(column).length < seeds.length / 3
+                    : name.isTight)));
+    const at = columns.indexOf(name);
+    const outwards = (others) =>
+        takeWhile(
+            others.filter((column) => column !== code),
+            isPartOfName,
+        );
     const names = name
-        ? free.filter(
-              (column) =>
-                  column === name ||
-                  (column !== code &&
-                      (continuesName(column) ||
-                          (['item', 'description'].includes(column.role) && isWordy(column)))),
-          )
+        ? [...outwards(columns.slice(0, at).reverse()).reverse(), name, ...outwards(columns.slice(at + 1))]
         : [];
     return {
         names,

@@ -1,14 +1,17 @@
 import { COUNT_ROLES } from '../headings/roles.js';
+import { isPackSize } from '../items/packSize.js';
+import { countMaking } from '../items/times.js';
 import { best } from '../lists.js';
 import { overlap } from '../page/geometry.js';
-import { readOtherwise } from '../page/numbers.js';
+import { readingsOf } from '../page/numbers.js';
+import { mendedNumbers } from '../slips.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
 import { explainRow } from './figures.js';
 
 const MEASURE_BY_ROLE = { cases: 'case', pieces: 'pcs', weight: 'kg' };
 const DIRECT_FORMS = ['plain', 'adjusted'];
 
-const isPackSize = (value) => Number.isInteger(value) && value >= 2;
+const FIRST_COUNT_BONUS = 0.12;
 
 /** The numbers of a row that may be its quantity, the likeliest first. */
 export function countsIn(numbers, { quantity, price, amount }) {
@@ -24,19 +27,26 @@ export function countsIn(numbers, { quantity, price, amount }) {
 /** The count that the row's price and amount bear out best, with how they do. */
 export function provenCount(numbers, layout) {
     const counts = countsIn(numbers, layout);
-    const readings = [...counts, ...counts.filter((count) => count.otherwise).map(readOtherwise)];
+    const isPerThousand =
+        layout.price?.isPerThousand ||
+        [...numbers.values()].some(
+            ({ value, per, column }) => (value === 1000 || per === '/1000') && column !== layout.quantity,
+        );
+    const readings = counts.flatMap((count) => (isPerThousand ? count : readingsOf(count)));
     const options = readings
         .map((count) => ({ count, ...explainRow(numbers, count, layout) }))
-        .filter(({ form }) => form && form !== 'free');
-    const isPerThousand =
-        layout.price?.meanings.includes('thousand') ||
-        [...numbers.values()].some(({ value, column }) => value === 1000 && column !== layout.quantity);
-    return best(options, ({ count, proof, form }) =>
-        count === counts[0]
-            ? proof + (form === 'based' && !isPerThousand ? 0 : 0.12)
-            : DIRECT_FORMS.includes(form) || count.column === counts[0].column
-              ? proof - (isPerThousand ? 0.3 : 0)
-              : -Infinity,
+        .filter(({ count, form }) =>
+            count.column === counts[0].column ? form && form !== 'free' : DIRECT_FORMS.includes(form),
+        );
+    return best(options, ({ count, proof }) => proof + (count === counts[0] ? FIRST_COUNT_BONUS : 0));
+}
+
+/** Whether the printed count would be borne out, had OCR not slipped once in the price or in the amount. */
+function fitsWithOneSlip(numbers, count, layout) {
+    return [layout.price, layout.amount].some((column) =>
+        [...readingsOf(numbers.get(column)), ...mendedNumbers(numbers.get(column))].some((mended) =>
+            layout.forms.has(explainRow(new Map(numbers).set(column, mended), count, layout)?.form),
+        ),
     );
 }
 
@@ -45,7 +55,7 @@ function impliedCount(numbers, layout, decimals) {
     const [price, amount] = [numbers.get(layout.price), numbers.get(layout.amount)];
     if (!price?.value || !amount?.value) return undefined;
     const discounts = [...numbers.values()].filter(({ role, value }) => role === 'discount' && value);
-    const pack = layout.isPricedByPiece
+    const pack = layout.forms.has('packed')
         ? ([...numbers.values()].find(({ role }) => role === 'pack')?.value ?? 1)
         : 1;
     const fulls = [
@@ -99,20 +109,40 @@ function measureAndPack(entry, { count, pack }, layout) {
     return { unit, measure, packSize: [valueOf('pack'), ratio].find(isPackSize) };
 }
 
-function chooseCount({ row, numbers }, layout) {
+function chooseCount({ row, numbers, times }, layout) {
     const proven = provenCount(numbers, layout);
     if (proven) return { ...proven, evidence: 'proven' };
-    const counts = countsIn(numbers, layout);
-    const [printed] = counts;
+    if (times)
+        return {
+            count: { ...countMaking(times, numbers.get(layout.amount)), unit: times.unit },
+            evidence: 'proven',
+        };
+    const [printed] = countsIn(numbers, layout);
     const isCharged = numbers.get(layout.amount)?.value > 0;
     if (printed?.role === 'ordered' && printed.column !== layout.quantity && !isCharged) {
-        return { count: { ...printed, value: 0 }, evidence: 'printed' };
+        // An empty "shipped" cell means none, but in a photo it may only have been missed.
+        const isOwed = [...numbers.values()].some(
+            ({ role, value }) => role === 'outstanding' && value === printed.value,
+        );
+        return row.isOcr && !isOwed
+            ? { count: printed, evidence: 'assumed' }
+            : { count: { ...printed, value: 0 }, evidence: 'printed' };
     }
     const isChecked = isCharged && numbers.has(layout.price);
     if (printed && !(row.isOcr && isChecked))
         return { count: printed, evidence: isChecked ? 'contradicted' : 'printed' };
+    if (printed && !layout.isProven)
+        return {
+            count: printed,
+            evidence: fitsWithOneSlip(numbers, printed, layout) ? 'proven' : 'contradicted',
+        };
     const implied =
-        impliedCount(numbers, layout, 0) ?? (printed ? undefined : impliedCount(numbers, layout, 3));
+        impliedCount(numbers, layout, 0) ??
+        (layout.isWeighed
+            ? [1, 2, 3].map((decimals) => impliedCount(numbers, layout, decimals)).find(Boolean)
+            : undefined);
+    const isExcused = printed && fitsWithOneSlip(numbers, printed, layout);
+    if (isExcused) return { count: printed, evidence: implied ? 'contradicted' : 'proven' };
     if (implied) return { count: { ...printed, ...implied }, evidence: 'implied' };
     return printed
         ? { count: printed, evidence: 'contradicted' }

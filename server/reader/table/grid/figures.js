@@ -1,13 +1,15 @@
 import { explainAmount } from '../arithmetic.js';
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
-import { readOtherwise } from '../page/numbers.js';
+import { readingsOf } from '../page/numbers.js';
 import { figureIn } from './contents.js';
 
 const MOST_ROWS_TRIED = 16;
 const MOST_COLUMNS_TRIED = 14;
 const ARITHMETIC_WEIGHT = 6;
 const LEAST_PROOF = 0.25;
+const LEAST_COUNT_LIKENESS = 0.55;
+const LARGEST_USUAL_COUNT = 1000;
 // One times a price proves little about which column holds the one.
 const PROOF_OF_ONE = 0.75;
 
@@ -35,12 +37,39 @@ const HEADING_SUPPORT = {
 const ADJUSTER_ROLES = ['discount', 'tax', 'amount', 'price', undefined];
 const PACK_ROLES = ['pack', 'pieces', 'cases', 'quantity', 'weight', undefined];
 
+/**
+ * Notes how many `decimals` a number such as "3.180" has in each column, where the column's other cells tell:
+ * quantities and money often differ, and OCR confuses points with commas.
+ */
+export function settleDecimals(columns, seeds, isOcr) {
+    for (const column of columns.filter(({ holdsFigures }) => holdsFigures)) {
+        const numbers = seeds.flatMap((cells) => figureIn(cells.get(column))?.number ?? []);
+        const [unclear, clear] = [true, false].map((wanted) =>
+            numbers.filter((number) => Boolean(number.otherwise) === wanted),
+        );
+        if (!unclear.length) continue;
+        const usesMark = ({ mark, decimals }) => (isOcr ? decimals === 3 : mark === unclear[0].mark);
+        if (clear.some(usesMark) || (isOcr && shareOf(numbers, ({ decimals }) => decimals === 3) > 0.3))
+            column.decimals = 3;
+        else if (
+            unclear[0].guessed &&
+            clear.length &&
+            clear.every(({ decimals }) => !decimals) &&
+            unclear.every(({ value }) => Math.round(value * 1000) % 10 === 0)
+        )
+            column.decimals = 0;
+    }
+}
+
 /** The number in each of a row's cells that holds one, by column. */
 export function numbersOf(cells, isOcr) {
     const numbers = new Map();
     for (const [column, cell] of cells) {
         const token = (column.holdsFigures || column.isEmpty) && figureIn(cell, isOcr && column.holdsFigures);
-        if (token) numbers.set(column, { ...token.number, token, column, role: column.role });
+        if (!token) continue;
+        const number =
+            readingsOf(token.number).find(({ decimals }) => decimals === column.decimals) ?? token.number;
+        numbers.set(column, { ...number, token, column, role: column.role });
     }
     return numbers;
 }
@@ -51,13 +80,14 @@ export function explainRow(numbers, count, { price, amount }) {
     const others = [...numbers.values()].filter(
         ({ column }) => ![count.column, price, amount].includes(column),
     );
-    return explainAmount(count.value, numbers.get(price), numbers.get(amount), {
+    const helpers = {
         adjusters: others.filter(({ role }) => ADJUSTER_ROLES.includes(role)),
         packs: others.filter(
             ({ role, percent, value }) =>
                 PACK_ROLES.includes(role) && !percent && (role || Number.isInteger(value)),
         ),
-    });
+    };
+    return explainAmount(count.value, numbers.get(price), numbers.get(amount), helpers);
 }
 
 function proofOf(rows, figures) {
@@ -65,10 +95,11 @@ function proofOf(rows, figures) {
         sum(rows, (numbers) => {
             const count = numbers.get(figures.quantity);
             if (!count) return 0;
-            const proofs = [count, ...(count.otherwise ? [readOtherwise(count)] : [])].map(
-                (one) => explainRow(numbers, one, figures)?.proof ?? 0,
+            const proofs = readingsOf(count).map((one) => explainRow(numbers, one, figures)?.proof ?? 0);
+            return (
+                Math.max(...proofs) *
+                (count.value === 1 || numbers.get(figures.price)?.value === 1 ? PROOF_OF_ONE : 1)
             );
-            return Math.max(...proofs) * (count.value === 1 ? PROOF_OF_ONE : 1);
         }) / rows.length
     );
 }
@@ -146,6 +177,22 @@ function byHeadings(columns, rows) {
     };
 }
 
+/** The unheaded column that looks most like counts, where neither headings nor arithmetic name one. */
+function byLooks(columns, rows) {
+    const holdsCounts = (column) =>
+        shareOf(
+            rows,
+            (numbers) => numbers.get(column)?.value > 0 && numbers.get(column).value < LARGEST_USUAL_COUNT,
+        ) > 0.7;
+    const options = columns.filter(
+        (column) =>
+            !column.role &&
+            holdsCounts(column) &&
+            countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS,
+    );
+    return best(options, (column) => countLikeness(column, columns, rows));
+}
+
 /**
  * Picks the columns of quantity, price and amount: the three for which the arithmetic works best, given what
  * their headings say, or by headings alone in a table with no arithmetic. Any of them may be undefined.
@@ -154,5 +201,6 @@ export function chooseFigureColumns(columns, seedNumbers) {
     const rows = sample(seedNumbers, MOST_ROWS_TRIED);
     const headed = byHeadings(columns, rows);
     const worked = byArithmetic(columns, rows);
-    return worked?.score > headed.score ? worked.figures : headed.figures;
+    if (worked?.score > headed.score) return worked.figures;
+    return { ...headed.figures, quantity: headed.figures.quantity ?? byLooks(columns, rows) };
 }

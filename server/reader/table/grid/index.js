@@ -1,5 +1,8 @@
+import { COUNT_ROLES } from '../headings/roles.js';
+import { holdsCode, isNaming } from '../items/codes.js';
 import { findBlocks } from '../items/blocks.js';
 import { readIdentities } from '../items/identity.js';
+import { countMaking, findTimes } from '../items/times.js';
 import { sample, shareOf } from '../lists.js';
 import { isNote } from '../page/rows.js';
 import { lettersIn, textOf } from '../page/tokens.js';
@@ -7,7 +10,7 @@ import { isIdentified, markItems } from './anchors.js';
 import { cellsOf, findColumns } from './columns.js';
 import { chooseNameColumns, settleRoles } from './contents.js';
 import { provenCount, readCount } from './count.js';
-import { chooseFigureColumns, numbersOf } from './figures.js';
+import { chooseFigureColumns, numbersOf, settleDecimals } from './figures.js';
 import { labelColumns } from './labels.js';
 import { findSeeds } from './seeds.js';
 import { nameIn, partsOf } from './text.js';
@@ -24,8 +27,10 @@ function learnLayout(section) {
     const seeds = allSeeds.slice(0, MOST_SEEDS);
     const cells = seeds.map((row) => cellsOf(row, columns));
     settleRoles(columns, cells);
+    settleDecimals(columns, cells, seeds[0].isOcr);
     const numbers = cells.map((row) => numbersOf(row, seeds[0].isOcr));
     const figures = chooseFigureColumns(columns, numbers);
+    const forms = numbers.flatMap((row) => provenCount(row, figures)?.form ?? []);
     const naming = chooseNameColumns(columns, cells, figures);
     const usual = columns.filter(
         (column) =>
@@ -40,7 +45,9 @@ function learnLayout(section) {
             usual.includes(column),
         ),
         isNamedInRow: shareOf(seeds, (row) => lettersIn(row.tokens) > 2) >= USUAL_SHARE,
-        isPricedByPiece: numbers.some((row) => provenCount(row, figures)?.pack),
+        isWeighed: numbers.some((row) => row.get(figures.quantity)?.value % 1 > 0),
+        isProven: forms.length >= numbers.length / 2,
+        forms: new Set(['plain', ...forms.filter((form) => form !== 'twiceAdjusted')]),
     };
 }
 
@@ -55,9 +62,11 @@ function readEntries(rows, layout, startsOpen) {
         entry.isNote =
             !entry.isItem &&
             ((entry.isExtra && layout.usual.includes(layout.amount)) || isNote(entry.row.tokens));
-        entry.hasName = !entry.isNote && lettersIn(entry.name) > 2;
+        entry.hasName = !entry.isNote && isNaming(entry.name);
         entry.startsSmall = /^\p{Ll}/u.test(textOf(entry.name));
         entry.isIdentified = isIdentified(entry, layout);
+        entry.hasCode = !entry.isItem && holdsCode(entry.row.tokens);
+        entry.followsHeading = startsOpen && entry === entries[0];
     }
     return entries;
 }
@@ -69,7 +78,13 @@ function withStrayFigures({ item, above, below }, { price, amount }) {
         const holder = [...below, ...above].find((entry) => entry.numbers.has(column) && !entry.isCharge);
         if (holder) numbers.set(column, holder.numbers.get(column));
     }
-    return { ...item, numbers };
+    return {
+        ...item,
+        numbers,
+        times: [...below, ...above]
+            .map((entry) => findTimes(entry.row.tokens))
+            .find((times) => countMaking(times, numbers.get(amount))),
+    };
 }
 
 const toCharge = (entry, layout) => ({
@@ -102,6 +117,6 @@ export function readGrid(section) {
         extras: entries
             .filter((entry) => entry.isExtra)
             .map((entry) => ({ ...toCharge(entry, layout), row: entry.row })),
-        isCountHeaded: Boolean(layout.quantity?.role),
+        isCountHeaded: COUNT_ROLES.includes(layout.quantity?.role),
     };
 }

@@ -1,5 +1,5 @@
 import { FIGURE_ROLES, meaningsIn, roleOf } from '../headings/roles.js';
-import { best, splitRuns } from '../lists.js';
+import { best } from '../lists.js';
 import { boxAround, overlap, widthOf } from '../page/geometry.js';
 
 const FIT = { paired: 1, overlapping: 1, suited: 0.6, unsuited: -1.5, perHeightApart: -0.08 };
@@ -29,7 +29,9 @@ function splitPhrase(terms, columns) {
             trait(term) && run.some(trait) && trait(term) !== trait(run.findLast(trait));
         if (
             !run ||
-            (roleOf(term.meanings) && !linksOn(run.at(-1)) && (differsIn(columnUnder) || differsIn(topicOf)))
+            ((roleOf(term.meanings) || (term.meanings.length && term !== terms.at(-1))) &&
+                !linksOn(run.at(-1)) &&
+                (differsIn(columnUnder) || differsIn(topicOf)))
         )
             runs.push([term]);
         else run.push(term);
@@ -125,6 +127,7 @@ export function labelColumns(columns, heading) {
             ...column,
             role: own?.role,
             isHeaded: Boolean(own),
+            isPerThousand: own?.terms.some(({ tokens }) => /1[.,]?000|‰/.test(tokens[0].text)),
             meanings: [own ?? [], spare].flat().flatMap((cell) => cell.meanings),
         };
     });

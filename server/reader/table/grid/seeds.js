@@ -1,3 +1,4 @@
+import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, MONEY_ROLES, roleOf } from '../headings/roles.js';
 import { best, countOf, sample, sum, takeWhile } from '../lists.js';
 import { overlap } from '../page/geometry.js';
@@ -36,6 +37,17 @@ function territories(heading, roles) {
     );
 }
 
+/** A barcode, or a number with a unit that stands apart from the text, marks goods even with no heading. */
+const looksCounted = ({ tokens }) =>
+    tokens.length > 2 &&
+    tokens.some(
+        (token, at) =>
+            (token.text.length > 8 && isGtin(token.text)) ||
+            (token.kind === 'number' &&
+                !token.tight &&
+                [tokens[at - 1], tokens[at + 1]].some((other) => other?.kind === 'unit')),
+    );
+
 function likeness(a, b) {
     const reach = a.row.isOcr ? -a.row.characterWidth : 0;
     const isShared = (others) => (figure) => others.some((other) => overlap(figure, other) > reach);
@@ -69,7 +81,7 @@ export function findSeeds({ heading, stretches }) {
             const weight =
                 (row.multiplies ? WEIGHT.arithmetic : 0) +
                 (fills(counts) ? WEIGHT.count : 0) +
-                (fills(money) ? WEIGHT.money : 0);
+                (fills(money) || looksCounted(row) ? WEIGHT.money : 0);
             return weight && figures.length ? { row, figures, weight } : [];
         });
     });

@@ -1,4 +1,5 @@
-import { gtinIn } from '../items/codes.js';
+import { gtinIn, looksLikeCode } from '../items/codes.js';
+import { isMoney } from '../items/times.js';
 import { splitRuns } from '../lists.js';
 import { boxAround, overlap, widthOf } from '../page/geometry.js';
 import { lettersIn, phrasesOf, textOf } from '../page/tokens.js';
@@ -9,7 +10,7 @@ export function nameIn({ row, cells, isItem }, { names, code, columns }) {
     if (isItem) return inColumns;
     if (!names.length)
         return phrasesOf(row.tokens)
-            .filter((phrase) => lettersIn(phrase) > 2)
+            .filter((phrase) => lettersIn(phrase) > 2 || (!code && !phrase.some(isMoney)))
             .flat();
     const startsName = (token) => Math.abs(token.left - names[0].start) < row.characterWidth / 2;
     const phrases = splitRuns(
@@ -23,7 +24,7 @@ export function nameIn({ row, cells, isItem }, { names, code, columns }) {
         return (
             names[0].isEmpty &&
             lettersIn(phrase) > 2 &&
-            (home === code || home.holdsFigures || overlap(home, boxAround(phrase)) <= 0)
+            (home === code || home.holdsFigures || !home.isHeaded || overlap(home, boxAround(phrase)) <= 0)
         );
     };
     return phrases.filter(isName).flat();
@@ -38,7 +39,7 @@ function continuesCode(first, second, column, { columns }) {
         /[(:]/.test(textOf([...first, ...second]))
     )
         return false;
-    if (/[-_/]$/.test(first.at(-1).text)) return true;
+    if (/.[-_/]$/.test(first.at(-1).text)) return true;
     const characterWidth = widthOf(second[0]) / second[0].text.length;
     const room = (columns[columns.indexOf(column) + 1]?.left ?? Infinity) - first.at(-1).right;
     return (
@@ -60,8 +61,11 @@ export function partsOf(entries, layout) {
                 ),
             )
             .filter((line) => line.length);
-    const codeLines = linesIn(code);
-    if (continuesCode(codeLines[0], codeLines[1], code, layout)) {
+    // With no column of their own, codes may share the barcode's.
+    const codeLines = code
+        ? linesIn(code)
+        : linesIn(barcode).filter(([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text));
+    if (code && continuesCode(codeLines[0], codeLines[1], code, layout)) {
         const [first, [rest]] = codeLines;
         codeLines.splice(0, 2, [
             ...first.slice(0, -1),

@@ -19,13 +19,19 @@ const TOPICS = {
 /** A row's phrases as lists of terms, if it is made of heading words and holds no figures. */
 function headingPhrases(row) {
     const figures = row.tokens.filter(
-        (token) => token.number && !token.number.percent && !/^10*$/.test(token.text),
+        (token) =>
+            token.number &&
+            !token.number.percent &&
+            !/^10+$/.test(token.text) &&
+            !(token.tight && /^[1-3]$/.test(token.text)),
     );
     const codes = countOf(row.tokens, (token) => token.kind === 'code' && /\d{3}/.test(token.text));
     if (figures.length + codes > row.tokens.length / 6) return null;
     const phrases = phrasesOf(row.tokens).map((phrase) =>
         termsOf(phrase).map((term) => ({ ...term, ...boxAround(term.tokens) })),
     );
+    const isLabelled = (terms) => terms.slice(0, -1).some((term) => term.tokens.at(-1).text.endsWith(':'));
+    if (shareOf(phrases, isLabelled) > 0.5) return null;
     const worded = phrases
         .flat()
         .filter((term) => term.meanings.length || term.tokens[0].spelling.length > 2);

@@ -74,8 +74,16 @@ const isLopsided = ({ item, above, below }) =>
 // The ways in which an item's rows can stand around its figures. Each gives, gap by gap, the rows above.
 const ARRANGEMENTS = [
     { bias: 0.5, above: (gaps) => gaps.map(() => 0) },
-    { bias: 0, above: (gaps) => gaps.map(({ up }) => up.length) },
-    { bias: -0.1, above: (gaps) => gaps.map(({ up }) => Math.min(up.length, 1)) },
+    {
+        bias: 0,
+        above: (gaps) => gaps.map(({ up }) => up.length),
+        breaks: ({ below }) => below.some((entry) => entry.hasName),
+    },
+    {
+        bias: -0.1,
+        above: (gaps) => gaps.map(({ up }) => Math.min(up.length, 1)),
+        breaks: ({ above }) => !above.length,
+    },
     { bias: -0.2, above: aboveWhenCentred, breaks: isLopsided },
 ];
 
@@ -85,6 +93,14 @@ function toBlocks(gaps, counts) {
         above: gaps[at].between.slice(gaps[at].between.length - counts[at]),
         below: down.slice(0, between.length - counts[at + 1]),
     }));
+}
+
+/** The rest of an item that a page break cut off: what stands unclaimed under the next page's headings. */
+function overleaf({ between, lower }, claimed) {
+    const start = between.findLastIndex((entry) => entry.followsHeading);
+    return start < 0 || !lower
+        ? []
+        : chainFrom(between[start], between.slice(start, between.length - claimed));
 }
 
 /** An arrangement is good if it cuts at wide spaces, strands no text, and gives each item a name and a code. */
@@ -107,6 +123,7 @@ function merit(gaps, { counts, bias, breaks = () => false }) {
         0.8 * countOf(blocks, breaks) +
         2 * has('hasName') +
         has('isIdentified') +
+        has('hasCode') +
         cutsAtSpace -
         stranded * (isNamedInRow ? 0.4 : 1) -
         0.7 * startsMidSentence
@@ -121,5 +138,14 @@ function merit(gaps, { counts, bias, breaks = () => false }) {
 export function findBlocks(entries) {
     const gaps = findGaps(entries);
     const options = ARRANGEMENTS.map((option) => ({ ...option, counts: option.above(gaps) }));
-    return toBlocks(gaps, best(options, (option) => merit(gaps, option)).counts);
+    const { counts } = best(options, (option) => merit(gaps, option));
+    const isNameless = ({ above, item, below }) => ![...above, item, ...below].some((entry) => entry.hasName);
+    // Whatever the table's habit, an item with no name takes the one just above it.
+    toBlocks(gaps, counts).forEach((block, at) => {
+        if (isNameless(block) && gaps[at].up.at(-1 - counts[at])?.hasName) counts[at] += 1;
+    });
+    return toBlocks(gaps, counts).map((block, at) => ({
+        ...block,
+        below: [...block.below, ...overleaf(gaps[at + 1], counts[at + 1])],
+    }));
 }

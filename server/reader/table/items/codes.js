@@ -1,9 +1,11 @@
 import { isGtin } from '@tallybay/rules';
 import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
 import { asDigits } from '../page/numbers.js';
+import { lettersIn } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
 const MOST_WORDS_IN_A_LABEL = 3;
+const LEAST_LENGTH_AFTER_A_NAME = 4;
 const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'taxCode', 'aside'];
 const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d)$/;
 const SIZE =
@@ -81,18 +83,35 @@ export function labelledValues(run) {
  * `isMarked` says that brackets or a row of its own set it apart; a bare first word may be part of the name.
  */
 export function codeWithin(lines) {
-    const found = (token, isMarked) => ({
-        value: { ...token, text: withoutPunctuation(token.text) },
-        tokens: [token],
-        isMarked,
-    });
     const all = lines.flat();
-    if (all.length < 2) return null;
-    const [first] = all;
-    if (/^(\[.+\]|\*.*\d.*\*)$/.test(first.text)) return found(first, true);
     const isCode = ({ text }) => looksLikeCode(withoutPunctuation(text));
-    if (isCode(first)) return found(first, lines[0].length === 1);
-    const alone = lines.find((line) => line.length === 1 && isCode(line[0]) && line[0].text.length > 4);
-    const bracketed = all.findLast((token) => /^[[(].{4,}[\])]$/.test(token.text) && isCode(token));
-    return (alone ?? bracketed) ? found(alone?.[0] ?? bracketed, false) : null;
+    const found = (code, isMarked, before = []) =>
+        all.length > code.length + before.length ? { code, tokens: [...before, ...code], isMarked } : null;
+    if (all.length < 2) return null;
+    const [first, second] = all;
+    const closing = all.slice(0, MOST_WORDS_IN_A_LABEL).findIndex(({ text }) => text.endsWith(']'));
+    if (first.text.startsWith('[') && closing >= 0) return found(all.slice(0, closing + 1), true);
+    if (/^\d{1,3}[.)]?$/.test(first.text) && isCode(second) && second.text.length > 3)
+        return found([second], false, [first]);
+    if (isCode(first)) return found([first], lines[0].length === 1);
+    const isLong = (token) =>
+        isCode(token) && withoutPunctuation(token.text).length >= LEAST_LENGTH_AFTER_A_NAME;
+    const later =
+        lines.find((line) => line.length === 1 && isLong(line[0]))?.[0] ??
+        all.findLast((token) => /^[[(].+[\])]$/.test(token.text) && isLong(token)) ??
+        lines
+            .map((line, at) => (at ? line[0] : line.at(-1)))
+            .find((token) => /\d{5}/.test(token.text) && isCode(token));
+    return later ? found([later], false) : null;
 }
+
+/** Whether a line has words of a name, beside any labelled values. */
+export function isNaming(tokens) {
+    const labelled = labelledValues(tokens).flatMap((found) => found.tokens);
+    return lettersIn(tokens.filter((token) => !labelled.includes(token))) > 2;
+}
+
+/** Whether a row opens with a code that stands alone, or holds a labelled one. */
+export const holdsCode = (tokens) =>
+    (looksLikeCode(tokens[0].text) && tokens[0].text.length > 3 && !tokens[1]?.tight) ||
+    labelledValues(tokens).some(({ role }) => role !== 'aside');

@@ -1,7 +1,8 @@
 import { shareOf } from '../lists.js';
+import { asDigits } from '../page/numbers.js';
 import { isNote } from '../page/rows.js';
 import { textOf } from '../page/tokens.js';
-import { codeWithin, gtinIn, labelledValues } from './codes.js';
+import { codeWithin, gtinIn, labelledValues, withoutPunctuation } from './codes.js';
 
 const LEAST_SHARE_WITH_CODES = 0.6;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
@@ -10,6 +11,14 @@ const asOne = (tokens) => ({
     text: textOf(tokens),
     confidence: Math.min(...tokens.map((token) => token.confidence)),
 });
+
+function asCode(tokens) {
+    const { text, confidence } = asOne(tokens);
+    return {
+        text: text.replace(/ ?_ ?/g, '_').replace(/^[[(*]([^)]+)[\])*]$| [-–]$|[:,]$/, '$1'),
+        confidence,
+    };
+}
 
 function findBarcode({ barcodeCell = [], runs }, labelled) {
     const claimed = new Set(
@@ -32,7 +41,9 @@ function findBarcode({ barcodeCell = [], runs }, labelled) {
     return {
         token,
         barcode: token ? gtinIn(token.text) : null,
-        hasBadBarcode: !token && stated.some(({ text }) => /\d{7}/.test(text)),
+        badBarcode: token
+            ? undefined
+            : stated.map(({ text }) => asDigits(withoutPunctuation(text))).find((text) => /\d{7}/.test(text)),
     };
 }
 
@@ -48,8 +59,9 @@ function readParts(parts) {
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
     const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
-    const code = cell && !(named && taken.has(parts.codeLines[0][0])) ? asOne(cell) : named;
+    const code = cell && !(named && taken.has(parts.codeLines[0][0])) ? asCode(cell) : named;
     const lines = parts.nameLines
+        .filter((line) => line.length)
         .filter((line, at) => at === 0 || !isNote(line))
         .map((line, at) =>
             line.filter((token) => token !== barcodeToken && (!taken.has(token) || (cell && at === 0))),
@@ -69,7 +81,7 @@ export function readIdentities(items) {
     const codesAreUsual = shareOf(read, ({ within }) => within) >= LEAST_SHARE_WITH_CODES;
     return read.map(({ code: stated, within, lines, ...barcode }) => {
         const inner = within && (within.isMarked || codesAreUsual) ? within : null;
-        const code = stated ?? inner?.value;
+        const code = stated ?? (inner && asCode(inner.code));
         const nameTokens = lines.flat().filter((token) => !inner?.tokens.includes(token));
         return {
             ...barcode,

@@ -55,10 +55,13 @@ export function parseNumber(text) {
 export const isCurrency = (text) => CURRENCY_ALONE.test(text);
 
 /** The same number under its other reading. */
-export const readOtherwise = (number) =>
-    number.otherwise
-        ? { ...number, ...number.otherwise, otherwise: { value: number.value, decimals: number.decimals } }
-        : number;
+export const readOtherwise = (number) => ({
+    ...number,
+    ...number.otherwise,
+    otherwise: { value: number.value, decimals: number.decimals },
+});
+
+export const readingsOf = (number) => (number.otherwise ? [number, readOtherwise(number)] : [number]);
 
 /** The decimal mark of the numbers that can be read one way only, or null if they do not say. */
 export function decimalMarkOf(numbers) {

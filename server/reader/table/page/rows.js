@@ -1,34 +1,13 @@
 import { multiplies } from '../arithmetic.js';
 import { median } from '../lists.js';
 import { ROW_WORDS } from '../vocabulary/rowWords.js';
-import { boxAround, heightOf, middleOf, overlap, widthOf } from './geometry.js';
+import { boxAround, heightOf, middleOf } from './geometry.js';
+import { groupWords } from './grouping.js';
 import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { phrasesOf, textOf, tokenise } from './tokens.js';
 
-const SAME_ROW_HEIGHTS = 0.45;
-const MOST_WORDS_IN_A_ROW = 120;
 const MOST_WORDS_IN_A_TERM = 3;
 const LABELLED_REFERENCE = /^\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
-
-const standsOver = (a, b) =>
-    overlap(a, b) > 0.5 * Math.min(widthOf(a), widthOf(b)) &&
-    Math.abs(middleOf(a) - middleOf(b)) > 0.4 * Math.min(heightOf(a), heightOf(b));
-
-function groupWords(words) {
-    const groups = [];
-    let middle;
-    for (const word of words.toSorted((a, b) => middleOf(a) - middleOf(b))) {
-        const group = groups.at(-1);
-        const fits =
-            group?.length < MOST_WORDS_IN_A_ROW &&
-            middleOf(word) - middle <= SAME_ROW_HEIGHTS * Math.min(heightOf(word), heightOf(group[0])) &&
-            !group.some((other) => standsOver(other, word));
-        if (fits) group.push(word);
-        else groups.push([word]);
-        middle = fits ? middle + (middleOf(word) - middle) / group.length : middleOf(word);
-    }
-    return groups.map((group) => group.sort((a, b) => a.left - b.left));
-}
 
 /** What the first words of a phrase announce: one of the meanings of `ROW_WORDS`, or undefined. */
 export function openingOf(tokens) {
@@ -70,18 +49,24 @@ function settleNumbers(rows) {
     const tokens = rows.flatMap((row) => row.tokens).filter((token) => token.number);
     const mark = decimalMarkOf(tokens.map((token) => token.number));
     for (const token of tokens.filter(({ number }) => number.otherwise)) {
-        if (token.number.mark !== mark) token.number = readOtherwise(token.number);
+        if (mark && token.number.mark !== mark) token.number = readOtherwise(token.number);
         token.number.guessed = !mark;
     }
 }
 
+const saysSomething = (token) => token.number || token.spelling.length > 1 || token.text === '%';
+
+/** Some forms print "1 2 3 4" under their headings. */
+const numbersColumns = (tokens) =>
+    tokens.length > 3 && tokens.every((token, at) => token.spelling === String(at + 1));
+
 /** The rows of print of a whole document, in reading order. */
 export function readRows(pages) {
-    const rows = pages.flatMap(({ words, origin }, page) =>
-        groupWords(words)
+    const rows = pages.flatMap((page, at) =>
+        groupWords(page)
             .map(tokenise)
-            .filter(({ tokens }) => tokens.length)
-            .map((row) => toRow(row, page, origin === 'ocr')),
+            .filter(({ tokens }) => tokens.some(saysSomething) && !numbersColumns(tokens))
+            .map((row) => toRow(row, at, page.origin === 'ocr')),
     );
     settleNumbers(rows);
     return rows.map((row, index) => Object.assign(row, { index, multiplies: multiplies(row.tokens) }));

@@ -8,6 +8,8 @@ import { isCurrency, parseNumber } from './numbers.js';
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
 const WIDEST_SPACE = 1.35;
 const LEAST_DIGITS_OF_A_CODE = 7;
+const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
+const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\|+|[^\s|]+/g;
 
 export const textOf = (tokens) => tokens.map((token) => token.text).join(' ');
 
@@ -63,25 +65,26 @@ function joinWhere(tokens, belongTogether, between) {
 }
 
 const splitAtThousands = (first, second) =>
-    /^[-−\p{Sc}]{0,2}[1-9]\d{0,2}( \d{3})*$/u.test(first.text) && /^\d{3}(?![\d\p{L}])/u.test(second.text);
+    /^\D*[1-9]\d{0,2}( \d{3})*$/.test(first.text) && /^\d{3}(?![\d\p{L}])/u.test(second.text);
 const splitAtMark = (first, second) =>
     (first.number && second.text === '%') || (/^\d+[.,]$/.test(first.text) && /^\d\d$/.test(second.text));
 
-/** "3 301,50" is one number, unless the row's arithmetic works only when it is two. */
+/**
+ * "3 301,50" is one number, unless the row's arithmetic works only when it is two. At the start of a row it is
+ * more likely a position and a code.
+ */
 function joinThousands(tokens) {
-    const joined = joinWhere(tokens, splitAtThousands, ' ');
-    return joined.length < tokens.length && !multiplies(joined) && multiplies(tokens, { plainly: true })
-        ? tokens
-        : joined;
+    const joinIf = (isLikely) =>
+        joinWhere(tokens, (first, second) => splitAtThousands(first, second) && isLikely(first, second), ' ');
+    const joined = joinIf((first, second) => first !== tokens[0] || /^[05]00/.test(second.text));
+    if (joined.length === tokens.length || multiplies(joined)) return joined;
+    const apart = joinIf((first, second) => first !== tokens[0] && second.text.startsWith('0'));
+    return multiplies(apart, { plainly: true }) ? apart : joined;
 }
 
 /** Cuts a word at table rules and dot leaders, and around the "x" of "2x1.50". */
 function cutWord(word) {
-    const pieces = [
-        ...word.text
-            .replace(/\.{4,}|_{3,}|-{4,}|={3,}|[|¦│]/g, (run) => ' '.repeat(run.length))
-            .matchAll(/^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\S+/g),
-    ];
+    const pieces = [...word.text.replace(RULE_OR_LEADER, (run) => '|'.repeat(run.length)).matchAll(PIECE)];
     const at = (index) => word.left + (widthOf(word) * index) / word.text.length;
     return pieces.map(({ 0: text, index }) => ({
         ...word,
@@ -98,8 +101,11 @@ function cutWord(word) {
 export function tokenise(rowWords) {
     const words = rowWords.flatMap(cutWord);
     const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
-    const tokens = words.map((word, at) =>
-        toToken(word, at > 0 && word.left - words[at - 1].right < WIDEST_SPACE * characterWidth),
+    const isRule = (word) => word.text.startsWith('|');
+    const follows = (word, before) =>
+        Boolean(before) && !isRule(before) && word.left - before.right < WIDEST_SPACE * characterWidth;
+    const tokens = words.flatMap((word, at) =>
+        isRule(word) ? [] : toToken(word, follows(word, words[at - 1])),
     );
     return { tokens: joinThousands(joinWhere(tokens, splitAtMark, '')), characterWidth };
 }

@@ -20,7 +20,7 @@ export const HEADING_WORDS = new Lexicon({
     pieces: `pieces pcs units eaches τεμάχια τεμ τμχ stück stk stck stückzahl einheiten pièces unités uvc unidades
         uds unds piezas pzas unitats peças pezzi pz stuks eenheden sztuk szt`,
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
-        kisten gebinde geb colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo
+        kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo
         cartoni ct dozen doos kartony`,
     pack: `pack packing packsize pk size inner συσκευασία συσκ inhalt inh vpe ve vke colisage pcb conditionnement
         cond cdt uc uxc formato embalagem emb confezione conf imballo inhoud verpakking opakowanie opak`,
@@ -31,7 +31,7 @@ export const HEADING_WORDS = new Lexicon({
         jednostkowa za`,
     price: `price prices rate cost up mrp rrp rsp sprice uprice τιμή preis epreis ep ek vk prix pu puht puttc tarif
         precio preu prec pvp punit punitario tarifa costo preço pr prç prezzo prz prijs tarief cena`,
-    amount: `amount amt value extension extended ext extn αξία ποσό betrag wert entgelt gpreis gp montant mt mnt
+    amount: `amount amt line-total line-amount line-price line-value value extension extended ext extn αξία ποσό betrag wert entgelt gpreis gp montant mt mnt
         valeur importe import imp monto valor vlr vl vr importo valore imponibile bedrag waarde wartość kwota`,
     total: `total totals tot subtotal sum σύνολο συνολική συνολικό συν gesamt ges summe totale totaal subtotaal
         razem suma`,

@@ -1,0 +1,40 @@
+import { isProduct, multiplies } from '../arithmetic.js';
+import { takeWhile } from '../lists.js';
+import { readingsOf } from '../page/numbers.js';
+
+export const isTimesSign = (token) => /^([x×χ*@àa]|at)$/i.test(token.text);
+export const isFigure = (token) => token?.kind === 'number' && !token.number.percent;
+export const isMoney = (token) =>
+    isFigure(token) && (token.number.decimals >= 2 || token.number.money) && !token.number.unit;
+
+function spelledOut(tokens) {
+    for (const [at, count] of [...tokens.entries()].reverse()) {
+        if (!isFigure(count)) continue;
+        const between = takeWhile(
+            tokens.slice(at + 1),
+            (token) => ['unit', 'mark'].includes(token.kind) || isTimesSign(token),
+        );
+        const price = tokens[at + 1 + between.length];
+        if (!isMoney(price)) continue;
+        const isPerUnit =
+            between.length && (price.number.per || tokens[at + 2 + between.length]?.text.includes('/'));
+        if (isPerUnit || count.number.timesAfter || price.number.timesBefore || between.some(isTimesSign))
+            return [count, price];
+    }
+    return null;
+}
+
+/** Finds a count and its price that stand in no column, as in "2 x 1.50" or "0.850 kg 1.99/kg". */
+export function findTimes(tokens) {
+    const [first, second] = multiplies(tokens, { plainly: true }) ?? spelledOut(tokens) ?? [];
+    if (!first) return null;
+    const [count, price] = isMoney(first) && !second.number.decimals ? [second, first] : [first, second];
+    const next = tokens[tokens.indexOf(count) + 1];
+    return { count, price, unit: count.number.unit ?? (next?.kind === 'unit' ? next.text : undefined) };
+}
+
+/** The reading of the count that makes the amount, if one does. */
+export const countMaking = (times, amount) =>
+    times &&
+    amount &&
+    readingsOf(times.count.number).find(({ value }) => isProduct(value, times.price.number, amount));
