@@ -128,7 +128,7 @@ export class Delivery {
         const rows = [...lines.values()]
             .filter((line) => !line.removed || this.ledger.count(line.id) > 0)
             .sort((a, b) => a.position - b.position)
-            .map(({ receivedQty, revision, receiptId, knownRevision, readAs, ...line }) => {
+            .map(({ receivedQty, revision, receiptId, sawOpen, readAs, ...line }) => {
                 const product = sources.product(line.productId);
                 return {
                     ...line,

@@ -38,6 +38,17 @@ export class Exchange {
         return this.#inTurn(() => era !== this.#era || use(answer));
     }
 
+    /** Moves this phone's changes one step on, from sent to settled. False if all are settled. */
+    async sendStep() {
+        const { mirror, outbox } = this.#parts;
+        // A cursor comes first, so that what this phone sends returns as changes.
+        if (mirror.cursor && (await this.push())) return true;
+        if (mirror.cursor && !outbox.acknowledged().length) return false;
+        await this.pull();
+        if (this.#lacksOwnWork()) await this.completeOne();
+        return true;
+    }
+
     /** Sends the next batch. False if nothing was waiting. */
     async push() {
         const { api, files, outbox, picture } = this.#parts;

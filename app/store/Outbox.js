@@ -45,7 +45,10 @@ export class Outbox {
         this.#queue = entries.flatMap(({ number, changes }) =>
             changes
                 .filter(({ id }) => !refused.has(id))
-                .map((change) => ({ number, change: number <= resendThrough ? resent(change) : change })),
+                .map((change) => ({
+                    number,
+                    change: number <= resendThrough ? { ...change, isResent: true } : change,
+                })),
         );
         this.#acknowledgedCount = 0;
         this.#settledThrough = through;
@@ -151,10 +154,4 @@ export class Outbox {
         await this.#locker.set('settled', { through: 0, resendThrough: this.#lastNumber });
         await this.#load();
     }
-}
-
-/** Revisions from before a restore mean nothing after it, so a resent change claims to have known none. */
-function resent(change) {
-    const body = change.body?.knownRevision ? { ...change.body, knownRevision: 0 } : change.body;
-    return { ...change, body, isResent: true };
 }

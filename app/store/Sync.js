@@ -12,15 +12,7 @@ export class Sync {
     #faults = new Map();
     #poll = null;
 
-    #sender = this.#loop(async () => {
-        const { exchange, outbox, mirror } = this.#parts;
-        // A position is known first, so that what this phone sends comes back as changes.
-        if (mirror.cursor && (await exchange.push())) return true;
-        if (mirror.cursor && !outbox.acknowledged().length) return null;
-        await exchange.pull();
-        await exchange.completeOne();
-        return true;
-    });
+    #sender = this.#loop(() => this.#parts.exchange.sendStep());
 
     #watcher = this.#loop(async () => {
         const { exchange } = this.#parts;
@@ -30,7 +22,7 @@ export class Sync {
         const wait = !wasCompleting && this.#isOnline;
         return exchange.pull({ wait, signal }).then(
             () => true,
-            (failure) => (signal.aborted ? null : Promise.reject(failure)),
+            (failure) => (signal.aborted ? false : Promise.reject(failure)),
         );
     });
 
@@ -39,10 +31,10 @@ export class Sync {
         this.#parts = parts;
     }
 
-    /** `step` gives null when it had no word with the server. */
+    /** `step` says whether it had a word with the server. */
     #loop(step) {
         const succeed = async () => {
-            if ((await step()) == null) return false;
+            if (!(await step())) return false;
             this.#faults.delete(step);
             this.#setOnline(true);
             return true;

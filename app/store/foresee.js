@@ -56,14 +56,12 @@ function confirm(receipt, body) {
     return change(receipt, { ...invoiceOf(body), extractionStatus, status: 'receiving', removed: false });
 }
 
-function read(receipt, { refusal }) {
+const BEING_SENT = { extractionStatus: 'pending', reading: { isUnsent: true } };
+
+/** A change that knows its outcome without the server carries it as `foreseen`. */
+function read(receipt, { refusal, foreseen = BEING_SENT }) {
     if (receipt.header.status !== 'draft') return;
-    change(
-        receipt,
-        refusal
-            ? { extractionStatus: 'failed', reading: { failure: refusal } }
-            : { extractionStatus: 'pending', reading: { isUnsent: true } },
-    );
+    change(receipt, refusal ? { extractionStatus: 'failed', reading: { failure: refusal } } : foreseen);
 }
 
 function queueReport({ reports }, report, refusal) {

@@ -39,7 +39,7 @@ export async function openStore({
     const onPage = (page) => page.profileChanged && onProfileChange?.();
     const exchange = new Exchange({ api, files, mirror, outbox, picture, writer, onPage });
     const sync = new Sync({ exchange, outbox, mirror, announce, reportCrash });
-    const actions = bindActions({ writer, picture, mirror, paperwork, newId, userId, deviceId });
+    const actions = bindActions({ writer, picture, paperwork, newId, userId, deviceId });
     await picture.draw();
 
     const refusedIds = (test) =>

@@ -56,11 +56,12 @@ const line = z
         if (message) context.addIssue({ code: 'custom', path: ['expectedQty'], message });
     });
 
-const knownRevision = z
-    .int()
-    .min(0)
+const sawOpen = z
+    .boolean()
     .optional()
-    .describe('The receipt’s revision that the sender had; work from before a closing is still taken');
+    .describe(
+        'The sender’s phone still showed the receipt open, so this is taken even if it has been closed since',
+    );
 
 export const invoiceFields = {
     invoiceNumber: textOrEmpty(LIMITS.invoiceNumberLength),
@@ -76,7 +77,7 @@ export const receiptSchema = receiptEditSchema.extend({
     source: z.enum(['photo', 'pdf', 'qr', 'manual']),
     status: z.enum(['draft', 'receiving']),
     createdAt: momentField.optional(),
-    knownRevision,
+    sawOpen,
     lines: z
         .array(z.unknown())
         .max(LIMITS.linesPerReceipt, `A receipt holds at most ${LIMITS.linesPerReceipt} lines`)
@@ -85,9 +86,9 @@ export const receiptSchema = receiptEditSchema.extend({
         .default([]),
 });
 
-export const newLineSchema = z.object({ line, knownRevision });
+export const newLineSchema = z.object({ line, sawOpen });
 
-export const lineEditSchema = z.object(lineFields).partial().extend({ knownRevision });
+export const lineEditSchema = z.object(lineFields).partial().extend({ sawOpen });
 
 const scanEvent = z
     .object({

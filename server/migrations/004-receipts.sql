@@ -20,7 +20,6 @@ CREATE TABLE receipts (
     created_at timestamptz NOT NULL,
     closed_by uuid,
     closed_at timestamptz,
-    closed_revision integer,
     late_changes integer NOT NULL DEFAULT 0,
     late_changes_seen integer NOT NULL DEFAULT 0,
     removed boolean NOT NULL DEFAULT false,

@@ -28,7 +28,6 @@ export const receiptModels = () => ({
         createdAt: DATE,
         closedBy: UUID,
         closedAt: DATE,
-        closedRevision: INTEGER,
         lateChanges: INTEGER,
         lateChangesSeen: INTEGER,
         removed: flag(),

@@ -6,10 +6,10 @@ import { presentLine } from './present.js';
 import { lockReceipt, noteChangedLines, refuseIfClosed, refuseIfDraft } from './receiptRecords.js';
 
 async function lockOpenReceipt({ books, params, body }) {
-    const knownRevision = body?.knownRevision;
-    const receipt = await lockReceipt(books, params.id, { evenDiscarded: knownRevision != null });
+    const sawOpen = body?.sawOpen;
+    const receipt = await lockReceipt(books, params.id, { evenDiscarded: sawOpen });
     refuseIfDraft(receipt);
-    refuseIfClosed(receipt, knownRevision);
+    refuseIfClosed(receipt, sawOpen);
     return receipt;
 }
 
@@ -36,7 +36,7 @@ export async function editLine(call) {
     const {
         books,
         params,
-        body: { knownRevision, ...fields },
+        body: { sawOpen, ...fields },
     } = call;
     const receipt = await lockOpenReceipt(call);
     const line = await getLine(books, receipt.id, params.lineId);

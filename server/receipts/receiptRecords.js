@@ -36,8 +36,8 @@ export async function noteChangedLines(books, receipt, lineIds, values) {
 }
 
 /** A closed receipt is read-only, except for work that a phone did before it could know of the closing. */
-export function refuseIfClosed(receipt, knownRevision = Infinity) {
-    if (receipt.status === 'closed' && knownRevision >= receipt.closedRevision) {
+export function refuseIfClosed(receipt, sawOpen) {
+    if (receipt.status === 'closed' && !sawOpen) {
         throw conflict('receipt_closed', 'This receipt is closed. A manager can reopen it.');
     }
 }

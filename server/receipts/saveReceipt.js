@@ -52,14 +52,14 @@ async function confirmDraft(call, receipt) {
 
 /** A second phone confirmed the same draft. Its lines are kept too, since it may have counted on them. */
 async function confirmAgain({ books, body }, receipt) {
-    refuseIfClosed(receipt, body.knownRevision);
+    refuseIfClosed(receipt, body.sawOpen);
     const lineIds = await appendLines(books, receipt, body.lines, { mergeInvoiceLines: true });
     return lineIds.length ? noteChangedLines(books, receipt, lineIds) : receipt;
 }
 
-function nextStep({ receipt, isNew }, { status, knownRevision }) {
+function nextStep({ receipt, isNew }, { status, sawOpen }) {
     if (status === 'draft') return isNew && fillDraft;
-    return receipt.status === 'draft' ? confirmDraft : knownRevision != null && confirmAgain;
+    return receipt.status === 'draft' ? confirmDraft : sawOpen && confirmAgain;
 }
 
 export async function saveReceipt(call) {

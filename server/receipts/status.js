@@ -11,7 +11,6 @@ export async function closeReceipt({ books, params, body, user, fromPhoneClock }
         status: 'closed',
         closedBy: user.id,
         closedAt: fromPhoneClock(body.at),
-        closedRevision: receipt.revision + 1,
     };
     return presentReceipt(await updateReceipt(books, receipt, closing));
 }

@@ -9,12 +9,10 @@ const DRAFT_NOTES = {
     skipped: { icon: 'create', tone: 'neutral', note: 'Add the lines to start receiving' },
 };
 
-function draftStage({ extractionStatus, source, sourceFileRefs }, isOnline) {
+function draftStage({ extractionStatus, reading }, isOnline) {
     if (extractionStatus === 'pending') return isOnline ? 'pending' : 'waiting';
     // Most tax codes hold no lines, and that is no failure.
-    return extractionStatus === 'failed' && source === 'qr' && !sourceFileRefs.length
-        ? 'skipped'
-        : extractionStatus;
+    return extractionStatus === 'failed' && reading.isLookup ? 'skipped' : extractionStatus;
 }
 
 /** A receipt's icon and tone, its status `chip`, and for a draft a `note` on what happens next. */

@@ -66,7 +66,7 @@ export const draftActions = {
             id: receiptId,
             source: draft.source,
             status: 'receiving',
-            knownRevision: context.knownRevision(receiptId),
+            sawOpen: true,
             lines: lines.map((line) => ({ ...line, id: line.id ?? context.newId() })),
         });
         body.supplierId = supplierIdFor(context, body);

@@ -26,7 +26,7 @@ export const scanTables = (delivery, catalogue) => ({
  * Everything that a user can do. Each action resolves once it is stored on the phone, or rejects with an
  * error whose message is fit to show, having changed nothing.
  */
-export function bindActions({ writer, picture, mirror, ...rest }) {
+export function bindActions({ writer, picture, ...rest }) {
     async function loadDelivery(receiptId) {
         const { delivery, loaded } = picture.open(receiptId);
         await loaded;
@@ -38,7 +38,6 @@ export function bindActions({ writer, picture, mirror, ...rest }) {
         commit: writer.commit,
         catalogue: picture.catalogue,
         receipt: picture.receipt,
-        knownRevision: (receiptId) => mirror.headers.get(receiptId)?.revision ?? 0,
         scanTables: (delivery) => scanTables(delivery, picture.catalogue),
         loadDelivery,
 

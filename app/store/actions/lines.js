@@ -12,7 +12,7 @@ export function addLineChange(context, { receipt, outline }, fields) {
         throw new Refusal(`A receipt holds at most ${LIMITS.linesPerReceipt} lines`);
     const body = checked(newLineSchema, {
         line: { id: context.newId(), ...fields },
-        knownRevision: context.knownRevision(receipt.id),
+        sawOpen: true,
     });
     body.line.productId ??=
         context.catalogue.matchProduct(body.line, receipt.supplierId)?.id ?? context.newId();
@@ -33,7 +33,7 @@ export function editLineChange(context, receiptId, line, fields) {
         receiptId,
         targetId: line.id,
         before: { productId, code, barcode, description, unit, expectedQty, packSize, billedCases },
-        body: { ...changed, knownRevision: context.knownRevision(receiptId) },
+        body: { ...changed, sawOpen: true },
     };
 }
 
