@@ -66,6 +66,8 @@ const inAnyLight = {
     onBrandMuted: '#f1f2ff',
     glass: 'rgba(255, 255, 255, 0.18)',
     sheen: 'rgba(255, 255, 255, 0.07)',
+    /** Darkens a solid tone behind white words. */
+    shade: 'rgba(0, 0, 0, 0.22)',
     /** Behind invoices and QR codes, which must stay dark on white. */
     paper: WHITE,
     camera: { ground: '#0b0c16', pill: 'rgba(0, 0, 0, 0.7)', ink: WHITE, bracket: '#8ea2ff' },
@@ -98,6 +100,7 @@ export const palettes = {
         card: WHITE,
         raised: WHITE,
         sunken: lightHues.grey.tint,
+        spent: lightHues.grey.tint,
         line: '#e5e7eb',
         outline: '#c4c8d2',
         text: '#333333',
@@ -116,6 +119,7 @@ export const palettes = {
         card: '#1c1e31',
         raised: '#3a3e5c',
         sunken: darkHues.grey.tint,
+        spent: '#161726',
         line: '#2f324a',
         outline: '#50547a',
         text: '#f0f1f8',

@@ -7,3 +7,4 @@ export { matchScan, resolveScan } from './resolveScan.js';
 export { describeBarcode, scaleLabelChoices } from './scaleLabel.js';
 export { indexBoxLinks, indexLines } from './scanIndex.js';
 export { createSightings } from './sightings.js';
+export { shareAmongTwins } from './twins.js';

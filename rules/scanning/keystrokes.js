@@ -62,7 +62,7 @@ export function createBurstWatch() {
         burst.at = now;
     }
 
-    /** On Enter or Tab: the `scan` and the text `before` it, or null if a person was typing. */
+    /** On Enter or Tab: the `scan`, the text `before` it and whether it was `pasted`, or null if a person was typing. */
     function end(now) {
         const ended = burst;
         burst = null;
@@ -71,7 +71,7 @@ export function createBurstWatch() {
         const isScan = pasted
             ? scan.length >= FEWEST_PASTED && /^\S*\d\S*\s*$/.test(scan)
             : scan.length >= FEWEST_TYPED && fastKeys > keys * 0.6;
-        return isScan ? { scan, before } : null;
+        return isScan ? { scan, before, pasted } : null;
     }
 
     return { note, end };

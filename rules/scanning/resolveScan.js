@@ -34,8 +34,14 @@ function linesInBox({ productId, unitBarcodes = [] }, lineIndex) {
     );
 }
 
+/** A barcode printed beside "5 × 12" may be the case's or the piece's. Only a GTIN-14 says which by itself. */
+function printedBox(reading, lineIndex) {
+    const [line] = /^[1-8]/.test(reading.gtin) ? lookUp(lineIndex.printedCases, reading) : [];
+    return line?.packSize && { productId: line.productId, piecesPerBox: line.packSize };
+}
+
 function byBoxLink(reading, { lineIndex, boxIndex, receivedOf }) {
-    const boxLink = lookUp(boxIndex, reading).at(-1);
+    const boxLink = lookUp(boxIndex, reading).at(-1) ?? printedBox(reading, lineIndex);
     if (!boxLink) return null;
     const boxes = reading.copies ?? 1;
     const pieces = boxes * (reading.pieces ?? boxLink.piecesPerBox);

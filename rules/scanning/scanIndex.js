@@ -20,6 +20,7 @@ export function indexLines(lines) {
     const index = {
         places: new Map(lines.map((line, place) => [line, place])),
         printed: new Map(),
+        printedCases: new Map(),
         learned: new Map(),
         scaleItems: new Map(),
         codes: new Map(),
@@ -30,9 +31,9 @@ export function indexLines(lines) {
             ? append(index.scaleItems, scaleItem(barcode), { taught: barcode, line })
             : file(map, barcode, line);
     for (const line of lines) {
-        fileBarcode(index.printed, line.barcode, line);
+        fileBarcode(line.billedCases ? index.printedCases : index.printed, line.barcode, line);
         for (const barcode of line.barcodes ?? []) fileBarcode(index.learned, barcode, line);
-        file(index.codes, line.code, line);
+        if (line.code !== line.barcode) file(index.codes, line.code, line);
         append(index.products, line.productId, line);
     }
     return index;

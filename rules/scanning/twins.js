@@ -33,3 +33,9 @@ export function fillInOrder(twins, quantityIn, receivedOf) {
     }
     return { adds, unit };
 }
+
+/** The adds that put `quantity` on one of the indexed lines and its twins. */
+export function shareAmongTwins(line, quantity, { lineIndex, receivedOf }) {
+    const twins = withTwins([line], lineIndex).filter(({ unit }) => unit === line.unit);
+    return fillInOrder(inInvoiceOrder(twins, lineIndex), () => quantity, receivedOf).adds;
+}

@@ -44,8 +44,8 @@ function afterTyping(...spells) {
 }
 
 test('a scanner is told from a person typing in the same field', () => {
-    assert.deepEqual(afterTyping(['12', 200], [OIL, 8]), { before: '12', scan: OIL });
-    assert.deepEqual(afterTyping(['12', 200], [[OIL], 0]), { before: '12', scan: OIL });
+    assert.deepEqual(afterTyping(['12', 200], [OIL, 8]), { before: '12', scan: OIL, pasted: false });
+    assert.deepEqual(afterTyping(['12', 200], [[OIL], 0]), { before: '12', scan: OIL, pasted: true });
     assert.equal(afterTyping([OIL, 120]), null);
     assert.equal(afterTyping([['1200'], 0]), null);
     assert.equal(afterTyping([['mozzarella'], 0]), null);

@@ -36,6 +36,13 @@ describe('the order of matching', () => {
         );
     });
 
+    test('a barcode printed beside cases counts only if it is plainly the case’s or the piece’s', () => {
+        const billed = (fields) => [line('a', { billedCases: 5, packSize: 12, expectedQty: 60, ...fields })];
+        assert.equal(scan(OIL_CASE, billed({ barcode: OIL_CASE })), 'box a+12');
+        assert.equal(scan(OIL, billed({ barcode: OIL, code: OIL })), 'unknown');
+        assert.equal(scan(OIL, billed({ barcode: OIL, barcodes: [OIL] })), 'unit a+1');
+    });
+
     test('a box is one case on a line that is counted in cases', () => {
         assert.equal(scan(OIL_CASE, [line('a', { unit: 'case' })], [oilBox]), 'box a+1');
     });

@@ -2,7 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { createScanCutter, LIMITS } from '@tallybay/rules';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { frontListener, listenToHandheld } from './handheldListeners.js';
+import { frontListener, listenToHandheld, noteHandheldTyping } from './handheldListeners.js';
 import { KeystrokeField } from './KeystrokeField.js';
 
 const FOCUS_CHECK_MS = 100;
@@ -53,10 +53,11 @@ function ListeningFields({ onScan, onUnfinished, maxLength = LIMITS.scanLength }
     }
 
     function read(edit) {
+        noteHandheldTyping();
         keyboardUntil.current = 0;
         clearTimeout(unfinished.current);
         unfinished.current = setTimeout(dropUnfinished, UNFINISHED_AFTER_MS);
-        for (const scan of cutter.feed(edit, performance.now())) onScan(scan);
+        for (const scan of cutter.feed(edit, performance.now())) frontListener().hear(scan);
     }
 
     // Android reports no hardware Tab key; it only moves the focus, to the second field.
@@ -64,7 +65,7 @@ function ListeningFields({ onScan, onUnfinished, maxLength = LIMITS.scanLength }
         const scan = cutter.take();
         if (scan) {
             main.current.focus();
-            onScan(scan);
+            frontListener().hear(scan);
         } else {
             // A bare Tab is a person with a keyboard, who must be able to reach the buttons.
             keyboardUntil.current = performance.now() + KEYBOARD_TURN_MS;

@@ -6,6 +6,7 @@ import { space } from '../../utils/tokens.js';
 import { RoundButton } from '../buttons/index.js';
 import { AimMarks } from './AimMarks.js';
 import { CameraMessage } from './CameraMessage.js';
+import { isHandheldTyping } from './handheldListeners.js';
 
 /** The running camera of a `Viewfinder`, with its marks and torch. */
 export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, onScan, torch, onTorch }) {
@@ -17,7 +18,8 @@ export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, 
     const latest = useRef(null);
     useLayoutEffect(() => {
         latest.current = async (text) => {
-            if (!sightings.isScan(text, performance.now(), { paused, trusted: isTrusted?.(text) })) return;
+            const frame = { paused: paused || isHandheldTyping(), trusted: isTrusted?.(text) };
+            if (!sightings.isScan(text, performance.now(), frame)) return;
             if ((await onScan(text)) === true) setSuccesses((count) => count + 1);
         };
     });

@@ -20,6 +20,7 @@ export function Viewfinder({
     hint = 'Point at a barcode',
     purpose = 'Tallybay reads codes through the camera. It keeps no picture.',
     instead = 'A handheld scanner still works.',
+    folded,
     style,
     ...scanning
 }) {
@@ -29,6 +30,7 @@ export function Viewfinder({
     const [sightings] = useState(createSightings);
     const [torch, setTorch] = useState(false);
 
+    if (folded) return null;
     return (
         <View style={[styles.ground, style]}>
             <CameraGate purpose={purpose} instead={instead}>

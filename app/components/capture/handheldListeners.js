@@ -10,3 +10,12 @@ export function listenToHandheld(listener) {
 }
 
 export const frontListener = () => listeners.at(-1);
+
+const TYPING_LASTS_MS = 1000;
+let typingUntil = 0;
+
+export function noteHandheldTyping() {
+    typingUntil = performance.now() + TYPING_LASTS_MS;
+}
+
+export const isHandheldTyping = () => performance.now() < typingUntil;

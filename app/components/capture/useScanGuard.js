@@ -4,9 +4,9 @@ import { frontListener } from './handheldListeners.js';
 
 /**
  * Props for a visible field that a handheld may fire into. The scan is taken out of the field again and
- * handed to the screen's `HandheldInput`, and its Enter submits nothing.
+ * handed to the screen's `HandheldInput`, and its Enter submits nothing. With `keepsPastes`, pasted text stays.
  */
-export function useScanGuard({ value, onChangeText, onSubmit, onBlur }) {
+export function useScanGuard({ value, onChangeText, onSubmit, onBlur, keepsPastes }) {
     const [watch] = useState(createBurstWatch);
     // Keys can arrive faster than React draws them.
     const text = useRef(value);
@@ -19,9 +19,9 @@ export function useScanGuard({ value, onChangeText, onSubmit, onBlur }) {
         onChangeText(typed);
     }
 
-    function catchScan() {
+    function catchScan(typedOnly = keepsPastes) {
         const burst = watch.end(performance.now());
-        if (!burst) return false;
+        if (!burst || (burst.pasted && typedOnly)) return false;
         show(burst.before);
         frontListener()?.hear(burst.scan);
         return true;
@@ -36,7 +36,7 @@ export function useScanGuard({ value, onChangeText, onSubmit, onBlur }) {
         },
         onSubmitEditing: () => catchScan() || onSubmit?.(text.current),
         onBlur() {
-            catchScan();
+            catchScan(true);
             onBlur?.(text.current);
             setTimeout(() => frontListener()?.takeFocus());
         },

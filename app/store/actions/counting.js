@@ -5,6 +5,7 @@ import {
     formatQuantity,
     matchScan,
     scanField,
+    shareAmongTwins,
     subtractQuantities,
 } from '@tallybay/rules';
 import { Refusal } from '../faults.js';
@@ -33,6 +34,7 @@ function checkCount(count, unit) {
 
 /** Stores a matched scan, after any changes that it depends on. Gives the match with its `scanId`. */
 export async function recordMatch(context, receiptId, match, ...earlier) {
+    if (!match.adds.length) throw new Refusal('That would count nothing');
     const scanId = context.newId();
     const scannedCode = scanField.parse((match.code ?? '').slice(0, LIMITS.scanLength));
     const events = match.adds.map(({ lineId, qty }) => ({
@@ -56,6 +58,8 @@ export const reversalOf = ({ id, lineId, qtyAdded, scannedCode }) => ({
     undoes: id,
 });
 
+export const addsOf = (events) => events.map(({ lineId, qtyAdded }) => ({ lineId, qty: qtyAdded }));
+
 export const isUndoable = (event, userId) =>
     event.userId === userId && event.kind !== 'undo' && !event.isUndone;
 
@@ -68,18 +72,21 @@ async function countByHand(context, receiptId, lineId, eventFor) {
     return { scanId: event.id, adds: [{ lineId: line.id, qty: event.qtyAdded }] };
 }
 
-async function undoScan(context, receiptId, scanId) {
-    const { ledger } = await context.openDelivery(receiptId);
+function reversalsOfScan({ userId }, { ledger }, scanId) {
     const events = ledger.eventsOf(scanId).map((event) => ({ ...event, isUndone: ledger.isUndone(event) }));
-    if (!events.length || !events.every((event) => isUndoable(event, context.userId))) {
+    if (!events.length || !events.every((event) => isUndoable(event, userId))) {
         throw new Refusal('There is no scan of yours to undo');
     }
     if (events.some(({ lineId, qtyAdded }) => ledger.count(lineId) < qtyAdded)) {
         throw new Refusal('The count was lowered since, so that scan cannot be undone');
     }
-    const reversals = events.map(reversalOf);
+    return events.map(reversalOf);
+}
+
+async function undoScan(context, receiptId, scanId) {
+    const reversals = reversalsOfScan(context, await context.openDelivery(receiptId), scanId);
     await context.commit(...scanChanges(context, receiptId, reversals));
-    return { adds: reversals.map(({ lineId, qtyAdded }) => ({ lineId, qty: qtyAdded })) };
+    return { adds: addsOf(reversals) };
 }
 
 export const countingActions = {
@@ -88,6 +95,29 @@ export const countingActions = {
         const delivery = await context.openDelivery(receiptId);
         const match = matchScan(text, context.scanTables(delivery));
         return match.adds.length ? recordMatch(context, receiptId, match) : match;
+    },
+
+    /** Replaces the 1 that a scan added for want of a weight or count with the real `quantity`. */
+    async amendScan(context, receiptId, { scanId, outcome, code }, quantity) {
+        const delivery = await context.openDelivery(receiptId);
+        const reversals = reversalsOfScan(context, delivery, scanId);
+        const { id, unit } = context.lineOf(delivery, reversals[0].lineId);
+        checkCount(quantity, unit);
+        const takenBack = (line) => reversals.find(({ lineId }) => lineId === line.id)?.qtyAdded ?? 0;
+        const adds = shareAmongTwins(
+            delivery.outline.find((line) => line.id === id),
+            quantity,
+            {
+                lineIndex: delivery.lineIndex,
+                receivedOf: (line) => addQuantities(delivery.ledger.count(line.id), takenBack(line)),
+            },
+        );
+        return recordMatch(
+            context,
+            receiptId,
+            { outcome, code, adds },
+            ...scanChanges(context, receiptId, reversals),
+        );
     },
 
     /** The + and − buttons. */

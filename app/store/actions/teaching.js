@@ -1,26 +1,27 @@
 import {
     barcodeField,
+    hasBarcode,
     indexBoxLinks,
     indexLines,
     inPieces,
     matchScan,
     scannedBarcode,
+    subtractQuantities,
 } from '@tallybay/rules';
 import { checked } from '../faults.js';
 import { linkBoxChange } from './catalogue.js';
-import { isUndoable, recordMatch, reversalOf, scanChanges } from './counting.js';
+import { addsOf, isUndoable, recordMatch, reversalOf, scanChanges } from './counting.js';
 import { addLineChange, editLineChange } from './lines.js';
 
-const matchAgainst = (text, lines, boxLinks) =>
+/** Matches a scan to lines that answer to nothing but the one barcode, or the one box link. */
+const matchAsTaught = (text, lines, barcode, link) =>
     matchScan(text, {
-        lineIndex: indexLines(lines),
-        boxIndex: indexBoxLinks(boxLinks),
+        lineIndex: indexLines(
+            lines.map((line) => ({ ...line, code: '', barcode: null, barcodes: link ? [] : [barcode] })),
+        ),
+        boxIndex: indexBoxLinks(link ? [{ ...link, productId: lines[0].productId }] : []),
         receivedOf: (line) => line.receivedQty,
     });
-
-/** Lines that answer to nothing but one barcode, or to none. */
-const knownOnlyAs = (lines, barcode) =>
-    lines.map((line) => ({ ...line, code: '', barcode: null, barcodes: barcode ? [barcode] : [] }));
 
 function chosenLine(context, delivery, { lineId, extra }) {
     if (lineId) return { line: context.lineOf(delivery, lineId), changes: [] };
@@ -31,94 +32,82 @@ function chosenLine(context, delivery, { lineId, extra }) {
         : { line: { ...change.body.line, receivedQty: 0 }, changes: [change] };
 }
 
+/** Turns a line that is billed in cases into one of pieces, where a case is a box or itself a piece. */
+function countInPieces(context, receiptId, line, { billedIn, piecesPerBox }) {
+    const fields = { boxes: inPieces(line, piecesPerBox), pieces: { unit: 'pcs' } }[billedIn];
+    if (!fields) return { line, changes: [] };
+    const { unit, expectedQty, billedCases, packSize } = line;
+    const qtyAdded = billedIn === 'boxes' ? line.receivedQty * (piecesPerBox - 1) : 0;
+    const recount = { id: context.newId(), lineId: line.id, kind: 'manual', qtyAdded };
+    return {
+        line: { ...line, ...fields, receivedQty: line.receivedQty + qtyAdded },
+        changes: [
+            editLineChange(context, receiptId, line, fields),
+            ...scanChanges(context, receiptId, qtyAdded ? [recount] : []),
+        ],
+        lesson: { lineBefore: { unit, expectedQty, billedCases, packSize }, recountId: recount.id },
+    };
+}
+
+function remember(context, { productId }, barcode, piecesPerBox) {
+    if (!piecesPerBox) return { changes: [{ type: 'teachBarcode', targetId: productId, body: { barcode } }] };
+    const link = { boxBarcode: barcode, productId, piecesPerBox };
+    const known = context.catalogue.boxLinkFor(barcode);
+    return known?.productId === productId && known.piecesPerBox === piecesPerBox
+        ? { link, changes: [], lesson: { keepsLink: true } }
+        : { link, changes: [linkBoxChange(context, link)], lesson: { replacedLink: known } };
+}
+
+/** Reversals of the user's own events on a line that pass a test, as far as its count allows. */
+function reversalsOn(line, { ledger }, userId, passes) {
+    let left = line.receivedQty;
+    return ledger.history(line.id).flatMap((event) => {
+        if (!isUndoable(event, userId) || event.qtyAdded > left || !passes(event)) return [];
+        left = subtractQuantities(left, event.qtyAdded);
+        return reversalOf(event);
+    });
+}
+
 export const teachingActions = {
     /**
      * Resolves an unknown scan and counts it, in one write. The line is `lineId`, or a new `extra`
-     * `{ description, unit, code, productId }`. With `piecesPerBox` the code becomes a box link, and
-     * `countPieces` turns a line of cases into one of pieces; otherwise it becomes a unit barcode.
+     * `{ description, unit, code, productId }`. With `piecesPerBox` the code becomes a box link, and `billedIn`
+     * says whether the line's cases are such 'boxes' or their 'pieces'; otherwise it becomes a unit barcode.
      * `barcode` is what to remember, if not the scanned code. Gives what `scan` gives, and the `lesson`
      * for `takeBackMatch`.
      */
-    async teach(
-        context,
-        receiptId,
-        text,
-        { barcode = scannedBarcode(text), piecesPerBox, countPieces, ...target },
-    ) {
+    async teach(context, receiptId, text, answer) {
         const delivery = await context.openDelivery(receiptId);
-        const { line: chosen, changes } = chosenLine(context, delivery, target);
-        const lesson = { lineId: chosen.id, barcode: checked(barcodeField, barcode ?? '') };
-        const { productId } = chosen;
-
-        const pieces = countPieces && inPieces(chosen, piecesPerBox);
-        const line = { ...chosen, ...pieces };
-        if (pieces) {
-            const { unit, expectedQty, billedCases, packSize, receivedQty } = chosen;
-            lesson.lineBefore = { unit, expectedQty, billedCases, packSize };
-            changes.push(editLineChange(context, receiptId, chosen, pieces));
-            if (receivedQty) {
-                line.receivedQty = receivedQty * piecesPerBox;
-                lesson.recountId = context.newId();
-                const recount = {
-                    id: lesson.recountId,
-                    lineId: line.id,
-                    kind: 'manual',
-                    qtyAdded: line.receivedQty - receivedQty,
-                };
-                changes.push(...scanChanges(context, receiptId, [recount]));
-            }
-        }
-
-        const link = piecesPerBox && { boxBarcode: barcode, productId, piecesPerBox };
-        const known = link && context.catalogue.boxLinkFor(barcode);
-        if (!link) {
-            changes.push({ type: 'teachBarcode', targetId: productId, body: { barcode: lesson.barcode } });
-        } else if (known?.productId === productId && known.piecesPerBox === piecesPerBox) {
-            lesson.keepsLink = true;
-        } else {
-            lesson.replacedLink = known;
-            changes.push(linkBoxChange(context, link));
-        }
+        const barcode = checked(barcodeField, answer.barcode ?? scannedBarcode(text) ?? '');
+        const chosen = chosenLine(context, delivery, answer);
+        const { line, ...recounted } = countInPieces(context, receiptId, chosen.line, answer);
+        const { link, ...remembered } = remember(context, line, barcode, answer.piecesPerBox);
 
         const isTwin = (other) =>
-            other.productId === productId && other.barcode === line.barcode && other.unit === line.unit;
+            other.productId === line.productId && other.barcode === line.barcode && other.unit === line.unit;
         const twins = delivery.lines.map((other) => (other.id === line.id ? line : other)).filter(isTwin);
-        const lines = knownOnlyAs(twins.includes(line) ? twins : [line], link ? null : barcode);
-        const match = matchAgainst(text, lines, link ? [link] : []);
-        return { ...(await recordMatch(context, receiptId, match, ...changes)), lesson };
+        const match = matchAsTaught(text, twins.includes(line) ? twins : [line], barcode, link);
+        const changes = [chosen, recounted, remembered].flatMap((part) => part.changes);
+        return {
+            ...(await recordMatch(context, receiptId, match, ...changes)),
+            lesson: { lineId: line.id, barcode, ...recounted.lesson, ...remembered.lesson },
+        };
     },
 
     /**
      * Forgets a wrong match and undoes the user's own scans that it counted on that product.
      * Takes a `lesson` from `teach`, or just `{ lineId, barcode }`.
      */
-    async takeBackMatch(
-        context,
-        receiptId,
-        { lineId, barcode, replacedLink, keepsLink, lineBefore, recountId },
-    ) {
+    async takeBackMatch(context, receiptId, lesson) {
+        const { lineId, barcode, replacedLink, keepsLink, lineBefore, recountId } = lesson;
         const delivery = await context.openDelivery(receiptId);
         const line = context.lineOf(delivery, lineId);
-        const known = context.catalogue.boxLinkFor(barcode);
-        const link =
-            known && context.catalogue.product(known.productId)?.id === line.productId ? known : null;
+        const link = hasBarcode(line, barcode) ? null : context.catalogue.boxLinkFor(barcode);
         const cameOfIt = ({ id, scannedCode }) =>
-            id === recountId ||
-            matchAgainst(scannedCode, knownOnlyAs([line], link ? null : barcode), link ? [link] : []).adds
-                .length > 0;
-
-        const reversals = [];
-        for (const { id, receivedQty } of delivery.lines.filter(
-            ({ productId }) => productId === line.productId,
-        )) {
-            let left = receivedQty;
-            for (const event of delivery.ledger.history(id)) {
-                if (!isUndoable(event, context.userId) || event.qtyAdded > left + 1e-6 || !cameOfIt(event))
-                    continue;
-                left -= event.qtyAdded;
-                reversals.push(reversalOf(event));
-            }
-        }
+            id === recountId || matchAsTaught(scannedCode, [line], barcode, link).adds.length > 0;
+        const reversals = delivery.lines
+            .filter(({ productId }) => productId === line.productId)
+            .flatMap((twin) => reversalsOn(twin, delivery, context.userId, cameOfIt));
 
         const forgetting = link
             ? !keepsLink && { type: 'takeBackBoxLink', targetId: link.id }
@@ -130,6 +119,6 @@ export const teachingActions = {
             lineBefore && editLineChange(context, receiptId, line, lineBefore),
         ];
         await context.commit(...changes.filter(Boolean));
-        return { adds: reversals.map(({ lineId: id, qtyAdded }) => ({ lineId: id, qty: qtyAdded })) };
+        return { adds: addsOf(reversals) };
     },
 };

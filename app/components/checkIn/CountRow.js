@@ -1,0 +1,88 @@
+import { formatQuantity } from '@tallybay/rules';
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useDelivery } from '../../hooks/useDelivery.js';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
+import { themed } from '../../utils/themed.js';
+import { radius, size, space } from '../../utils/tokens.js';
+import { Touch } from '../buttons/index.js';
+import { BayText, Icon } from '../common/index.js';
+import { lookOf, references, spoken, unitName } from './lineWords.js';
+
+/** One line of the Scan screen. It follows its own count, so a scan redraws no other row. */
+export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOpen, onArrived }) {
+    const styles = useStyles();
+    const line = useDelivery(receiptId, (delivery) => delivery.line(lineId));
+    const [markArrived] = useSinglePress(() => onArrived(line));
+    if (!line) return null;
+
+    const { tone, label, icon } = lookOf(line);
+    const isComplete = tone === 'correct';
+    const ink = isComplete ? 'muted' : 'text';
+    const isCountedByEye = !line.barcode && !line.barcodes.length && line.receivedQty < line.expectedQty;
+    const held = { onPressIn: finger.down, onPressOut: finger.up };
+    return (
+        <View style={[styles.row, isComplete ? styles.complete : styles.open]}>
+            <Touch label={spoken(line)} onPress={() => onOpen(lineId)} style={styles.main} {...held}>
+                <BayText variant="strong" tone={ink} numberOfLines={2}>
+                    {line.description}
+                </BayText>
+                <View style={styles.facts}>
+                    <Icon name={icon} tone={tone} size={size.iconSmall + space.hair} />
+                    <BayText variant="caption" tone="muted" numberOfLines={1} style={styles.references}>
+                        <BayText variant="label" tone={tone}>
+                            {label}
+                        </BayText>
+                        {references(line) && `  ${references(line)}`}
+                    </BayText>
+                    <BayText variant="label" tone="muted">
+                        <BayText variant="heading" tone={ink}>
+                            {formatQuantity(line.receivedQty)}
+                        </BayText>
+                        {!line.isExtra && ` / ${formatQuantity(line.expectedQty)}`}
+                        {line.unit !== 'pcs' && ` ${unitName(line.unit, line.expectedQty)}`}
+                    </BayText>
+                </View>
+            </Touch>
+            {isCountedByEye && (
+                <Touch
+                    label={`All arrived: ${line.description}`}
+                    onPress={markArrived}
+                    style={styles.arrived}
+                    {...held}
+                >
+                    <Icon name="checkmark-done" tone="brand" />
+                    <BayText variant="micro" tone="brand" centred maxFontSizeMultiplier={1.2}>
+                        All arrived
+                    </BayText>
+                </Touch>
+            )}
+        </View>
+    );
+});
+
+const useStyles = themed((colors) =>
+    StyleSheet.create({
+        row: { flexDirection: 'row', marginBottom: space.sm, borderRadius: radius.lg },
+        open: { backgroundColor: colors.card, boxShadow: colors.shadow },
+        complete: { backgroundColor: colors.spent },
+        main: {
+            flex: 1,
+            gap: space.hair,
+            paddingTop: space.md,
+            paddingBottom: space.sm,
+            paddingHorizontal: space.lg,
+        },
+        facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+        references: { flex: 1 },
+        arrived: {
+            width: size.button,
+            alignItems: 'center',
+            justifyContent: 'center',
+            padding: space.xs,
+            borderTopRightRadius: radius.lg,
+            borderBottomRightRadius: radius.lg,
+            backgroundColor: colors.tones.brand.tint,
+        },
+    }),
+);

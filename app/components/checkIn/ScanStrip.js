@@ -1,0 +1,154 @@
+import { allowsDecimals, lineState } from '@tallybay/rules';
+import { StyleSheet, View } from 'react-native';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
+import { themed, useColors } from '../../utils/themed.js';
+import { radius, size, space } from '../../utils/tokens.js';
+import { Touch } from '../buttons/index.js';
+import { BayText, Icon, IconDisc, pageColumn } from '../common/index.js';
+import { fraction, lookOf, signed, unitName } from './lineWords.js';
+
+// One height for all that it shows, so that the rows below stay where they are.
+const HEIGHT = 96;
+const ROOM_FOR_FIGURES = 11;
+
+const READY = {
+    icon: 'barcode-outline',
+    title: 'Ready to scan',
+    message: 'Each beep is a count that is saved.',
+};
+
+/** The last scan, large enough for arm's length: the product, what was added, the count, and Undo. */
+export function ScanStrip({ latest, onUndo, onAmend }) {
+    const styles = useStyles();
+    const colors = useColors();
+    const tone = latest?.line ? toneOf(latest) : latest?.tone;
+    return (
+        <View style={[styles.strip, { backgroundColor: tone ? colors.tones[tone].solid : colors.card }]}>
+            <View role="status" aria-label="Last scan" style={styles.row}>
+                {latest?.line ? (
+                    <Counted {...latest} onUndo={onUndo} onAmend={onAmend} />
+                ) : (
+                    <Message {...(latest ?? READY)} />
+                )}
+            </View>
+        </View>
+    );
+}
+
+function toneOf({ line, result }) {
+    if (!result.scanId) return 'neutral';
+    return lineState(line) === 'partial' ? 'brand' : lookOf(line).tone;
+}
+
+function Message({ tone, icon, title, message }) {
+    const styles = useStyles();
+    return (
+        <>
+            <IconDisc icon={icon} tone={tone} style={styles.disc} />
+            <View style={styles.words}>
+                <BayText variant="heading" tone={tone && 'onBrand'} numberOfLines={1}>
+                    {title}
+                </BayText>
+                <BayText variant="caption" tone={tone ? 'onBrand' : 'muted'} numberOfLines={3}>
+                    {message}
+                </BayText>
+            </View>
+        </>
+    );
+}
+
+function Counted({ line, added, result, onUndo, onAmend }) {
+    const styles = useStyles();
+    const [change, count] = [signed(added), fraction(line)];
+    const isTight = result.asksQuantity || change.length + count.length > ROOM_FOR_FIGURES;
+    const undone = result.forgotMatch ? 'Match forgotten' : 'Undone';
+    const amendLabel = line.unit === 'kg' ? 'Weight' : 'Amount';
+    return (
+        <>
+            <View style={styles.words}>
+                <BayText variant="subheading" tone="onBrand" numberOfLines={1} maxFontSizeMultiplier={1.2}>
+                    {line.description}
+                </BayText>
+                <View style={styles.figures}>
+                    <BayText variant={isTight ? 'title' : 'display'} tone="onBrand">
+                        {change}
+                    </BayText>
+                    <View style={styles.standing}>
+                        <BayText
+                            variant={isTight ? 'subheading' : 'title'}
+                            tone="onBrand"
+                            numberOfLines={1}
+                            adjustsFontSizeToFit
+                            maxFontSizeMultiplier={1.1}
+                        >
+                            {count}
+                        </BayText>
+                        <BayText
+                            variant="caption"
+                            tone="onBrand"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={1.1}
+                        >
+                            {result.scanId
+                                ? `${unitName(line.unit, line.expectedQty)} · ${lookOf(line).label}`
+                                : undone}
+                        </BayText>
+                    </View>
+                </View>
+            </View>
+            {result.asksQuantity && (
+                <StripButton
+                    icon={allowsDecimals(line.unit) ? 'scale' : 'create'}
+                    label={amendLabel}
+                    onPress={onAmend}
+                />
+            )}
+            {result.scanId && <StripButton icon="arrow-undo" label="Undo" onPress={onUndo} />}
+        </>
+    );
+}
+
+function StripButton({ icon, label, onPress }) {
+    const styles = useStyles();
+    const [press] = useSinglePress(onPress);
+    return (
+        <Touch label={label} onPress={press} style={styles.button}>
+            <Icon name={icon} tone="onBrand" />
+            <BayText variant="micro" tone="onBrand" maxFontSizeMultiplier={1.2}>
+                {label}
+            </BayText>
+        </Touch>
+    );
+}
+
+const useStyles = themed((colors) =>
+    StyleSheet.create({
+        strip: {
+            zIndex: 1,
+            borderBottomLeftRadius: radius.xl,
+            borderBottomRightRadius: radius.xl,
+            boxShadow: colors.shadow,
+        },
+        row: {
+            ...pageColumn,
+            minHeight: HEIGHT,
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: space.sm,
+            paddingHorizontal: space.lg,
+        },
+        disc: { marginRight: space.xs },
+        words: { flex: 1, gap: space.hair },
+        figures: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+        standing: { flex: 1, paddingLeft: space.md, borderLeftWidth: size.border, borderColor: colors.glass },
+        button: {
+            minWidth: size.button,
+            minHeight: size.button,
+            alignItems: 'center',
+            justifyContent: 'center',
+            gap: space.hair,
+            borderRadius: radius.lg,
+            backgroundColor: colors.shade,
+        },
+    }),
+);

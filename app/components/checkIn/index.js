@@ -1,0 +1,13 @@
+export { AmendSheet } from './AmendSheet.js';
+export { CheckInActions } from './CheckInActions.js';
+export { CheckInHeader } from './CheckInHeader.js';
+export { CountList } from './CountList.js';
+export { CountProgress } from './CountProgress.js';
+export { LineSearchBar } from './LineSearchBar.js';
+export { lookOf, references, signed, spoken, unitName } from './lineWords.js';
+export { MissedLineSheet } from './MissedLineSheet.js';
+export { ScanStrip } from './ScanStrip.js';
+export { TypedBarcodeSheet } from './TypedBarcodeSheet.js';
+export { UnknownCodeSheet } from './unknownCode/UnknownCodeSheet.js';
+export { useCheckIn } from './useCheckIn.js';
+export { useScreenAwake } from './useScreenAwake.js';

@@ -1,0 +1,100 @@
+import {
+    allowsDecimals,
+    barcodeLookupKey,
+    isPartOfDelivery,
+    likelyLines,
+    scaleLabelChoices,
+} from '@tallybay/rules';
+import { useRef, useState } from 'react';
+import { useFeedback } from '../../../hooks/useFeedback.js';
+import { useStore } from '../../../hooks/useStore.js';
+import { useConfirm, useToast } from '../../modals/index.js';
+
+/** What the receipt and the catalogue say of a code. Taken once, so that no row moves while it is chosen. */
+function cluesTo({ code, boxLink }, delivery, catalogue) {
+    const candidates = likelyLines(code, delivery.lines.filter(isPartOfDelivery));
+    const likely = candidates[0]?.related ? candidates[0].line : null;
+    const isPrinted = likely?.packSize && barcodeLookupKey(likely.barcode) === barcodeLookupKey(code);
+    const product = boxLink
+        ? catalogue.product(boxLink.productId)
+        : catalogue.productsAt(barcodeLookupKey(code))[0];
+    const firstStep = (boxLink && 'strayBox') || (isPrinted && 'pieceOrCase') || 'options';
+    return { candidates, likely, product, scale: scaleLabelChoices(code), firstStep };
+}
+
+/** The way through the Unknown code sheet: its current `step`, what is known, and what each answer does. */
+export function useTeaching({ receiptId, question, onCounted, onClose }) {
+    const store = useStore();
+    const confirm = useConfirm();
+    const toast = useToast();
+    const signal = useFeedback();
+    const [clues] = useState(() => cluesTo(question, store.delivery(receiptId), store.catalogue));
+    const [trail, setTrail] = useState([{ name: clues.firstStep }]);
+    const isAnswered = useRef(false);
+    const go = (name, details) => setTrail([...trail, { name, ...details }]);
+
+    /** A `line` without an id is a new extra one. */
+    async function teach(line, lesson) {
+        // The scan counts once, however many taps land.
+        if (isAnswered.current) return;
+        isAnswered.current = true;
+        const target = line.id ? { lineId: line.id } : { extra: line };
+        try {
+            onCounted(
+                await store.teach(receiptId, question.text, { barcode: question.code, ...target, ...lesson }),
+            );
+            onClose();
+        } catch ({ message }) {
+            isAnswered.current = false;
+            signal('error');
+            toast(message, { tone: 'danger' });
+        }
+    }
+
+    function matchUnit(line) {
+        // On a line of pieces, the prefix is more often a shop's own fixed code, until a second label differs.
+        const mayBeScaleLabel = clues.scale && (allowsDecimals(line.unit) || line === clues.likely);
+        return mayBeScaleLabel ? go('scaleLabel', { line }) : teach(line);
+    }
+
+    function mayOverwrite(line, piecesPerBox) {
+        const known = store.catalogue.boxLinkFor(question.code);
+        if (!known || (known.productId === line.productId && known.piecesPerBox === piecesPerBox))
+            return true;
+        const before = store.catalogue.product(known.productId)?.description ?? 'another product';
+        return confirm({
+            title: 'Overwrite this box link?',
+            message: `This code stands for ${known.piecesPerBox} × ${before}. It will stand for ${piecesPerBox} × ${line.description} on every phone.`,
+            confirmLabel: 'Overwrite',
+            icon: 'cube',
+        });
+    }
+
+    async function linkBox(line, piecesPerBox) {
+        if (!(await mayOverwrite(line, piecesPerBox))) return;
+        if (line.unit === 'case' && !line.isExtra) go('casesOrPieces', { line, piecesPerBox });
+        else await teach(line, { piecesPerBox });
+    }
+
+    function addExtra() {
+        const { product } = clues;
+        if (!product) return go('extra');
+        const unit = allowsDecimals(product.unit) ? product.unit : 'pcs';
+        const line = { productId: product.id, code: product.code, description: product.description, unit };
+        return teach(line, { piecesPerBox: question.boxLink?.piecesPerBox });
+    }
+
+    const back = trail.length > 1 ? () => setTrail(trail.slice(0, -1)) : null;
+    return {
+        ...question,
+        ...clues,
+        step: trail.at(-1),
+        go,
+        back,
+        teach,
+        matchUnit,
+        linkBox,
+        addExtra,
+        ignore: onClose,
+    };
+}

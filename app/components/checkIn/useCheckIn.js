@@ -1,0 +1,114 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { addQuantities, LIMITS, lineState } from '@tallybay/rules';
+import { useCallback, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { useFeedback } from '../../hooks/useFeedback.js';
+import { useStore } from '../../hooks/useStore.js';
+import { useCovered, useToast } from '../modals/index.js';
+import { signed, spoken } from './lineWords.js';
+
+const SIGNALS = { correct: 'complete', over: 'over' };
+
+const sumOf = (items, field) => items.reduce((sum, item) => addQuantities(sum, item[field]), 0);
+
+/** The lines that a scan was shared over, as one. */
+const together = (lines) => ({
+    ...lines[0],
+    receivedQty: sumOf(lines, 'receivedQty'),
+    expectedQty: sumOf(lines, 'expectedQty'),
+});
+
+const whyUnreadable = (text) =>
+    text.length > LIMITS.scanLength
+        ? 'That code is too long to be a barcode.'
+        : 'That scan could not be read. Scan it again.';
+
+/**
+ * What happens at the Scan screen. `latest` is `{ line, added, result }` for the last change of a count, or
+ * `{ title, message }`; `question` is a scan that waits for the user to say what it is.
+ */
+export function useCheckIn(receiptId) {
+    const store = useStore();
+    const signal = useFeedback();
+    const toast = useToast();
+    const covered = useCovered();
+    const [latest, setLatest] = useState(null);
+    const [question, setQuestion] = useState(null);
+
+    // Another screen may change the count that the strip shows.
+    useFocusEffect(useCallback(() => () => setLatest(null), []));
+
+    const refuse = useCallback(
+        ({ message }) => {
+            signal('error');
+            setLatest({ tone: 'danger', icon: 'alert', title: 'Not counted', message });
+            AccessibilityInfo.announceForAccessibility(`Not counted. ${message}`);
+        },
+        [signal],
+    );
+
+    /** Reports a result of the store's, which it gives only once the count is on disk. */
+    const confirm = useCallback(
+        (result) => {
+            const lineIds = new Set(result.adds.map(({ lineId }) => lineId));
+            const lines = [...lineIds].map(store.delivery(receiptId).line).filter(Boolean);
+            if (!lines.length) return setLatest(null);
+            const [line, added] = [together(lines), sumOf(result.adds, 'qty')];
+            if (result.scanId) signal(SIGNALS[lineState(line)] ?? 'counted');
+            setLatest({ line, added, result });
+            AccessibilityInfo.announceForAccessibility(`${signed(added)}. ${spoken(line)}`);
+            return true;
+        },
+        [store, receiptId, signal],
+    );
+
+    async function count(text) {
+        const result = await store.scan(receiptId, text);
+        if (result.adds.length) return confirm(result);
+        if (result.code === null) return refuse({ message: whyUnreadable(text) });
+        signal('error');
+        setLatest({
+            tone: 'warning',
+            icon: 'help',
+            title: 'Not counted',
+            message: 'The last code matched no line.',
+        });
+        return setQuestion((waiting) => waiting ?? { ...result, text });
+    }
+
+    const enter = (text) => count(text).catch(refuse);
+
+    function scan(text) {
+        if (!covered) return enter(text);
+        signal('error');
+        return toast('Scan not counted. Finish this first, then scan it again.', { tone: 'danger' });
+    }
+
+    function undo() {
+        const { lesson, scanId } = latest.result;
+        const undone = lesson ? store.takeBackMatch(receiptId, lesson) : store.undoScan(receiptId, scanId);
+        return undone.then(
+            (result) => confirm({ ...result, forgotMatch: Boolean(lesson) && !lesson.keepsLink }),
+            ({ message }) => toast(message, { tone: 'danger' }),
+        );
+    }
+
+    const markArrived = useCallback(
+        (line) => store.setCount(receiptId, line.id, line.expectedQty).then(confirm, refuse),
+        [store, receiptId, confirm, refuse],
+    );
+
+    return {
+        latest,
+        question,
+        covered,
+        scan,
+        enter,
+        confirm,
+        refuse,
+        undo,
+        markArrived,
+        dropQuestion: () => setQuestion(null),
+        isKnown: (text) => store.preview(receiptId, text).outcome !== 'unknown',
+    };
+}

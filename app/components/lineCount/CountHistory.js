@@ -1,0 +1,65 @@
+import { formatAmount } from '@tallybay/rules';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useColleagueName } from '../../hooks/useColleagueName.js';
+import { formatMoment } from '../../utils/dates.js';
+import { ActionButton } from '../buttons/index.js';
+import { IconRow, RowGroup } from '../cards/index.js';
+import { signed } from '../checkIn/index.js';
+import { BayText } from '../common/index.js';
+
+const FIRST_SHOWN = 5;
+const MORE_SHOWN = 50;
+
+const KINDS = {
+    unit: { icon: 'barcode', label: 'Scan' },
+    box: { icon: 'cube', label: 'Box scan' },
+    manual: { icon: 'hand-left', label: 'By hand' },
+    undo: { icon: 'arrow-undo', label: 'Undo', tone: 'neutral' },
+};
+
+/** A line's events, newest first, with who and when. */
+export function CountHistory({ events, unit }) {
+    const nameOf = useColleagueName();
+    const [shown, setShown] = useState(FIRST_SHOWN);
+
+    function rowOf({ id, kind, typedQty, qtyAdded, userId, at, isUndone }) {
+        const { icon, label, tone } = KINDS[kind];
+        const act = typedQty == null ? label : `Set to ${formatAmount(typedQty, unit)}`;
+        return (
+            <IconRow
+                key={id}
+                icon={icon}
+                tone={isUndone ? 'neutral' : tone}
+                label={isUndone ? `${act}, undone` : act}
+                detail={`${nameOf(userId)} · ${formatMoment(at)}`}
+                right={
+                    <BayText
+                        variant="subheading"
+                        tone={isUndone ? 'muted' : 'text'}
+                        style={isUndone && styles.struck}
+                    >
+                        {signed(qtyAdded)}
+                    </BayText>
+                }
+            />
+        );
+    }
+
+    return (
+        <RowGroup title="History">
+            {!events.length && <IconRow icon="time" tone="neutral" label="Nothing counted yet" />}
+            {events.slice(0, shown).map(rowOf)}
+            {events.length > shown && (
+                <ActionButton
+                    kind="quiet"
+                    compact
+                    label={`Show earlier (${events.length - shown})`}
+                    onPress={() => setShown(shown + MORE_SHOWN)}
+                />
+            )}
+        </RowGroup>
+    );
+}
+
+const styles = StyleSheet.create({ struck: { textDecorationLine: 'line-through' } });

@@ -1,0 +1,50 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
+import { useStore } from '../../hooks/useStore.js';
+import { IconRow, RowGroup } from '../cards/index.js';
+import { MissedLineSheet } from '../checkIn/index.js';
+import { LineFormSheet } from '../lines/index.js';
+import { useConfirm, useToast } from '../modals/index.js';
+
+/** Puts right a line that the reader got wrong, or adds one that it missed. */
+export function LineCorrections({ receiptId, line }) {
+    const store = useStore();
+    const navigation = useNavigation();
+    const confirm = useConfirm();
+    const toast = useToast();
+    const [sheet, setSheet] = useState(null);
+    const close = () => setSheet(null);
+
+    const [remove] = useSinglePress(async () => {
+        const question = {
+            title: 'Delete this line?',
+            message: line.description,
+            confirmLabel: 'Delete',
+            danger: true,
+        };
+        if (!(await confirm(question))) return;
+        await store.removeLine(receiptId, line.id);
+        navigation.goBack();
+        toast('Line deleted');
+    });
+
+    return (
+        <>
+            <RowGroup title="Not as on the invoice?">
+                <IconRow icon="create" label="Correct this line" onPress={() => setSheet('correct')} />
+                <IconRow icon="add" label="Add a missed line" onPress={() => setSheet('add')} />
+            </RowGroup>
+            {sheet === 'correct' && (
+                <LineFormSheet
+                    title="Correct this line"
+                    line={line}
+                    onSave={(fields) => store.editLine(receiptId, line.id, fields).then(close)}
+                    onDelete={line.receivedQty === 0 ? remove : undefined}
+                    onClose={close}
+                />
+            )}
+            {sheet === 'add' && <MissedLineSheet receiptId={receiptId} onClose={close} />}
+        </>
+    );
+}

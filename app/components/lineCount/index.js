@@ -1,0 +1,6 @@
+export { CountCard } from './CountCard.js';
+export { CountHistory } from './CountHistory.js';
+export { LineCorrections } from './LineCorrections.js';
+export { LineNote } from './LineNote.js';
+export { TaughtCodes } from './TaughtCodes.js';
+export { useLineCount } from './useLineCount.js';

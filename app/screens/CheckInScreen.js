@@ -1,0 +1,99 @@
+import { useCallback, useState } from 'react';
+import { useWindowDimensions } from 'react-native';
+import { HandheldInput, Viewfinder } from '../components/capture/index.js';
+import {
+    AmendSheet,
+    CheckInActions,
+    CheckInHeader,
+    CountList,
+    CountProgress,
+    LineSearchBar,
+    MissedLineSheet,
+    ScanStrip,
+    TypedBarcodeSheet,
+    UnknownCodeSheet,
+    useCheckIn,
+    useScreenAwake,
+} from '../components/checkIn/index.js';
+import { Page } from '../components/common/index.js';
+import { DeliveryGate } from '../components/delivery/index.js';
+import { useDelivery } from '../hooks/useDelivery.js';
+import { usePreference } from '../hooks/usePreference.js';
+
+const CAMERA_SHARE = 0.24;
+const CLOSED = {
+    tone: 'neutral',
+    icon: 'lock-closed',
+    title: 'This receipt is closed',
+    message: 'A manager can reopen it in Review.',
+};
+const UNFINISHED = {
+    message: 'That code did not end with Enter. Set your scanner to send it after each code.',
+};
+
+/** The Scan screen: goods are counted in with the camera or a handheld. */
+export function CheckInScreen({ route: { params } }) {
+    return (
+        <DeliveryGate receiptId={params.receiptId} title="Scan">
+            <CheckIn key={params.receiptId} receiptId={params.receiptId} />
+        </DeliveryGate>
+    );
+}
+
+function CheckIn({ receiptId }) {
+    const checkIn = useCheckIn(receiptId);
+    const isClosed = useDelivery(receiptId, ({ receipt }) => receipt?.status === 'closed');
+    const [cameraFolded] = usePreference('cameraFolded');
+    const [search, setSearch] = useState(null);
+    const [sheet, setSheet] = useState(null);
+    const { height } = useWindowDimensions();
+    const addLine = useCallback(() => setSheet('line'), []);
+    const inSheet = { receiptId, onCounted: checkIn.confirm, onClose: () => setSheet(null) };
+    useScreenAwake();
+
+    return (
+        <Page
+            scroll={false}
+            header={<CheckInHeader receiptId={receiptId} />}
+            footer={
+                search === null && (
+                    <CheckInActions receiptId={receiptId} onSearch={setSearch} onSheet={setSheet} />
+                )
+            }
+        >
+            <Viewfinder
+                folded={cameraFolded || isClosed || search !== null}
+                paused={checkIn.covered}
+                isTrusted={checkIn.isKnown}
+                onScan={checkIn.scan}
+                style={{ minHeight: height * CAMERA_SHARE }}
+            />
+            <ScanStrip
+                latest={isClosed ? CLOSED : checkIn.latest}
+                onUndo={checkIn.undo}
+                onAmend={() => setSheet('amend')}
+            />
+            {search === null ? (
+                <CountProgress receiptId={receiptId} />
+            ) : (
+                <LineSearchBar search={search} onSearch={setSearch} onClose={() => setSearch(null)} />
+            )}
+            <CountList
+                receiptId={receiptId}
+                search={search ?? ''}
+                onArrived={checkIn.markArrived}
+                onAddLine={addLine}
+            />
+            <HandheldInput onScan={checkIn.scan} onUnfinished={() => checkIn.refuse(UNFINISHED)} />
+
+            {sheet === 'barcode' && (
+                <TypedBarcodeSheet {...inSheet} isKnown={checkIn.isKnown} onEnter={checkIn.enter} />
+            )}
+            {sheet === 'amend' && <AmendSheet {...inSheet} latest={checkIn.latest} />}
+            {sheet === 'line' && <MissedLineSheet {...inSheet} />}
+            {checkIn.question && (
+                <UnknownCodeSheet {...inSheet} question={checkIn.question} onClose={checkIn.dropQuestion} />
+            )}
+        </Page>
+    );
+}
