@@ -1,10 +1,11 @@
-import { foldText, TRUSTED_CONFIDENCE } from '@tallybay/rules';
+import { foldText } from '@tallybay/rules';
 import { findEinvoice } from './einvoice/index.js';
 import { previewOfRecognised, recognise } from './fromPhotos.js';
 import { readHeader } from './header/index.js';
 import { openPdf } from './pdf/index.js';
 import { hasUnreadInk, isGarbled, isSparse } from './pdf/legibility.js';
-import { readDistinctPages } from './repeatedPages.js';
+import { isTrusted } from './repeats/compareLines.js';
+import { readDistinctPages, worthOf } from './repeats/index.js';
 import { findTaxCode } from './taxCode.js';
 
 // Pixels along a page's longer side: about 200 and 135 to the inch on A4.
@@ -24,15 +25,10 @@ async function readPage(pdf, index) {
     return needsOcr ? recognisePage(pdf, index) : page;
 }
 
-const trustedLines = ({ lines }) => lines.filter(({ confidence }) => confidence >= TRUSTED_CONFIDENCE).length;
-
 /** A text layer may hold only a stamp or a letterhead, or be a scanner's own invisible OCR. */
 function isTextInDoubt(pages, table) {
     if (!table.lines.length) return true;
-    return (
-        pages.some((page) => page.isInvisible) &&
-        (table.mayMissLines || trustedLines(table) < table.lines.length)
-    );
+    return pages.some((page) => page.isInvisible) && (table.mayMissLines || !table.lines.every(isTrusted));
 }
 
 function showsMore(seen, text) {
@@ -62,8 +58,7 @@ async function readPrinted(pdf, onPageRead) {
 
     const seenPages = await lookAgain(pdf, pages);
     const seenTable = readDistinctPages(seenPages);
-    const worth = (one) => one.lines.length + trustedLines(one);
-    return worth(seenTable) > worth(table) ? { pages: seenPages, table: seenTable } : { pages, table };
+    return worthOf(seenTable) > worthOf(table) ? { pages: seenPages, table: seenTable } : { pages, table };
 }
 
 async function previewOf(pdf, index, page) {

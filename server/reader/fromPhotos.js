@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import { readHeader } from './header/index.js';
-import { readDistinctPages } from './repeatedPages.js';
+import { readDistinctPages } from './repeats/index.js';
 import { findTaxCode } from './taxCode.js';
 
 /** A picture as a page of words, with the tax code that it shows. OCR is loaded only when first needed. */

@@ -37,9 +37,7 @@ async function faultOfPicture(bytes) {
         await picture.resize(32, 32, { fit: 'fill' }).raw().toBuffer();
         return null;
     } catch (error) {
-        return /premature end|end of (stream|file)|not enough data/i.test(error.message)
-            ? 'truncated'
-            : 'damaged';
+        return /premature end|end of stream|read error/i.test(error.message) ? 'truncated' : 'damaged';
     }
 }
 

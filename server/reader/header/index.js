@@ -7,14 +7,15 @@ import { findSupplier } from './supplier.js';
 import { findTitle } from './title.js';
 import { findVat } from './vat.js';
 
-function readSheet(sheet, buyer) {
+function readSheet(sheet, { buyer, isFirst }) {
     const title = findTitle(sheet);
     const number = findNumber(sheet, title);
     const parties = new Parties(sheet);
     const supplier = findSupplier(sheet, parties, buyer);
     const isMonthFirst = writesMonthFirst(sheet.phrases.map(({ text }) => text).join('\n'));
     return {
-        supplierName: supplier.name,
+        // Later pages often open with the table, whose first words would pass for a letterhead.
+        supplierName: isFirst || supplier.isSure ? supplier.name : null,
         supplierVat: findVat(sheet, { parties, supplier, buyer }),
         invoiceNumber: number && fullNumber(number, sheet),
         invoiceDate: findDate(sheet, { title, number, isMonthFirst }),
@@ -45,5 +46,7 @@ export function readHeader(pages, buyer) {
         .filter((page) => page.sidewaysWords?.length)
         .map((page) => ({ ...page, width: page.height, height: page.width, words: page.sidewaysWords }));
     const chosen = new Set([...written.slice(0, 2), ...written.slice(-1), ...margins]);
-    return mergeHeaders([...chosen].map((page) => readSheet(new Sheet(page), buyer)));
+    return mergeHeaders(
+        [...chosen].map((page, index) => readSheet(new Sheet(page), { buyer, isFirst: index === 0 })),
+    );
 }

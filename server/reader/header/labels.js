@@ -4,6 +4,8 @@ import { spelling, spellings } from './spelling.js';
 const MOST_TOKENS = 8;
 const PAPERS = ['invoice', 'credit', 'delivery', 'document'];
 const PARTIES = ['seller', 'buyer', 'thirdParty'];
+// A party's list opens with its nouns, which also make labels such as "Customer VAT no.".
+const PARTY_NOUNS = 3;
 
 /** Every label by its spelling: the `field` it names and, if it says so, what that field is `of`. */
 const LABELS = new Map();
@@ -12,9 +14,10 @@ function define(terms, meaning) {
     for (const term of terms) if (!LABELS.has(term)) LABELS.set(term, meaning);
 }
 
-const vocabularies = Object.values(LANGUAGES).map((language) =>
-    Object.fromEntries(Object.entries(language).map(([kind, list]) => [kind, spellings(list)])),
-);
+const vocabularies = Object.entries(LANGUAGES).map(([language, lists]) => ({
+    language,
+    ...Object.fromEntries(Object.entries(lists).map(([kind, list]) => [kind, spellings(list)])),
+}));
 
 for (const words of vocabularies) {
     const numbers = [...words.number, ...words.reference, ...spellings(NUMBER_SIGNS)];
@@ -23,8 +26,9 @@ for (const words of vocabularies) {
             things.flatMap((thing) => [thing + field, ...['', ...words.of].map((of) => field + of + thing)]),
         );
     const vats = [...words.vat, ...combined(numbers, words.vat)];
-    define(vats, { field: 'vat' });
-    define(combined(vats, words.yours), { field: 'vat', of: 'buyer' });
+    const vat = { field: 'vat', language: words.language };
+    define(vats, vat);
+    define(combined(vats, words.yours), { ...vat, of: 'buyer' });
     define(words.shipped, { field: 'date', of: 'delivery' });
     define(words.issued, { field: 'date', of: 'document' });
     for (const of of PAPERS) define(words[of], { field: 'title', of });
@@ -37,7 +41,7 @@ for (const words of vocabularies) {
             field: 'party',
             of,
         });
-        define(combined(vats, words[of].slice(0, 3)), { field: 'vat', of });
+        define(combined(vats, words[of].slice(0, PARTY_NOUNS)), { ...vat, of });
     }
     define(words.reference, { field: 'number', isVague: true });
     define(numbers, { field: 'number' });

@@ -27,7 +27,8 @@ export const legalFormsIn = (text) =>
         .map(({ 0: form, index }) => ({ start: index, end: index + form.length }))
         .sort((a, b) => a.start - b.start);
 
-const LEGAL_FORMS = [wholeWord(SPELLED_FORMS, 'giu'), wholeWord(INITIAL_FORMS, 'gu')];
+const KILOGRAM = '(?<=(?:AU|AL|DE|EN|PER|POR|PRO|PESO) )KG';
+const LEGAL_FORMS = [wholeWord(SPELLED_FORMS, 'giu'), wholeWord(`(?!${KILOGRAM})(?:${INITIAL_FORMS})`, 'gu')];
 
 export const TRADE_WORD = wholeWord(
     alternatives(String.raw`
@@ -39,7 +40,7 @@ export const TRADE_WORD = wholeWord(
 export const STREET = wholeWord(
     alternatives(String.raw`
     street, st, road, rd, avenue, ave?, avda, avenida, lane, drive, way, blvd, boulevard, bd, suite, p\.? ?o\.? box, jalan, rue, chemin,
-    route, allée, quai, impasse, place, square, z\.?[ai]\.?c?, calle, c/\p{L}*, carrer, ctra, carretera, plaza, pol, polígono, rua, via, viale, piazza, corso, ul, al,
+    route, allée, quai, impasse, place, square, z\.?[ai]\.?c?, calle, c/\p{L}*, carrer, ctra, carretera, autov[ií]a, camino, plaza, pol, polígono, rua, via, viale, piazza, corso, ul, al,
     οδός, λεωφ\p{L}*, χλμ, postfach, postbus, \p{L}*(?:stra(?:ss|ß)e|str|weg|allee|platz|gasse|straat|laan|plein|kade)`),
     'iu',
 );

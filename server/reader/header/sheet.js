@@ -1,7 +1,9 @@
+import { tidyText } from '@tallybay/rules';
 import { findLabels } from './labels.js';
 
-// No real page comes near this many words; the cap keeps a hostile one from taking quadratic time.
+// No real header comes near these; they keep a hostile page from taking quadratic time.
 const MOST_WORDS = 4000;
+const LONGEST_WORD = 200;
 
 const heightOf = (box) => box.bottom - box.top;
 const middleOf = (box) => (box.top + box.bottom) / 2;
@@ -44,8 +46,11 @@ function toPhrase(words) {
 
 /** Words are chained to their left neighbours, so a phrase may slope as it does in a photo. */
 function phrasesOf(words) {
+    const tidied = words
+        .slice(0, MOST_WORDS)
+        .map((word) => ({ ...word, text: tidyText(word.text.slice(0, LONGEST_WORD)) }));
     const chains = [];
-    for (const word of words.slice(0, MOST_WORDS).sort((a, b) => a.left - b.left)) {
+    for (const word of tidied.filter(({ text }) => text).sort((a, b) => a.left - b.left)) {
         const chain = chains.findLast(
             (open) => word.left - open.at(-1).right < 1.5 * heightOf(word) && continues(open.at(-1), word),
         );

@@ -1,4 +1,4 @@
-import { LIMITS } from '@tallybay/rules';
+import { LIMITS, tidyText } from '@tallybay/rules';
 import { findDates } from './calendar.js';
 import { findLabels } from './labels.js';
 import { legalFormsIn, NOT_A_NAME, OWN_DETAILS, POSTCODE, STREET, TRADE_WORD } from './nameWords.js';
@@ -67,7 +67,7 @@ function leadingName(text) {
         !/[:@]|www\.|https?/i.test(name) &&
         name.split(' ').length <= 11;
     return isName && (form || !NOT_A_NAME.test(name)) && !findDates(name).length
-        ? name.slice(0, LIMITS.nameLength)
+        ? tidyText(name.slice(0, LIMITS.nameLength))
         : null;
 }
 
@@ -168,6 +168,7 @@ export function findSupplier(sheet, parties, buyer) {
         // A name that is only in a logo is often spelled out by the web address.
         name:
             supplier?.name ?? sheet.phrases.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean) ?? null,
+        isSure: supplier?.score >= 6,
         ownPhrases: phrasesWhere(isSupplier),
         otherPhrases: phrasesWhere(
             (mention) =>

@@ -1,3 +1,4 @@
+import { vatKey } from '@tallybay/rules';
 import { findDates } from './calendar.js';
 import { bestOf } from './sheet.js';
 import { parseTaxNumber } from './taxNumbers.js';
@@ -9,7 +10,7 @@ const AFTER_LABEL =
     /^[^\d]{0,24}?(?<!\p{L})((?:[A-Z]{1,2}[ -]{0,3}|[A-Z]{3,4}-?|[A-Z]{2} [A-Z]{1,2} ?)?\d[A-Z\d ./-]{5,24})/u;
 
 /** The tax number that follows a label. Spaces may be inside it or end it, which the check digits decide. */
-function leadingTaxNumber(text) {
+function leadingTaxNumber(text, language) {
     const match = AFTER_LABEL.exec(text);
     if (!match || /^[\d.]+[.,]\d\d(?![\d./-])/.test(text.slice(text.search(/\d/)))) return null;
     const groups = match[1].trim().split(' ');
@@ -21,7 +22,7 @@ function leadingTaxNumber(text) {
                 !/\d.* ([A-Z.]{2,}|[-/])( |$)/.test(printed) &&
                 !findDates(printed).length,
         )
-        .map(parseTaxNumber)
+        .map((printed) => parseTaxNumber(printed, language))
         .filter(({ number }) => number.length >= 8 && number.length <= 15);
     return (
         readings.findLast(({ isValid }) => isValid) ??
@@ -37,7 +38,7 @@ function taxNumbersOn(sheet) {
             sheet
                 .placesFor(label)
                 .filter(({ place, phrase }) => place === 'inline' || !(phrase.labels[0]?.key.length > 2))
-                .map(({ place, text }) => ({ ...leadingTaxNumber(text), place }))
+                .map(({ place, text }) => ({ ...leadingTaxNumber(text, label.language), place }))
                 // "VAT" also heads a column of the table, so what stands under it has to prove itself.
                 .filter(
                     ({ number, place, isValid, hasPrefix }) =>
@@ -68,7 +69,7 @@ function closenessTo(names, phrase, { usualSize, width }) {
 
 /** The supplier's VAT number among those on the page, or null. */
 export function findVat(sheet, { parties, supplier, buyer }) {
-    const buyerNumber = parseTaxNumber(buyer?.vatNumber ?? '').number;
+    const buyerNumber = vatKey(buyer?.vatNumber);
     const found = taxNumbersOn(sheet);
     const others = new Set([
         buyerNumber,

@@ -1,0 +1,41 @@
+import { foldText, TRUSTED_CONFIDENCE } from '@tallybay/rules';
+
+export const keyOf = (text) => foldText(text).replace(/[^\p{L}\d]/gu, '');
+export const isTrusted = (line) => line.confidence >= TRUSTED_CONFIDENCE;
+
+function fingerprint(line) {
+    const name = keyOf(line.description);
+    return {
+        line,
+        id: keyOf(line.code || line.barcode),
+        digits: name.replace(/\D/g, ''),
+        pairs: new Set([...name].map((_, index) => name.slice(index, index + 2))),
+    };
+}
+
+const likeness = (a, b) =>
+    [...a.pairs].filter((pair) => b.pairs.has(pair)).length / Math.max(a.pairs.size, b.pairs.size);
+const shareId = (a, b) => a.id !== '' && a.id === b.id;
+const shareQuantity = (a, b) => a.line.quantity === b.line.quantity;
+
+const areEqual = (a, b) =>
+    shareQuantity(a, b) && (a.id && b.id ? shareId(a, b) : a.digits === b.digits && likeness(a, b) > 0.8);
+const areAlike = (a, b) => shareId(a, b) || likeness(a, b) > (shareQuantity(a, b) ? 0.6 : 0.85);
+
+/**
+ * Pairs off the lines of two pages. `equal` pairs agree, `alike` pairs name the same goods but differ in
+ * quantity or code, and `own` holds the second page's lines that have no partner.
+ */
+export function compareLines(firstLines, secondLines) {
+    const free = new Set(firstLines.map(fingerprint));
+    const own = new Set(secondLines.map(fingerprint));
+    const pairOff = (fits) =>
+        [...own].flatMap((second) => {
+            const first = [...free].find((candidate) => fits(candidate, second));
+            if (!first) return [];
+            free.delete(first);
+            own.delete(second);
+            return [[first.line, second.line]];
+        });
+    return { equal: pairOff(areEqual), alike: pairOff(areAlike), own: [...own].map(({ line }) => line) };
+}

@@ -1,0 +1,54 @@
+import { compareLines, isTrusted, keyOf } from './compareLines.js';
+
+const COPY_MARK =
+    /^(origina|oryginal|origineel|cop(y|ia|ie)$|kopi[ae]$|(du|tri|quadru)pli[ck]|zweitschrift|durchschlag|exempla|ejemplar|πρωτοτυπο|αντιγραφο)/;
+// Portuguese counts its copies: "2ª via".
+const COPY_COUNT = /^\d\.?ª$/;
+const CLOCK_TIME = /^\d\d?:\d\d/;
+const PAGE_NUMBER =
+    /(?<!\p{L})(?:page|p[aá]g(?:ina)?|seite|blatt|blad|hoja|folha|strona|σελ(?:[ιί]δα)?)[ .:]*(\d\d?)(?![\d.,])/iu;
+
+/** The words that one page has more often than the other. */
+function differingWords(a, b) {
+    const counts = new Map();
+    for (const { text } of a.words) counts.set(text, (counts.get(text) ?? 0) + 1);
+    for (const { text } of b.words) counts.set(text, (counts.get(text) ?? 0) - 1);
+    return [...counts].filter(([, count]) => count).map(([text]) => text);
+}
+
+/** Exact text may differ only by a time of printing, or by a mark such as "Copy" over the same lines. */
+function isPrintedAgain(kept, other) {
+    const differences = differingWords(kept.page, other.page).filter((text) => !CLOCK_TIME.test(text));
+    if (!differences.length) return true;
+    const isMarked =
+        differences.length < 0.3 * other.page.words.length &&
+        differences.some((text) => COPY_COUNT.test(text) || COPY_MARK.test(keyOf(text)));
+    return (
+        isMarked &&
+        compareLines(kept.lines, other.lines).equal.length === Math.max(kept.lines.length, other.lines.length)
+    );
+}
+
+const pageNumberOf = ({ page }) => PAGE_NUMBER.exec(page.words.map(({ text }) => text).join(' '))?.[1];
+
+function isPhotographedAgain(kept, other) {
+    const numbers = [kept, other].map(pageNumberOf);
+    if (!other.lines.length || (numbers.every(Boolean) && numbers[0] !== numbers[1])) return false;
+    const { equal, alike } = compareLines(kept.lines, other.lines);
+    // OCR is seldom sure and wrong, so more than a few sure differences make it another page.
+    const conflicts = alike.filter((pair) => pair.every(isTrusted));
+    const inQuantity = conflicts.filter(([a, b]) => a.quantity !== b.quantity);
+    const share = (pairs) => pairs.length / other.lines.length;
+    return (
+        share(equal) >= 0.3 &&
+        share(equal) + share(alike) >= 0.7 &&
+        share(conflicts) <= 0.34 &&
+        share(inQuantity) <= 0.05
+    );
+}
+
+/** Whether two `{page, lines}` are one page of the invoice. */
+export const isSamePage = (kept, other) =>
+    kept.page.origin === 'text' && other.page.origin === 'text'
+        ? isPrintedAgain(kept, other)
+        : isPhotographedAgain(kept, other);

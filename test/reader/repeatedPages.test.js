@@ -1,0 +1,103 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readDistinctPages } from '@tallybay/server/reader/repeats/index.js';
+import { typedPage } from '../fixtures/headers/index.js';
+
+const NAMES = [
+    'Green tea',
+    'Apricot jam',
+    'Rye crackers',
+    'Olive oil',
+    'Sea salt',
+    'Brown rice',
+    'Dried figs',
+    'Oat milk',
+];
+const goods = (from, to) =>
+    NAMES.map((name, index) => ({ code: `AB-10${index}`, name, quantity: index + 2 })).slice(from, to);
+
+function page(rows, { origin = 'ocr', mark = '' } = {}) {
+    const columns = (...cells) => cells.map((cell) => String(cell).padEnd(20)).join('');
+    const typed = [
+        columns('Fenwick Dairies Ltd', '', 'Invoice no. 7731', mark),
+        '',
+        columns('Code', 'Description', 'Quantity', 'Price', 'Amount'),
+        ...rows.map(({ code, name, quantity }) =>
+            columns(code, name, quantity, '1.50', (quantity * 1.5).toFixed(2)),
+        ),
+    ];
+    return { ...typedPage(typed.join('\n')), origin };
+}
+
+const printed = (rows, mark) => page(rows, { origin: 'text', mark });
+const doubtedNames = (lines) =>
+    lines.filter(({ confidence }) => confidence < 0.8).map(({ description }) => description);
+const linesOf = (...pages) => readDistinctPages(pages).lines;
+
+test('a page photographed twice counts once, even where OCR read it differently', () => {
+    const misread = goods(0, 6)
+        .with(1, { code: 'AB-101', name: 'Apncot jam', quantity: 3 })
+        .with(3, { code: 'A8-103', name: 'Olive oil', quantity: 5 });
+    const lines = linesOf(page(goods(0, 6)), page(misread));
+    assert.equal(lines.length, 6);
+    assert.deepEqual(doubtedNames(lines), ['Olive oil']);
+});
+
+test('a line that only the dropped photo shows is kept and highlighted', () => {
+    const lines = linesOf(page(goods(0, 7)), page(goods(2, 8)));
+    assert.equal(lines.length, 8);
+    assert.deepEqual(doubtedNames(lines), ['Oat milk']);
+});
+
+test('the fuller of two photos is kept, and lines point at their own photo', () => {
+    const lines = linesOf(page(goods(0, 3)), page(goods(0, 5)), page(goods(5, 8)));
+    assert.deepEqual(
+        lines.map(({ region }) => region.page),
+        [1, 1, 1, 1, 1, 2, 2, 2],
+    );
+});
+
+test('pages that look alike but differ in their quantities or codes are both kept', () => {
+    const more = goods(0, 4).map((row) => ({ ...row, quantity: row.quantity + 10 }));
+    const others = goods(0, 4).map((row) => ({ ...row, code: `${row.code}5` }));
+    for (const origin of ['ocr', 'text']) {
+        for (const rows of [more, others])
+            assert.equal(linesOf(page(goods(0, 4), { origin }), page(rows, { origin })).length, 8);
+    }
+});
+
+test('lines on two overlapping photos are highlighted the second time', () => {
+    const lines = linesOf(page(goods(0, 5)), page(goods(3, 8)));
+    const doubted = lines.filter(({ confidence }) => confidence < 0.8);
+    assert.equal(lines.length, 10);
+    assert.deepEqual(
+        doubted.map(({ description, region }) => [description, region.page]),
+        [
+            ['Olive oil', 1],
+            ['Sea salt', 1],
+        ],
+    );
+    assert.match(doubted[0].doubts[0], /another page/);
+});
+
+test('an original and its copy in one PDF count once', () => {
+    for (const [first, second] of [
+        ['ORIGINAL', 'COPY'],
+        ['Original 1/2', 'Duplicado 2/2'],
+        ['', 'ΑΝΤΙΓΡΑΦΟ'],
+        ['1ª via', '2ª via'],
+        ['', ''],
+    ]) {
+        assert.equal(linesOf(printed(goods(0, 4), first), printed(goods(0, 4), second)).length, 4, second);
+    }
+});
+
+test('numbered pages with the same lines, or a copy with other lines, are both kept', () => {
+    assert.equal(linesOf(printed(goods(0, 4), 'Page 1/2'), printed(goods(0, 4), 'Page 2/2')).length, 8);
+    assert.equal(
+        linesOf(page(goods(0, 4), { mark: 'Page 1 of 2' }), page(goods(0, 4), { mark: 'Page 2 of 2' }))
+            .length,
+        8,
+    );
+    assert.equal(linesOf(printed(goods(0, 4), 'ORIGINAL'), printed(goods(0, 5), 'COPY')).length, 9);
+});
