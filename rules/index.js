@@ -1,4 +1,5 @@
 export * from './boxLinks.js';
+export * from './addressList.js';
 export * from './counting.js';
 export * from './invoice-qr/index.js';
 export * from './invoiceLines.js';
@@ -7,6 +8,7 @@ export * from './lineForm.js';
 export * from './lineState.js';
 export * from './products.js';
 export * from './quantity.js';
+export * from './report.js';
 export * from './scanning/index.js';
 export * from './schemas/index.js';
 export * from './suppliers.js';

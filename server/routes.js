@@ -3,7 +3,9 @@ import { businessRoutes } from './businesses/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { invoiceQrRoutes } from './invoice-qr/routes.js';
 import { receiptRoutes } from './receipts/routes.js';
+import { reportRoutes } from './reports/routes.js';
 import { syncRoutes } from './sync/routes.js';
+import { transferRoutes } from './transfer/routes.js';
 
 const health = {
     route: 'GET /health',
@@ -21,4 +23,6 @@ export const routes = [
     ...receiptRoutes,
     ...invoiceQrRoutes,
     ...catalogueRoutes,
+    ...reportRoutes,
+    ...transferRoutes,
 ];

@@ -8,6 +8,7 @@ import { startWorkers } from './jobs/workers.js';
 import { createReader } from './reader/index.js';
 import { SettingError } from './settings.js';
 import { openChangeFeed } from './sync/changeFeed.js';
+import { createThreads } from './threads.js';
 
 async function reachDatabase({ sequelize }) {
     try {
@@ -49,6 +50,7 @@ export async function startServer({ settings, mailer, clock, fetch, log, middlew
         log,
         database,
         reader: createReader(),
+        threads: createThreads(),
         rateLimits: createRateLimits(database),
         lookUpInvoice: createInvoiceLookup({ fetch, extraHosts: settings.invoiceQrHosts }),
     };
@@ -57,7 +59,7 @@ export async function startServer({ settings, mailer, clock, fetch, log, middlew
 
     async function close() {
         await Promise.all([api?.finishRequests(), services.changeFeed?.close(), stopWorkers?.()]);
-        await Promise.all([services.reader.close(), database.close()]);
+        await Promise.all([services.reader.close(), services.threads.close(), database.close()]);
     }
 
     try {

@@ -2,3 +2,4 @@ export * from './accounts.js';
 export * from './catalogue.js';
 export * from './fields.js';
 export * from './receipts.js';
+export * from './reports.js';

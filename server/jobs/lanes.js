@@ -1,5 +1,6 @@
 import { clearExpired } from '../accounts/clearExpired.js';
 import { readInvoice } from '../receipts/readInvoice.js';
+import { mailReport } from '../reports/mailReport.js';
 
 /**
  * Every job, as `(services, payload, { attempt, isLastAttempt })`. A job can run twice after a crash, so
@@ -7,5 +8,5 @@ import { readInvoice } from '../receipts/readInvoice.js';
  */
 export const LANES = [
     { concurrency: 1, jobs: { readInvoice } },
-    { concurrency: 4, jobs: { clearExpired }, crontab: '17 * * * * clearExpired' },
+    { concurrency: 4, jobs: { mailReport, clearExpired }, crontab: '17 * * * * clearExpired' },
 ];

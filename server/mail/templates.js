@@ -4,7 +4,7 @@ import Handlebars from 'handlebars';
 const hue = (ink, tint) => ({ ink, tint });
 
 /** The app's light palette, for mails and public pages. */
-const PAINT = {
+export const PAINT = {
     page: '#f3f4f8',
     card: '#ffffff',
     line: '#e5e7eb',
@@ -15,7 +15,7 @@ const PAINT = {
     font: 'Inter, -apple-system, Segoe UI, Roboto, Helvetica, Arial, sans-serif',
 };
 
-const TONES = {
+export const TONES = {
     brand: hue('#3b55d1', '#ebeefe'),
     correct: hue('#047857', '#d1fae5'),
     partial: hue('#92400e', '#fef3c7'),

@@ -3,6 +3,7 @@ CREATE TABLE report_sends (
     id uuid NOT NULL,
     receipt_id uuid NOT NULL,
     recipients text[] NOT NULL,
+    delivered_to text[] NOT NULL DEFAULT '{}',
     status text NOT NULL CHECK (status IN ('queued', 'sent', 'failed')),
     error text,
     requested_by uuid,

@@ -9,6 +9,7 @@ export const reportModels = () => ({
         id: key(),
         receiptId: UUID,
         recipients: texts(),
+        deliveredTo: texts(),
         status: TEXT,
         error: TEXT,
         requestedBy: UUID,

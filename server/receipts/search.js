@@ -3,7 +3,7 @@ import { presentReceipt } from './present.js';
 
 const PAGE_SIZE = 100;
 
-const linesIn = (...states) => states.map((state) => `(tally->'${state}')::int`).join(' + ');
+export const linesIn = (...states) => states.map((state) => `(tally->'${state}')::int`).join(' + ');
 
 /** SQL over a row of `receipts` for each way in which a delivery can turn out. */
 export const OUTCOME_SQL = {

@@ -5,6 +5,7 @@ export const presentReport = (report) =>
         'id',
         'receiptId',
         'recipients',
+        'deliveredTo',
         'status',
         'error',
         'requestedBy',

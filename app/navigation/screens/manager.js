@@ -1,1 +1,3 @@
-export const managerScreens = [];
+import { SendReportScreen } from '../../screens/SendReportScreen.js';
+
+export const managerScreens = [{ name: 'SendReport', component: SendReportScreen, place: 'stack' }];
