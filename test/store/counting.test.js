@@ -1,0 +1,125 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { Refusal, StorageFault } from '@tallybay/app/store/faults.js';
+import { addQuantities, tallyLines } from '@tallybay/rules';
+import fc from 'fast-check';
+import { ean } from '../fixtures/receipts.js';
+import { memoryStorage } from '../support/memoryStorage.js';
+import { countsOnPhone, openLoneStore, receiveOnPhone } from '../support/phoneStore.js';
+
+const PAID = { code: 'JAM', barcode: ean(1), expectedQty: 10 };
+const LINES = [PAID, { ...PAID, expectedQty: 2 }, { barcode: ean(3), unit: 'kg', expectedQty: 2.5 }];
+
+const countsOf = (delivery) => delivery.lines.map((line) => line.receivedQty);
+
+const step = fc.oneof(
+    fc.record({ scan: fc.constantFrom(ean(1), ean(3), 'JAM-BOX') }),
+    fc.record({ line: fc.nat(2), adjust: fc.constantFrom(1, -1) }),
+    fc.record({ line: fc.nat(2), type: fc.constantFrom(0, 3, 14, 0.1, 0.2, -1) }),
+    fc.record({ undo: fc.constant(true) }),
+);
+
+test('a count is never below 0, is the sum of its events, and an undo restores the one before', () =>
+    fc.assert(
+        fc.asyncProperty(fc.array(step, { maxLength: 40, size: 'max' }), async (steps) => {
+            const storage = memoryStorage();
+            const store = await openLoneStore({ storage });
+            const delivery = await receiveOnPhone(store, LINES);
+            const { id } = delivery.receipt;
+            await store.linkBox({
+                boxBarcode: 'JAM-BOX',
+                productId: delivery.lines[0].productId,
+                piecesPerBox: 6,
+            });
+            const standing = [];
+
+            for (const { scan, line, adjust, type, undo } of steps) {
+                const before = countsOf(delivery);
+                const lineId = delivery.lines[line]?.id;
+                if (undo && standing.length) {
+                    const last = standing.pop();
+                    await store.undoScan(id, last.scanId);
+                    assert.deepEqual(countsOf(delivery), last.before);
+                    await assert.rejects(store.undoScan(id, last.scanId), Refusal);
+                } else if (!undo) {
+                    const byHand = () =>
+                        adjust ? store.adjustCount(id, lineId, adjust) : store.setCount(id, lineId, type);
+                    await (scan ? store.scan(id, scan) : byHand()).then(
+                        ({ scanId }) => {
+                            standing.push({ scanId, before });
+                            if (type != null) assert.equal(countsOf(delivery)[line], type);
+                        },
+                        (error) => {
+                            assert.ok(error instanceof Refusal && !scan);
+                            assert.deepEqual(countsOf(delivery), before);
+                        },
+                    );
+                }
+                for (const { id: each, receivedQty } of delivery.lines) {
+                    assert.ok(receivedQty >= 0);
+                    assert.equal(
+                        receivedQty,
+                        delivery.ledger
+                            .history(each)
+                            .map(({ qtyAdded }) => qtyAdded)
+                            .reduce(addQuantities, 0),
+                    );
+                }
+                assert.deepEqual(delivery.receipt.tally, tallyLines(delivery.lines));
+            }
+            assert.deepEqual(await countsOnPhone(await openLoneStore({ storage }), id), countsOf(delivery));
+        }),
+        { seed: 3, numRuns: 150 },
+    ));
+
+test('a scan is one small write, and leaves every other line as it was', async () => {
+    const writes = [];
+    const store = await openLoneStore({
+        storage: memoryStorage(new Map(), (_key, value) => writes.push(value)),
+    });
+    const delivery = await receiveOnPhone(store, Array(2000).fill({}));
+    const { outline, lines } = delivery;
+    writes.length = 0;
+
+    await store.scan(delivery.receipt.id, ean(1500));
+    assert.equal(writes.length, 1);
+    assert.ok(writes[0].length < 600);
+    assert.equal(delivery.outline, outline);
+    assert.deepEqual(
+        delivery.lines.filter((line, place) => line !== lines[place]).map(({ code }) => code),
+        ['A-1500'],
+    );
+});
+
+test('a scan that cannot be stored is refused and counts nothing', async () => {
+    let isFull = false;
+    const store = await openLoneStore({
+        storage: memoryStorage(new Map(), () => isFull && Promise.reject(new Error('full'))),
+    });
+    const delivery = await receiveOnPhone(store);
+    isFull = true;
+    await assert.rejects(store.scan(delivery.receipt.id, ean(1)), StorageFault);
+    isFull = false;
+    await store.scan(delivery.receipt.id, ean(1));
+    assert.deepEqual(countsOf(delivery), [1]);
+});
+
+test('a closed receipt is read-only on the phone', async () => {
+    const store = await openLoneStore();
+    const { receipt, lines } = await receiveOnPhone(store);
+    await store.closeReceipt(receipt.id);
+    const attempts = [
+        store.scan(receipt.id, ean(1)),
+        store.setCount(receipt.id, lines[0].id, 5),
+        store.editLine(receipt.id, lines[0].id, { note: 'Dented' }),
+    ];
+    await Promise.all(attempts.map((attempt) => assert.rejects(attempt, /closed/)));
+    assert.deepEqual(await countsOnPhone(store, receipt.id), [0]);
+});
+
+test('an edit sends only the fields that changed', async () => {
+    const store = await openLoneStore();
+    const { receipt, lines } = await receiveOnPhone(store);
+    await store.editLine(receipt.id, lines[0].id, { description: ' Product 1 ', expectedQty: 7 });
+    assert.deepEqual(store.unsent().at(-1).body, { expectedQty: 7, sawOpen: true });
+});

@@ -1,0 +1,122 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { countsOf, createReceipt, ean } from '../fixtures/receipts.js';
+import { countsOnPhone, openPhoneStore, receiveOnPhone, syncFully } from '../support/phoneStore.js';
+import { startTestServer } from '../support/server.js';
+import { staffShop } from '../support/staffShop.js';
+import { eventually } from '../support/waiting.js';
+
+const server = await startTestServer();
+after(server.close);
+
+async function twoPhones(lines) {
+    const staff = await staffShop(server, 2);
+    const receipt = lines && (await createReceipt(staff[0], lines));
+    const phones = await Promise.all(staff.map((client) => openPhoneStore(server, client)));
+    const syncBoth = async () => {
+        for (const phone of [...phones, phones[0]]) await syncFully(phone);
+    };
+    await syncBoth();
+    return { manager: staff[0], receipt, phones, syncBoth };
+}
+
+test('the same supplier, product and box link, made offline on two phones, end as one', async () => {
+    const { phones, syncBoth } = await twoPhones();
+    for (const [place, phone] of phones.entries()) {
+        const { receipt, lines } = await receiveOnPhone(phone, [{ barcode: null, expectedQty: 24 }]);
+        await phone.teach(receipt.id, ean(place), { lineId: lines[0].id });
+        await phone.teach(receipt.id, 'BOX-1', { lineId: lines[0].id, piecesPerBox: 12 });
+    }
+    await syncBoth();
+
+    for (const { catalogue, receipts } of phones) {
+        assert.deepEqual([catalogue.suppliers.length, catalogue.boxLinks.length], [1, 1]);
+        assert.deepEqual(
+            catalogue.products.map(({ barcodes }) => barcodes),
+            [[ean(0), ean(1)]],
+        );
+        assert.deepEqual(
+            receipts().map(({ tally }) => tally.received),
+            [13, 13],
+        );
+    }
+});
+
+test('the same extra item on two phones ends as one line with both counts', async () => {
+    const { receipt, phones, syncBoth } = await twoPhones([{}]);
+    for (const [place, phone] of phones.entries()) {
+        await phone.teach(receipt.id, ean(50), {
+            extra: { description: ['Lemonade', 'Fizzy drink'][place], unit: 'pcs' },
+        });
+        await phone.scan(receipt.id, ean(50));
+    }
+    await syncBoth();
+    for (const phone of phones) assert.deepEqual(await countsOnPhone(phone, receipt.id), [0, 4]);
+});
+
+test('two typed quantities that did not see each other ask for a recount until someone types a third', async () => {
+    const { receipt, phones, syncBoth } = await twoPhones([{}]);
+    const lineId = receipt.lines[0].id;
+    const seen = () =>
+        phones
+            .map((phone) => phone.delivery(receipt.id).line(lineId))
+            .map((line) => [line.receivedQty, line.needsRecount]);
+    for (const phone of phones) await phone.setCount(receipt.id, lineId, 5);
+    await syncBoth();
+    assert.deepEqual(seen(), Array(2).fill([10, true]));
+
+    await phones[1].setCount(receipt.id, lineId, 5);
+    await syncBoth();
+    assert.deepEqual(seen(), Array(2).fill([5, false]));
+});
+
+test('a refused change is set aside with its reason, the rest go on, and Retry sends it', async () => {
+    const { manager, receipt, phones, syncBoth } = await twoPhones([{ unit: 'kg' }]);
+    const [, phone] = phones;
+    const lineId = receipt.lines[0].id;
+    const setUnit = (unit) => manager.patch(`/receipts/${receipt.id}/lines/${lineId}`, { unit });
+    for (const qty of [1, 1, 0.5, 1, 1]) await phone.adjustCount(receipt.id, lineId, qty);
+    await setUnit('pcs');
+    await syncBoth();
+
+    assert.deepEqual(
+        phone.refused().map(({ message }) => message),
+        ['Only kg and l take decimals'],
+    );
+    assert.equal(phone.sync.status.state, 'attention');
+    assert.deepEqual([await countsOf(manager, receipt), await countsOnPhone(phone, receipt.id)], [[4], [4]]);
+
+    await setUnit('kg');
+    await phone.retryRefused([phone.refused()[0].change.id]);
+    await syncBoth();
+    assert.deepEqual([await countsOf(manager, receipt), phone.sync.status.state], [[4.5], 'synced']);
+});
+
+test('two running phones follow each other, with what they teach', async (t) => {
+    const { receipt, phones } = await twoPhones([{ barcode: null, expectedQty: 24 }]);
+    t.after(() => Promise.all(phones.map((phone) => phone.close())));
+    await phones[1].load(receipt.id);
+    for (const phone of phones) phone.sync.resume();
+
+    await phones[0].teach(receipt.id, 'BOX-1', { lineId: receipt.lines[0].id, piecesPerBox: 12 });
+    await eventually(() => phones[1].receipt(receipt.id).tally.received === 12);
+    assert.equal((await phones[1].scan(receipt.id, 'BOX-1')).outcome, 'box');
+    await eventually(() => phones[0].receipt(receipt.id).tally.correct === 1);
+});
+
+test('a Wi-Fi login page that answers 200 counts as offline, never as sent', async (t) => {
+    const [manager] = await staffShop(server, 1);
+    const adapter = async (config) => ({
+        config,
+        status: 200,
+        headers: { 'content-type': 'application/json' },
+        data: '{}',
+    });
+    const phone = await openPhoneStore(server, manager, { adapter });
+    t.after(phone.close);
+    await receiveOnPhone(phone);
+    phone.sync.resume();
+    await eventually(() => !phone.sync.status.isOnline);
+    await assert.rejects(phone.exchange.push(), { code: 'offline' });
+    assert.equal(phone.sync.status.waiting, 2);
+});
