@@ -44,7 +44,7 @@ function withExtras(value, extras) {
 export function explainAmount(quantity, price, amount, { adjusters = [], packs = [] }) {
     const found = (form, pack) => ({ form, proof: PROOF[form], pack });
     if (!amount.value) return found('free');
-    if (!price.value || !quantity) return null;
+    if (!price.value || price.percent || !quantity) return null;
     const matches = matcher(price, amount);
     const full = quantity * price.value;
     if (matches(full)) return found('plain');

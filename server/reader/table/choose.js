@@ -70,6 +70,36 @@ function readSheet(rows, headed) {
     );
 }
 
+/** Reads anew each page whose items the tables found so far mostly miss, as when its columns have moved. */
+function rereadPages(rows, tables) {
+    const pages = splitRuns(rows, (row, above) => row.page !== above.page);
+    const read = new Set(
+        tables.flatMap(({ items }) =>
+            items
+                .filter((item) => isProven(item) || item.evidence === 'printed')
+                .flatMap((item) => item.rows),
+        ),
+    );
+    const isMissed = (page) =>
+        shareOf(
+            page.filter((row) => row.multiplies),
+            (row) => !read.has(row),
+        ) > 0.5;
+    const more = (pages.length > 1 ? pages.filter(isMissed) : [])
+        .map((page) => readGrid({ stretches: [page] }))
+        .filter((table) => table && isCredible(table, rows));
+    const reread = new Set(more.map(({ items }) => items[0].row.page));
+    const isKept = ({ row }) => !reread.has(row.page);
+    return [
+        ...tables.map((table) => ({
+            ...table,
+            items: table.items.filter(isKept),
+            extras: table.extras.filter(isKept),
+        })),
+        ...more,
+    ];
+}
+
 /** A small table with no arithmetic beside a proven one lists something else: parcels, orders, payments. */
 function withoutSideTables(tables) {
     const main = best(tables, worthOf);
@@ -107,5 +137,7 @@ export function chooseTables(rows) {
     );
     const sheets = splitRuns(rows, (row, above) => row.page !== above.page && (row.isOcr || above.isOcr));
     const isOn = (sheet) => (table) => table.start >= sheet[0].index && table.start <= sheet.at(-1).index;
-    return withoutSideTables(sheets.flatMap((sheet) => readSheet(sheet, headed.filter(isOn(sheet)))));
+    return withoutSideTables(
+        sheets.flatMap((sheet) => rereadPages(sheet, readSheet(sheet, headed.filter(isOn(sheet))))),
+    );
 }

@@ -73,7 +73,11 @@ export function readTable(pages) {
     const total = checkTotal({ items, extras }, rows);
     for (const table of tables) {
         table.addsUp = total === 'agrees';
-        table.isMostlyProven = shareOf(table.items, (item) => item.evidence === 'proven') > 0.5;
+        table.isMostlyProven =
+            shareOf(
+                table.items.filter((item) => item.amount),
+                (item) => item.evidence === 'proven',
+            ) > 0.5;
         table.hasProof = table.items.some((item) => item.evidence === 'proven');
         table.isMostlyCoded = shareOf(table.items, (item) => item.code) > 0.6;
     }

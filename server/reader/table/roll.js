@@ -22,8 +22,24 @@ function toEntry(row) {
     return { row, times, amount, isItem: Boolean(amount) };
 }
 
-function readCount(entry, neighbours, isCountedFirst) {
-    const { amount, row } = entry;
+/** A count with no price beside it: at the start of the row, or just before the amount. */
+function bareCount({ row, amount }, isCountedFirst) {
+    const tokens = takeWhile(row.tokens, (token) => token !== amount).filter(
+        (token) => token.kind !== 'mark' || isTimesSign(token),
+    );
+    const [first, sign, last] = [tokens[0], tokens.at(-2), tokens.at(-1)];
+    if (
+        isSmallCount(first) &&
+        (isCountedFirst || first.number.timesAfter || (tokens[1] && isTimesSign(tokens[1])))
+    )
+        return first;
+    return isSmallCount(last) && sign && (!last.tight || last.number.timesBefore || isTimesSign(sign))
+        ? last
+        : undefined;
+}
+
+function readCount(entry, neighbours) {
+    const { amount, count: token } = entry;
     const source = [entry, ...neighbours.filter((other) => other && !other.isItem && !other.isUsed)].find(
         ({ times }) => countMaking(times, amount.number),
     );
@@ -37,30 +53,23 @@ function readCount(entry, neighbours, isCountedFirst) {
     }
     if (entry.times)
         return { count: entry.times.count.number, unit: entry.times.unit, evidence: 'contradicted' };
-    const [sign, last] = [2, 1].map((back) =>
-        row.tokens
-            .filter((token) => token.kind !== 'mark' || isTimesSign(token))
-            .findLast((_, at, all) => all[at + back] === amount),
-    );
-    const standsApart = last && (!last.tight || last.number?.timesBefore || (sign && isTimesSign(sign)));
-    const token = isCountedFirst || row.tokens[0].number?.timesAfter ? row.tokens[0] : standsApart && last;
-    return token && isSmallCount(token)
+    return token
         ? { count: { ...token.number, token }, evidence: 'printed' }
         : { count: { value: 1 }, evidence: 'assumed' };
 }
 
 /** What is left of a row without its figures. */
-function nameIn({ row: { tokens }, times, amount }, isCountedFirst) {
-    const start =
-        isSmallCount(tokens[0]) &&
-        (isCountedFirst || tokens[0].number.timesAfter || tokens[0] === times?.count)
-            ? 1
-            : 0;
+function nameIn({ row: { tokens }, times, count, amount }) {
+    const figures = [times?.count, times?.price, count, amount];
     const name = takeWhile(
-        tokens.slice(start),
-        (token) => ![times?.count, times?.price, amount].includes(token),
+        tokens.slice(figures.includes(tokens[0]) ? 1 : 0),
+        (token) => !figures.includes(token),
     );
-    return name.filter((token, at) => at > 0 || !isTimesSign(token));
+    const text = name.filter(
+        (token, at) =>
+            !((at === 0 || at === name.length - 1) && (isTimesSign(token) || token.kind === 'mark')),
+    );
+    return text.every((token) => token.kind === 'unit') ? [] : text;
 }
 
 /**
@@ -81,7 +90,8 @@ export function readRoll(rows) {
     entries.forEach((entry, at) => {
         entry.at = at;
         entry.isItem &&= !entry.row.sumKind;
-        entry.name = nameIn(entry, isCountedFirst);
+        entry.count = bareCount(entry, isCountedFirst);
+        entry.name = nameIn(entry);
         entry.isNote =
             !entry.isItem &&
             (at < first - 2 ||
@@ -99,11 +109,7 @@ export function readRoll(rows) {
             .map((lines) => ({ nameLines: lines, runs: lines })),
     );
     const items = blocks.map(({ item, own }, at) => {
-        const { count, unit, evidence } = readCount(
-            item,
-            [entries[item.at - 1], entries[item.at + 1]],
-            isCountedFirst,
-        );
+        const { count, unit, evidence } = readCount(item, [entries[item.at - 1], entries[item.at + 1]]);
         const { negative, value } = item.amount.number;
         return {
             ...identities[at],

@@ -40,8 +40,11 @@ function isItem(entry, layout, isOpen) {
     if (row.isHeading) return false;
     const identified = isIdentified(entry, layout);
     const isAside = !identified && (row.sumKind || openingOf(row.tokens) === 'note');
-    if (provenCount(numbers, layout))
-        return !(row.sumKind && !identified && wordsOf(row.tokens).length <= MOST_WORDS_IN_A_SUM_LABEL);
+    const isNamed = identified || lettersIn(row.tokens) > 2;
+    if (provenCount(numbers, layout)) {
+        const isSum = row.sumKind && !identified && wordsOf(row.tokens).length <= MOST_WORDS_IN_A_SUM_LABEL;
+        return !isSum && (isOpen || isNamed || !(layout.isNamedInRow || layout.hasIdentifiers));
+    }
     if (isAside) return false;
 
     const fill = shareOf(usual, (column) =>
@@ -53,7 +56,6 @@ function isItem(entry, layout, isOpen) {
     );
     const isCounted = countsIn(numbers, layout).length > 0;
     const hasMoney = numbers.has(price) || numbers.has(amount);
-    const isNamed = identified || lettersIn(row.tokens) > 2;
     if (!isOpen || row.sumKind)
         return (
             isCounted &&
@@ -98,7 +100,7 @@ export function markItems(entries, layout, startsOpen) {
         if (at > 0 && row.page !== entries[at - 1].row.page) isOpen = false;
         entry.isItem = isItem(entry, layout, isOpen);
         if (entry.isItem && at > 0 && completes(entry, entries[at - 1], layout))
-            entries[at - 1].isItem = false;
+            Object.assign(entries[at - 1], { isItem: false, numbers: new Map() });
         if (entry.isItem) isOpen = true;
         else if (row.endsItems) isOpen = false;
         entry.isExtra = isOpen && !entry.isItem && numbers.has(layout.amount) && lettersIn(row.tokens) > 2;

@@ -2,6 +2,7 @@ import { isGtin } from '@tallybay/rules';
 import { roleOf } from '../headings/roles.js';
 import { best, countOf, median, shareOf, splitRuns } from '../lists.js';
 import { centreOf, overlap, widthOf } from '../page/geometry.js';
+import { lettersIn } from '../page/tokens.js';
 
 // The share of rows that may run across a gutter, as an overlong name does.
 const MOST_CROSSING_SHARE = 0.15;
@@ -85,7 +86,12 @@ function partsColumns(strip, before, rows, terms) {
     if (!term || term === termBefore) return false;
     const startsWithHeading =
         Math.abs(term.left - strip.left) < rows[0].characterWidth / 2 && !term.tokens[0].tight;
-    return startsWithHeading || (uniform.length > 0 && Boolean(termBefore) && !isNameTerm(term, termBefore));
+    return (
+        startsWithHeading ||
+        ((uniform.length === 2 || uniform.some((one) => one.entries.length > rows.length / 2)) &&
+            Boolean(termBefore) &&
+            !isNameTerm(term, termBefore))
+    );
 }
 
 const isNameTerm = (...terms) =>
@@ -97,7 +103,13 @@ export function findColumns(rows, heading) {
     const terms = (heading?.lines.flat(2) ?? []).filter((term) => roleOf(term.meanings));
     return splitRuns(findStrips(rows), (strip, before) => partsColumns(strip, before, rows, terms)).map(
         (strips) => {
-            const tokens = strips.flatMap((strip) => strip.entries.map((entry) => entry.token));
+            const entries = strips
+                .flatMap((strip) => strip.entries)
+                .sort((a, b) => a.row.index - b.row.index);
+            const cells = splitRuns(entries, (entry, before) => entry.row !== before.row).map((cell) =>
+                cell.map((entry) => entry.token),
+            );
+            const tokens = cells.flat();
             const ofKind = (...kinds) => countOf(tokens, (token) => kinds.includes(token.kind));
             return {
                 left: strips[0].left,
@@ -105,9 +117,8 @@ export function findColumns(rows, heading) {
                 start: median(leadersOf(strips[0]).map((token) => token.left)),
                 holdsFigures:
                     ofKind('number') > 2 * ofKind('word', 'code') ||
-                    (strips.length <= 2 &&
-                        shareOf(leadersOf(strips[0]), (token) => token.kind === 'number') > UNIFORM_SHARE &&
-                        tokens.length <= 2 * ofKind('number')),
+                    (shareOf(cells, ([first]) => first.kind === 'number') > UNIFORM_SHARE &&
+                        cells.every((cell) => cell.length <= 2 || lettersIn(cell) <= 3)),
                 holdsWords: ofKind('word') > tokens.length / 3,
                 holdsUnits: ofKind('unit') > tokens.length / 2,
                 isTight: isTight(strips[0]),

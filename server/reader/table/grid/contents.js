@@ -1,6 +1,7 @@
 import { isGtin } from '@tallybay/rules';
 import { FIGURE_ROLES, roleOf } from '../headings/roles.js';
 import { looksLikeCode, withoutPunctuation } from '../items/codes.js';
+import { isTimesSign } from '../items/times.js';
 import { best, shareOf, sum, takeWhile } from '../lists.js';
 import { asDigits, parseNumber } from '../page/numbers.js';
 import { lettersIn, textOf } from '../page/tokens.js';
@@ -50,6 +51,11 @@ function settledRole(column, cells, isFirst) {
     const { role, holdsFigures, holdsWords, holdsUnits } = column;
     if (!cells.length) return role;
     if (
+        !role &&
+        cells.every((cell) => cell.length === 1 && (cell[0].text.endsWith(':') || isTimesSign(cell[0])))
+    )
+        return 'aside';
+    if (
         role !== 'taxCode' &&
         shareOf(cells, ([{ text }]) => isGtin(text) && (text.length > 8 || cells.length > 2)) > 0.5 &&
         !holdsWords
@@ -58,7 +64,10 @@ function settledRole(column, cells, isFirst) {
     const mayBePosition = role ? ['item', 'number', 'code'].includes(role) : isFirst;
     if (mayBePosition && holdsFigures && countsUp(cells, column)) return 'position';
     if (holdsUnits && !holdsFigures) return 'unit';
-    if (role === 'unit' && holdsFigures) return 'pieces';
+    if (role === 'unit' && holdsFigures)
+        return cells.some(([{ number }]) => number?.money || (number?.decimals === 2 && number.value % 1))
+            ? undefined
+            : 'pieces';
     if (role === 'description' && holdsFigures && !cells.every(([token]) => looksLikeCode(token.text))) {
         return roleOf(column.meanings.filter((meaning) => !['description', 'item'].includes(meaning)));
     }

@@ -1,9 +1,10 @@
 import { COUNT_ROLES } from '../headings/roles.js';
-import { isPackSize } from '../items/packSize.js';
+import { isPackSize, packSizeIn } from '../items/packSize.js';
 import { countMaking } from '../items/times.js';
 import { best } from '../lists.js';
 import { overlap } from '../page/geometry.js';
 import { readingsOf } from '../page/numbers.js';
+import { textOf } from '../page/tokens.js';
 import { mendedNumbers } from '../slips.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
 import { explainRow } from './figures.js';
@@ -106,7 +107,8 @@ function measureAndPack(entry, { count, pack }, layout) {
         return { unit, measure: 'case', packSize: pack.value };
     const ratio =
         measure === 'case' ? valueOf('pieces', 'quantity') / count.value : count.value / valueOf('cases');
-    return { unit, measure, packSize: [valueOf('pack'), ratio].find(isPackSize) };
+    const packText = textOf(entry.cells.get(layout.columns.find(({ role }) => role === 'pack')) ?? []);
+    return { unit, measure, packSize: [valueOf('pack'), packSizeIn(packText), ratio].find(isPackSize) };
 }
 
 function chooseCount({ row, numbers, times }, layout) {

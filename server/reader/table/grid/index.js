@@ -59,10 +59,13 @@ function readEntries(rows, layout, startsOpen) {
     markItems(entries, layout, startsOpen);
     for (const entry of entries) {
         entry.name = nameIn(entry, layout);
-        entry.isNote =
+        entry.isNote = !entry.isItem && (entry.isCharge || isNote(entry.row.tokens));
+        entry.hasFigures =
             !entry.isItem &&
-            ((entry.isExtra && layout.usual.includes(layout.amount)) || isNote(entry.row.tokens));
-        entry.hasName = !entry.isNote && isNaming(entry.name);
+            [layout.quantity, layout.amount].some(
+                (column) => entry.numbers.get(column)?.token.tight === false,
+            );
+        entry.hasName = !entry.isNote && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
         entry.startsSmall = /^\p{Ll}/u.test(textOf(entry.name));
         entry.isIdentified = isIdentified(entry, layout);
         entry.hasCode = !entry.isItem && holdsCode(entry.row.tokens);

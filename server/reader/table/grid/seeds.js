@@ -1,7 +1,8 @@
 import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, MONEY_ROLES, roleOf } from '../headings/roles.js';
 import { best, countOf, sample, sum, takeWhile } from '../lists.js';
-import { overlap } from '../page/geometry.js';
+import { overlap, widthOf } from '../page/geometry.js';
+import { isNote } from '../page/rows.js';
 
 const MOST_ROWS_COMPARED = 40;
 const LEAST_LIKENESS = 0.6;
@@ -77,7 +78,8 @@ export function findSeeds({ heading, stretches }) {
             const fills = (areas) =>
                 open.has(row) &&
                 row.tokens.length > 1 &&
-                areas.some((area) => figures.some((figure) => overlap(area, figure) > 0));
+                !isNote(row.tokens) &&
+                areas.some((area) => figures.some((figure) => overlap(area, figure) > widthOf(figure) / 2));
             const weight =
                 (row.multiplies ? WEIGHT.arithmetic : 0) +
                 (fills(counts) ? WEIGHT.count : 0) +

@@ -1,33 +1,46 @@
 import { gtinIn, looksLikeCode } from '../items/codes.js';
-import { isMoney } from '../items/times.js';
+import { findTimes, isFigure, isMoney } from '../items/times.js';
 import { splitRuns } from '../lists.js';
 import { boxAround, overlap, widthOf } from '../page/geometry.js';
 import { lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 
-/** The tokens of a row that are part of an item's name. */
-export function nameIn({ row, cells, isItem }, { names, code, columns }) {
+const WIDEST_GAP_IN_A_NAME = 2.5;
+const LEAST_LETTERS_BESIDE_A_COUNT = 7;
+
+function textIn({ row, cells, isItem }, { names, code, columns }) {
     const inColumns = names.flatMap((column) => cells.get(column));
     if (isItem) return inColumns;
-    if (!names.length)
-        return phrasesOf(row.tokens)
-            .filter((phrase) => lettersIn(phrase) > 2 || (!code && !phrase.some(isMoney)))
-            .flat();
-    const startsName = (token) => Math.abs(token.left - names[0].start) < row.characterWidth / 2;
-    const phrases = splitRuns(
-        row.tokens,
-        (token, before) => !token.tight || (startsName(token) && before.kind !== 'word'),
-    );
+    const startsName = (token) => Math.abs(token.left - names[0]?.start) < row.characterWidth / 2;
+    const homeOf = (token) => columns.find((column) => cells.get(column).includes(token));
+    const isNear = (token, before) =>
+        token.tight ||
+        (token.left - before.right < WIDEST_GAP_IN_A_NAME * row.characterWidth && !homeOf(token).isHeaded);
     const isName = (phrase) => {
-        if (phrase.some((token) => inColumns.includes(token))) return true;
+        if (!names.length) return lettersIn(phrase) > 2 || (!code && !phrase.some(isMoney));
+        if (startsName(phrase[0]) || phrase.some((token) => inColumns.includes(token))) return true;
         // A row of its own under the figures may start anywhere, unless it is the wrapped cell of another column.
-        const home = columns.find((column) => cells.get(column).includes(phrase[0]));
+        const home = homeOf(phrase[0]);
         return (
             names[0].isEmpty &&
             lettersIn(phrase) > 2 &&
             (home === code || home.holdsFigures || !home.isHeaded || overlap(home, boxAround(phrase)) <= 0)
         );
     };
-    return phrases.filter(isName).flat();
+    return splitRuns(
+        row.tokens,
+        (token, before) =>
+            !isNear(token, before) ||
+            (before.kind !== 'word' && (startsName(token) || (!token.tight && !before.tight))),
+    )
+        .filter(isName)
+        .flat();
+}
+
+/** The tokens of a row that are part of an item's name. */
+export function nameIn(entry, layout) {
+    const name = textIn(entry, layout);
+    const times = isFigure(name[0]) && findTimes(entry.row.tokens);
+    return times?.count === name[0] && lettersIn(name) < LEAST_LETTERS_BESIDE_A_COUNT ? [] : name;
 }
 
 /** Whether the second line of a cell is the rest of a code that did not fit on the first. */
@@ -53,6 +66,7 @@ function continuesCode(first, second, column, { columns }) {
 /** Sorts the text of an item's rows into what `readIdentities` takes. */
 export function partsOf(entries, layout) {
     const { code, barcode } = layout;
+    const isNamed = entries.some((entry) => entry.hasName);
     const linesIn = (column) =>
         entries
             .map((entry) =>
@@ -73,15 +87,14 @@ export function partsOf(entries, layout) {
         ]);
     }
     return {
-        nameLines: entries.filter((entry) => !entry.isNote && entry.name.length).map((entry) => entry.name),
+        nameLines: entries
+            .filter((entry) => !isNamed || !(entry.isNote || (entry.hasFigures && !entry.hasName)))
+            .map((entry) => entry.name),
         codeLines,
         barcodeCell: linesIn(barcode).flat(),
         runs: [
             linesIn(code).flat(),
-            ...entries.map((entry) => (entry.isItem ? entry.name : entry.row.tokens)),
-            ...entries
-                .filter((entry) => entry.isItem)
-                .flatMap((entry) => entry.row.tokens.map((token) => [token])),
+            ...entries.flatMap(({ isItem, row }) => (isItem ? phrasesOf(row.tokens) : [row.tokens])),
         ],
     };
 }

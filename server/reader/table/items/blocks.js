@@ -56,7 +56,12 @@ function aboveWhenCentred(gaps) {
         if (!isShared) return counts.push(up.length - up.findLastIndex((entry) => entry.isNote) - 1);
         const upward = reach(upper, counts[at - 1] ? gaps[at - 1].between.at(-counts[at - 1]) : null);
         const rest = between.filter((entry) => reach(upper, entry) > upward + 0.4);
-        return counts.push(aboveBySpace(gap) ?? rest.length);
+        return counts.push(
+            aboveBySpace(gap) ??
+                (rest.some((entry) => entry.hasName)
+                    ? rest.length - rest.findIndex((entry) => entry.hasName)
+                    : 0),
+        );
     });
     return counts;
 }
@@ -126,7 +131,7 @@ function merit(gaps, { counts, bias, breaks = () => false }) {
         has('hasCode') +
         cutsAtSpace -
         stranded * (isNamedInRow ? 0.4 : 1) -
-        0.7 * startsMidSentence
+        0.8 * startsMidSentence
     );
 }
 

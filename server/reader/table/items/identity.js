@@ -78,7 +78,7 @@ function readParts(parts) {
  */
 export function readIdentities(items) {
     const read = items.map(readParts);
-    const codesAreUsual = shareOf(read, ({ within }) => within) >= LEAST_SHARE_WITH_CODES;
+    const codesAreUsual = shareOf(read, ({ code, within }) => code ?? within) >= LEAST_SHARE_WITH_CODES;
     return read.map(({ code: stated, within, lines, ...barcode }) => {
         const inner = within && (within.isMarked || codesAreUsual) ? within : null;
         const code = stated ?? (inner && asCode(inner.code));

@@ -8,6 +8,7 @@ import { isCurrency, parseNumber } from './numbers.js';
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
 const WIDEST_SPACE = 1.35;
 const LEAST_DIGITS_OF_A_CODE = 7;
+const MOST_CUTS_TRIED = 4;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
 const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\|+|[^\s|]+/g;
 
@@ -76,10 +77,17 @@ const splitAtMark = (first, second) =>
 function joinThousands(tokens) {
     const joinIf = (isLikely) =>
         joinWhere(tokens, (first, second) => splitAtThousands(first, second) && isLikely(first, second), ' ');
-    const joined = joinIf((first, second) => first !== tokens[0] || /^[05]00/.test(second.text));
+    const joined = joinIf((first, second) => first !== tokens[0] || /^\d00(?![.,]\d{4})/.test(second.text));
     if (joined.length === tokens.length || multiplies(joined)) return joined;
-    const apart = joinIf((first, second) => first !== tokens[0] && second.text.startsWith('0'));
-    return multiplies(apart, { plainly: true }) ? apart : joined;
+    const cuts = tokens
+        .filter((token, at) => at > 0 && !joined.includes(token) && /^[1-9]\d\d/.test(token.text))
+        .slice(0, MOST_CUTS_TRIED);
+    const options = cuts.map((cut) => ({ cut, apart: joinIf((_, second) => second !== cut) }));
+    const isBorneOut = ({ cut, apart }) =>
+        [cut, apart[apart.indexOf(cut) - 1]].every((token) =>
+            multiplies(apart, { plainly: true })?.includes(token),
+        );
+    return options.find(isBorneOut)?.apart ?? joined;
 }
 
 /** Cuts a word at table rules and dot leaders, and around the "x" of "2x1.50". */
