@@ -9,8 +9,12 @@ const FOCUS_CHECK_MS = 100;
 const UNFINISHED_AFTER_MS = 3000;
 const KEYBOARD_TURN_MS = 20_000;
 
-const someFieldHasFocus = () =>
-    Boolean((TextInput.State.currentlyFocusedInput ?? TextInput.State.currentlyFocusedField)());
+function someFieldHasFocus() {
+    const { State } = TextInput;
+    return Boolean(
+        State.currentlyFocusedInput ? State.currentlyFocusedInput() : State.currentlyFocusedField(),
+    );
+}
 
 /**
  * Hears a handheld scanner while its screen is in front, with no tap and no soft keyboard. `onScan` gets each

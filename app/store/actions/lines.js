@@ -20,7 +20,7 @@ export function addLineChange(context, { receipt, outline }, fields) {
 }
 
 /** Null if the fields change nothing. */
-export function editLineChange(context, receiptId, line, fields) {
+export function editLineChange(receiptId, line, fields) {
     const changed = differingFields(line, checked(lineEditSchema, fields));
     if (!Object.keys(changed).length) return null;
     const problem = expectedQtyProblem({ ...line, ...changed });
@@ -47,7 +47,7 @@ export const lineActions = {
 
     async editLine(context, receiptId, lineId, fields) {
         const line = context.lineOf(await context.openDelivery(receiptId), lineId);
-        const change = editLineChange(context, receiptId, line, fields);
+        const change = editLineChange(receiptId, line, fields);
         if (change) await context.commit(change);
     },
 

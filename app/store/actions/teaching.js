@@ -42,7 +42,7 @@ function countInPieces(context, receiptId, line, { billedIn, piecesPerBox }) {
     return {
         line: { ...line, ...fields, receivedQty: line.receivedQty + qtyAdded },
         changes: [
-            editLineChange(context, receiptId, line, fields),
+            editLineChange(receiptId, line, fields),
             ...scanChanges(context, receiptId, qtyAdded ? [recount] : []),
         ],
         lesson: { lineBefore: { unit, expectedQty, billedCases, packSize }, recountId: recount.id },
@@ -116,7 +116,7 @@ export const teachingActions = {
             ...scanChanges(context, receiptId, reversals),
             forgetting,
             replacedLink && linkBoxChange(context, replacedLink),
-            lineBefore && editLineChange(context, receiptId, line, lineBefore),
+            lineBefore && editLineChange(receiptId, line, lineBefore),
         ];
         await context.commit(...changes.filter(Boolean));
         return { adds: addsOf(reversals) };
