@@ -2,6 +2,7 @@ import { accountRoutes } from './accounts/routes.js';
 import { businessRoutes } from './businesses/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
 import { invoiceQrRoutes } from './invoice-qr/routes.js';
+import { overviewRoutes } from './overview/routes.js';
 import { receiptRoutes } from './receipts/routes.js';
 import { reportRoutes } from './reports/routes.js';
 import { syncRoutes } from './sync/routes.js';
@@ -24,5 +25,6 @@ export const routes = [
     ...invoiceQrRoutes,
     ...catalogueRoutes,
     ...reportRoutes,
+    ...overviewRoutes,
     ...transferRoutes,
 ];

@@ -1,5 +1,7 @@
 import { ROLLING_PERIODS } from '@tallybay/rules';
 
+export const CLOSED_IN_PERIOD = 'closed_at >= $closedFrom AND closed_at < $closedBefore';
+
 function spanOf(period) {
     if (/^\d{4}$/.test(period)) return { first: `${period}-01-01`, unit: 'month', count: 12, step: 'month' };
     if (/^\d{4}-/.test(period)) return { first: `${period}-01`, unit: 'month', count: 1, step: 'day' };

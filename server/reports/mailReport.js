@@ -59,12 +59,13 @@ export async function mailReport(services, job, { isLastAttempt }) {
 
     await whileQueued(services, job, ({ books, now }, send) => {
         const reached = [...send.deliveredTo, ...accepted];
+        const erased = mail.to.filter((address) => !send.recipients.includes(address));
         const ending = reached.length ? 'sent' : 'failed';
         return updateSend(books, send, {
             status: triesAgain ? 'queued' : ending,
             deliveredTo: send.recipients.filter((address) => reached.includes(address)),
             sentAt: accepted.length ? now : send.sentAt,
-            error,
+            error: erased.reduce((text, address) => text && text.replaceAll(address, 'an address'), error),
         });
     });
     // The queue stores this message, so it names nobody.

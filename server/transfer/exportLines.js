@@ -9,7 +9,7 @@ import {
 } from '@tallybay/rules';
 import { ApiError } from '../http/errors.js';
 import { Reply } from '../http/replies.js';
-import { resolvePeriod } from '../overview/period.js';
+import { CLOSED_IN_PERIOD, resolvePeriod } from '../overview/period.js';
 import { getReceipt, refuseIfDraft } from '../receipts/receiptRecords.js';
 import { linesIn } from '../receipts/search.js';
 import { asCode, asDate, spreadsheetRows } from './spreadsheet.js';
@@ -80,7 +80,7 @@ export async function exportReceipt(call) {
 export async function exportPeriod(call) {
     const period = await resolvePeriod(call, call.query.period);
     return exportLines(call, {
-        where: 'closed_at >= $closedFrom AND closed_at < $closedBefore',
+        where: CLOSED_IN_PERIOD,
         bind: period,
         fileName: periodFileName(period),
     });

@@ -13,8 +13,9 @@ const FONTS = {
 
 const BEYOND_INTER = /[^\p{sc=Latin}\p{sc=Greek}\p{sc=Cyrillic}\p{sc=Common}\p{sc=Inherited}]/u;
 
-// Left on, Inter would print the code 6x330 with a multiplication sign.
-const FEATURES = { calt: false };
+// Inter would print 6x330 with a multiplication sign and -> as an arrow. Only such text has that turned
+// off, because PDFKit does not cache the layout of text with features.
+const featuresFor = (text) => (/\d[x*]|[<>]/.test(text) ? { calt: false } : undefined);
 
 export const PAGE = { width: 595.28, height: 841.89, left: 40, inner: 515.28, top: 40, bottom: 785 };
 
@@ -35,12 +36,15 @@ export class Paper {
         return this.document.font(FONTS[font]).fontSize(size);
     }
 
-    #setting = ({ width, align }) => ({ width, align, lineGap: 1.5, features: { ...FEATURES } });
+    #setting = ({ text }, { width, align }) => ({ width, align, lineGap: 1.5, features: featuresFor(text) });
 
     heightOf(texts, box) {
         return texts
             .filter((part) => part?.text)
-            .reduce((sum, part) => sum + this.#pen(part).heightOfString(part.text, this.#setting(box)), 0);
+            .reduce(
+                (sum, part) => sum + this.#pen(part).heightOfString(part.text, this.#setting(part, box)),
+                0,
+            );
     }
 
     /** Gives the height at which the texts end. */
@@ -49,7 +53,7 @@ export class Paper {
         for (const part of texts.filter((candidate) => candidate?.text)) {
             y = this.#pen(part)
                 .fillColor(part.color ?? INK.text)
-                .text(part.text, box.x, y, this.#setting(box)).y;
+                .text(part.text, box.x, y, this.#setting(part, box)).y;
         }
         return y;
     }

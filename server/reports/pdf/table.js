@@ -24,7 +24,7 @@ const COLUMNS = [
 const aside = (text) => ({ text, size: 7.5, color: INK.muted });
 
 // A long figure shrinks, since one broken over two lines would be misread.
-const figure = (text, look) => ({ text, size: Math.min(9, 70 / text.length), ...look });
+const figure = (text, look) => ({ text, size: Math.min(9, 78 / text.length), ...look });
 
 function cellsOf(line) {
     const { state, expected, received, difference } = describeReportLine(line);
