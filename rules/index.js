@@ -1,3 +1,4 @@
+export * from './accounts.js';
 export * from './boxLinks.js';
 export * from './addressList.js';
 export * from './counting.js';
@@ -6,6 +7,7 @@ export * from './invoiceLines.js';
 export * from './limits.js';
 export * from './lineForm.js';
 export * from './lineState.js';
+export * from './personalData.js';
 export * from './products.js';
 export * from './quantity.js';
 export * from './report.js';

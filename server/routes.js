@@ -1,6 +1,7 @@
 import { accountRoutes } from './accounts/routes.js';
 import { businessRoutes } from './businesses/routes.js';
 import { catalogueRoutes } from './catalogue/routes.js';
+import { deletionRoutes } from './deletion/routes.js';
 import { invoiceQrRoutes } from './invoice-qr/routes.js';
 import { overviewRoutes } from './overview/routes.js';
 import { receiptRoutes } from './receipts/routes.js';
@@ -20,6 +21,7 @@ export const routes = [
     health,
     ...accountRoutes,
     ...businessRoutes,
+    ...deletionRoutes,
     ...syncRoutes,
     ...receiptRoutes,
     ...invoiceQrRoutes,

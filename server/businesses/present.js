@@ -1,7 +1,16 @@
 import { pick } from '../http/replies.js';
 
 export const presentBusiness = (business, role) => ({
-    ...pick(business, ['id', 'name', 'vatNumber', 'managementEmails', 'timeZone', 'createdAt']),
+    ...pick(business, [
+        'id',
+        'name',
+        'vatNumber',
+        'country',
+        'managementEmails',
+        'timeZone',
+        'erasureCount',
+        'createdAt',
+    ]),
     ...(role === 'manager' && { inviteCode: business.inviteCode }),
 });
 

@@ -1,12 +1,36 @@
-import { createHash } from 'node:crypto';
+import ipaddr from 'ipaddr.js';
 import { RateLimiterPostgres } from 'rate-limiter-flexible';
+import { hashOf } from '../accounts/secrets.js';
 import { ApiError } from './errors.js';
 
-// Hashed, so that the table holds no address.
-const keyOf = (subject) => createHash('sha256').update(String(subject)).digest('base64url');
+export const MINUTE = 60;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+
+/** The subject that stands for a client. One IPv6 line owns a whole /64, so that counts as one. */
+export function clientOf(ip) {
+    if (!ipaddr.isValid(ip)) return ip;
+    const address = ipaddr.process(ip);
+    return address.kind() === 'ipv6' ? address.parts.slice(0, 4).join(':') : address.toString();
+}
+
+function tooMany({ message }, { msBeforeNext }) {
+    const seconds = Math.max(1, Math.ceil(msBeforeNext / 1000));
+    const wait =
+        seconds > HOUR ? [Math.ceil(seconds / HOUR), 'hour'] : [Math.ceil(seconds / MINUTE), 'minute'];
+    const when = new Intl.RelativeTimeFormat('en-GB').format(...wait);
+    return new ApiError(429, 'too_many_requests', message.replace('{when}', when), {
+        'Retry-After': seconds,
+    });
+}
+
+/** Drops every count of a subject, in the given transaction. */
+export const forgetLimits = ({ sql }, subject) =>
+    sql('DELETE FROM rate_limits WHERE right(key, length($hash)) = $hash', { hash: hashOf(subject) });
 
 /**
- * Counts in PostgreSQL, so a limit holds across processes. A rule is `{ name, points, seconds, message }`.
+ * Counts in PostgreSQL, so a limit holds across processes, and under a hash, so the table holds no address.
+ * A rule is `{ name, points, seconds, message }`, where "{when}" in the message becomes "in 5 minutes".
  * Spending is outside the request's transaction: a refused request still counts.
  */
 export function createRateLimits({ pool }) {
@@ -25,14 +49,13 @@ export function createRateLimits({ pool }) {
     return {
         async spend(rule, subject, points = 1) {
             try {
-                await limiter(rule).consume(keyOf(subject), points);
+                await limiter(rule).consume(hashOf(subject), points);
             } catch (refusal) {
-                if (refusal instanceof Error) throw refusal;
-                const headers = { 'Retry-After': Math.ceil(refusal.msBeforeNext / 1000) };
-                throw new ApiError(429, 'too_many_requests', rule.message, headers);
+                throw refusal instanceof Error ? refusal : tooMany(rule, refusal);
             }
         },
-
-        forget: (rule, subject) => limiter(rule).delete(keyOf(subject)),
+        /** A guess is paid for first and refunded if it was right, so that parallel guesses cannot slip by. */
+        refund: (rule, subject) => limiter(rule).reward(hashOf(subject)),
+        forget: (rule, subject) => limiter(rule).delete(hashOf(subject)),
     };
 }

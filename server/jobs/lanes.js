@@ -1,4 +1,6 @@
 import { clearExpired } from '../accounts/clearExpired.js';
+import { tellSuccessor } from '../businesses/tellSuccessor.js';
+import { deletionJobs } from '../deletion/jobs.js';
 import { readInvoice } from '../receipts/readInvoice.js';
 import { mailReport } from '../reports/mailReport.js';
 
@@ -8,5 +10,9 @@ import { mailReport } from '../reports/mailReport.js';
  */
 export const LANES = [
     { concurrency: 1, jobs: { readInvoice } },
-    { concurrency: 4, jobs: { mailReport, clearExpired }, crontab: '17 * * * * clearExpired' },
+    {
+        concurrency: 4,
+        jobs: { mailReport, clearExpired, tellSuccessor, ...deletionJobs },
+        crontab: '17 * * * * clearExpired\n47 * * * * queueOverdueDeletions',
+    },
 ];

@@ -35,5 +35,5 @@ const helpers = {
 export function loadTemplate(url) {
     const noEscape = url.pathname.endsWith('.txt.hbs');
     const fill = Handlebars.compile(readFileSync(url, 'utf8'), { noEscape });
-    return (values, partials) => fill(values, { helpers, partials, data: PAINT });
+    return (values) => fill(values, { helpers, data: PAINT });
 }

@@ -1,0 +1,67 @@
+import { updateBusiness } from '../businesses/details.js';
+
+const IN_ITS_PLACE = '[address removed]';
+
+/** Every business that sends reports to an address. Its owner need never have been a member. */
+export const businessesListing = ({ sql }, address) =>
+    sql(
+        `SELECT id AS "businessId" FROM businesses WHERE $address = ANY(management_emails)
+        UNION SELECT business_id FROM suppliers WHERE email = $address
+        UNION SELECT business_id FROM report_sends WHERE $address = ANY(recipients)`,
+        { address },
+    );
+
+/** A text without the address. A longer address that merely holds it is someone else's, and stays. */
+function strikeOut(text, address) {
+    const addresses = /[\w'+.-]+@[a-z\d.-]*[a-z\d]/gi;
+    const isTheOne = (found) => found.toLowerCase().replace(/^['.-]+/, '') === address;
+    return text?.replace(addresses, (found) => (isTheOne(found) ? IN_ITS_PLACE : found)) ?? null;
+}
+
+async function removeFromReports(books, address) {
+    const reports = await books.sql(
+        `UPDATE report_sends
+        SET recipients = array_remove(recipients, $address), delivered_to = array_remove(delivered_to, $address)
+        WHERE business_id = $businessId AND ($address = ANY(recipients || delivered_to) OR strpos(lower(error), $address) > 0)
+        RETURNING id, receipt_id AS "receiptId", error, status = 'queued' AND recipients = '{}' AS "isStranded"`,
+        { address },
+    );
+    for (const { id, receiptId, error, isStranded } of reports) {
+        const fields = isStranded
+            ? { status: 'failed', error: 'The only recipient has had their address deleted.' }
+            : { error: strikeOut(error, address) };
+        if (fields.error !== error) await books.table('ReportSend').update(fields, { id });
+        books.changes.receipt(receiptId, { reports: [id] });
+    }
+}
+
+async function removeFromNotes(books, address) {
+    const lines = await books.sql(
+        `SELECT id, receipt_id AS "receiptId", note FROM receipt_lines
+        WHERE business_id = $businessId AND strpos(lower(note), $address) > 0`,
+        { address },
+    );
+    for (const { id, receiptId, note } of lines) {
+        await books.table('ReceiptLine').update({ note: strikeOut(note, address) }, { receiptId, id });
+        books.changes.receipt(receiptId, { lines: [id] });
+    }
+}
+
+/** Takes an address out of a locked business's records. A new `erasureCount` has phones drop old copies. */
+export async function removeAddress(place, address) {
+    const { books, business } = place;
+    const suppliers = await books.sql(
+        'UPDATE suppliers SET email = NULL WHERE business_id = $businessId AND email = $address RETURNING id',
+        { address },
+    );
+    books.changes.catalogue(
+        'suppliers',
+        suppliers.map(({ id }) => id),
+    );
+    await removeFromReports(books, address);
+    await removeFromNotes(books, address);
+    await updateBusiness(place, {
+        managementEmails: business.managementEmails.filter((other) => other !== address),
+        erasureCount: business.erasureCount + 1,
+    });
+}
