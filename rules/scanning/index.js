@@ -4,7 +4,7 @@ export { createBurstWatch, createScanCutter, textEdit } from './keystrokes.js';
 export { likelyLines } from './likelyLines.js';
 export { scannedBarcode } from './readScan.js';
 export { matchScan, resolveScan } from './resolveScan.js';
-export { describeBarcode, scaleLabelChoices } from './scaleLabel.js';
+export { describeBarcode, isTaughtScaleLabel, scaleLabelChoices } from './scaleLabel.js';
 export { indexBoxLinks, indexLines } from './scanIndex.js';
 export { createSightings } from './sightings.js';
 export { shareAmongTwins } from './twins.js';

@@ -7,10 +7,12 @@ import { RoundButton } from '../buttons/index.js';
 import { AimMarks } from './AimMarks.js';
 import { CameraMessage } from './CameraMessage.js';
 import { isHandheldTyping } from './handheldListeners.js';
+import { useWatchingClock } from './useWatchingClock.js';
 
 /** The running camera of a `Viewfinder`, with its marks and torch. */
 export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, onScan, torch, onTorch }) {
     const styles = useStyles();
+    const now = useWatchingClock();
     const [successes, setSuccesses] = useState(0);
     const [failed, setFailed] = useState(false);
 
@@ -19,13 +21,17 @@ export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, 
     useLayoutEffect(() => {
         latest.current = async (text) => {
             const frame = { paused: paused || isHandheldTyping(), trusted: isTrusted?.(text) };
-            if (!sightings.isScan(text, performance.now(), frame)) return;
+            if (!sightings.isScan(text, now(), frame)) return;
             if ((await onScan(text)) === true) setSuccesses((count) => count + 1);
         };
     });
-    const readFrame = useCallback(({ raw, data }) => latest.current(raw ?? data), []);
+    const readFrame = useCallback((reading) => {
+        // The camera hides readings equal to the last for 500 ms. Dated, each is new, so every sighting arrives.
+        reading.seenAt = Date.now();
+        latest.current(reading.raw ?? reading.data);
+    }, []);
 
-    useEffect(() => () => sightings.cameraStopped(performance.now()), [sightings]);
+    useEffect(() => () => sightings.cameraStopped(now()), [sightings, now]);
 
     if (failed) {
         return (
@@ -44,7 +50,7 @@ export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, 
                 enableTorch={torch}
                 barcodeScannerSettings={{ barcodeTypes }}
                 onBarcodeScanned={readFrame}
-                onCameraReady={() => sightings.cameraStarted(performance.now())}
+                onCameraReady={() => sightings.cameraStarted(now())}
                 onMountError={() => setFailed(true)}
                 style={StyleSheet.absoluteFill}
             />

@@ -19,12 +19,18 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOp
     const { tone, label, icon } = lookOf(line);
     const isComplete = tone === 'correct';
     const ink = isComplete ? 'muted' : 'text';
-    const isCountedByEye = !line.barcode && !line.barcodes.length && line.receivedQty < line.expectedQty;
+    const isCountedByEye = !line.barcode && !line.barcodes.length;
+    const isShort = line.receivedQty < line.expectedQty;
     const held = { onPressIn: finger.down, onPressOut: finger.up };
     return (
         <View style={[styles.row, isComplete ? styles.complete : styles.open]}>
             <Touch label={spoken(line)} onPress={() => onOpen(lineId)} style={styles.main} {...held}>
-                <BayText variant="strong" tone={ink} numberOfLines={2}>
+                <BayText
+                    variant="strong"
+                    tone={ink}
+                    numberOfLines={2}
+                    style={isCountedByEye && !isShort && styles.sameWidth}
+                >
                     {line.description}
                 </BayText>
                 <View style={styles.facts}>
@@ -33,7 +39,7 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOp
                         <BayText variant="label" tone={tone}>
                             {label}
                         </BayText>
-                        {references(line) && `  ${references(line)}`}
+                        {references(line) && ` · ${references(line)}`}
                     </BayText>
                     <BayText variant="label" tone="muted">
                         <BayText variant="heading" tone={ink}>
@@ -44,7 +50,7 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOp
                     </BayText>
                 </View>
             </Touch>
-            {isCountedByEye && (
+            {isCountedByEye && isShort && (
                 <Touch
                     label={`All arrived: ${line.description}`}
                     onPress={markArrived}
@@ -73,6 +79,8 @@ const useStyles = themed((colors) =>
             paddingBottom: space.sm,
             paddingHorizontal: space.lg,
         },
+        // The name wraps as it did beside its button, so the rows below stay put.
+        sameWidth: { marginRight: size.button },
         facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
         references: { flex: 1 },
         arrived: {

@@ -20,10 +20,9 @@ const READY = {
 /** The last scan, large enough for arm's length: the product, what was added, the count, and Undo. */
 export function ScanStrip({ latest, onUndo, onAmend }) {
     const styles = useStyles();
-    const colors = useColors();
-    const tone = latest?.line ? toneOf(latest) : latest?.tone;
+    const backgroundColor = groundOf(latest, useColors());
     return (
-        <View style={[styles.strip, { backgroundColor: tone ? colors.tones[tone].solid : colors.card }]}>
+        <View style={[styles.strip, { backgroundColor }]}>
             <View role="status" aria-label="Last scan" style={styles.row}>
                 {latest?.line ? (
                     <Counted {...latest} onUndo={onUndo} onAmend={onAmend} />
@@ -35,9 +34,12 @@ export function ScanStrip({ latest, onUndo, onAmend }) {
     );
 }
 
-function toneOf({ line, result }) {
-    if (!result.scanId) return 'neutral';
-    return lineState(line) === 'partial' ? 'brand' : lookOf(line).tone;
+/** An ordinary scan has no hue, so that a colour always means that something changed. */
+function groundOf(latest, { card, slate, tones }) {
+    if (!latest) return card;
+    if (!latest.line) return tones[latest.tone].solid;
+    if (!latest.result.scanId) return tones.neutral.solid;
+    return lineState(latest.line) === 'partial' ? slate : tones[lookOf(latest.line).tone].solid;
 }
 
 function Message({ tone, icon, title, message }) {

@@ -20,7 +20,7 @@ export function TaughtCodes({ receiptId, line, events }) {
     // Links change apart from the line, so they are followed too.
     useStored((current) => linksIn(current).length);
 
-    const printed = barcodeKey(pieceBarcodeOf(line));
+    const printed = !line.isExtra && barcodeKey(pieceBarcodeOf(line));
     const codes = [
         ...line.barcodes
             .filter((barcode) => barcodeKey(barcode) !== printed)

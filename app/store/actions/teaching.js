@@ -4,6 +4,7 @@ import {
     indexBoxLinks,
     indexLines,
     inPieces,
+    isTaughtScaleLabel,
     matchScan,
     scannedBarcode,
     subtractQuantities,
@@ -23,9 +24,16 @@ const matchAsTaught = (text, lines, barcode, link) =>
         receivedOf: (line) => line.receivedQty,
     });
 
-function chosenLine(context, delivery, { lineId, extra }) {
+function chosenLine(context, delivery, { lineId, extra, piecesPerBox }, barcode) {
     if (lineId) return { line: context.lineOf(delivery, lineId), changes: [] };
-    const change = addLineChange(context, delivery, { ...extra, expectedQty: 0, isExtra: true });
+    // By its barcode the server knows the same extra item, made on two phones under two names.
+    const printed = piecesPerBox || isTaughtScaleLabel(barcode) ? null : barcode;
+    const change = addLineChange(context, delivery, {
+        ...extra,
+        barcode: printed,
+        expectedQty: 0,
+        isExtra: true,
+    });
     const twin = delivery.lines.find((line) => line.isExtra && line.productId === change.body.line.productId);
     return twin
         ? { line: twin, changes: [] }
@@ -79,7 +87,7 @@ export const teachingActions = {
     async teach(context, receiptId, text, answer) {
         const delivery = await context.openDelivery(receiptId);
         const barcode = checked(barcodeField, answer.barcode ?? scannedBarcode(text) ?? '');
-        const chosen = chosenLine(context, delivery, answer);
+        const chosen = chosenLine(context, delivery, answer, barcode);
         const { line, ...recounted } = countInPieces(context, receiptId, chosen.line, answer);
         const { link, ...remembered } = remember(context, line, barcode, answer.piecesPerBox);
 
@@ -116,6 +124,7 @@ export const teachingActions = {
             ...scanChanges(context, receiptId, reversals),
             forgetting,
             replacedLink && linkBoxChange(context, replacedLink),
+            line.isExtra && line.barcode === barcode && editLineChange(receiptId, line, { barcode: null }),
             lineBefore && editLineChange(receiptId, line, lineBefore),
         ];
         await context.commit(...changes.filter(Boolean));
