@@ -2,13 +2,16 @@ import { LIMITS } from './limits.js';
 import { formatQuantity, fromThousandths, toThousandths } from './quantity.js';
 
 /**
- * The receiver counts pieces, so 5 cases of 12 become a line that expects 60.
+ * The receiver counts pieces, so 5 cases of 12 become a line that expects 60. A `packSize` of 1 says that
+ * what the invoice calls a case is one piece.
  * Gives the fields that change, or null if the line cannot be counted that way.
  */
 export function inPieces({ unit, expectedQty }, packSize) {
     const pieces = fromThousandths(toThousandths(expectedQty) * packSize);
     if (unit !== 'case' || !packSize || !Number.isInteger(pieces) || pieces > LIMITS.quantity) return null;
-    return { unit: 'pcs', expectedQty: pieces, billedCases: expectedQty, packSize };
+    const cases =
+        packSize === 1 ? { billedCases: null, packSize: null } : { billedCases: expectedQty, packSize };
+    return { unit: 'pcs', expectedQty: pieces, ...cases };
 }
 
 /** A line as billed, from the reader or a tax service, turned into a line to count. */
@@ -32,3 +35,10 @@ export const casesSum = (line) =>
 /** A line's barcode if it stands for one piece. What an invoice prints beside cases may be the case's own. */
 export const pieceBarcodeOf = ({ barcode, unit, billedCases }) =>
     unit === 'case' || billedCases ? null : (barcode ?? null);
+
+/** Whether a correction says that what was read as so many cases is just so many pieces. */
+export const casesArePieces = (before, after) =>
+    before.unit === 'case' &&
+    after.unit === 'pcs' &&
+    before.expectedQty === after.expectedQty &&
+    !after.billedCases;

@@ -1,3 +1,4 @@
+import { casesArePieces, pieceBarcodeOf } from './invoiceLines.js';
 import { LIMITS } from './limits.js';
 import { barcodeKey } from './scanning/index.js';
 import { foldText, searchWords } from './text.js';
@@ -35,7 +36,7 @@ function shareAWord(a, b) {
 function lookups(line, supplierId) {
     const any = () => true;
     const sameBarcode = (product) =>
-        !line.barcode || !product.barcodes.length || hasBarcode(product, line.barcode);
+        !pieceBarcodeOf(line) || !product.barcodes.length || hasBarcode(product, line.barcode);
     const sameCode = (product) =>
         !line.code || !product.code || foldText(line.code) === foldText(product.code);
     // A code with no supplier behind it may be anyone's, so the description has to agree too.
@@ -61,6 +62,12 @@ export function matchProduct(line, supplierId, productsAt) {
         if (product) return product;
     }
     return null;
+}
+
+/** A line whose barcode is a known box code takes that box's product, and keeps no barcode. */
+export function withoutBoxCode(line, boxLinkFor) {
+    const link = line.barcode && boxLinkFor(line.barcode);
+    return link ? { ...line, barcode: null, productId: link.productId } : line;
 }
 
 /** The product with one more unit barcode. Past the limit, the oldest gives way. */
@@ -92,10 +99,9 @@ const MISREADINGS_KEPT = 10;
  * how the reader spelt it before a person put that right. The same object if nothing is new.
  */
 export function learnFromLine(product, line) {
-    let learned = line.barcode ? withBarcode(product, line.barcode) : product;
-    if (line.billedCases && line.packSize && line.packSize !== product.packSize) {
-        learned = { ...learned, packSize: line.packSize };
-    }
+    let learned = pieceBarcodeOf(line) ? withBarcode(product, line.barcode) : product;
+    const packSize = line.casesArePieces ? 1 : line.billedCases && line.packSize;
+    if (packSize && packSize !== product.packSize) learned = { ...learned, packSize };
     if (line.readAs) {
         const key = byMisreading(null, line.readAs);
         const others = product.misreadings.filter((misreading) => byMisreading(null, misreading) !== key);
@@ -108,13 +114,16 @@ export function learnFromLine(product, line) {
     return learned;
 }
 
-/** The product after a person corrected one of its lines. A barcode that was struck out is forgotten. */
+/** The product after a person corrected one of its lines. A barcode or pack size struck out is forgotten. */
 export function learnFromEdit(product, before, after) {
     const struckOut = before.barcode && before.barcode !== after.barcode;
     const { code, description } = before;
     const reworded = code !== after.code || description !== after.description;
-    const learned = learnFromLine(struckOut ? withoutBarcode(product, before.barcode) : product, {
+    const backInCases = before.unit === 'pcs' && after.unit === 'case';
+    const kept = backInCases ? { ...product, packSize: null } : product;
+    const learned = learnFromLine(struckOut ? withoutBarcode(kept, before.barcode) : kept, {
         ...after,
+        casesArePieces: casesArePieces(before, after),
         barcode: before.barcode === after.barcode ? null : after.barcode,
         readAs: reworded ? { code, description } : null,
     });

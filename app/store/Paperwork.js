@@ -1,10 +1,14 @@
 import { fetchInvoicePage } from '../services/receipts.js';
 import { takingTurns } from './takingTurns.js';
 
-/** What only this phone holds of a receipt: its invoice files, pictures of its pages, and a draft's edits. */
+const FILE_KINDS = ['uploads', 'pages'];
+const KINDS = [...FILE_KINDS, 'edits', 'taxCode'];
+
+/** What only this phone holds of a receipt: its files or tax code, pictures of its pages, and a draft's edits. */
 export class Paperwork {
     #parts;
     #inTurn = takingTurns();
+    #opening = new Map();
 
     /** @param parts `{ locker, files, api }` */
     constructor(parts) {
@@ -15,6 +19,12 @@ export class Paperwork {
     readEdits = (receiptId) => this.#inTurn(() => this.#parts.locker.get(`edits:${receiptId}`));
 
     saveEdits = (receiptId, edits) => this.#inTurn(() => this.#parts.locker.set(`edits:${receiptId}`, edits));
+
+    /** The code that a draft was started from, kept for asking again. Null on any other phone. */
+    taxCode = (receiptId) => this.#parts.locker.get(`taxCode:${receiptId}`);
+
+    saveTaxCode = (receiptId, code) =>
+        this.#inTurn(() => this.#parts.locker.set(`taxCode:${receiptId}`, code));
 
     async #refs(kind, receiptId) {
         return (await this.#parts.locker.get(`${kind}:${receiptId}`)) ?? [];
@@ -31,13 +41,20 @@ export class Paperwork {
     uploads = async (receiptId) => (await this.#refs('uploads', receiptId)).at(-1) ?? [];
 
     /** A uri for one of `receipt.reading.pages`. It is fetched once and then opens offline. */
-    async pageUri(receipt, number) {
+    pageUri(receipt, number) {
+        const id = `${receipt.reading.id}-${number}`;
+        if (!this.#opening.has(id)) {
+            this.#opening.set(
+                id,
+                this.#openPage(id, receipt, number).finally(() => this.#opening.delete(id)),
+            );
+        }
+        return this.#opening.get(id);
+    }
+
+    async #openPage(id, receipt, number) {
         const { files, api } = this.#parts;
-        const ref = {
-            id: `${receipt.reading.id}-${number}`,
-            name: `page-${number + 1}.jpg`,
-            type: 'image/jpeg',
-        };
+        const ref = { id, name: `page-${number + 1}.jpg`, type: 'image/jpeg' };
         if (!(await files.uriOf(ref))) {
             const bytes = await fetchInvoicePage(api, receipt.id, number);
             await this.#note('pages', receipt.id, [ref]);
@@ -46,14 +63,14 @@ export class Paperwork {
         return files.uriOf(ref);
     }
 
-    /** Deletes the 'edits', 'uploads' or 'pages' of each receipt for which `isNeeded(kind, id)` fails. */
+    /** Deletes each kind of each receipt's paperwork for which `isNeeded(kind, id)` fails. */
     tidy = (isNeeded) =>
         this.#inTurn(async () => {
             const { locker, files } = this.#parts;
-            for (const name of ['edits:', 'uploads:', 'pages:'].flatMap(locker.names)) {
+            for (const name of KINDS.flatMap((kind) => locker.names(`${kind}:`))) {
                 const [kind, receiptId] = name.split(':');
                 if (isNeeded(kind, receiptId)) continue;
-                const refs = kind === 'edits' ? [] : (await this.#refs(kind, receiptId)).flat();
+                const refs = FILE_KINDS.includes(kind) ? (await this.#refs(kind, receiptId)).flat() : [];
                 for (const ref of refs) await files.discard(ref);
                 await locker.remove([name]);
             }

@@ -18,8 +18,10 @@ async function lookUp({ services, member, body }) {
 async function fillDraft(call) {
     const { books, body, prepared: invoice } = call;
     const receipt = body.receiptId && (await lockReceipt(books, body.receiptId));
-    if (receipt?.status === 'draft')
-        await applyReading(call, receipt, invoice, { id: randomUUID(), isExact: true });
+    // Pages or lines that the draft was given meanwhile count for more than a late answer to its code.
+    const isOpen =
+        receipt?.status === 'draft' && !receipt.sourceFileRefs.length && receipt.extractionStatus !== 'done';
+    if (isOpen) await applyReading(call, receipt, invoice, { id: randomUUID(), isLookup: true });
     return invoice;
 }
 

@@ -3,6 +3,7 @@ import { LIMITS } from '@tallybay/rules';
 import multer from 'multer';
 import { ApiError, invalid, notFound } from '../http/errors.js';
 import { Reply } from '../http/replies.js';
+import { cause } from '../reader/causes.js';
 import { presentReceipt } from './present.js';
 import { lockReceipt, refuseIfClosed, updateReceipt } from './receiptRecords.js';
 
@@ -17,19 +18,16 @@ const takeFiles = multer({
     limits: { fileSize: LIMITS.fileBytes + 1, files: LIMITS.photosPerInvoice, fields: 10, fieldSize: 1024 },
 }).array('files');
 
-function uploadRefusal({ code }) {
-    if (code === 'LIMIT_FILE_SIZE') {
-        return new ApiError(413, 'file_too_large', `A file can be at most ${LIMITS.fileBytes / 2 ** 20} MB.`);
-    }
-    if (code === 'LIMIT_FILE_COUNT') {
-        return new ApiError(
-            413,
-            'too_many_photos',
-            `An invoice can have at most ${LIMITS.photosPerInvoice} photos.`,
-        );
-    }
-    return invalid('Send the invoice as multipart form data in the field "files".');
-}
+const CAUSE_OF_LIMIT = { LIMIT_FILE_SIZE: 'too-large', LIMIT_FILE_COUNT: 'too-many-photos' };
+const STATUS_OF_CAUSE = { 'too-large': 413, 'unsupported-type': 415 };
+
+const refuse = ({ code, message }) =>
+    new ApiError(STATUS_OF_CAUSE[code] ?? 422, code.replaceAll('-', '_'), message);
+
+const uploadRefusal = ({ code }) =>
+    code in CAUSE_OF_LIMIT
+        ? refuse(cause(CAUSE_OF_LIMIT[code]))
+        : invalid('Send the invoice as multipart form data in the field "files".');
 
 export const parseUpload = (request, response, next) =>
     takeFiles(request, response, (error) => next(error && uploadRefusal(error)));
@@ -57,14 +55,14 @@ export async function queueReading({ books, params, files, prepared: { refusal, 
     const isDraft = receipt.status === 'draft';
 
     if (refusal) {
-        // Kept on a draft that has no lines yet, so that every phone shows why nothing was read.
-        if (isDraft && receipt.extractionStatus !== 'done') {
+        // Kept on the draft, so that every phone shows why nothing was read. Lines that it has already stay.
+        if (isDraft) {
             await updateReceipt(books, receipt, {
-                extractionStatus: 'failed',
-                reading: { ...receipt.reading, failure: refusal },
+                extractionStatus: receipt.extractionStatus === 'done' ? 'done' : 'failed',
+                reading: { ...receipt.reading, failure: refusal, isRefused: true },
             });
         }
-        return new ApiError(422, refusal.code, refusal.message);
+        return refuse(refusal);
     }
 
     const { guessed, isCreditNote } = receipt.reading;

@@ -1,14 +1,9 @@
 import { transact } from '../database/transact.js';
+import { cause, failedReading } from '../reader/causes.js';
 import { applyReading } from './reading.js';
 import { updateReceipt } from './receiptRecords.js';
 
 const MOST_ATTEMPTS = 4;
-
-const GAVE_UP = {
-    lines: [],
-    leftOut: [],
-    failure: { code: 'reader_fault', message: 'The server could not finish reading this invoice.' },
-};
 
 /** Runs `step` unless the receipt was discarded or given other files since this reading was queued. */
 const whileCurrent = (services, { businessId, receiptId, readingId }, step) =>
@@ -32,7 +27,7 @@ async function loadFiles({ books, business }, receipt) {
 }
 
 /** Once a person has confirmed lines, a late result adds only the pictures of the pages. */
-async function storeResult(context, receipt, { pages = [], ...result }) {
+async function storeResult(context, receipt, { pages, ...result }) {
     const table = context.books.table('InvoicePage');
     await table.destroy({ receiptId: receipt.id });
     for (const [position, { jpeg }] of pages.entries()) {
@@ -59,8 +54,9 @@ export async function readInvoice(services, job, { attempt }) {
 
     const result =
         attempt > MOST_ATTEMPTS
-            ? GAVE_UP
+            ? failedReading(cause('crashed'))
             : await services.reader.read(input.files, { buyer: input.buyer, onProgress, withPages: true });
+    if (result.trace) services.log.error({ trace: result.trace }, 'the reader crashed');
     await reported;
     await whileCurrent(services, job, (context, receipt) => storeResult(context, receipt, result));
 }

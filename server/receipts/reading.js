@@ -17,7 +17,7 @@ function readFields(receipt, result) {
 }
 
 /** Puts what the reader or a tax service gave on a draft. `reading` adds to what the receipt says of it. */
-export async function applyReading(context, draft, result, { isExact = false, ...reading }) {
+export async function applyReading(context, draft, result, reading) {
     const { books } = context;
     const { lines, leftOut, failure, isCreditNote, mayMissLines = false } = result;
     const fields = readFields(draft, result);
@@ -30,7 +30,7 @@ export async function applyReading(context, draft, result, { isExact = false, ..
             failure,
             mayMissLines,
             isCreditNote: isCreditNote || (draft.source === 'qr' && Boolean(draft.reading.isCreditNote)),
-            guessed: isExact ? [] : Object.keys(fields),
+            guessed: reading.isLookup ? [] : Object.keys(fields),
         },
     });
 }

@@ -1,4 +1,12 @@
-import { learnFromLine, matchProduct, newProduct, ProductIndex, receiptSchema } from '@tallybay/rules';
+import {
+    hasBarcode,
+    learnFromLine,
+    matchProduct,
+    newProduct,
+    ProductIndex,
+    receiptSchema,
+    withoutBoxCode,
+} from '@tallybay/rules';
 import { checked, Refusal } from '../faults.js';
 
 /** The id of the supplier that these fields name, a new one if need be. */
@@ -9,12 +17,31 @@ export const supplierIdFor = ({ catalogue, newId }, fields) =>
 function withProducts({ catalogue, newId }, lines, supplierId) {
     const fresh = new ProductIndex();
     const productsAt = (key) => [...catalogue.productsAt(key), ...fresh.at(key)];
-    return lines.map((line) => {
-        const known = matchProduct(line, supplierId, productsAt);
+    return lines.map((given) => {
+        const line = withoutBoxCode(given, (barcode) => catalogue.boxLinkFor(barcode));
+        const known = catalogue.product(line.productId) ?? matchProduct(line, supplierId, productsAt);
         const product = known ?? learnFromLine(newProduct(newId(), line, supplierId), line);
         if (!known) fresh.set(product);
         return { ...line, productId: product.id };
     });
+}
+
+/** A learned barcode that a person struck from a line would otherwise go on counting for it. */
+function forgettingChanges({ catalogue }, givenLines, linkedLines) {
+    return givenLines.flatMap(({ struckOutBarcode: barcode }, place) => {
+        const product = barcode && catalogue.product(linkedLines[place].productId);
+        return product && hasBarcode(product, barcode)
+            ? { type: 'forgetBarcode', targetId: product.id, body: { barcode } }
+            : [];
+    });
+}
+
+/** A code that can give no lines is sent too, for the other phones, but its outcome is known already. */
+function lookUpChange(receiptId, { text, mayGiveLines, isCreditNote }) {
+    const foreseen = mayGiveLines
+        ? { extractionStatus: 'pending', reading: { isLookup: true, isCreditNote, isUnsent: true } }
+        : { extractionStatus: 'failed', reading: { isLookup: true, isCreditNote } };
+    return { type: 'lookUpInvoice', receiptId, body: { text, receiptId }, foreseen };
 }
 
 async function uploadChange({ paperwork }, receiptId, files) {
@@ -24,10 +51,10 @@ async function uploadChange({ paperwork }, receiptId, files) {
 
 export const draftActions = {
     /**
-     * Creates a draft and gives its id. `files` are refs from the device's `files.keep`; `qrText` is a tax
-     * code whose lines the server should fetch; the rest are the invoice's fields, where they are known.
+     * Creates a draft and gives its id. `files` are refs from the device's `files.keep`; `taxCode` is
+     * what `readTaxCode` gave; the rest are the invoice's fields, where they are known.
      */
-    async startDraft(context, { source, files = [], qrText, ...fields }) {
+    async startDraft(context, { source, files = [], taxCode, ...fields }) {
         const receiptId = context.newId();
         const body = checked(receiptSchema, {
             ...fields,
@@ -36,10 +63,11 @@ export const draftActions = {
             status: 'draft',
             createdAt: new Date().toISOString(),
         });
+        if (taxCode) await context.paperwork.saveTaxCode(receiptId, taxCode);
         const changes = [
             { type: 'saveReceipt', receiptId, creates: true, body },
             files.length > 0 && (await uploadChange(context, receiptId, files)),
-            qrText && { type: 'lookUpInvoice', receiptId, body: { text: qrText, receiptId } },
+            taxCode && lookUpChange(receiptId, taxCode),
         ];
         await context.commit(...changes.filter(Boolean));
         return receiptId;
@@ -54,8 +82,7 @@ export const draftActions = {
         );
     },
 
-    lookUpInvoice: ({ commit }, receiptId, text) =>
-        commit({ type: 'lookUpInvoice', receiptId, body: { text, receiptId } }),
+    lookUpInvoice: ({ commit }, receiptId, taxCode) => commit(lookUpChange(receiptId, taxCode)),
 
     /** Confirms a draft with the invoice's fields and its `lines`. A line without an id is given one. */
     async startReceiving(context, receiptId, { lines, ...fields }) {
@@ -71,6 +98,10 @@ export const draftActions = {
         });
         body.supplierId = supplierIdFor(context, body);
         body.lines = withProducts(context, body.lines, body.supplierId);
-        await context.commit({ type: 'saveReceipt', receiptId, body });
+        await context.commit(...forgettingChanges(context, lines, body.lines), {
+            type: 'saveReceipt',
+            receiptId,
+            body,
+        });
     },
 };

@@ -1,0 +1,72 @@
+import { inPieces } from '../invoiceLines.js';
+import { TRUSTED_CONFIDENCE } from '../limits.js';
+import { correctionOf } from '../products.js';
+import { describeBarcode } from '../scanning/index.js';
+import { expectedQtyProblem, lineEditSchema } from '../schemas/index.js';
+import { foldText } from '../text.js';
+
+const ABOUT_WORDING = /\b(code|description)\b/;
+const ABOUT_BARCODE = /\bbarcode\b/;
+const UNEXPLAINED = 'This line was hard to read.';
+
+export const wordingOf = ({ code, description }) => `${foldText(code)}\t${foldText(description)}`;
+
+/** A taught scale label is a pattern, not something that a barcode field can hold. */
+const newestBarcode = (product) =>
+    product?.barcodes.filter((barcode) => describeBarcode(barcode) === barcode).at(-1) ?? null;
+
+function readersDoubts({ confidence = 1, doubts }) {
+    if (confidence >= TRUSTED_CONFIDENCE) return [];
+    return doubts?.length ? doubts : [UNEXPLAINED];
+}
+
+function boxDoubts({ unit, billedCases, expectedQty }, box) {
+    const mayMeanBoxes = box && unit === 'pcs' && !billedCases && expectedQty % box.piecesPerBox !== 0;
+    return mayMeanBoxes
+        ? [
+              `The invoice prints the label of a box of ${box.piecesPerBox}. Check whether it counts pieces or cases.`,
+          ]
+        : [];
+}
+
+const problemOf = (line) =>
+    lineEditSchema.safeParse(line).error?.issues[0].message ?? expectedQtyProblem(line);
+
+/**
+ * One row of a draft's table: the `origin` as read or typed, with a person's `change` and then whatever the
+ * business has learned of its product.
+ * @param catalogue `{ matchProduct(line, supplierId), product(id), boxLinkFor(barcode) }`
+ */
+export function draftRow(origin, change, { catalogue, supplierId }) {
+    const given = { ...origin, ...change };
+    const wasTyped = (name) => Boolean(change) && name in change;
+    const box = given.barcode && catalogue.boxLinkFor(given.barcode);
+    const product = (box && catalogue.product(box.productId)) || catalogue.matchProduct(given, supplierId);
+
+    const correction = product && !origin.isTyped && !wasTyped('code') && correctionOf(product, origin);
+    const learnedBarcode = box || !given.barcode ? newestBarcode(product) : null;
+    const isStruckOut = wasTyped('barcode') && !given.barcode;
+    const packSize = box ? box.piecesPerBox : product?.packSize;
+    const line = {
+        ...given,
+        ...correction,
+        ...(!given.staysInCases && inPieces(given, packSize)),
+        barcode: isStruckOut ? null : (learnedBarcode ?? (box ? null : given.barcode)),
+    };
+
+    const isAnswered = (doubt) =>
+        (ABOUT_BARCODE.test(doubt) && learnedBarcode) ||
+        (ABOUT_WORDING.test(doubt) && (correction || (product && wordingOf(product) === wordingOf(line))));
+    return {
+        ...line,
+        origin,
+        boxBarcode: box ? given.barcode : null,
+        struckOutBarcode: isStruckOut ? (origin.barcode ?? learnedBarcode) : null,
+        wasInCases: origin.unit === 'case' || Boolean(line.billedCases),
+        isReworded: wasTyped('code') && !origin.isTyped,
+        doubts: change
+            ? []
+            : [...readersDoubts(origin).filter((doubt) => !isAnswered(doubt)), ...boxDoubts(line, box)],
+        problem: problemOf(line),
+    };
+}
