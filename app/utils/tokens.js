@@ -70,6 +70,7 @@ const inAnyLight = {
     shade: 'rgba(0, 0, 0, 0.22)',
     /** Behind invoices and QR codes, which must stay dark on white. */
     paper: WHITE,
+    highlighter: 'rgba(250, 204, 21, 0.26)',
     camera: { ground: '#0b0c16', pill: 'rgba(0, 0, 0, 0.7)', ink: WHITE, bracket: '#8ea2ff' },
 };
 

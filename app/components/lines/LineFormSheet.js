@@ -3,11 +3,12 @@ import { extraLineFormSchema, lineFormSchema, lineFormValues } from '@tallybay/r
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useCarefulClose } from '../../hooks/useCarefulClose.js';
 import { size, space } from '../../utils/tokens.js';
 import { ActionButton, RoundButton } from '../buttons/index.js';
 import { Notice } from '../common/index.js';
 import { FormField } from '../inputs/index.js';
-import { Sheet, useConfirm } from '../modals/index.js';
+import { Sheet } from '../modals/index.js';
 import { AmountFields } from './AmountFields.js';
 import { BarcodeField } from './BarcodeField.js';
 import { GuardedField } from './GuardedField.js';
@@ -27,7 +28,6 @@ export function LineFormSheet({
     children,
     ...sheetProps
 }) {
-    const confirm = useConfirm();
     const description = useRef(null);
     const quantity = useRef(null);
     const { control, handleSubmit, reset, setError, formState } = useForm({
@@ -35,6 +35,7 @@ export function LineFormSheet({
         resolver: zodResolver(line?.isExtra ? extraLineFormSchema : lineFormSchema),
     });
     const { isDirty, isSubmitting, errors } = formState;
+    const close = useCarefulClose(isDirty, onClose);
 
     const submitTo = (keep) =>
         isSubmitting
@@ -47,16 +48,6 @@ export function LineFormSheet({
             reset();
             description.current?.focus();
         });
-
-    async function close() {
-        const question = {
-            title: 'Discard what you typed?',
-            confirmLabel: 'Discard',
-            cancelLabel: 'Keep editing',
-            danger: true,
-        };
-        if (!isDirty || (await confirm(question))) onClose();
-    }
 
     const footer = (
         <>

@@ -1,0 +1,27 @@
+import { useIntake } from '../../hooks/useIntake.js';
+import { useUploads } from '../../hooks/usePaperwork.js';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
+import { IconRow, RowGroup } from '../cards/index.js';
+
+/** Gives the same draft photos or a PDF, in place of any that it has. */
+export function OtherWays({ draft: { receipt, state, isReadingInUse } }) {
+    const intake = useIntake(receipt.id);
+    const [uploadPdf] = useSinglePress(intake.uploadPdf);
+    const uploads = useUploads(receipt.id) ?? [];
+    const hasPhotos = uploads.some(({ isPhoto }) => isPhoto);
+    const hasFiles = uploads.length > 0 || receipt.sourceFileRefs.length > 0;
+    if (state.stage === 'waiting' && state.step !== 'offline') return null;
+
+    return (
+        <RowGroup
+            title={hasFiles || isReadingInUse ? 'Read other pages instead' : 'Have the lines read for you'}
+        >
+            <IconRow
+                icon="camera"
+                label={hasPhotos ? 'Retake or add photos' : 'Take photo'}
+                onPress={intake.takePhotos}
+            />
+            <IconRow icon="document-text" tone="extra" label="Upload PDF" onPress={uploadPdf} />
+        </RowGroup>
+    );
+}

@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { themed, useColors } from '../../utils/themed.js';
+import { radius } from '../../utils/tokens.js';
+
+/** One slice of the card that a long list's rows form together, tinted if it has a `tone`. */
+export function TableRow({ isFirst, isLast, tone, style, children }) {
+    const styles = useStyles();
+    const tint = useColors().tones[tone]?.tint;
+    return (
+        <View
+            style={[
+                styles.slice,
+                isFirst && styles.first,
+                isLast && styles.last,
+                tint && { backgroundColor: tint },
+                style,
+            ]}
+        >
+            {children}
+        </View>
+    );
+}
+
+const useStyles = themed((colors) =>
+    StyleSheet.create({
+        slice: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.line, backgroundColor: colors.card },
+        first: { borderTopWidth: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+        last: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
+    }),
+);

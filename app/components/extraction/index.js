@@ -1,0 +1,1 @@
+export { DraftPage } from './DraftPage.js';

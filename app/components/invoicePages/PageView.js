@@ -1,0 +1,57 @@
+import { useQuery } from '@tanstack/react-query';
+import { useState } from 'react';
+import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
+import { usePagePicture } from '../../hooks/useInvoicePages.js';
+import { themed, useColors } from '../../utils/themed.js';
+import { EmptyBay } from '../common/index.js';
+import { fitInside } from './geometry.js';
+import { MarkedPage } from './MarkedPage.js';
+import { Zoomable } from './Zoomable.js';
+
+const measure = (uri) =>
+    new Promise((resolve, reject) =>
+        Image.getSize(uri, (width, height) => resolve({ width, height }), reject),
+    );
+
+/** One page of a receipt's invoice, filling the screen. */
+export function PageView({ receipt, number, region }) {
+    const styles = useStyles();
+    const { camera } = useColors();
+    const [frame, setFrame] = useState(null);
+    const { uri, isAsRead, error, retry } = usePagePicture(receipt, number);
+    const picture = useQuery({
+        queryKey: ['picture size', uri],
+        queryFn: () => measure(uri),
+        enabled: Boolean(uri),
+        gcTime: 0,
+    }).data;
+
+    if (error) {
+        return (
+            <EmptyBay
+                picture={error.isOffline ? 'offline' : 'trouble'}
+                title="This page is not on your phone yet"
+                message={error.message}
+                action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
+            />
+        );
+    }
+    const size = picture && frame && fitInside(picture, frame);
+    return (
+        <View onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} style={styles.ground}>
+            {size ? (
+                <Zoomable label={`Page ${number + 1} of the invoice`} size={size} frame={frame}>
+                    <MarkedPage uri={uri} size={size} region={isAsRead ? region : null} />
+                </Zoomable>
+            ) : (
+                <ActivityIndicator aria-label="Loading the page" size="large" color={camera.ink} />
+            )}
+        </View>
+    );
+}
+
+const useStyles = themed(({ camera }) =>
+    StyleSheet.create({
+        ground: { flex: 1, justifyContent: 'center', overflow: 'hidden', backgroundColor: camera.ground },
+    }),
+);
