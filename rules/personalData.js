@@ -1,5 +1,8 @@
 import { SESSION_IDLE_DAYS, SIGN_IN_CODE } from './accounts.js';
 
+/** Finds each e-mail address in a longer text. */
+export const ADDRESSES_IN_TEXT = /[\w'+.-]{1,254}@[a-z\d.-]*[a-z\d]/gi;
+
 /** What "Delete my data" does, in the words that the app and the public page both show. */
 export const ERASURE = Object.freeze({
     goes: [

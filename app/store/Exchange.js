@@ -107,6 +107,13 @@ export class Exchange {
         });
     }
 
+    /** Pulls all that has changed, and then runs `task` while nothing else from the server is stored. */
+    async whenCaughtUp(task) {
+        const era = this.#era;
+        while (era === this.#era && (await this.pull()));
+        await this.#inTurn(() => era === this.#era && task());
+    }
+
     #isLacking = (id) => {
         const { mirror } = this.#parts;
         const header = mirror.headers.get(id);

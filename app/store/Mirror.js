@@ -98,6 +98,16 @@ export class Mirror {
         for (const name of this.#shelfNames().filter(isUnused)) await this.#shelf(name).clear();
     }
 
+    /** Rewrites every shelf with only the latest copy of each record, which `onRecord` is shown. */
+    async dropOutdated(onRecord) {
+        for (const name of this.#shelfNames()) {
+            await this.#shelf(name).keepOnly(([, record]) => {
+                onRecord(record);
+                return true;
+            });
+        }
+    }
+
     /** The cursor goes first: without one, whatever is left is cleared at the next start. */
     async clear() {
         await this.#locker.remove(this.#locker.names('cursor'));

@@ -130,6 +130,18 @@ export class Outbox {
         }
     }
 
+    /** Strikes the changes that pass `test` from the settled entries that are still kept. */
+    async forgetSettled(test) {
+        const locker = this.#locker;
+        const strike = (entry) => ({ ...entry, changes: entry.changes.filter((change) => !test(change)) });
+        const names = ['sent:', 'out:'].flatMap((start) => locker.names(start));
+        for (const name of names.filter((other) => numberOf(other) <= this.#settledThrough)) {
+            const stored = await locker.get(name);
+            if (![stored].flat().some(({ changes }) => changes.some(test))) continue;
+            await locker.set(name, Array.isArray(stored) ? stored.map(strike) : strike(stored));
+        }
+    }
+
     async refuse(change, { code, message }) {
         if (!this.#isNext(change)) return;
         const refused = { change, code, message, order: (this.setAside.at(-1)?.order ?? 0) + 1 };

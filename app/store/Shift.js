@@ -1,15 +1,19 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { QueryClient } from '@tanstack/react-query';
 import { persistQueryClient } from '@tanstack/react-query-persist-client';
-import { fetchProfile, revokeSession } from '../services/account.js';
+import { fetchProfile, revokeSession, wasErased } from '../services/account.js';
 import { createApiClient } from '../services/apiClient.js';
 import { migrateStorage } from './format.js';
+import { usersWithCopies, wipeCopies } from './leftovers.js';
 import { openStore, storePrefix } from './openStore.js';
 import { Preferences } from './Preferences.js';
 import { takingTurns } from './takingTurns.js';
 import { Watched } from './Watched.js';
 
 const PROFILE_KEY = 'tallybay:profile';
+
+/** Holds the screen at which sign-in or onboarding was left. It is dropped whenever the stage changes. */
+export const RESUME_KEY = 'tallybay:resume';
 
 const QUERY_DEFAULTS = {
     // Whether the server can be reached is found by asking it.
@@ -24,6 +28,9 @@ const QUERY_DEFAULTS = {
 
 const storeOf = (profile) => profile?.business && storePrefix(profile.user.id, profile.business.id);
 
+/** How many of a store's changes the server lacks. */
+export const unsentCount = (store) => (store ? store.sync.status.waiting + store.sync.status.refused : 0);
+
 /** Who is signed in on this phone, with their API client and their store. It starts without a network. */
 export class Shift extends Watched {
     #device;
@@ -33,7 +40,10 @@ export class Shift extends Watched {
     #profileShown = 0;
 
     queryClient = new QueryClient({ defaultOptions: QUERY_DEFAULTS });
-    /** `stage` is 'loading', 'signed-out', 'no-business' or 'ready'. `ended` says why a session was lost. */
+    /**
+     * `stage` is 'loading', 'signed-out', 'no-business' or 'ready'. `ended` is `{ email, hasUnsent }` after
+     * a session was lost, and `{ isErased }` after a deletion.
+     */
     state = { stage: 'loading', api: null, profile: null, store: null, ended: null };
 
     /** @param device what `App` was given, and `newId` */
@@ -74,8 +84,24 @@ export class Shift extends Watched {
             ]);
             // iOS keeps the keychain after an uninstall, so a token alone is no session.
             if (token && profile) await this.#enter(this.#client(token), JSON.parse(profile));
-            else this.#become({ stage: 'signed-out', api: this.#client() });
+            else await this.#startSignedOut();
+            // Without a network, the next start asks again.
+            this.#wipeErasedUsers().catch(() => {});
         });
+
+    async #startSignedOut() {
+        await this.#device.storage.removeItem(PROFILE_KEY);
+        this.#become({ stage: 'signed-out', api: this.#client() });
+    }
+
+    /** Someone who left unsent work here may since have been erased, with no session left to say so. */
+    async #wipeErasedUsers() {
+        for (const userId of await usersWithCopies(this.#device)) {
+            if (userId === this.state.profile?.user.id || !(await wasErased(this.#client(), userId)))
+                continue;
+            await this.#inTurn(() => wipeCopies(this.#device, userId));
+        }
+    }
 
     async #enter(api, profile) {
         const isSameStore = api === this.state.api && storeOf(profile) === storeOf(this.state.profile);
@@ -115,29 +141,28 @@ export class Shift extends Watched {
     }
 
     /** Work that the server lacks stays on the phone for its owner; everything else is wiped. */
-    async #closeStore({ keep, erase } = {}) {
+    async #closeStore({ keep } = {}) {
         const { store, profile } = this.state;
         if (!store) return;
         this.#become({ stage: 'loading', api: this.state.api });
         this.#stopRemembering();
         this.queryClient.clear();
         await store.close();
-        const { waiting, refused } = store.sync.status;
-        if (erase || !(keep || waiting || refused)) await store.wipe();
+        if (!keep && !unsentCount(store)) await store.wipe();
         await this.#device.storage.removeItem(`${storeOf(profile)}/answers`);
     }
 
     async #leave({ isLost = false, erase = false }) {
         const { storage, vault } = this.#device;
-        const { profile } = this.state;
+        const { user } = this.state.profile;
+        const api = this.#client();
+        const isErased = erase || (isLost && (await wasErased(api, user.id).catch(() => false)));
+        const lost = isLost ? { email: user.email, hasUnsent: unsentCount(this.state.store) > 0 } : null;
         await vault.clear();
-        await this.#closeStore({ keep: isLost, erase });
-        const ownKeys = erase
-            ? (await storage.getAllKeys()).filter((key) => key.startsWith(storePrefix(profile.user.id)))
-            : [];
-        await storage.multiRemove([PROFILE_KEY, ...ownKeys]);
-        const ended = isLost ? { email: profile.user.email } : null;
-        this.#become({ stage: 'signed-out', api: this.#client(), ended });
+        await this.#closeStore({ keep: isLost });
+        if (isErased) await wipeCopies(this.#device, user.id);
+        await storage.multiRemove([PROFILE_KEY, RESUME_KEY]);
+        this.#become({ stage: 'signed-out', api, ended: isErased ? { isErased } : lost });
     }
 
     signIn = async (token) => {
@@ -147,6 +172,7 @@ export class Shift extends Watched {
             const { storage, vault } = this.#device;
             // In this order, a crash never pairs one user's token with another's profile.
             await vault.clear();
+            await storage.removeItem(RESUME_KEY);
             await storage.setItem(PROFILE_KEY, JSON.stringify(profile));
             await vault.write(token);
             await this.#enter(api, profile);
@@ -161,8 +187,12 @@ export class Shift extends Watched {
         await this.#inTurn(async () => {
             if (api !== this.state.api || asked < this.#profileShown) return;
             this.#profileShown = asked;
-            await this.#device.storage.setItem(PROFILE_KEY, JSON.stringify(profile));
+            const { storage } = this.#device;
+            if (profile.business && !this.state.store) await storage.removeItem(RESUME_KEY);
+            await storage.setItem(PROFILE_KEY, JSON.stringify(profile));
             await this.#enter(api, profile);
+            // If this is cut off, the next refresh does it again.
+            this.state.store?.dropErased(profile.business.erasureCount).catch(() => {});
         });
     };
 

@@ -1,5 +1,6 @@
 import { matchScan } from '@tallybay/rules';
 import { bindActions, scanTables } from './actions/index.js';
+import { dropErased } from './dropErased.js';
 import { Exchange } from './Exchange.js';
 import { Locker } from './Locker.js';
 import { Mirror } from './Mirror.js';
@@ -107,6 +108,8 @@ export async function openStore({
             await writer.inTurn(() => paperwork.tidy(isPaperworkNeeded));
             picture.refresh();
         },
+
+        dropErased: (erasureCount) => dropErased({ locker, exchange, mirror, outbox }, erasureCount),
 
         close,
 

@@ -1,3 +1,4 @@
+import { ADDRESSES_IN_TEXT } from '@tallybay/rules';
 import { updateBusiness } from '../businesses/details.js';
 
 const IN_ITS_PLACE = '[address removed]';
@@ -13,9 +14,8 @@ export const businessesListing = ({ sql }, address) =>
 
 /** A text without the address. A longer address that merely holds it is someone else's, and stays. */
 function strikeOut(text, address) {
-    const addresses = /[\w'+.-]+@[a-z\d.-]*[a-z\d]/gi;
     const isTheOne = (found) => found.toLowerCase().replace(/^['.-]+/, '') === address;
-    return text?.replace(addresses, (found) => (isTheOne(found) ? IN_ITS_PLACE : found)) ?? null;
+    return text?.replace(ADDRESSES_IN_TEXT, (found) => (isTheOne(found) ? IN_ITS_PLACE : found)) ?? null;
 }
 
 async function removeFromReports(books, address) {

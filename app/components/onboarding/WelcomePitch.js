@@ -1,0 +1,73 @@
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { themed } from '../../utils/themed.js';
+import { radius, size, space } from '../../utils/tokens.js';
+import { BayText, Icon, Logo, pageColumn } from '../common/index.js';
+import { CheckedInvoice } from './CheckedInvoice.js';
+
+const STEPS = [
+    { icon: 'document-text', words: 'Photograph\nthe invoice' },
+    { icon: 'barcode', words: 'Scan\nthe goods' },
+    { icon: 'paper-plane', words: 'Report\nwhat is short' },
+];
+
+// The heights at which each part fits, so a small phone or an open keyboard shows less and cuts nothing.
+const ROOM_FOR = { headline: 170, steps: 280, picture: 500 };
+
+/** Says what the app does, in as much room as the form leaves. */
+export function WelcomePitch() {
+    const styles = useStyles();
+    const [room, setRoom] = useState(0);
+    const isRoomy = room >= ROOM_FOR.picture;
+    return (
+        <ScrollView
+            style={styles.fill}
+            contentContainerStyle={styles.pitch}
+            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+        >
+            <View style={styles.brand}>
+                <Logo size={size.discSmall} />
+                <BayText variant="heading" tone="onBrand" aria-hidden>
+                    Tallybay
+                </BayText>
+            </View>
+            {room >= ROOM_FOR.headline && (
+                <BayText variant={isRoomy ? 'display' : 'title'} tone="onBrand" role="heading">
+                    Check every delivery against its invoice
+                </BayText>
+            )}
+            {isRoomy && <CheckedInvoice />}
+            {room >= ROOM_FOR.steps && (
+                <View style={styles.steps}>
+                    {STEPS.map(({ icon, words }) => (
+                        <View key={icon} style={styles.step}>
+                            <View style={styles.disc}>
+                                <Icon name={icon} tone="onBrand" />
+                            </View>
+                            <BayText variant="caption" tone="onBrand" centred>
+                                {words}
+                            </BayText>
+                        </View>
+                    ))}
+                </View>
+            )}
+        </ScrollView>
+    );
+}
+
+const useStyles = themed((colors) =>
+    StyleSheet.create({
+        fill: { flex: 1 },
+        pitch: {
+            ...pageColumn,
+            flexGrow: 1,
+            justifyContent: 'space-between',
+            gap: space.md,
+            padding: space.xl,
+        },
+        brand: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+        steps: { flexDirection: 'row' },
+        step: { flex: 1, alignItems: 'center', gap: space.xs },
+        disc: { padding: space.sm + space.hair, borderRadius: radius.pill, backgroundColor: colors.glass },
+    }),
+);

@@ -1,0 +1,11 @@
+export { AddressField } from './AddressField.js';
+export { AddressForm } from './AddressForm.js';
+export { BusinessFields } from './BusinessFields.js';
+export { ChoiceRow } from './ChoiceRow.js';
+export { CodeBoxes } from './CodeBoxes.js';
+export { EndedNotice } from './EndedNotice.js';
+export { FirstSteps } from './FirstSteps.js';
+export { InviteScanSheet } from './InviteScanSheet.js';
+export { PathCard } from './PathCard.js';
+export { StepCard } from './StepCard.js';
+export { WelcomeFrame } from './WelcomeFrame.js';
