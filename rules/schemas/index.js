@@ -1,4 +1,5 @@
 export * from './accounts.js';
+export * from './boxLinkForm.js';
 export * from './catalogue.js';
 export * from './fields.js';
 export * from './receipts.js';

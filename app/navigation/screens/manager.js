@@ -1,3 +1,11 @@
+import { BoxLinksScreen } from '../../screens/BoxLinksScreen.js';
+import { FigureReceiptsScreen } from '../../screens/FigureReceiptsScreen.js';
+import { OverviewScreen } from '../../screens/OverviewScreen.js';
 import { SendReportScreen } from '../../screens/SendReportScreen.js';
 
-export const managerScreens = [{ name: 'SendReport', component: SendReportScreen, place: 'stack' }];
+export const managerScreens = [
+    { name: 'SendReport', component: SendReportScreen, place: 'stack' },
+    { name: 'Overview', component: OverviewScreen, place: 'tab', managerOnly: true },
+    { name: 'BoxLinks', component: BoxLinksScreen, place: 'tab', managerOnly: true },
+    { name: 'FigureReceipts', component: FigureReceiptsScreen, place: 'stack', managerOnly: true },
+];

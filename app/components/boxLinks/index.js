@@ -1,0 +1,3 @@
+export { BoxLinkSheets } from './BoxLinkSheets.js';
+export { FoundList } from './FoundList.js';
+export { BoxRow, ProductRow } from './rows.js';

@@ -1,0 +1,101 @@
+import { ROLLING_PERIODS } from '@tallybay/rules';
+import dayjs from 'dayjs';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../../utils/tokens.js';
+import { RoundButton } from '../buttons/index.js';
+import { BayText } from '../common/index.js';
+import { Chip, Segments } from '../inputs/index.js';
+import { Sheet } from '../modals/index.js';
+import { periodName } from './periodWords.js';
+
+const ROLLING = Object.keys(ROLLING_PERIODS).map((value) => ({ value, label: periodName(value) }));
+const AT_HAND = ROLLING.slice(0, 3);
+
+function PeriodChoices({ period, onChoose }) {
+    const today = dayjs();
+    const [year, setYear] = useState(Number(/^\d{4}/.exec(period) ?? today.year()));
+    const isThisYear = year >= today.year();
+    const months = Array.from({ length: isThisYear ? today.month() + 1 : 12 }, (_, month) =>
+        dayjs(new Date(year, month)),
+    );
+    const chip = (value, label, style) => (
+        <Chip
+            key={value}
+            label={label}
+            selected={value === period}
+            onPress={() => onChoose(value)}
+            style={style}
+        />
+    );
+
+    return (
+        <>
+            <View role="radiogroup" aria-label="Up to today" style={styles.chips}>
+                {ROLLING.map(({ value, label }) => chip(value, `Last ${label}`))}
+            </View>
+            <View style={styles.row}>
+                <RoundButton
+                    icon="chevron-back"
+                    label="Earlier year"
+                    kind="tinted"
+                    onPress={() => setYear(year - 1)}
+                />
+                <BayText variant="heading" centred aria-live="polite" style={styles.wide}>
+                    {year}
+                </BayText>
+                <RoundButton
+                    icon="chevron-forward"
+                    label="Later year"
+                    kind="tinted"
+                    disabled={isThisYear}
+                    onPress={() => setYear(year + 1)}
+                />
+            </View>
+            <View role="radiogroup" aria-label={String(year)} style={[styles.chips, styles.months]}>
+                {chip(String(year), 'Whole year')}
+                {months.map((month) => chip(month.format('YYYY-MM'), month.format('MMM')))}
+            </View>
+        </>
+    );
+}
+
+/** The usual periods at a tap, and any month or year in a sheet. */
+export function PeriodPicker({ period, onChange }) {
+    const [isOpen, setIsOpen] = useState(false);
+    const isUsual = AT_HAND.some(({ value }) => value === period);
+
+    function choose(chosen) {
+        setIsOpen(false);
+        onChange(chosen);
+    }
+
+    return (
+        <View style={styles.row}>
+            <Segments
+                label="Period"
+                options={AT_HAND}
+                value={period}
+                onChange={onChange}
+                style={styles.wide}
+            />
+            <RoundButton
+                icon="calendar"
+                label="Another period"
+                kind={isUsual ? 'tinted' : 'solid'}
+                onPress={() => setIsOpen(true)}
+            />
+            <Sheet visible={isOpen} title="Choose a period" onClose={() => setIsOpen(false)}>
+                <PeriodChoices period={period} onChoose={choose} />
+            </Sheet>
+        </View>
+    );
+}
+
+const styles = StyleSheet.create({
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    wide: { flex: 1 },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', columnGap: space.sm },
+    // Room for twelve, so that the arrows stay under the thumb from year to year.
+    months: { minHeight: 4 * size.target },
+});

@@ -1,0 +1,3 @@
+export { OverviewBody } from './OverviewBody.js';
+export { PeriodPicker } from './PeriodPicker.js';
+export { formatSpan, periodName } from './periodWords.js';
