@@ -2,6 +2,7 @@ import { groupByState } from '@tallybay/rules';
 import { useCallback, useMemo } from 'react';
 import { Page, SlimHeader } from '../components/common/index.js';
 import { DeliveryGate } from '../components/delivery/index.js';
+import { ReportSends } from '../components/reports/index.js';
 import {
     ReviewActions,
     ReviewList,
@@ -36,6 +37,7 @@ function Review({ receiptId, navigation }) {
                     <>
                         <Verdict tally={receipt.tally} groups={groups} />
                         <ReviewNotices receipt={receipt} recounts={recounts} onOpenLine={openLine} />
+                        <ReportSends receiptId={receiptId} />
                     </>
                 }
                 below={<ReviewPaperwork receipt={receipt} />}

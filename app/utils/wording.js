@@ -1,5 +1,4 @@
-/** "1 line", "3 lines" */
-export const countOf = (count, one, many = `${one}s`) => `${count} ${count === 1 ? one : many}`;
+export { countOf } from '@tallybay/rules';
 
 /** "a", "a and b", "a, b and c" */
 export const listOf = (parts) => [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');

@@ -5,7 +5,7 @@ import { BayText, ProgressBar } from '../common/index.js';
 
 /** "24 / 36 units". It says so when kilograms or litres are among them. */
 export const unitsText = ({ received, expected, measured }) =>
-    `${formatQuantity(received)} / ${formatQuantity(expected)} ${measured ? 'units incl. kg or l' : 'units'}`;
+    `${formatQuantity(received)} / ${formatQuantity(expected)} ${measured ? 'mixed units' : 'units'}`;
 
 /** A receipt's progress bar with its figures. Each line counts only up to what was expected of it. */
 export function UnitProgress({ tally, tone, style }) {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { formatDay } from '../../utils/dates.js';
 import { countOf, receiptName } from '../../utils/wording.js';
 import { IconRow, RowGroup } from '../cards/index.js';
+import { ReceiptExportRow } from '../reports/index.js';
 
 /** The invoice behind a receipt: its details and its pages. */
 export function ReviewPaperwork({ receipt }) {
@@ -24,6 +25,7 @@ export function ReviewPaperwork({ receipt }) {
                     onPress={() => navigation.navigate('InvoicePages', { receiptId: receipt.id })}
                 />
             )}
+            <ReceiptExportRow receipt={receipt} />
         </RowGroup>
     );
 }
