@@ -4,6 +4,7 @@ import { RefreshControl, StyleSheet, View } from 'react-native';
 import { Logo, Page, TallHeader } from '../components/common/index.js';
 import { DeliveryList, NoDeliveries } from '../components/delivery/index.js';
 import { SearchField, Segments } from '../components/inputs/index.js';
+import { FirstSteps } from '../components/onboarding/index.js';
 import { SyncMark } from '../components/sync/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
 import { useReceiptList } from '../hooks/useReceiptList.js';
@@ -39,6 +40,7 @@ export function DeliveriesScreen() {
                 refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}
                 ListHeaderComponent={
                     <View style={styles.tools}>
+                        <FirstSteps />
                         {!isBare && (
                             <>
                                 <SearchField

@@ -46,6 +46,7 @@ const line = z
         billedCases: lineFields.billedCases.default(null),
         note: lineFields.note.default(null),
         isExtra: z.boolean().default(false),
+        casesArePieces: z.boolean().optional().describe('What the invoice called cases are single pieces'),
         readAs: z
             .object({ code: lineFields.code, description: lineFields.description })
             .optional()

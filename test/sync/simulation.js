@@ -8,11 +8,14 @@ import { startReceipt, USER_ACTS } from './userActs.js';
 
 const STEPS = 160;
 
+const takeWrittenEvents = ({ written }) =>
+    written.splice(0).flatMap(({ type, body }) => (type === 'scan' ? body.events : []));
+
+/** Notes each stored event under how its act ended. An act that waited for a late reply stores its own later. */
 async function useApp(world, phone, act, outcomes) {
-    world.written.length = 0;
+    outcomes.stalled.push(...takeWrittenEvents(world));
     const outcome = await phone.run((store) => act(store, world.dice));
-    const events = world.written.flatMap(({ type, body }) => (type === 'scan' ? body.events : []));
-    outcomes[outcome].push(...events);
+    outcomes[outcome].push(...takeWrittenEvents(world));
 }
 
 function send(phone) {
@@ -30,10 +33,9 @@ async function assertCountedOnce(server, businessId, { done, failed, stalled }) 
         [businessId],
     );
     assert.deepEqual(failed, [], 'an act that failed stored a scan');
-    const unconfirmed = new Set(stalled.map(({ id }) => id));
     const facts = (events) =>
         events.map(({ id, qtyAdded, isHidden = false }) => `${id} ${qtyAdded} ${isHidden}`).sort();
-    assert.deepEqual(facts(stored.filter(({ id }) => !unconfirmed.has(id))), facts(done));
+    assert.deepEqual(facts(stored), facts([...done, ...stalled]));
 }
 
 /**
@@ -66,6 +68,7 @@ export async function simulate(server, seed) {
 
     world.isCalm = true;
     while (world.delayed.length) await deliverLate();
+    outcomes.stalled.push(...takeWrittenEvents(world));
     for (const phone of [...phones, ...phones]) await syncFully(phone.store);
 
     const truth = await serverFacts(staff[0]);

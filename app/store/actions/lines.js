@@ -1,4 +1,11 @@
-import { expectedQtyProblem, fitsUnit, LIMITS, lineEditSchema, newLineSchema } from '@tallybay/rules';
+import {
+    expectedQtyProblem,
+    fitsUnit,
+    LIMITS,
+    lineEditSchema,
+    newLineSchema,
+    withoutBoxCode,
+} from '@tallybay/rules';
 import { checked, Refusal } from '../faults.js';
 
 /** Those of `fields` whose value is not the record's already. */
@@ -11,7 +18,9 @@ export function addLineChange(context, { receipt, outline }, fields) {
     if (outline.length >= LIMITS.linesPerReceipt)
         throw new Refusal(`A receipt holds at most ${LIMITS.linesPerReceipt} lines`);
     const body = checked(newLineSchema, {
-        line: { id: context.newId(), ...fields },
+        line: withoutBoxCode({ id: context.newId(), ...fields }, (code) =>
+            context.catalogue.boxLinkFor(code),
+        ),
         sawOpen: true,
     });
     body.line.productId ??=
@@ -48,6 +57,9 @@ export const lineActions = {
     async editLine(context, receiptId, lineId, fields) {
         const line = context.lineOf(await context.openDelivery(receiptId), lineId);
         const change = editLineChange(receiptId, line, fields);
+        if (change?.body.barcode && context.catalogue.boxLinkFor(change.body.barcode)) {
+            throw new Refusal('That barcode is a box’s. Use the one on a single piece');
+        }
         if (change) await context.commit(change);
     },
 
