@@ -1,11 +1,13 @@
 import { createReadStream } from 'node:fs';
+import { constants } from 'node:os';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { LIMITS } from '@tallybay/rules';
 import { failedReading } from './causes.js';
 import { createReader } from './index.js';
 
-const reader = createReader();
+// There is no API here to give way to.
+const reader = createReader({ priority: constants.priority.PRIORITY_NORMAL });
 
 async function readFile(file) {
     let bytes;

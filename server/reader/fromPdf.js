@@ -39,13 +39,14 @@ function showsMore(seen, text) {
 }
 
 /** The pages again by OCR, up to the first whose text layer turns out to have told everything. */
-async function lookAgain(pdf, pages) {
+async function lookAgain(pdf, pages, onPageRead) {
     const again = [...pages];
     for (const [index, page] of pages.entries()) {
         if (page.origin === 'ocr' || isSparse(page)) continue;
         const seen = await recognisePage(pdf, index);
         if (!page.isInvisible && !showsMore(seen, page)) break;
         again[index] = seen;
+        onPageRead(index + 1);
     }
     return again;
 }
@@ -56,7 +57,7 @@ async function readPrinted(pdf, onPageRead) {
     const table = readDistinctPages(pages);
     if (!isTextInDoubt(pages, table)) return { pages, table };
 
-    const seenPages = await lookAgain(pdf, pages);
+    const seenPages = await lookAgain(pdf, pages, onPageRead);
     const seenTable = readDistinctPages(seenPages);
     return worthOf(seenTable) > worthOf(table) ? { pages: seenPages, table: seenTable } : { pages, table };
 }

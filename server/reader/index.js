@@ -12,7 +12,9 @@ const MEGABYTE = 1024 * 1024;
  */
 export function createReader({
     processes = 1,
-    timeoutMs = 5 * MINUTE,
+    priority = constants.priority.PRIORITY_BELOW_NORMAL,
+    timeoutMs = 10 * MINUTE,
+    pageTimeoutMs = 2 * MINUTE,
     memoryBytes = 2048 * MEGABYTE,
     idleMs = 10 * MINUTE,
 } = {}) {
@@ -25,9 +27,10 @@ export function createReader({
     });
     const readers = createProcessPool({
         script: new URL('./readProcess.js', import.meta.url),
-        priority: constants.priority.PRIORITY_BELOW_NORMAL,
         processes,
+        priority,
         timeoutMs,
+        stepTimeoutMs: pageTimeoutMs,
         memoryBytes,
         idleMs,
     });

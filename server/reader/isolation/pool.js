@@ -33,12 +33,16 @@ class TaskProcess {
         if (this.#child.pid && priority > getPriority()) setPriority(this.#child.pid, priority);
     }
 
-    run(task, { timeoutMs, onProgress }) {
+    run(task, { timeoutMs, stepTimeoutMs, onProgress }) {
         return new Promise((resolve) => {
-            const timer = setTimeout(() => this.#listener({ breakdown: 'timed-out' }), timeoutMs);
+            const giveUpAfter = (ms) => setTimeout(() => this.#listener?.({ breakdown: 'timed-out' }), ms);
+            const [timer, stepTimer] = [timeoutMs, stepTimeoutMs].map(giveUpAfter);
             this.#listener = (message) => {
-                if (message.progress) return onProgress?.(message.progress);
-                clearTimeout(timer);
+                if (message.progress) {
+                    stepTimer.refresh();
+                    return onProgress?.(message.progress);
+                }
+                [timer, stepTimer].forEach(clearTimeout);
                 this.#listener = null;
                 if (message.breakdown) this.stop();
                 resolve(message);
@@ -57,9 +61,15 @@ class TaskProcess {
 /**
  * Runs tasks in child processes, which start on first need, stay warm and end when idle. `run` resolves
  * `{result}`, or `{breakdown: 'crashed' | 'timed-out' | 'out-of-memory'}` after which the process is replaced.
- * It rejects only when the pool is closed first.
+ * It rejects only when the pool is closed first. `stepTimeoutMs` caps the time between reports of progress.
  */
-export function createProcessPool({ processes, idleMs, timeoutMs, ...childOptions }) {
+export function createProcessPool({
+    processes,
+    idleMs,
+    timeoutMs,
+    stepTimeoutMs = timeoutMs,
+    ...childOptions
+}) {
     const busy = new Set();
     let isClosed = false;
     const pool = new Pool({
@@ -85,7 +95,7 @@ export function createProcessPool({ processes, idleMs, timeoutMs, ...childOption
             try {
                 assertOpen();
                 busy.add(child);
-                const outcome = await child.run(task, { timeoutMs, onProgress });
+                const outcome = await child.run(task, { timeoutMs, stepTimeoutMs, onProgress });
                 assertOpen();
                 return outcome;
             } finally {
