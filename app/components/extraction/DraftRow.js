@@ -3,8 +3,8 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
+import { CardSlice } from '../cards/index.js';
 import { BayText, Icon } from '../common/index.js';
-import { TableRow } from './TableRow.js';
 
 function Note({ icon, tone = 'muted', children }) {
     return (
@@ -27,7 +27,7 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
     const tone = problem ? 'danger' : 'warning';
 
     return (
-        <TableRow tone={warning && tone} {...place}>
+        <CardSlice tone={warning && tone} {...place}>
             <Touch
                 label={[description, code, amount, sum, warning && `to check: ${warning}`]
                     .filter(Boolean)
@@ -62,7 +62,7 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
                     </Note>
                 )}
             </Touch>
-        </TableRow>
+        </CardSlice>
     );
 });
 

@@ -108,5 +108,5 @@ const styles = StyleSheet.create({
     below: { marginTop: space.xl },
     heading: { flexDirection: 'row', alignItems: 'flex-end' },
     title: { flex: 1, paddingTop: space.xl, paddingBottom: space.sm, paddingHorizontal: space.xs },
-    add: { paddingHorizontal: space.xs, paddingTop: space.lg + space.hair },
+    add: { paddingHorizontal: space.xs, paddingTop: space.xl, paddingBottom: space.sm - 1 },
 });

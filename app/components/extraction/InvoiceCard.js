@@ -22,12 +22,15 @@ function wordsFor({ supplierName, supplierVat, invoiceNumber, invoiceDate }) {
 }
 
 /** A draft's supplier, number and date, which a tap corrects, beside its first page. */
-export function InvoiceCard({ draft: { receipt, details, lines, edit } }) {
+export function InvoiceCard({ draft: { receipt, details, state, lines, edit } }) {
     const styles = useStyles();
     const pageCount = usePageCount(receipt);
     // A reading may fill in the details while the form is open, and only what was typed overrides it.
     const [opened, setOpened] = useState(null);
     const { name, rest } = wordsFor(details);
+    // Nobody should be invited to type what is about to be read.
+    if (state.stage === 'waiting' && !lines.length && !opened && !Object.values(details).some(Boolean))
+        return null;
 
     function save(fields) {
         edit(draftEdits.setDetails, opened, fields);

@@ -3,14 +3,14 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
+import { CardSlice } from '../cards/index.js';
 import { BayText } from '../common/index.js';
 import { LEFT_OUT_AS } from './draftWords.js';
-import { TableRow } from './TableRow.js';
 
 /** A row that was not taken for goods, with the one tap that makes it a line. */
 export const LeftOutRow = memo(function LeftOutRow({ row, onBringBack, ...place }) {
     return (
-        <TableRow style={styles.row} {...place}>
+        <CardSlice style={styles.row} {...place}>
             <View style={styles.words}>
                 <BayText variant="label" numberOfLines={2}>
                     {row.description}
@@ -26,7 +26,7 @@ export const LeftOutRow = memo(function LeftOutRow({ row, onBringBack, ...place 
                 compact
                 onPress={() => onBringBack(row)}
             />
-        </TableRow>
+        </CardSlice>
     );
 });
 

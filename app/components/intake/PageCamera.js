@@ -46,6 +46,7 @@ function RunningCamera({ ref, hint, torch, onReady }) {
                 onMountError={() => setFailed(true)}
                 style={StyleSheet.absoluteFill}
             />
+            <View style={styles.guide} />
             <View style={styles.hint}>
                 <BayText variant="caption" tone="onBrand" centred aria-live="polite">
                     {hint}
@@ -101,6 +102,14 @@ const useStyles = themed(({ camera }) =>
     StyleSheet.create({
         ground: { flex: 1, backgroundColor: camera.ground },
         picture: { flex: 1, overflow: 'hidden' },
+        guide: {
+            position: 'absolute',
+            inset: space.xxl,
+            borderWidth: space.hair,
+            borderStyle: 'dashed',
+            borderColor: camera.bracket,
+            borderRadius: radius.md,
+        },
         hint: {
             alignSelf: 'center',
             margin: space.md,

@@ -3,7 +3,7 @@ import { themed, useColors } from '../../utils/themed.js';
 import { radius } from '../../utils/tokens.js';
 
 /** One slice of the card that a long list's rows form together, tinted if it has a `tone`. */
-export function TableRow({ isFirst, isLast, tone, style, children }) {
+export function CardSlice({ isFirst, isLast, tone, style, children }) {
     const styles = useStyles();
     const tint = useColors().tones[tone]?.tint;
     return (
