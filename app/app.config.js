@@ -1,21 +1,15 @@
 import { palettes, splash } from './utils/tokens.js';
 
-const { EXPO_PUBLIC_API_URL, NODE_ENV, BUILD_NUMBER = '1', APP_ID = 'app.tallybay' } = process.env;
-const {
-    GOOGLE_SERVICES_JSON = './google-services.json',
-    GOOGLE_SERVICES_PLIST = './GoogleService-Info.plist',
-} = process.env;
-
-// Expo sets NODE_ENV to production for whatever bundles a release.
-if (NODE_ENV === 'production' && !/^https:\/\/[^\s/]\S*$/i.test(EXPO_PUBLIC_API_URL)) {
-    throw new Error("A release build needs EXPO_PUBLIC_API_URL set to the server's https:// address.");
-}
-
 const cameraPermission = 'Tallybay uses the camera to scan barcodes and to photograph invoices.';
 const photosPermission = 'Tallybay reads the invoice photos that you choose.';
 const NO_MICROPHONE = { microphonePermission: false, recordAudioAndroid: false };
 
-export default {
+const configFor = ({
+    APP_ID = 'app.tallybay',
+    BUILD_NUMBER = '1',
+    GOOGLE_SERVICES_JSON = './google-services.json',
+    GOOGLE_SERVICES_PLIST = './GoogleService-Info.plist',
+}) => ({
     name: 'Tallybay',
     slug: 'tallybay',
     scheme: 'tallybay',
@@ -71,4 +65,13 @@ export default {
         ],
         ['./plugins/withRoomyStorage.js', { megabytes: 512 }],
     ],
-};
+});
+
+// A function, because Expo loads this file once, before it sets NODE_ENV and reads .env.
+export default function appConfig() {
+    const { NODE_ENV, EXPO_PUBLIC_API_URL } = process.env;
+    if (NODE_ENV === 'production' && !/^https:\/\/[^\s/]\S*$/i.test(EXPO_PUBLIC_API_URL)) {
+        throw new Error("A release build needs EXPO_PUBLIC_API_URL set to the server's https:// address.");
+    }
+    return configFor(process.env);
+}
