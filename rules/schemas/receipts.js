@@ -20,7 +20,7 @@ export const lineFields = {
     code: textOrEmpty(LIMITS.codeLength),
     barcode: blankAsNull(barcodeField),
     description: requiredText(LIMITS.descriptionLength, 'Enter a description'),
-    expectedQty: amountField,
+    expectedQty: amountField.min(0, 'The expected quantity must be more than 0'),
     unit: unitField,
     packSize: piecesPerBoxField.nullable(),
     billedCases: amountField.positive().nullable(),
