@@ -9,6 +9,7 @@ import { PathCard } from '../components/onboarding/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
 import { useResume } from '../hooks/useResume.js';
 import { useSignOut } from '../hooks/useSignOut.js';
+import { breakable } from '../utils/people.js';
 import { size } from '../utils/tokens.js';
 
 export function NoBusinessScreen({ navigation }) {
@@ -48,10 +49,10 @@ export function NoBusinessScreen({ navigation }) {
                 icon="people"
                 tone="extra"
                 title="Join a business"
-                message="My manager has an invite code or a QR code for me."
+                message="I have an invite code or a QR code to scan."
                 onPress={() => navigation.navigate('JoinBusiness')}
             />
-            <RowGroup title={`Signed in as ${user.email}`} style={styles.account}>
+            <RowGroup title={`Signed in as ${breakable(user.email)}`} style={styles.account}>
                 <IconRow icon="log-out" tone="neutral" label="Sign out" onPress={signOut} />
                 <IconRow
                     icon="trash"

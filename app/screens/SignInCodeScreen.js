@@ -4,6 +4,7 @@ import { ActionButton } from '../components/buttons/index.js';
 import { BayText, Page, SlimHeader } from '../components/common/index.js';
 import { CodeBoxes, StepCard } from '../components/onboarding/index.js';
 import { useSignInCode } from '../hooks/useSignInCode.js';
+import { breakable } from '../utils/people.js';
 
 export function SignInCodeScreen({ navigation, route }) {
     const entry = useSignInCode(route.params);
@@ -12,7 +13,7 @@ export function SignInCodeScreen({ navigation, route }) {
     const sentTo = (
         <>
             We sent six digits to{'\n'}
-            <BayText variant="strong">{route.params.email}</BayText>
+            <BayText variant="strong">{breakable(route.params.email)}</BayText>
         </>
     );
 
@@ -46,7 +47,7 @@ export function SignInCodeScreen({ navigation, route }) {
                 )}
             </StepCard>
             <BayText variant="caption" tone="muted" centred>
-                No mail? Look in your spam folder, and check the address.
+                No mail? Look in your spam folder.
             </BayText>
             <ActionButton
                 label="Change address"

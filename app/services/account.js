@@ -18,7 +18,8 @@ export const fetchOwnData = async (api) =>
         await answerOf(api.get('/me/data', { responseType: 'arraybuffer', timeout: DOWNLOAD_TIMEOUT_MS })),
     );
 
-export const requestDeletion = (api, successorId) => api.post('/me/deletion-request', { successorId });
+export const requestDeletion = (api, successorId) =>
+    answerOf(api.post('/me/deletion-request', { successorId }));
 
 export const cancelDeletion = (api) => api.delete('/me/deletion-request');
 

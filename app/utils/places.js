@@ -1,4 +1,4 @@
-import { getAllCountries, getAllTimezones, getCountry } from 'countries-and-timezones';
+import { getAllCountries, getAllTimezones, getCountry, getTimezone } from 'countries-and-timezones';
 import { getCalendars, getLocales } from 'expo-localization';
 
 const byLabel = (a, b) => a.label.localeCompare(b.label);
@@ -8,13 +8,13 @@ export const countryName = (code) => getCountry(code)?.name ?? '';
 /** "Buenos Aires" for America/Argentina/Buenos_Aires. */
 export const timeZoneName = (zone) => zone.split('/').pop().replaceAll('_', ' ');
 
-/** Where the phone says that it is. */
+/** Where the phone is. Its clock says more than its region, which often just follows its language. */
 export function placeOfPhone() {
     const [{ regionCode }] = getLocales();
-    return {
-        country: countryName(regionCode) ? regionCode : null,
-        timeZone: getCalendars()[0].timeZone ?? 'UTC',
-    };
+    const timeZone = getCalendars()[0].timeZone ?? 'UTC';
+    const nearby = getTimezone(timeZone)?.countries ?? [];
+    const country = nearby.includes(regionCode) ? regionCode : (nearby[0] ?? getCountry(regionCode)?.id);
+    return { country: country ?? null, timeZone };
 }
 
 export const countryChoices = () =>

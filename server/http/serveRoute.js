@@ -12,10 +12,12 @@ import { Reply } from './replies.js';
 const REPEATED = { repeated: true };
 
 /** The role is read again in the transaction, so that a member who was just removed does nothing more. */
-async function enterBusiness(work, { member, user }, { access, lock }) {
+async function enterBusiness(work, { member, user }, { access, lock, concurrent }) {
     const books = work.booksOf(member.businessId);
     const business = lock ? await books.business({ lock }) : undefined;
-    const current = await books.table('Member').findOne({ userId: user.id }, { raw: true });
+    // A write that skips the business's lock holds its member, so that an erasure waits for it.
+    const hold = concurrent && work.transaction.LOCK.KEY_SHARE;
+    const current = await books.table('Member').findOne({ userId: user.id }, { raw: true, lock: hold });
     checkRole(current, access);
     return { books, business, member: current };
 }
@@ -39,7 +41,7 @@ export function serveRoute(app, definition, services) {
 
     async function doWork(work, call) {
         if (!needsBusiness(access)) return { result: await handle({ ...work, ...call }) };
-        const inBusiness = await enterBusiness(work, call, { access, lock });
+        const inBusiness = await enterBusiness(work, call, { ...definition, lock });
         const { books } = inBusiness;
         const isRepeat = !readOnly && call.actId && !(await claimAct(books, call.actId));
         const result = isRepeat ? REPEATED : await handle({ ...work, ...call, ...inBusiness });

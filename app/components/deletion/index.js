@@ -1,1 +1,2 @@
+export { Consequences } from './Consequences.js';
 export { DeletionNotice } from './DeletionNotice.js';

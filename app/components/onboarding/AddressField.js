@@ -1,17 +1,16 @@
 import { FormField } from '../inputs/index.js';
 
-/** A `FormField` with the keyboard for an e-mail address. */
+/** The look and keyboard of a field for an e-mail address. */
+export const ADDRESS_INPUT = {
+    label: 'E-mail address',
+    icon: 'mail-outline',
+    placeholder: 'name@shop.com',
+    keyboardType: 'email-address',
+    autoCapitalize: 'none',
+    autoCorrect: false,
+};
+
+/** The `email` field of a form. */
 export function AddressField(fieldProps) {
-    return (
-        <FormField
-            name="email"
-            label="E-mail address"
-            icon="mail-outline"
-            placeholder="name@shop.com"
-            keyboardType="email-address"
-            autoCapitalize="none"
-            autoCorrect={false}
-            {...fieldProps}
-        />
-    );
+    return <FormField name="email" {...ADDRESS_INPUT} {...fieldProps} />;
 }

@@ -28,7 +28,7 @@ export function AddressForm({ email = '', onSent }) {
         <>
             <AddressField
                 control={control}
-                hint="New or returning, we mail you a code. No password."
+                hint="No password. We mail you a code."
                 autoComplete="email"
                 enterKeyHint="send"
                 onSubmitEditing={send}

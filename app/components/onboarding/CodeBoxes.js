@@ -72,11 +72,10 @@ export function CodeBoxes({ label, length, value, problem, busyLabel, ...inputPr
 const useStyles = themed((colors) =>
     StyleSheet.create({
         stack: { width: '100%', maxWidth: size.dialog, alignSelf: 'center', gap: space.md },
-        row: { flexDirection: 'row', gap: space.xs + space.hair },
-        tight: { gap: space.xs },
+        row: { height: size.button, flexDirection: 'row', gap: space.xs + space.hair },
+        tight: { height: size.target, gap: space.xs },
         box: {
             flex: 1,
-            height: size.button,
             alignItems: 'center',
             justifyContent: 'center',
             borderRadius: radius.sm + space.hair,

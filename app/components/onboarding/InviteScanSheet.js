@@ -20,11 +20,7 @@ export function InviteScanSheet({ onCode, onClose }) {
     }
 
     return (
-        <Sheet
-            title="Scan the invitation"
-            subtitle="On your manager’s phone: Settings, Invite a colleague"
-            onClose={onClose}
-        >
+        <Sheet title="Scan the invitation" subtitle="It is on your manager’s phone." onClose={onClose}>
             <Viewfinder
                 barcodeTypes={QR_ONLY}
                 hint="Point at the QR code"

@@ -1,4 +1,4 @@
-export { AddressField } from './AddressField.js';
+export { ADDRESS_INPUT, AddressField } from './AddressField.js';
 export { AddressForm } from './AddressForm.js';
 export { BusinessFields } from './BusinessFields.js';
 export { ChoiceRow } from './ChoiceRow.js';

@@ -1,0 +1,31 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useCarefulClose } from '../../hooks/useCarefulClose.js';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
+import { ActionButton } from '../buttons/index.js';
+import { Sheet } from '../modals/index.js';
+
+/**
+ * A short form in a sheet, which closes once `onSave(values)` has succeeded. `action` holds the button's props,
+ * and the child is a function of `{ control, setFocus, submit }`.
+ */
+export function FormSheet({ schema, values, action, onSave, onClose, children, ...sheetProps }) {
+    const { control, setFocus, handleSubmit, formState } = useForm({
+        defaultValues: values,
+        resolver: zodResolver(schema),
+    });
+    const close = useCarefulClose(formState.isDirty, onClose);
+    const [submit, isSaving] = useSinglePress(
+        handleSubmit((checked) => onSave(checked).then(() => onClose())),
+    );
+
+    return (
+        <Sheet
+            onClose={close}
+            footer={<ActionButton {...action} busy={isSaving} onPress={submit} />}
+            {...sheetProps}
+        >
+            {children({ control, setFocus, submit })}
+        </Sheet>
+    );
+}

@@ -1,0 +1,12 @@
+export { AccountRows } from './AccountRows.js';
+export { BusinessRows } from './BusinessRows.js';
+export { FormSheet } from './FormSheet.js';
+export { HeirChoice } from './HeirChoice.js';
+export { InvitePass } from './InvitePass.js';
+export { LeaveSheet } from './LeaveSheet.js';
+export { MemberCard } from './MemberCard.js';
+export { MemberSheet } from './MemberSheet.js';
+export { ScanningRows } from './ScanningRows.js';
+export { SupplierCard } from './SupplierCard.js';
+export { SupplierSheet } from './SupplierSheet.js';
+export { judgeScan, TrialScan } from './TrialScan.js';

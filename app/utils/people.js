@@ -1,0 +1,17 @@
+export const ROLES = {
+    manager: {
+        label: 'Manager',
+        icon: 'shield-checkmark',
+        tone: 'extra',
+        detail: 'Also reopens receipts and looks after the team, suppliers and box links.',
+    },
+    receiver: {
+        label: 'Receiver',
+        icon: 'barcode',
+        tone: 'brand',
+        detail: 'Loads invoices, scans goods, closes receipts and sends reports.',
+    },
+};
+
+/** An address for showing, which breaks before its @ when it is too long for the line. */
+export const breakable = (email) => email.replace('@', '\u200b@');
