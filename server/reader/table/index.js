@@ -6,7 +6,7 @@ import { isPackSize, packSizeIn } from './items/packSize.js';
 import { shareOf } from './lists.js';
 import { boxAround } from './page/geometry.js';
 import { readRows } from './page/rows.js';
-import { companyPrefix, mendBarcode } from './slips.js';
+import { mendIdentifiers } from './slips.js';
 import { checkTotal } from './totals.js';
 
 export { packSizeIn, reasonToLeaveOut };
@@ -66,10 +66,8 @@ export function readTable(pages) {
         tables
             .flatMap((table) => table[part].map((item) => ({ ...item, table })))
             .sort((a, b) => a.row.index - b.row.index);
-    const [items, extras] = [inOrder('items'), inOrder('extras')];
-    const prefixes = new Set(items.flatMap((item) => (item.barcode ? companyPrefix(item.barcode) : [])));
-    for (const item of items.filter(({ badBarcode, row }) => badBarcode && row.isOcr))
-        item.barcode = mendBarcode(item.badBarcode, prefixes) ?? null;
+    const items = mendIdentifiers(inOrder('items'));
+    const extras = inOrder('extras');
     const total = checkTotal({ items, extras }, rows);
     for (const table of tables) {
         table.addsUp = total === 'agrees';

@@ -1,9 +1,12 @@
 import { isGtin } from '@tallybay/rules';
-import { best } from './lists.js';
+import { best, countOf, sample } from './lists.js';
 
 // The digits that OCR takes each digit for, the likeliest first.
 const MISTAKEN_FOR = ['869', '74', '7', '85', '1', '638', '850', '12', '6039', '80'];
 const COMPANY_PREFIX_DIGITS = 7;
+const DIGIT_TWINS = { O: '0', o: '0', I: '1', l: '1' };
+const LETTER_TWINS = { 0: 'O', 1: 'I' };
+const MOST_CODES_COMPARED = 40;
 
 /** Every text that one misread digit would have turned into this one, with how unusual that slip is. */
 const slipsOf = (text) =>
@@ -25,14 +28,39 @@ export function mendedNumbers(number) {
     return [...values, ...marks].map((mended) => ({ ...number, ...mended }));
 }
 
-export const companyPrefix = (barcode) => barcode.slice(0, COMPANY_PREFIX_DIGITS);
+const companyPrefix = (barcode) => barcode.slice(0, COMPANY_PREFIX_DIGITS);
 
 /** The GTIN that misread digits were, if one slip is likelier than any other to explain the check digit. */
-export function mendBarcode(digits, knownPrefixes) {
+function mendBarcode(digits, knownPrefixes) {
     const likelihood = ({ text, rarity }) => (knownPrefixes.has(companyPrefix(text)) ? 10 : 0) - rarity;
     const options = slipsOf(digits).filter(({ text }) => isGtin(text));
     const likeliest = best(options, likelihood);
     return options.some((other) => other !== likeliest && likelihood(other) === likelihood(likeliest))
         ? undefined
         : likeliest?.text;
+}
+
+/** Tells O from 0 and I from 1 by what the table's other codes of that length have in the same place. */
+function mendCode(code, codes) {
+    const alike = codes.filter((other) => other !== code && other.length === code.length);
+    return code.replace(/[OoIl01]/g, (character, at) => {
+        const countAs = (pattern) => countOf(alike, (other) => pattern.test(other[at]));
+        if (character in LETTER_TWINS)
+            return countAs(/[A-Z]/) > 2 && !countAs(/\d/) ? LETTER_TWINS[character] : character;
+        const isAmongDigits = /^\d.\d$/.test(code.slice(at - 1, at + 2));
+        return countAs(/\d/) + Number(isAmongDigits) > 2 * countAs(/[A-HJ-NP-Z]/)
+            ? DIGIT_TWINS[character]
+            : character;
+    });
+}
+
+/** Mends the codes and barcodes that OCR read, by comparing each with the others of its document. */
+export function mendIdentifiers(items) {
+    const prefixes = new Set(items.flatMap(({ barcode }) => (barcode ? companyPrefix(barcode) : [])));
+    const codes = sample(items, MOST_CODES_COMPARED).map(({ code }) => code);
+    return items.map((item) => {
+        if (!item.row.isOcr) return item;
+        const barcode = item.badBarcode ? (mendBarcode(item.badBarcode, prefixes) ?? null) : item.barcode;
+        return { ...item, barcode, code: mendCode(item.code, codes) };
+    });
 }

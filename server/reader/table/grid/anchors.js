@@ -78,7 +78,10 @@ function isItem(entry, layout, isOpen) {
             (!layout.position && isFlush(entry, layout) && (identified || !layout.hasIdentifiers))
         );
     }
-    return (fill >= LEAST_FILL || identified) && (isNamed || !layout.isNamedInRow);
+    const hasText = hasMoney
+        ? isNamed
+        : row.tokens.some((token) => token.kind === 'word' || /\p{L}{3}/u.test(token.text));
+    return (fill >= LEAST_FILL || identified) && (hasText || !layout.isNamedInRow);
 }
 
 /** Whether a row with no name holds the figures that the row above it lacks, as for goods that are weighed. */

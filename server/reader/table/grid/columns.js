@@ -77,6 +77,11 @@ function partsColumns(strip, before, rows, terms) {
         shareOf(entries, ({ row, token }) => row.multiplies?.includes(token) || isGtin(token.text)) > 0.5 &&
         entries.length > rows.length / 2;
     if (uniform.some((one) => isFull(one) || isProven(one))) return true;
+    if (
+        uniform.length === 2 &&
+        uniform.every(({ entries }) => entries.every(({ token }) => token.number?.decimals >= 2))
+    )
+        return true;
     const [termBefore, term] = [before, strip].map((one) =>
         best(
             terms.filter((each) => overlap(each, one) > 0),

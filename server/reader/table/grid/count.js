@@ -119,8 +119,8 @@ function chooseCount({ row, numbers, times }, layout) {
             count: { ...countMaking(times, numbers.get(layout.amount)), unit: times.unit },
             evidence: 'proven',
         };
-    const [printed] = countsIn(numbers, layout);
     const isCharged = numbers.get(layout.amount)?.value > 0;
+    const printed = countsIn(numbers, layout).find(({ value }) => value || !isCharged);
     if (printed?.role === 'ordered' && printed.column !== layout.quantity && !isCharged) {
         // An empty "shipped" cell means none, but in a photo it may only have been missed.
         const isOwed = [...numbers.values()].some(

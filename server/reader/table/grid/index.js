@@ -75,9 +75,10 @@ function readEntries(rows, layout, startsOpen) {
 }
 
 /** An item's main row, with a price or amount that is printed a little above or below it. */
-function withStrayFigures({ item, above, below }, { price, amount }) {
+function withStrayFigures({ item, above, below }, { columns, price, amount }) {
     const numbers = new Map(item.numbers);
-    for (const column of [price, amount].filter((one) => !numbers.has(one))) {
+    const discounts = columns.filter(({ role }) => role === 'discount');
+    for (const column of [price, amount, ...discounts].filter((one) => !numbers.has(one))) {
         const holder = [...below, ...above].find((entry) => entry.numbers.has(column) && !entry.isCharge);
         if (holder) numbers.set(column, holder.numbers.get(column));
     }

@@ -15,7 +15,7 @@ const asOne = (tokens) => ({
 function asCode(tokens) {
     const { text, confidence } = asOne(tokens);
     return {
-        text: text.replace(/ ?_ ?/g, '_').replace(/^[[(*]([^)]+)[\])*]$| [-–]$|[:,]$/, '$1'),
+        text: text.replace(/ ?_ ?/g, '_').replace(/^[[(*]([^)]+)[\])*]$| [-–.]$|[:,]$/, '$1'),
         confidence,
     };
 }

@@ -69,8 +69,8 @@ export function decimalMarkOf(numbers) {
     for (const { mark, otherwise, decimals } of numbers) {
         if (mark && !otherwise) votes[mark] += decimals === 1 ? 1 : 3;
     }
-    if (votes['.'] === votes[',']) return null;
-    return votes['.'] > votes[','] ? '.' : ',';
+    if (votes['.'] > 1.5 * votes[',']) return '.';
+    return votes[','] > 1.5 * votes['.'] ? ',' : null;
 }
 
 const DIGIT_LOOKALIKES = {

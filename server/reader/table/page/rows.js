@@ -67,7 +67,7 @@ const numbersColumns = (tokens) =>
 export function readRows(pages) {
     const rows = pages.flatMap((page, at) =>
         groupWords(page)
-            .map(tokenise)
+            .map((words) => tokenise(words, page.origin === 'ocr'))
             .filter(({ tokens }) => tokens.some(saysSomething) && !numbersColumns(tokens))
             .map((row) => toRow(row, at, page.origin === 'ocr')),
     );

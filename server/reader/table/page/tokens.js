@@ -67,8 +67,9 @@ function joinWhere(tokens, belongTogether, between) {
 
 const splitAtThousands = (first, second) =>
     /^\D*[1-9]\d{0,2}( \d{3})*$/.test(first.text) && /^\d{3}(?![\d\p{L}])/u.test(second.text);
-const splitAtMark = (first, second) =>
-    (first.number && second.text === '%') || (/^\d+[.,]$/.test(first.text) && /^\d\d$/.test(second.text));
+const splitAtPercent = (first, second) => first.number && second.text === '%';
+const splitAtDecimals = (first, second) =>
+    /^\D{0,2}\d[\d.,]*([.,] | [.,])\d{2,4}-?$/.test(`${first.text} ${second.text}`);
 
 /**
  * "3 301,50" is one number, unless the row's arithmetic works only when it is two. At the start of a row it is
@@ -106,7 +107,7 @@ function cutWord(word) {
  * Turns a row's words, left to right, into tokens. Each has a `kind` (number, code, unit, word or mark), a
  * `number` if it reads as one, and is `tight` if no more than a space parts it from the token before.
  */
-export function tokenise(rowWords) {
+export function tokenise(rowWords, isOcr) {
     const words = rowWords.flatMap(cutWord);
     const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
     const isRule = (word) => word.text.startsWith('|');
@@ -115,5 +116,7 @@ export function tokenise(rowWords) {
     const tokens = words.flatMap((word, at) =>
         isRule(word) ? [] : toToken(word, follows(word, words[at - 1])),
     );
-    return { tokens: joinThousands(joinWhere(tokens, splitAtMark, '')), characterWidth };
+    const isSplit = (first, second) =>
+        splitAtPercent(first, second) || (isOcr && first !== tokens[0] && splitAtDecimals(first, second));
+    return { tokens: joinThousands(joinWhere(tokens, isSplit, '')), characterWidth };
 }
