@@ -21,7 +21,7 @@ const carryOn = () => {};
 
 let players = null;
 
-/** Loads the sounds once for the app's life. Each has two players, so one rewinds while the other plays. */
+/** Loads the sounds once for the app's life. Each has two players that take turns, so fast beeps overlap. */
 function loadedPlayers() {
     if (!players) {
         setAudioModeAsync({ playsInSilentMode: true, interruptionMode: 'mixWithOthers' }).catch(carryOn);
@@ -34,10 +34,9 @@ function loadedPlayers() {
 }
 
 function play(name) {
-    const [player, resting] = loadedPlayers().get(name).reverse();
+    const [player] = loadedPlayers().get(name).reverse();
+    player.seekTo(0).catch(carryOn);
     player.play();
-    resting.pause();
-    resting.seekTo(0).catch(carryOn);
 }
 
 /** Gives `signal(name)`, which sounds and vibrates `counted`, `complete`, `over` or `error`. */

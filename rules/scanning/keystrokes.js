@@ -3,6 +3,7 @@ const SECOND_ENDING_MS = 1000;
 
 const PAUSE_MS = 400;
 const MACHINE_KEY_MS = 50;
+const MACHINE_ENDING_MS = 200;
 const FEWEST_TYPED = 4;
 const FEWEST_PASTED = 8;
 
@@ -66,7 +67,7 @@ export function createBurstWatch() {
     function end(now) {
         const ended = burst;
         burst = null;
-        if (!ended || now - ended.at > PAUSE_MS) return null;
+        if (!ended || now - ended.at > MACHINE_ENDING_MS) return null;
         const { before, scan, pasted, keys, fastKeys } = ended;
         const isScan = pasted
             ? scan.length >= FEWEST_PASTED && /^\S*\d\S*\s*$/.test(scan)

@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { themed } from '../../utils/themed.js';
 import { space } from '../../utils/tokens.js';
@@ -7,12 +7,12 @@ import { RoundButton } from '../buttons/index.js';
 import { AimMarks } from './AimMarks.js';
 import { CameraMessage } from './CameraMessage.js';
 import { isHandheldTyping } from './handheldListeners.js';
-import { useWatchingClock } from './useWatchingClock.js';
+import { useFrameClock } from './useFrameClock.js';
 
 /** The running camera of a `Viewfinder`, with its marks and torch. */
 export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, onScan, torch, onTorch }) {
     const styles = useStyles();
-    const now = useWatchingClock();
+    const now = useFrameClock();
     const [successes, setSuccesses] = useState(0);
     const [failed, setFailed] = useState(false);
 
@@ -31,7 +31,7 @@ export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, 
         latest.current(reading.raw ?? reading.data);
     }, []);
 
-    useEffect(() => () => sightings.cameraStopped(now()), [sightings, now]);
+    useLayoutEffect(() => () => sightings.cameraStopped(now()), [sightings, now]);
 
     if (failed) {
         return (

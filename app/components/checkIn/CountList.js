@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
 import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
@@ -28,32 +28,37 @@ export const CountList = memo(function CountList({ receiptId, search, onArrived,
     );
 
     return (
-        <FlatList
-            data={lineIds}
-            keyExtractor={(lineId) => lineId}
-            renderItem={({ item }) => (
-                <CountRow
-                    receiptId={receiptId}
-                    lineId={item}
-                    finger={finger}
-                    onOpen={open}
-                    onArrived={onArrived}
-                />
-            )}
-            ListEmptyComponent={<Notice tone="neutral" {...(search ? NO_MATCH : NO_LINES)} />}
-            ListFooterComponent={
-                <ActionButton kind="quiet" icon="add" label="Add a missed line" onPress={onAddLine} />
-            }
-            windowSize={7}
-            keyboardShouldPersistTaps="always"
-            onScrollBeginDrag={drag.down}
-            onScrollEndDrag={drag.up}
-            onScroll={drag.moved}
-            contentContainerStyle={styles.content}
-        />
+        <View
+            style={styles.frame}
+            onTouchStart={finger.down}
+            onTouchEnd={finger.up}
+            onTouchCancel={finger.up}
+            onPointerDown={drag.down}
+            onPointerUp={drag.up}
+            onPointerLeave={drag.up}
+        >
+            <FlatList
+                data={lineIds}
+                keyExtractor={(lineId) => lineId}
+                renderItem={({ item }) => (
+                    <CountRow receiptId={receiptId} lineId={item} onOpen={open} onArrived={onArrived} />
+                )}
+                ListEmptyComponent={<Notice tone="neutral" {...(search ? NO_MATCH : NO_LINES)} />}
+                ListFooterComponent={
+                    <ActionButton kind="quiet" icon="add" label="Add a missed line" onPress={onAddLine} />
+                }
+                windowSize={7}
+                keyboardShouldPersistTaps="always"
+                onScrollBeginDrag={drag.down}
+                onScrollEndDrag={drag.up}
+                onScroll={drag.moved}
+                contentContainerStyle={styles.content}
+            />
+        </View>
     );
 });
 
 const styles = StyleSheet.create({
+    frame: { flex: 1 },
     content: { ...pageColumn, paddingHorizontal: space.md, paddingTop: space.xs, paddingBottom: space.lg },
 });

@@ -10,7 +10,7 @@ import { BayText, Icon } from '../common/index.js';
 import { lookOf, references, spoken, unitName } from './lineWords.js';
 
 /** One line of the Scan screen. It follows its own count, so a scan redraws no other row. */
-export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOpen, onArrived }) {
+export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onArrived }) {
     const styles = useStyles();
     const line = useDelivery(receiptId, (delivery) => delivery.line(lineId));
     const [markArrived] = useSinglePress(() => onArrived(line));
@@ -21,10 +21,9 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOp
     const ink = isComplete ? 'muted' : 'text';
     const isCountedByEye = !line.barcode && !line.barcodes.length;
     const isShort = line.receivedQty < line.expectedQty;
-    const held = { onPressIn: finger.down, onPressOut: finger.up };
     return (
         <View style={[styles.row, isComplete ? styles.complete : styles.open]}>
-            <Touch label={spoken(line)} onPress={() => onOpen(lineId)} style={styles.main} {...held}>
+            <Touch label={spoken(line)} onPress={() => onOpen(lineId)} style={styles.main}>
                 <BayText
                     variant="strong"
                     tone={ink}
@@ -55,7 +54,6 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, finger, onOp
                     label={`All arrived: ${line.description}`}
                     onPress={markArrived}
                     style={styles.arrived}
-                    {...held}
                 >
                     <Icon name="checkmark-done" tone="brand" />
                     <BayText variant="micro" tone="brand" centred maxFontSizeMultiplier={1.2}>

@@ -8,6 +8,12 @@ import { useCovered, useToast } from '../modals/index.js';
 import { signed, spoken } from './lineWords.js';
 
 const SIGNALS = { correct: 'complete', over: 'over' };
+const TAKEN_BACK = {
+    tone: 'neutral',
+    icon: 'arrow-undo',
+    title: 'Undone',
+    message: 'That scan no longer counts.',
+};
 
 const sumOf = (items, field) => items.reduce((sum, item) => addQuantities(sum, item[field]), 0);
 
@@ -52,7 +58,7 @@ export function useCheckIn(receiptId) {
         (result) => {
             const lineIds = new Set(result.adds.map(({ lineId }) => lineId));
             const lines = [...lineIds].map(store.delivery(receiptId).line).filter(Boolean);
-            if (!lines.length) return setLatest(null);
+            if (!lines.length) return setLatest(TAKEN_BACK);
             const [line, added] = [together(lines), sumOf(result.adds, 'qty')];
             if (result.scanId) signal(SIGNALS[lineState(line)] ?? 'counted');
             setLatest({ line, added, result });

@@ -1,4 +1,5 @@
 import {
+    addQuantities,
     barcodeField,
     hasBarcode,
     indexBoxLinks,
@@ -76,6 +77,12 @@ function reversalsOn(line, { ledger }, userId, passes) {
     });
 }
 
+const countAfter = ({ id, receivedQty }, events) =>
+    events.reduce(
+        (count, { lineId, qtyAdded }) => addQuantities(count, lineId === id ? qtyAdded : 0),
+        receivedQty,
+    );
+
 export const teachingActions = {
     /**
      * Resolves an unknown scan and counts it, in one write. The line is `lineId`, or a new `extra`
@@ -126,6 +133,8 @@ export const teachingActions = {
             replacedLink && linkBoxChange(context, replacedLink),
             line.isExtra && line.barcode === barcode && editLineChange(receiptId, line, { barcode: null }),
             lineBefore && editLineChange(receiptId, line, lineBefore),
+            line.isExtra &&
+                !countAfter(line, reversals) && { type: 'removeLine', receiptId, targetId: line.id },
         ];
         await context.commit(...changes.filter(Boolean));
         return { adds: addsOf(reversals) };
