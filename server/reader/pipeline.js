@@ -41,7 +41,11 @@ export async function readDocument(files, { buyer, withPages, onProgress } = {})
     const onPageRead = (pagesRead) => onProgress?.({ pagesRead, pageCount });
     onPageRead(0);
     const from = contentTypeOf(files[0]) === PDF ? fromPdf : fromPhotos;
-    const document = await from(files, { buyer, withPages, onPageRead });
+    const document = await from(files, { buyer, withPages, onPageRead }).catch((error) => {
+        // This is how pdf.js reports damage inside a page.
+        if (error.name !== 'UnknownErrorException') throw error;
+    });
+    if (!document) return failedReading(cause('damaged'));
     const header = headerOf(document);
 
     const failure = faultOf(document);

@@ -5,8 +5,7 @@ import { parseXml } from '@tallybay/server/xml.js';
 import fc from 'fast-check';
 import { EINVOICE_HEADER, facturX, ubl, zugferd1 } from '../fixtures/einvoices/index.js';
 
-const read = (...xmls) =>
-    findEinvoice(xmls.map((xml) => ({ filename: 'invoice.xml', content: Buffer.from(xml) })));
+const read = (...xmls) => findEinvoice(xmls.map((xml) => ({ content: Buffer.from(xml) })));
 const summary = (rows, field) => rows.map((row) => [row.description, row[field]]);
 const TEA = { name: 'Green tea', quantity: 12 };
 

@@ -40,7 +40,7 @@ function readEinvoice(xml) {
 /** The e-invoice among a PDF's attachments as `{header, table}`, or null. Its table may have no rows. */
 export function findEinvoice(attachments) {
     const invoices = attachments
-        .filter(({ filename }) => /\.xml$/i.test(filename))
+
         .map(({ content }) => readEinvoice(new TextDecoder().decode(content)))
         .filter(Boolean);
     return invoices.find(({ table }) => table.lines.length) ?? invoices[0] ?? null;

@@ -1,25 +1,4 @@
-import { spelling, spellings } from './spelling.js';
-
-const MONTHS = [
-    'january, ιανουαρίου, ιανουάριος, januar, jänner, janvier, enero, janeiro, gennaio, januari, stycznia, styczeń',
-    'february, φεβρουαρίου, φεβρουάριος, februar, février, febrero, fevereiro, febbraio, februari, lutego, luty',
-    'march, μαρτίου, μάρτιος, märz, maerz, mrz, mars, marzo, março, maart, mrt, marca, marzec',
-    'april, απριλίου, απρίλιος, avril, abril, aprile, kwietnia, kwiecień',
-    'may, μαΐου, μάιος, mai, mayo, maio, maggio, mei, maja',
-    'june, ιουνίου, ιούνιος, juni, juin, junio, junho, giugno, czerwca, czerwiec',
-    'july, ιουλίου, ιούλιος, juli, juillet, julio, julho, luglio, lipca, lipiec',
-    'august, αυγούστου, αύγουστος, août, agosto, augustus, sierpnia, sierpień',
-    'september, σεπτεμβρίου, σεπτέμβριος, septembre, septiembre, setiembre, setembro, settembre, września, wrzesień',
-    'october, οκτωβρίου, οκτώβριος, oktober, octobre, octubre, outubro, ottobre, października',
-    'november, νοεμβρίου, νοέμβριος, novembre, noviembre, novembro, listopada',
-    'december, δεκεμβρίου, δεκέμβριος, dezember, décembre, diciembre, dezembro, dicembre, grudnia, grudzień',
-].map(spellings);
-
-/** 1 to 12 for a month's name or its first letters, else 0. */
-function monthNamed(word) {
-    const key = spelling(word);
-    return MONTHS.findIndex((names) => names.some((name) => name.startsWith(key))) + 1;
-}
+import { monthNamed } from '@tallybay/rules';
 
 const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er|º|η)?`;
 const NAME = String.raw`(?<name>\p{L}{3,12})`;

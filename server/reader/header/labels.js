@@ -56,6 +56,10 @@ const DATE_LINKS = new Set(vocabularies.flatMap((words) => words.on));
 /** Whether this text may stand between a number and its date. */
 export const linksToDate = (text) => !spelling(text) || DATE_LINKS.has(spelling(text));
 
+/** Whether a short title, as in "INV-2041", is the start of the number itself. */
+export const opensCode = ({ key, end }, text) =>
+    key.length <= 4 && LABELS.get(key)?.field === 'title' && /^[\p{Lu}/_-]{0,12}\d/u.test(text.slice(end));
+
 /** The labels in a text, the longest at each place: `{field, of, start, end}`. */
 export function findLabels(text) {
     // "º" counts as a letter, but it ends a word: "NºFACTURA".
@@ -69,6 +73,7 @@ export function findLabels(text) {
         let key = '';
         let longest = null;
         for (let last = first; last < Math.min(tokens.length, first + MOST_TOKENS); last += 1) {
+            if (last > first && opensCode(tokens[last], text)) break;
             key += tokens[last].key;
             if (LABELS.has(key)) longest = { key, last };
             if (text.slice(tokens[last].end, tokens[last + 1]?.start).includes(':')) break;

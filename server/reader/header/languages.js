@@ -102,7 +102,7 @@ export const LANGUAGES = {
         delivery:
             'albarán, albarán de entrega, albarán de venta, albarà, nota de entrega, nota de despacho, guía de despacho, guía de remisión, remito, remisión, entrega',
         document: 'documento, doc, comprobante, comp, boleta, recibo',
-        number: 'número, nro, folio',
+        number: 'número, nro, folio, serie y folio, serie folio, serie y número',
         reference: 'referencia',
         date: 'fecha',
         issued: 'fecha de emisión, fecha emisión, fecha de expedición, fecha expedición',

@@ -1,12 +1,14 @@
 import { LIMITS } from '@tallybay/rules';
 import { findDates } from './calendar.js';
-import { findLabels, linksToDate } from './labels.js';
+import { findLabels, linksToDate, opensCode } from './labels.js';
 import { bestOf, labelBefore, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
+import { parseTaxNumber } from './taxNumbers.js';
 import { relevanceOf } from './title.js';
 
 const LEAD_IN = /^[\s.:;,#°º№*_=–—-]+/;
 const SERIES = /^\p{Lu}{1,5}[-/.]?$|^\p{Lu}+([-/]\p{Lu}+)+[-/]?$/u;
+const LONE_CODE = /^(?=.*\d{3})(?=.*[\p{Lu}/])[\p{Lu}\d/-]{5,24}$/u;
 const JOINER = /^[-–/]$/;
 const AMOUNT = /^(?!20\d\d\.)[\d.,]*\d[.,]\d\d$|[%€$£@]|^\d\d?:\d\d/;
 
@@ -53,7 +55,10 @@ function leadingNumber(text) {
 
 /** What a label's own line says before the value: a remark in brackets, or the label in another language. */
 const withoutAside = (text) =>
-    text.replace(/^[\s.]*(\([^)]*\)|[/|&][^\d:]*:|[/|]\s*\p{L}+\p{Ll}[\p{Ll} .]*(?=\s|$))/u, '');
+    text.replace(
+        /^[\s.]*(\([^)]*\)|([/|&]|(and|e|y|et|und|en|i|και) )[^\d:]*:|[/|]\s*\p{L}+\p{Ll}[\p{Ll} .]*(?=\s|$))/u,
+        '',
+    );
 
 function isNear(phrase, title, sheet) {
     if (!title) return false;
@@ -101,9 +106,9 @@ function isInOtherBlock(phrase, label, sheet) {
 function candidateAt({ place, phrase, text }, label, sheet) {
     const isTitle = label.field === 'title';
     const rest = withoutAside(label.phrase.text.slice(label.end));
-    // In "INV-2041" the label is the start of the number itself.
-    const isPrefix = isTitle && label.key.length <= 4 && /^[-/_]?[\p{Lu}/-]*\d/u.test(text);
-    const inline = isPrefix ? phrase.text.slice(phrase.text.lastIndexOf(' ', label.start) + 1) : rest;
+    const inline = opensCode(label, phrase.text)
+        ? phrase.text.slice(phrase.text.lastIndexOf(' ', label.start) + 1)
+        : rest;
     const value = leadingNumber(place === 'inline' ? inline : text);
     if (!value) return [];
 
@@ -131,6 +136,31 @@ function candidateAt({ place, phrase, text }, label, sheet) {
     return { value, phrase, doubt };
 }
 
+/** A last resort: a code in the title after words we do not know, or standing by itself near the title. */
+function unlabelledCandidates(sheet, title) {
+    if (!title) return [];
+    const inTitle = leadingNumber(title.phrase.text.slice(title.end).replace(/^( \p{L}{5,}){1,2}/u, ''));
+    const isLoneCode = (phrase) =>
+        LONE_CODE.test(phrase.text) &&
+        isNear(phrase, title, sheet) &&
+        !sheet.captionOf(phrase) &&
+        !parseTaxNumber(phrase.text).isValid;
+    return [
+        { value: inTitle, phrase: title.phrase },
+        ...sheet.phrases.filter(isLoneCode).map((phrase) => ({ value: phrase.text, phrase })),
+    ]
+        .filter(({ value }) => value && !findDates(value).length)
+        .filter(
+            ({ phrase }) =>
+                !sheet.labels.some(
+                    (label) =>
+                        label.of === 'other' &&
+                        sheet.placesFor(label).some((place) => place.phrase === phrase),
+                ),
+        )
+        .map((one) => ({ ...one, score: 3.5 - Math.abs(one.phrase.top - title.phrase.top) / sheet.height }));
+}
+
 /** The invoice's or delivery note's own number: `{value, phrase, score}`, or null. */
 export function findNumber(sheet, title) {
     const candidates = sheet.labels
@@ -141,7 +171,8 @@ export function findNumber(sheet, title) {
                 .placesFor(label)
                 .flatMap((place) => candidateAt(place, label, sheet))
                 .map((candidate) => ({ ...candidate, score: score - candidate.doubt }));
-        });
+        })
+        .concat(unlabelledCandidates(sheet, title));
     const isRepeated = ({ value, phrase }) =>
         candidates.some((other) => other.value === value && other.phrase !== phrase);
     return bestOf(

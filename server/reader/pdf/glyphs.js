@@ -11,6 +11,7 @@ const INVISIBLE_MODES = [3, 7];
 class Pen {
     glyphs = [];
     #saved = [];
+    #isAfterSpace = false;
 
     constructor(pageMatrix, fonts) {
         this.fonts = fonts;
@@ -58,24 +59,29 @@ class Pen {
         const [a, b, c, d, e, f] = Util.transform(this.state.matrix, this.state.line);
         const unit = (font?.fontMatrix ?? THOUSANDTHS)[0] * size * stretch;
         const scale = Math.hypot(a, b);
-        const shared = {
-            size: Math.abs((emHeight(font) * size * (a * d - b * c)) / scale),
-            angle: Math.atan2(b * unit, a * unit),
-            isInvisible: INVISIBLE_MODES.includes(mode),
-        };
+        const height = Math.abs((emHeight(font) * size * (a * d - b * c)) / scale);
+        const angle = Math.atan2(b * unit, a * unit);
+        const isInvisible = INVISIBLE_MODES.includes(mode);
         let { offset } = this.state;
         for (const item of items) {
             if (typeof item === 'number') {
                 offset -= (item * size * stretch) / 1000;
                 continue;
             }
-            this.glyphs.push({
-                text: normalizeUnicode(item.unicode),
-                x: a * offset + c * rise + e,
-                y: b * offset + d * rise + f,
-                width: Math.abs(item.width * unit * scale),
-                ...shared,
-            });
+            const text = normalizeUnicode(item.unicode).trim();
+            if (text && height > 0) {
+                this.glyphs.push({
+                    text,
+                    x: a * offset + c * rise + e,
+                    y: b * offset + d * rise + f,
+                    width: Math.abs(item.width * unit * scale),
+                    size: height,
+                    angle,
+                    isInvisible,
+                    isAfterSpace: this.#isAfterSpace,
+                });
+            }
+            this.#isAfterSpace = !text;
             offset += item.width * unit + (charSpacing + (item.isSpace ? wordSpacing : 0)) * stretch;
         }
         this.set({ offset });
@@ -132,12 +138,12 @@ async function loadFonts(page, { fnArray, argsArray }) {
 }
 
 /**
- * Every glyph of a page in drawing order, in points from the top left corner.
- * @returns {Promise<{text, x, y, width, size, angle, isInvisible}[]>} `x` and `y` lie on the baseline.
+ * Every glyph of a page but its spaces, in drawing order, in points from the top left corner.
+ * @returns {Promise<{text, x, y, width, size, angle, isInvisible, isAfterSpace}[]>} `x` and `y` lie on the baseline.
  */
 export async function placeGlyphs(page) {
     const operations = await page.getOperatorList();
     const pen = new Pen(page.getViewport({ scale: 1 }).transform, await loadFonts(page, operations));
     operations.fnArray.forEach((code, index) => OPERATIONS[code]?.(pen, operations.argsArray[index]));
-    return pen.glyphs.filter((glyph) => glyph.text && glyph.size > 0);
+    return pen.glyphs;
 }

@@ -9,16 +9,15 @@ function quarterTurns({ angle }) {
 
 function turnBack(glyphs, { width, height }, turns) {
     const place = [
-        ({ x, y }) => ({ x, y }),
         ({ x, y }) => ({ x: y, y: width - x }),
         ({ x, y }) => ({ x: width - x, y: height - y }),
         ({ x, y }) => ({ x: height - y, y: x }),
-    ][turns];
+    ][turns - 1];
     return {
         turns,
         width: turns % 2 ? height : width,
         height: turns % 2 ? width : height,
-        glyphs: glyphs.map((glyph) => ({ ...glyph, ...place(glyph) })),
+        glyphs: place ? glyphs.map((glyph) => ({ ...glyph, ...place(glyph) })) : glyphs,
     };
 }
 

@@ -10,12 +10,6 @@ const SAME_BASELINE = 0.2;
 const gapBetween = (before, after) => (after.x - before.x - before.width) / Math.max(before.size, after.size);
 const shareBaseline = (a, b) => Math.abs(a.y - b.y) <= SAME_BASELINE * Math.min(a.size, b.size);
 
-/** A space is only a hint: some programs draw none, and others draw ones that take no room. */
-const withoutSpaces = (glyphs) =>
-    glyphs
-        .map((glyph, index) => ({ ...glyph, isAfterSpace: glyphs[index - 1]?.text.trim() === '' }))
-        .filter((glyph) => glyph.text.trim());
-
 /** Some programs make bold by printing each glyph again, a hair to the side. */
 function withoutOverprint(glyphs) {
     const printed = new Map();
@@ -78,6 +72,7 @@ function trackingOf(run, isChosen) {
     return gaps.length < 2 ? 0 : Math.max(0, gaps[Math.floor((gaps.length - 1) / 2)]);
 }
 
+/** A space is only a hint: some programs draw none, and others draw ones that take no room. */
 function splitRun(run) {
     const tracking = trackingOf(run, (glyph) => !glyph.isAfterSpace);
     return joinSpelledOut(
@@ -117,7 +112,4 @@ function toWord(glyphs) {
 }
 
 /** Upright glyphs as words with their boxes, from top to bottom and left to right. */
-export const wordsOf = (glyphs) =>
-    runsOf(withoutOverprint(withoutSpaces(glyphs)))
-        .flatMap(splitRun)
-        .map(toWord);
+export const wordsOf = (glyphs) => runsOf(withoutOverprint(glyphs)).flatMap(splitRun).map(toWord);
