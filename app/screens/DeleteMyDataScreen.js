@@ -26,10 +26,21 @@ export function DeleteMyDataScreen() {
     const { user, business, deletionGraceDays } = useShift().profile;
     const { request, team, chooseHeir, download, ask, cancel } = useDeletion();
 
-    const footer = request ? (
-        <ActionButton label="Cancel the deletion" icon="arrow-undo" onPress={cancel} />
-    ) : (
-        <ActionButton label="Delete my data" icon="trash" kind="danger" onPress={ask} />
+    const footer = (
+        <>
+            <ActionButton
+                label="Download my data"
+                icon="download"
+                kind="secondary"
+                compact
+                onPress={download}
+            />
+            {request ? (
+                <ActionButton label="Cancel the deletion" icon="arrow-undo" onPress={cancel} />
+            ) : (
+                <ActionButton label="Delete my data" icon="trash" kind="danger" onPress={ask} />
+            )}
+        </>
     );
     // The key brings the page back to its top when the request is made or cancelled.
     return (
@@ -57,7 +68,6 @@ export function DeleteMyDataScreen() {
             )}
             <Consequences endedBusiness={team.endsBusiness && business} />
             {!request && <HeirChoice team={team} onChoose={chooseHeir} />}
-            <ActionButton label="Download my data" icon="download" kind="secondary" onPress={download} />
         </Page>
     );
 }

@@ -12,7 +12,6 @@ function AddressRow({ address, onRemove }) {
     const [remove] = useSinglePress(() => onRemove(address));
     return (
         <IconRow
-            icon="mail"
             label={breakable(address)}
             right={<RoundButton icon="trash-outline" label={`Remove ${address}`} onPress={remove} />}
         />

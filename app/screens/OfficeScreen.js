@@ -29,7 +29,7 @@ export function OfficeScreen({ navigation }) {
             <AccountRows />
             <RowGroup title="Leaving" danger>
                 <IconRow
-                    icon="exit"
+                    icon="walk"
                     tone="danger"
                     label="Leave this business"
                     onPress={() => setIsLeaving(true)}

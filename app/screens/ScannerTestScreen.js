@@ -35,11 +35,7 @@ export function ScannerTestScreen() {
                         message="You will see exactly what your handheld sends."
                     />
                     <RowGroup title="If nothing appears">
-                        <IconRow
-                            icon="bluetooth"
-                            label="Pair it"
-                            detail="In the phone’s Bluetooth settings, or plug it in."
-                        />
+                        <IconRow icon="bluetooth" label="Pair it" detail="By Bluetooth, or plug it in." />
                         <IconRow
                             icon="keypad"
                             label="Set it to keyboard mode"

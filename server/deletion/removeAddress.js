@@ -15,7 +15,7 @@ export const businessesListing = ({ sql }, address) =>
 /** A text without the address. A longer address that merely holds it is someone else's, and stays. */
 function strikeOut(text, address) {
     const isTheOne = (found) => found.toLowerCase().replace(/^['.-]+/, '') === address;
-    return text?.replace(ADDRESSES_IN_TEXT, (found) => (isTheOne(found) ? IN_ITS_PLACE : found)) ?? null;
+    return text.replace(ADDRESSES_IN_TEXT, (found) => (isTheOne(found) ? IN_ITS_PLACE : found));
 }
 
 async function removeFromReports(books, address) {
@@ -23,14 +23,11 @@ async function removeFromReports(books, address) {
         `UPDATE report_sends
         SET recipients = array_remove(recipients, $address), delivered_to = array_remove(delivered_to, $address)
         WHERE business_id = $businessId AND ($address = ANY(recipients || delivered_to) OR strpos(lower(error), $address) > 0)
-        RETURNING id, receipt_id AS "receiptId", error, status = 'queued' AND recipients = '{}' AS "isStranded"`,
+        RETURNING id, receipt_id AS "receiptId", error`,
         { address },
     );
-    for (const { id, receiptId, error, isStranded } of reports) {
-        const fields = isStranded
-            ? { status: 'failed', error: 'The only recipient has had their address deleted.' }
-            : { error: strikeOut(error, address) };
-        if (fields.error !== error) await books.table('ReportSend').update(fields, { id });
+    for (const { id, receiptId, error } of reports) {
+        if (error) await books.table('ReportSend').update({ error: strikeOut(error, address) }, { id });
         books.changes.receipt(receiptId, { reports: [id] });
     }
 }

@@ -36,7 +36,7 @@ export function BusinessFields({ form: { control, setFocus }, submit, keepVatNum
                 name="vatNumber"
                 label="VAT number"
                 icon="document-text-outline"
-                hint="Or your tax number. It tells you from the supplier on an invoice."
+                hint="Or the tax number on your invoices."
                 autoCapitalize="characters"
                 autoCorrect={false}
                 enterKeyHint="done"

@@ -19,7 +19,7 @@ export function InvitePass({ business: { name, inviteCode }, onCopy }) {
     return (
         <Card style={styles.pass}>
             <View style={styles.words}>
-                <BayText variant="heading" role="heading" aria-level={2} centred>
+                <BayText variant="heading" role="heading" aria-level={2} numberOfLines={2} centred>
                     {name}
                 </BayText>
                 <BayText variant="caption" tone="muted" centred>

@@ -31,7 +31,7 @@ export function LeaveSheet({ onClose }) {
         <Sheet
             title={`Leave ${name}?`}
             onClose={onClose}
-            footer={!mustStay && <ActionButton label={label} icon="exit" kind="danger" onPress={go} />}
+            footer={!mustStay && <ActionButton label={label} icon="walk" kind="danger" onPress={go} />}
         >
             {team.endsBusiness ? (
                 <Notice
