@@ -3,10 +3,12 @@ import { LIMITS } from './limits.js';
 import { barcodeKey } from './scanning/index.js';
 import { foldText, searchWords } from './text.js';
 
+/** Equal for two lines with the same code and description. */
+export const wordingOf = ({ code, description }) => `${foldText(code)}\t${foldText(description)}`;
+
 const byCode = (supplierId, code) => `code ${supplierId ?? ''} ${foldText(code)}`;
 const byName = (supplierId, description) => `name ${supplierId ?? ''} ${foldText(description)}`;
-const byMisreading = (supplierId, { code, description }) =>
-    `read ${supplierId ?? ''} ${foldText(code)}\t${foldText(description)}`;
+const byMisreading = (supplierId, line) => `read ${supplierId ?? ''} ${wordingOf(line)}`;
 
 export const barcodeLookupKey = (barcode) => `bar ${barcodeKey(barcode)}`;
 
@@ -41,8 +43,11 @@ function lookups(line, supplierId) {
         !line.code || !product.code || foldText(line.code) === foldText(product.code);
     // A code with no supplier behind it may be anyone's, so the description has to agree too.
     const alike = (product) => sameBarcode(product) && shareAWord(line.description, product.description);
+    // A person who puts a corrected wording back says that it was no misreading.
+    const isReadRight = (product) => wordingOf(correctionOf(product, line) ?? {}) === wordingOf(line);
     return [
-        [byMisreading(supplierId, line), any],
+        [byMisreading(supplierId, line), isReadRight],
+        !line.readAs && [byMisreading(supplierId, line), any],
         supplierId && line.code && [byCode(supplierId, line.code), any],
         line.barcode && [barcodeLookupKey(line.barcode), any],
         [byName(supplierId, line.description), (product) => sameCode(product) && sameBarcode(product)],
@@ -103,13 +108,15 @@ export function learnFromLine(product, line) {
     const packSize = line.casesArePieces ? 1 : line.billedCases && line.packSize;
     if (packSize && packSize !== product.packSize) learned = { ...learned, packSize };
     if (line.readAs) {
-        const key = byMisreading(null, line.readAs);
-        const others = product.misreadings.filter((misreading) => byMisreading(null, misreading) !== key);
+        const key = wordingOf(line.readAs);
+        const others = product.misreadings.filter((misreading) => wordingOf(misreading) !== key);
         const misreadings = [
             ...others,
             { ...line.readAs, as: { code: line.code, description: line.description } },
         ];
         learned = { ...learned, misreadings: misreadings.slice(-MISREADINGS_KEPT) };
+        // A product that was made from the wrong wording takes the right one.
+        if (wordingOf(product) === key) learned = { ...learned, ...misreadings.at(-1).as };
     }
     return learned;
 }
@@ -121,20 +128,17 @@ export function learnFromEdit(product, before, after) {
     const reworded = code !== after.code || description !== after.description;
     const backInCases = before.unit === 'pcs' && after.unit === 'case';
     const kept = backInCases ? { ...product, packSize: null } : product;
-    const learned = learnFromLine(struckOut ? withoutBarcode(kept, before.barcode) : kept, {
+    return learnFromLine(struckOut ? withoutBarcode(kept, before.barcode) : kept, {
         ...after,
         casesArePieces: casesArePieces(before, after),
         barcode: before.barcode === after.barcode ? null : after.barcode,
         readAs: reworded ? { code, description } : null,
     });
-    // A product that was made from the wrong wording takes the right one.
-    const madeFromIt = reworded && product.code === code && product.description === description;
-    return madeFromIt ? { ...learned, code: after.code, description: after.description } : learned;
 }
 
 /** The code and description that a person once gave to this very reading, if any. */
 export const correctionOf = (product, line) =>
-    product.misreadings.find((misreading) => byMisreading(null, misreading) === byMisreading(null, line))?.as;
+    product.misreadings.find((misreading) => wordingOf(misreading) === wordingOf(line))?.as;
 
 /** Products by id and by lookup key. */
 export class ProductIndex {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { invoiceFields } from '../schemas/index.js';
-import { invoiceKey, matchSupplier } from '../suppliers.js';
+import { invoiceKey, matchSupplier, withoutBuyer } from '../suppliers.js';
 import { searchFor } from '../text.js';
 import { parseTypedDay } from '../typedDay.js';
 
@@ -12,7 +12,18 @@ const typedDayField = z
     .refine((text) => !text || parseTypedDay(text), 'Enter a date such as 31/12/2026')
     .transform((text) => parseTypedDay(text));
 
-export const invoiceFormSchema = z.object({ ...invoiceFields, invoiceDate: typedDayField });
+/** The form for an invoice's details. An invoice names the `business` too, which is easily copied instead. */
+export const invoiceFormSchema = (business) =>
+    z.object({ ...invoiceFields, invoiceDate: typedDayField }).superRefine((fields, context) => {
+        for (const [name, kept] of Object.entries(withoutBuyer(fields, business))) {
+            if (fields[name] && !kept)
+                context.addIssue({
+                    code: 'custom',
+                    path: [name],
+                    message: 'That is your own. Enter the supplier’s',
+                });
+        }
+    });
 
 /** A draft's supplier, number and date with the `typed` ones on top, and the `supplierId` if it is a known one. */
 export function draftDetails({ supplierName, supplierVat, invoiceNumber, invoiceDate }, typed, suppliers) {

@@ -1,5 +1,5 @@
 import { casesArePieces } from '../invoiceLines.js';
-import { wordingOf } from './row.js';
+import { wordingOf } from '../products.js';
 
 const isUnnamed = ({ code, doubts }) => !code && doubts.some((doubt) => doubt.startsWith('No description'));
 

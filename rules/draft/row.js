@@ -1,6 +1,6 @@
 import { inPieces } from '../invoiceLines.js';
 import { TRUSTED_CONFIDENCE } from '../limits.js';
-import { correctionOf } from '../products.js';
+import { correctionOf, wordingOf } from '../products.js';
 import { describeBarcode } from '../scanning/index.js';
 import { expectedQtyProblem, lineEditSchema } from '../schemas/index.js';
 import { foldText } from '../text.js';
@@ -9,8 +9,6 @@ const ABOUT_WORDING = /\b(code|description)\b/;
 const ABOUT_BARCODE = /\bbarcode\b/;
 const UNEXPLAINED = 'This line was hard to read.';
 
-export const wordingOf = ({ code, description }) => `${foldText(code)}\t${foldText(description)}`;
-
 /** A taught scale label is a pattern, not something that a barcode field can hold. */
 const newestBarcode = (product) =>
     product?.barcodes.filter((barcode) => describeBarcode(barcode) === barcode).at(-1) ?? null;
@@ -18,6 +16,15 @@ const newestBarcode = (product) =>
 function readersDoubts({ confidence = 1, doubts }) {
     if (confidence >= TRUSTED_CONFIDENCE) return [];
     return doubts?.length ? doubts : [UNEXPLAINED];
+}
+
+/** A photo is misread differently each time, so under a clear code any description that a person gave it will do. */
+function rememberedWording(product, origin) {
+    const doubted = (field) =>
+        readersDoubts(origin).some((doubt) => ABOUT_WORDING.exec(doubt)?.[1] === field);
+    const isCodeEnough = origin.code && doubted('description') && !doubted('code');
+    const sameCode = ({ as }) => isCodeEnough && foldText(as.code) === foldText(origin.code);
+    return correctionOf(product, origin) ?? product.misreadings.filter(sameCode).at(-1)?.as;
 }
 
 function boxDoubts({ unit, billedCases, expectedQty }, box) {
@@ -41,9 +48,11 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
     const given = { ...origin, ...change };
     const wasTyped = (name) => Boolean(change) && name in change;
     const box = given.barcode && catalogue.boxLinkFor(given.barcode);
-    const product = (box && catalogue.product(box.productId)) || catalogue.matchProduct(given, supplierId);
+    const product =
+        (box && catalogue.product(box.productId)) ||
+        catalogue.matchProduct({ ...given, readAs: wasTyped('code') && origin }, supplierId);
 
-    const correction = product && !origin.isTyped && !wasTyped('code') && correctionOf(product, origin);
+    const correction = product && !origin.isTyped && !wasTyped('code') && rememberedWording(product, origin);
     const learnedBarcode = box || !given.barcode ? newestBarcode(product) : null;
     const isStruckOut = wasTyped('barcode') && !given.barcode;
     const packSize = box ? box.piecesPerBox : product?.packSize;
@@ -64,6 +73,7 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
         struckOutBarcode: isStruckOut ? (origin.barcode ?? learnedBarcode) : null,
         wasInCases: origin.unit === 'case' || Boolean(line.billedCases),
         isReworded: wasTyped('code') && !origin.isTyped,
+        isCorrectedAsBefore: Boolean(correction) && wordingOf(correction) !== wordingOf(origin),
         doubts: change
             ? []
             : [...readersDoubts(origin).filter((doubt) => !isAnswered(doubt)), ...boxDoubts(line, box)],

@@ -12,7 +12,7 @@ export function CardSlice({ isFirst, isLast, tone, style, children }) {
                 styles.slice,
                 isFirst && styles.first,
                 isLast && styles.last,
-                tint && { backgroundColor: tint },
+                tint && [styles.tinted, { backgroundColor: tint }],
                 style,
             ]}
         >
@@ -24,6 +24,7 @@ export function CardSlice({ isFirst, isLast, tone, style, children }) {
 const useStyles = themed((colors) =>
     StyleSheet.create({
         slice: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.line, backgroundColor: colors.card },
+        tinted: { borderBottomColor: colors.card },
         first: { borderTopWidth: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
         last: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
     }),

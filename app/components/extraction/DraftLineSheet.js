@@ -9,7 +9,7 @@ function NewLine({ draft: { edit }, task: { besideReading }, onNext }) {
     const toast = useToast();
 
     async function add(fields) {
-        toast(`${fields.description} added`);
+        toast('Line added');
         await edit(draftEdits.addLine, fields, besideReading);
     }
 
@@ -40,7 +40,7 @@ function OpenLine({ draft: { receipt, edit }, task: { row, round = [row] }, onNe
     function remove() {
         edit(draftEdits.deleteLine, row);
         const undo = { label: 'Undo', onPress: () => edit(draftEdits.bringBack, row) };
-        toast(`${row.description} deleted`, { tone: 'neutral', icon: 'trash', action: undo });
+        toast('Line deleted', { tone: 'neutral', icon: 'trash', action: undo });
         goOn();
     }
 

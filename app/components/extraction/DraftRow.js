@@ -56,6 +56,7 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
                         {Boolean(sum) && <Note tone="brand">{sum}</Note>}
                     </View>
                 </View>
+                {row.isCorrectedAsBefore && <Note icon="sparkles">Corrected as last time</Note>}
                 {Boolean(warning) && (
                     <Note icon={problem ? 'alert-circle' : 'warning'} tone={tone}>
                         {warning}

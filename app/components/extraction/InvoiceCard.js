@@ -11,6 +11,8 @@ import { BayText, Icon, IconDisc } from '../common/index.js';
 import { PageThumb } from '../invoicePages/index.js';
 import { InvoiceDetailsSheet } from './InvoiceDetailsSheet.js';
 
+const unbroken = (text) => text.replace(/ /g, '\u00a0');
+
 function wordsFor({ supplierName, supplierVat, invoiceNumber, invoiceDate }) {
     const known = [
         invoiceNumber,
@@ -18,7 +20,10 @@ function wordsFor({ supplierName, supplierVat, invoiceNumber, invoiceDate }) {
         !supplierName && supplierVat && `VAT ${supplierVat}`,
     ].filter(Boolean);
     const lacking = invoiceNumber ? [] : [known.length ? 'Add the number' : 'Invoice number and date'];
-    return { name: supplierName || 'Add the supplier', rest: [...lacking, ...known].join(' · ') };
+    return {
+        name: supplierName || 'Add the supplier',
+        rest: [...lacking, ...known].map(unbroken).join(' · '),
+    };
 }
 
 /** A draft's supplier, number and date, which a tap corrects, beside its first page. */

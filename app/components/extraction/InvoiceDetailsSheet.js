@@ -3,6 +3,7 @@ import { invoiceFormSchema, matchSupplier, parseTypedDay, suggestSuppliers } fro
 import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useShift } from '../../contexts/ShiftContext.js';
 import { useCarefulClose } from '../../hooks/useCarefulClose.js';
 import { useCatalogue } from '../../hooks/useStore.js';
 import { formatDay } from '../../utils/dates.js';
@@ -16,11 +17,12 @@ const CODE_KEYS = { autoCapitalize: 'characters', autoCorrect: false };
 
 /** The form for an invoice's supplier, number and date. Mount it only while it is open. */
 export function InvoiceDetailsSheet({ details, onSave, onClose }) {
+    const { profile } = useShift();
     const suppliers = useCatalogue('suppliers') ?? [];
     const number = useRef(null);
     const date = useRef(null);
     const { control, handleSubmit, getValues, setValue, formState } = useForm({
-        resolver: zodResolver(invoiceFormSchema),
+        resolver: zodResolver(invoiceFormSchema(profile.business)),
         defaultValues: {
             supplierName: details.supplierName,
             supplierVat: details.supplierVat ?? '',

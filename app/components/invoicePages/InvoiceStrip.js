@@ -31,21 +31,22 @@ export function InvoiceStrip({ receipt, region }) {
                 <BayText variant="caption" tone="muted" style={styles.words}>
                     {error
                         ? 'The picture of this line needs a connection'
-                        : `On the invoice, page ${region.page + 1}`}
+                        : `On page ${region.page + 1}${cut.lefts.length > 1 ? ', in two halves' : ' of the invoice'}`}
                 </BayText>
                 <Icon name="expand" size={size.iconSmall} tone="brand" />
             </View>
             {!error &&
                 cut.lefts.map((left, place) => (
-                    <View key={place} style={[styles.piece, { height: cut.height }]}>
-                        {uri && (
-                            <MarkedPage
-                                uri={uri}
-                                size={cut.size}
-                                region={region}
-                                style={[styles.page, { left: -left, top: -cut.top }]}
-                            />
-                        )}
+                    <View key={place} style={styles.paper}>
+                        <View style={[styles.piece, { height: cut.height }]}>
+                            {uri && (
+                                <MarkedPage
+                                    uri={uri}
+                                    size={cut.size}
+                                    style={[styles.page, { left: -left, top: -cut.top }]}
+                                />
+                            )}
+                        </View>
                     </View>
                 ))}
         </Touch>
@@ -70,7 +71,8 @@ const useStyles = themed((colors) =>
             paddingVertical: space.xs,
         },
         words: { flex: 1 },
-        piece: { overflow: 'hidden', backgroundColor: colors.paper },
+        paper: { paddingVertical: space.xs, backgroundColor: colors.paper },
+        piece: { overflow: 'hidden' },
         page: { position: 'absolute' },
     }),
 );

@@ -21,8 +21,8 @@ export function cutStrip(page, region, width) {
     const isFolded = !isRoll && span > WIDEST_PIECE;
     const piece = Math.max(isFolded ? (span + OVERLAP) / 2 : span, isRoll ? 1 : NARROWEST_PIECE);
     const size = { width: width / piece, height: (width / piece) * (page.height / page.width) };
-    const margin = MARGIN * size.width;
-    const first = isRoll ? 0 : region.left * size.width - margin;
+    const first = isRoll ? 0 : (region.left - MARGIN) * size.width;
+    const margin = (MARGIN * size.width) / 3;
     const height = (region.bottom - region.top) * size.height + 2 * margin;
     return {
         size,

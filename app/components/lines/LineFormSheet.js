@@ -1,17 +1,20 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { extraLineFormSchema, lineFormSchema, lineFormValues } from '@tallybay/rules';
+import { extraLineFormSchema, lineFormSchema, lineFormValues, scannedBarcode } from '@tallybay/rules';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useCarefulClose } from '../../hooks/useCarefulClose.js';
 import { size, space } from '../../utils/tokens.js';
 import { ActionButton, RoundButton } from '../buttons/index.js';
+import { HandheldInput } from '../capture/index.js';
 import { Notice } from '../common/index.js';
 import { FormField } from '../inputs/index.js';
-import { Sheet } from '../modals/index.js';
+import { Sheet, useToast } from '../modals/index.js';
 import { AmountFields } from './AmountFields.js';
 import { BarcodeField } from './BarcodeField.js';
 import { GuardedField } from './GuardedField.js';
+
+const LETTERS_IN_A_FIELD = 36;
 
 /**
  * A sheet that adds a line or corrects `line`; mount it only while it is open. `onSave(fields)` closes it
@@ -28,9 +31,10 @@ export function LineFormSheet({
     children,
     ...sheetProps
 }) {
+    const toast = useToast();
     const description = useRef(null);
     const quantity = useRef(null);
-    const { control, handleSubmit, reset, setError, formState } = useForm({
+    const { control, handleSubmit, reset, setError, setValue, formState } = useForm({
         defaultValues: lineFormValues(line),
         resolver: zodResolver(line?.isExtra ? extraLineFormSchema : lineFormSchema),
     });
@@ -49,8 +53,17 @@ export function LineFormSheet({
             description.current?.focus();
         });
 
+    function takeBarcode(scan) {
+        const barcode = scannedBarcode(scan);
+        if (!barcode) return toast('That scan could not be read. Try again.', { tone: 'warning' });
+        setValue('barcode', barcode, { shouldDirty: true, shouldValidate: true });
+        return toast('Barcode filled in', { tone: 'neutral', icon: 'barcode' });
+    }
+
+    // The handheld's hidden field takes the focus, which among the fields would scroll the sheet to it.
     const footer = (
         <>
+            <HandheldInput onScan={takeBarcode} />
             {errors.root && <Notice tone="danger" message={errors.root.message} />}
             <View style={styles.actions}>
                 {onDelete && (
@@ -85,6 +98,7 @@ export function LineFormSheet({
                 name="description"
                 label="Description"
                 autoFocus={!line?.description}
+                multiline={line?.description?.length > LETTERS_IN_A_FIELD}
                 enterKeyHint="next"
                 onSubmit={() => quantity.current?.focus()}
             />
@@ -97,7 +111,7 @@ export function LineFormSheet({
                 autoCapitalize="characters"
                 autoCorrect={false}
             />
-            <BarcodeField control={control} name="barcode" />
+            <BarcodeField control={control} name="barcode" onScan={takeBarcode} onSubmit={save} />
         </Sheet>
     );
 }
