@@ -17,6 +17,8 @@ export const LIMITS = Object.freeze({
     photoLongEdge: 2000,
     fileBytes: 10 * 1024 * 1024,
     pdfPages: 20,
+    productListBytes: 25 * 1024 * 1024,
+    productListRows: 200_000,
 });
 
 /** A read line with less confidence than this is highlighted for checking. */

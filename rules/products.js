@@ -16,12 +16,14 @@ export const barcodeLookupKey = (barcode) => `bar ${barcodeKey(barcode)}`;
 const cut = (key) => [...key].slice(0, 600).join('');
 
 /** Every key under which a product is found, on the phone and on the server. */
-export function productKeys({ supplierId, code, description, barcodes, misreadings }) {
+export function productKeys({ supplierId, code, description, barcodes, misreadings, isListed }) {
     const keys = [
         ...misreadings.map((misreading) => byMisreading(supplierId, misreading)),
         ...(code ? [byCode(supplierId, code)] : []),
         ...barcodes.map(barcodeLookupKey),
         byName(supplierId, description),
+        // An imported list may not name its supplier as the invoice does.
+        ...(isListed ? [code ? byCode(null, code) : byName(null, description)] : []),
     ];
     return [...new Set(keys.map((key) => (key.length > 600 ? cut(key) : key)))];
 }
@@ -29,7 +31,7 @@ export function productKeys({ supplierId, code, description, barcodes, misreadin
 export const hasBarcode = (product, barcode) =>
     product.barcodes.some((known) => barcodeKey(known) === barcodeKey(barcode));
 
-function shareAWord(a, b) {
+export function shareAWord(a, b) {
     const words = searchWords(a).filter((word) => /\p{L}{3}/u.test(word));
     return searchWords(b).some((word) => words.includes(word));
 }
@@ -43,12 +45,14 @@ function lookups(line, supplierId) {
         !line.code || !product.code || foldText(line.code) === foldText(product.code);
     // A code with no supplier behind it may be anyone's, so the description has to agree too.
     const alike = (product) => sameBarcode(product) && shareAWord(line.description, product.description);
+    // An imported list may hold the shop's own codes, which can equal one of the supplier's by chance.
+    const plausible = ({ isListed, description }) => !isListed || shareAWord(line.description, description);
     // A person who puts a corrected wording back says that it was no misreading.
     const isReadRight = (product) => wordingOf(correctionOf(product, line) ?? {}) === wordingOf(line);
     return [
         [byMisreading(supplierId, line), isReadRight],
         !line.readAs && [byMisreading(supplierId, line), any],
-        supplierId && line.code && [byCode(supplierId, line.code), any],
+        supplierId && line.code && [byCode(supplierId, line.code), plausible],
         line.barcode && [barcodeLookupKey(line.barcode), any],
         [byName(supplierId, line.description), (product) => sameCode(product) && sameBarcode(product)],
         line.code && [byCode(null, line.code), alike],

@@ -2,13 +2,13 @@ import { formatQuantity } from '@tallybay/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoxLinkSheets, BoxRow, FoundList, ProductRow } from '../components/boxLinks/index.js';
-import { ActionButton } from '../components/buttons/index.js';
+import { ActionButton, RoundButton } from '../components/buttons/index.js';
 import { useScanGuard } from '../components/capture/index.js';
 import { EmptyBay, Page, pageContent, TallHeader } from '../components/common/index.js';
 import { SearchField, Segments } from '../components/inputs/index.js';
 import { SyncMark } from '../components/sync/index.js';
 import { useCatalogueSearch } from '../hooks/useCatalogueSearch.js';
-import { space } from '../utils/tokens.js';
+import { radius, size, space } from '../utils/tokens.js';
 
 const KINDS = {
     boxLinks: {
@@ -39,28 +39,23 @@ export function BoxLinksScreen({ navigation }) {
         count: total && formatQuantity(total),
     }));
 
+    const actions = {
+        boxLinks: { label: 'Add a box', icon: 'scan', onPress: () => setOpen({ isAiming: true }) },
+        products: {
+            label: 'Import products',
+            icon: 'cloud-upload',
+            onPress: () => navigation.navigate('ProductImport'),
+        },
+    };
+    const { title, message } = KINDS[kind];
+    const isBare = results[kind].total === 0 && !results[kind].search.trim();
+
     const renderRow = (record) =>
         kind === 'boxLinks' ? (
             <BoxRow link={record} onPress={() => setOpen({ link: record })} />
         ) : (
             <ProductRow product={record} onPress={() => setOpen({ productId: record.id })} />
         );
-    const footer = (
-        <View style={styles.actions}>
-            <ActionButton
-                label="Import"
-                kind="secondary"
-                onPress={() => navigation.navigate('ProductImport')}
-                style={styles.second}
-            />
-            <ActionButton
-                label="Add a box"
-                icon="scan"
-                onPress={() => setOpen({ isAiming: true })}
-                style={styles.main}
-            />
-        </View>
-    );
 
     return (
         <Page
@@ -73,20 +68,23 @@ export function BoxLinksScreen({ navigation }) {
                     right={<SyncMark />}
                 />
             }
-            footer={footer}
         >
             <FoundList
                 result={results[kind]}
                 renderRow={renderRow}
-                whenNone={<EmptyBay title={KINDS[kind].title} message={KINDS[kind].message} />}
-                contentContainerStyle={pageContent}
+                whenNone={<EmptyBay title={title} message={message} action={actions[kind]} />}
+                contentContainerStyle={[pageContent, !isBare && styles.clearOfButton]}
                 ListHeaderComponent={
                     <View style={styles.tools}>
-                        <SearchField label="Search code or product" {...guard} />
+                        <View style={styles.searchRow}>
+                            <SearchField label="Search code or product" style={styles.search} {...guard} />
+                            <RoundButton kind="tinted" {...actions.products} label="Import a product list" />
+                        </View>
                         <Segments label="Show" options={options} value={kind} onChange={setKind} />
                     </View>
                 }
             />
+            {!isBare && <ActionButton style={styles.floating} {...actions.boxLinks} />}
             <BoxLinkSheets open={open} setOpen={setOpen} />
         </Page>
     );
@@ -94,7 +92,14 @@ export function BoxLinksScreen({ navigation }) {
 
 const styles = StyleSheet.create({
     tools: { gap: space.md },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    second: { flexGrow: 1 },
-    main: { flexGrow: 3 },
+    searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    search: { flex: 1 },
+    floating: {
+        position: 'absolute',
+        right: space.lg,
+        bottom: space.xxxl,
+        borderRadius: radius.pill,
+        paddingHorizontal: space.xl,
+    },
+    clearOfButton: { paddingBottom: space.xxxl + size.button + space.md },
 });

@@ -48,14 +48,16 @@ export async function saveProducts(books, products) {
         `WITH given AS (
             SELECT * FROM jsonb_to_recordset($products::jsonb) AS given (
                 id uuid, "supplierId" uuid, code text, description text, unit text, "packSize" int,
-                barcodes text[], misreadings jsonb, "mergedInto" uuid, removed boolean, keys text[])
+                barcodes text[], misreadings jsonb, "isListed" boolean, "mergedInto" uuid, removed boolean,
+                keys text[])
         ), keyed AS (
             INSERT INTO product_keys (business_id, key, product_id) SELECT $businessId::uuid, unnest(keys), id FROM given
         )
         INSERT INTO products
-            (business_id, id, supplier_id, code, description, unit, pack_size, barcodes, misreadings, merged_into, removed)
+            (business_id, id, supplier_id, code, description, unit, pack_size, barcodes, misreadings, is_listed,
+                merged_into, removed)
         SELECT $businessId::uuid, id, "supplierId", code, description, unit, "packSize", barcodes, misreadings,
-            "mergedInto", coalesce(removed, false) FROM given
+            coalesce("isListed", false), "mergedInto", coalesce(removed, false) FROM given
         ON CONFLICT (business_id, id) DO UPDATE SET supplier_id = excluded.supplier_id, code = excluded.code,
             description = excluded.description, unit = excluded.unit, pack_size = excluded.pack_size,
             barcodes = excluded.barcodes, misreadings = excluded.misreadings`,

@@ -9,10 +9,12 @@ export const presentSupplier = (supplier) => pick(supplier, [...SYNCED, 'name', 
 export const PRODUCT_FIELDS = [
     ...SYNCED,
     ...['supplierId', 'code', 'description', 'unit', 'packSize', 'barcodes', 'misreadings', 'mergedInto'],
+    'isListed',
 ];
 
 export const presentProduct = (product) => ({
     ...pick(product, PRODUCT_FIELDS),
+    isListed: product.isListed || undefined,
     unitBarcode: product.barcodes[0] ?? null,
 });
 

@@ -3,6 +3,7 @@ import { tellSuccessor } from '../businesses/tellSuccessor.js';
 import { deletionJobs } from '../deletion/jobs.js';
 import { readInvoice } from '../receipts/readInvoice.js';
 import { mailReport } from '../reports/mailReport.js';
+import { dropImport, importProducts } from '../transfer/importProducts.js';
 
 /**
  * Every job, as `(services, payload, { attempt, isLastAttempt })`. A job can run twice after a crash, so
@@ -12,7 +13,7 @@ export const LANES = [
     { concurrency: 1, jobs: { readInvoice } },
     {
         concurrency: 4,
-        jobs: { mailReport, clearExpired, tellSuccessor, ...deletionJobs },
+        jobs: { mailReport, importProducts, dropImport, clearExpired, tellSuccessor, ...deletionJobs },
         crontab: '17 * * * * clearExpired\n47 * * * * queueOverdueDeletions',
     },
 ];

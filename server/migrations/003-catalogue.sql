@@ -24,6 +24,7 @@ CREATE TABLE products (
     pack_size integer,
     barcodes text[] NOT NULL DEFAULT '{}',
     misreadings jsonb NOT NULL DEFAULT '[]',
+    is_listed boolean NOT NULL DEFAULT false,
     merged_into uuid,
     removed boolean NOT NULL DEFAULT false,
     revision integer NOT NULL DEFAULT 1,

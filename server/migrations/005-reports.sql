@@ -15,3 +15,12 @@ CREATE TABLE report_sends (
 );
 CREATE INDEX ON report_sends (business_id, receipt_id);
 CREATE TRIGGER revise BEFORE UPDATE ON report_sends FOR EACH ROW EXECUTE FUNCTION next_revision();
+
+-- A business has one import at a time. Its file is dropped when the import ends.
+CREATE TABLE product_imports (
+    business_id uuid PRIMARY KEY REFERENCES businesses ON DELETE CASCADE,
+    id uuid NOT NULL,
+    status text NOT NULL CHECK (status IN ('previewed', 'importing', 'done', 'failed')),
+    progress double precision NOT NULL,
+    file bytea
+);

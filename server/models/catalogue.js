@@ -16,6 +16,7 @@ export const catalogueModels = () => ({
         packSize: INTEGER,
         barcodes: texts(),
         misreadings: JSONB,
+        isListed: flag(),
         mergedInto: UUID,
     },
     BoxLink: {

@@ -1,7 +1,7 @@
 import { DataTypes } from 'sequelize';
 import { key, revision, texts } from './columns.js';
 
-const { DATE, TEXT, UUID } = DataTypes;
+const { BLOB, DATE, DOUBLE, TEXT, UUID } = DataTypes;
 
 export const reportModels = () => ({
     ReportSend: {
@@ -17,4 +17,5 @@ export const reportModels = () => ({
         sentAt: DATE,
         revision: revision(),
     },
+    ProductImport: { businessId: key(), id: UUID, status: TEXT, progress: DOUBLE, file: BLOB },
 });

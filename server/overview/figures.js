@@ -40,8 +40,7 @@ const PRODUCTS = `
                 WHERE business_id = $businessId AND receipt_id = receipt.id AND ${SHORT_LINE_SQL}) AS line
         GROUP BY product_id ORDER BY short DESC, product_id LIMIT ${RANKED}
     )
-    SELECT id, code, description, short,
-        (SELECT name FROM suppliers WHERE business_id = $businessId AND id = supplier_id) AS "supplierName"
+    SELECT id, code, description, short
     FROM counted JOIN products USING (id) WHERE business_id = $businessId ORDER BY short DESC, description`;
 
 // A failed send or a late change waits for a manager however old its receipt is.

@@ -10,7 +10,7 @@ const cap = (span, seconds, points) => ({
     name: `reports-${span}`,
     seconds,
     points,
-    message: `A business can send ${points} reports in one ${span}. Try again later.`,
+    message: `A business can send ${points} reports in one ${span}. Try again {when}.`,
 });
 
 const CAPS = [cap('hour', 3600, 150), cap('day', 86_400, 600)];

@@ -1,30 +1,23 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { boxLinkFormSchema } from '@tallybay/rules';
 import { useForm } from 'react-hook-form';
+import { useCarefulClose } from '../../hooks/useCarefulClose.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { ActionButton } from '../buttons/index.js';
 import { BarcodeField } from '../lines/BarcodeField.js';
 import { GuardedField } from '../lines/GuardedField.js';
-import { Sheet, useConfirm } from '../modals/index.js';
+import { Sheet } from '../modals/index.js';
 import { ProductChoice } from './ProductChoice.js';
 import { useLinkChanges } from './useLinkChanges.js';
 
-const LEAVING = {
-    title: 'Leave without saving?',
-    confirmLabel: 'Leave',
-    cancelLabel: 'Keep editing',
-    danger: true,
-};
-
 /** Edits a `link`, or makes one from whichever of its fields are known if it has no id. */
 export function BoxLinkSheet({ link, onClose }) {
-    const confirm = useConfirm();
     const { boxBarcode = '', productId = '', piecesPerBox = '' } = link;
     const { control, handleSubmit, setError, formState } = useForm({
         defaultValues: { boxBarcode, productId, piecesPerBox: String(piecesPerBox) },
         resolver: zodResolver(boxLinkFormSchema),
     });
-    const { isDirty } = formState;
+    const close = useCarefulClose(formState.isDirty, onClose);
     const changes = useLinkChanges(link, setError);
     const closeIf = async (agreed) => (await agreed) && onClose();
     const [save, isSaving] = useSinglePress(handleSubmit((fields) => closeIf(changes.save(fields))));
@@ -48,7 +41,7 @@ export function BoxLinkSheet({ link, onClose }) {
             title={link.id ? 'Box link' : 'New box link'}
             subtitle={link.id && boxBarcode}
             footer={footer}
-            onClose={() => closeIf(!isDirty || confirm(LEAVING))}
+            onClose={close}
         >
             {!link.id && <BarcodeField control={control} name="boxBarcode" label="Box barcode" />}
             <ProductChoice control={control} name="productId" />

@@ -21,7 +21,7 @@ const REASONS = [
         attention: 'changedAfterClosing',
         label: 'Changed after closing',
         icon: 'time',
-        tone: 'over',
+        tone: 'warning',
         advice: 'to look over',
     },
 ];

@@ -26,8 +26,8 @@ function supplierEntry({ short, deliveries, shortLines, ...supplier }, open) {
     };
 }
 
-function productEntry({ id, description: name, short, supplierName }, open) {
-    const detail = [`Short on ${deliveriesOf(short)}`, supplierName].filter(Boolean).join(' · ');
+function productEntry({ id, description: name, short, code }, open) {
+    const detail = [`Short on ${deliveriesOf(short)}`, code].filter(Boolean).join(' · ');
     return { id, name, short, detail, onPress: () => open(`Short of ${name}`, { shortProductId: id }) };
 }
 

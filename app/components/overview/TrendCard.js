@@ -9,6 +9,8 @@ import { Badge, BayText } from '../common/index.js';
 import { formatSpan, shareComplete } from './periodWords.js';
 import { SERIES, TrendChart } from './TrendChart.js';
 
+const TITLES = { day: 'Daily trend', week: 'Weekly trend', month: 'Monthly trend' };
+
 function changeOf(overview) {
     const before = shareComplete(overview.earlier);
     const rise = shareComplete(overview) - before;
@@ -43,7 +45,7 @@ export function TrendCard({ overview, open }) {
         <Card style={styles.card}>
             <View style={styles.top}>
                 <BayText variant="subheading" role="heading" aria-level={2} style={styles.title}>
-                    By {overview.step}
+                    {TITLES[overview.step]}
                 </BayText>
                 {[...SERIES].reverse().map(({ label, tone }) => (
                     <View key={label} style={styles.key}>

@@ -11,8 +11,8 @@ export function periodName(period) {
 export function formatSpan({ firstDay, lastDay }) {
     const [first, last] = [dayjs(firstDay), dayjs(lastDay)];
     if (firstDay === lastDay) return first.format('ddd D MMM YYYY');
-    if (!first.isSame(last, 'month'))
-        return `${first.isSame(last, 'year') ? first.format('D MMM') : formatDay(first)} – ${formatDay(last)}`;
+    if (last.diff(first, 'month') > 3) return `${first.format('MMM YYYY')} – ${last.format('MMM YYYY')}`;
+    if (!first.isSame(last, 'month')) return `${first.format('D MMM')} – ${formatDay(last)}`;
     const isWhole = first.date() === 1 && last.date() === last.daysInMonth();
     return isWhole ? first.format('MMMM YYYY') : `${first.date()} – ${formatDay(last)}`;
 }

@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto';
+import { withBarcode } from '@tallybay/rules';
+import { findProducts, saveProducts } from '../catalogue/products.js';
+import { ensureSupplier } from '../catalogue/suppliers.js';
+import { transact } from '../database/transact.js';
+import { planList } from './productList/index.js';
+
+const idsOf = (records) => records.map(({ id }) => id);
+
+/** Staff go on working during an import, so each slice is laid over what is stored by then. */
+const STORE = {
+    async suppliers({ books, supplierIds }, suppliers) {
+        for (const supplier of suppliers)
+            supplierIds.set(supplier.id, (await ensureSupplier(books, supplier)).id);
+    },
+
+    async products({ books, supplierIds }, changes) {
+        const stored = await findProducts(books, { ids: idsOf(changes) });
+        const products = changes.map(({ barcodes, supplierId, ...fields }) =>
+            barcodes.reduce(withBarcode, {
+                barcodes: [],
+                ...stored.get(fields.id),
+                ...fields,
+                supplierId: supplierIds.get(supplierId) ?? supplierId,
+            }),
+        );
+        await saveProducts(books, products);
+    },
+
+    async boxLinks({ books, now }, planned) {
+        const table = books.table('BoxLink');
+        const links = planned.map((link) => ({ ...link, id: randomUUID(), createdAt: now }));
+        const replaced = await table.update(
+            { removed: true },
+            { boxKey: links.map(({ boxKey }) => boxKey), removed: false },
+        );
+        await table.bulkCreate(links);
+        books.changes.catalogue('boxLinks', idsOf([...replaced, ...links]));
+    },
+};
+
+const noteProgress = (books, id, status, progress) =>
+    books.sql(
+        `UPDATE product_imports SET status = $status, progress = $progress,
+            file = CASE WHEN $status = 'importing' THEN file END
+        WHERE business_id = $businessId AND id = $id`,
+        { id, status, progress },
+    );
+
+/** The job that stores a confirmed list. After a crash it plans afresh, and finds only what is left to do. */
+export async function importProducts(services, { businessId, id }, { isLastAttempt }) {
+    const inBooks = (step) => transact(services, (work) => step(work.booksOf(businessId), work.now));
+    const held = await inBooks((books) =>
+        books.table('ProductImport').findOne({ id, status: 'importing' }, { raw: true }),
+    );
+    if (!held) return;
+
+    try {
+        const { slices } = await planList(services, businessId, { file: held.file, wantsSlices: true });
+        const supplierIds = new Map();
+        for (const [place, slice] of slices.entries()) {
+            await inBooks(async (books, now) => {
+                const { kind, records } = JSON.parse(slice);
+                await books.business({ lock: true });
+                await STORE[kind]({ books, now, supplierIds }, records);
+                await noteProgress(books, id, 'importing', (place + 1) / slices.length);
+            });
+        }
+        await inBooks((books) => noteProgress(books, id, 'done', 1));
+    } catch (error) {
+        if (isLastAttempt) await inBooks((books) => noteProgress(books, id, 'failed', 0));
+        throw error;
+    }
+}
+
+/** The job that clears an import away a day after its upload. */
+export const dropImport = (services, { businessId, id }) =>
+    transact(services, async ({ booksOf }) => {
+        await booksOf(businessId).table('ProductImport').destroy({ id });
+    });
