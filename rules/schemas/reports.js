@@ -33,8 +33,9 @@ const ROLLING = Object.keys(ROLLING_PERIODS);
 
 export const periodSchema = z.object({
     period: z
-        .union(
-            [z.enum(ROLLING), z.string().regex(/^2\d{3}(-(0[1-9]|1[0-2]))?$/, { abort: true })],
+        .string()
+        .refine(
+            (period) => ROLLING.includes(period) || /^2\d{3}(-(0[1-9]|1[0-2]))?$/.test(period),
             `A period is ${ROLLING.join(', ')}, a month such as 2026-12 or a year`,
         )
         .default('30-days'),

@@ -7,7 +7,7 @@ import { randomUUID } from 'node:crypto';
  */
 export function apiClient(url, token) {
     async function call(method, path, body, headers) {
-        const isJson = body !== undefined && !(body instanceof FormData);
+        const isJson = body !== undefined && !(body instanceof FormData || body instanceof Blob);
         const response = await fetch(url + path, {
             method,
             body: isJson ? JSON.stringify(body) : body,

@@ -18,6 +18,8 @@ const MOST_NEW_SUPPLIERS = 2000;
 
 const shareABarcode = (product, { barcodes }) => barcodes.some((barcode) => hasBarcode(product, barcode));
 
+const sameName = (a, b) => foldText(a.description) === foldText(b.description);
+
 const keysOf = (supplierId, { code, barcodes }) => ({
     code: code && `code ${supplierId} ${foldText(code)}`,
     barcodes: barcodes.map((barcode) => `bar ${supplierId} ${barcodeKey(barcode)}`),
@@ -31,6 +33,7 @@ export class Plan {
     #supplierIds;
     #idsByKey = new Map();
     #boxSizes = new Map();
+    #boxesSeen = new Set();
 
     newSuppliers = [];
     /** New and changed products by id. */
@@ -70,13 +73,13 @@ export class Plan {
     #productOf(row, supplierId) {
         const keys = keysOf(supplierId, row);
         const sameCode = this.#at(keys.code);
-        const sameBarcode = keys.barcodes.flatMap(this.#at);
+        const sameBarcode = keys.barcodes.flatMap(this.#at).filter(({ code }) => !code || !row.code);
         return (
-            sameCode.find(({ description }) => foldText(description) === foldText(row.description)) ??
+            sameCode.find((product) => sameName(product, row)) ??
             sameCode.find((product) => shareABarcode(product, row)) ??
             sameCode.find(({ description }) => shareAWord(description, row.description)) ??
-            sameBarcode.find(({ code }) => !code) ??
-            (row.code ? undefined : sameBarcode[0])
+            sameBarcode.find((product) => row.barcodes.every((barcode) => hasBarcode(product, barcode))) ??
+            sameBarcode[0]
         );
     }
 
@@ -94,7 +97,7 @@ export class Plan {
         if (supplierKey && !this.#supplierIds.has(supplierKey))
             this.#addSupplier(supplierKey, { id: supplierId, name: row.supplier });
         // A product that came from an invoice keeps the wording by which the next invoice finds it.
-        const description = known.isListed && row.code ? row.description : known.description;
+        const { description } = known.isListed && row.code && !sameName(known, row) ? row : known;
         const code = known.code || row.code;
         const isReworded = description !== known.description || code !== known.code;
         const product = row.barcodes.reduce(
@@ -104,7 +107,7 @@ export class Plan {
         this.#keep(product);
 
         const sizes = this.#boxSizes.get(product.id) ?? new Set();
-        this.#boxSizes.set(product.id, row.pieces && (row.code || !code) ? sizes.add(row.pieces) : sizes);
+        this.#boxSizes.set(product.id, row.pieces && row.code ? sizes.add(row.pieces) : sizes);
         if (row.boxBarcode) this.#link(row, product);
     }
 
@@ -118,11 +121,13 @@ export class Plan {
 
     #link({ row, boxBarcode, pieces }, product) {
         const boxKey = barcodeKey(boxBarcode);
+        if (this.#boxesSeen.has(boxKey)) return;
+        this.#boxesSeen.add(boxKey);
         const link = this.#storedLinks.get(boxKey);
         const linked = link && this.#product(link.productId);
         const isSame =
             link?.piecesPerBox === pieces && (linked === product || shareABarcode(linked, product));
-        if (isSame || this.boxLinks.has(boxKey)) return;
+        if (isSame) return;
         const replaces = link && {
             row,
             name: product.description,

@@ -42,7 +42,7 @@ function readBarcodes(cell) {
 
 function readPieces(cell, boxBarcode) {
     const text = valueOf(cell);
-    const [, number, unit] = /^[x×]? ?([\d.,]+) ?(\D*)$/i.exec(text) ?? [];
+    const [, number, unit] = /^[x×]? ?([\d.,]+) ?(\D*)$/i.exec(text.replace(/ (?=\d{3})/, '')) ?? [];
     const digits = number?.replace(ZERO_DECIMALS, '');
     const pieces = /^\d+$/.test(digits) && (!unit || recogniseUnit(unit) === 'pcs') ? Number(digits) : NaN;
     if (!boxBarcode && (!text || pieces <= 1)) return null;
