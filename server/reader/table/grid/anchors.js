@@ -1,3 +1,4 @@
+import { isDate } from '../items/codes.js';
 import { chargeNamed } from '../items/notGoods.js';
 import { countOf, shareOf } from '../lists.js';
 import { openingOf } from '../page/rows.js';
@@ -40,12 +41,14 @@ function isItem(entry, layout, isOpen) {
     if (row.isHeading) return false;
     const identified = isIdentified(entry, layout);
     const isAside = !identified && (row.sumKind || openingOf(row.tokens) === 'note');
+    const isLot =
+        layout.isNamedInRow && !wordsOf(row.tokens).length && row.tokens.some(({ text }) => isDate(text));
     const isNamed = identified || lettersIn(row.tokens) > 2;
     if (provenCount(numbers, layout)) {
         const isSum = row.sumKind && !identified && wordsOf(row.tokens).length <= MOST_WORDS_IN_A_SUM_LABEL;
         return !isSum && (isOpen || isNamed || !(layout.isNamedInRow || layout.hasIdentifiers));
     }
-    if (isAside) return false;
+    if (isAside || isLot) return false;
 
     const fill = shareOf(usual, (column) =>
         column.holdsFigures && column !== layout.code ? numbers.has(column) : cells.get(column).length,
@@ -78,10 +81,7 @@ function isItem(entry, layout, isOpen) {
             (!layout.position && isFlush(entry, layout) && (identified || !layout.hasIdentifiers))
         );
     }
-    const hasText = hasMoney
-        ? isNamed
-        : row.tokens.some((token) => token.kind === 'word' || /\p{L}{3}/u.test(token.text));
-    return (fill >= LEAST_FILL || identified) && (hasText || !layout.isNamedInRow);
+    return (fill >= LEAST_FILL || identified) && (isNamed || !layout.isNamedInRow);
 }
 
 /** Whether a row with no name holds the figures that the row above it lacks, as for goods that are weighed. */

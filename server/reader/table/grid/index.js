@@ -13,7 +13,7 @@ import { provenCount, readCount } from './count.js';
 import { chooseFigureColumns, numbersOf, settleDecimals } from './figures.js';
 import { labelColumns } from './labels.js';
 import { findSeeds } from './seeds.js';
-import { nameIn, partsOf } from './text.js';
+import { isRemark, nameIn, partsOf } from './text.js';
 
 const MOST_SEEDS = 120;
 const USUAL_SHARE = 0.7;
@@ -59,7 +59,8 @@ function readEntries(rows, layout, startsOpen) {
     markItems(entries, layout, startsOpen);
     for (const entry of entries) {
         entry.name = nameIn(entry, layout);
-        entry.isNote = !entry.isItem && (entry.isCharge || isNote(entry.row.tokens));
+        entry.isNote =
+            !entry.isItem && (entry.isCharge || isNote(entry.row.tokens) || isRemark(entry.row, layout));
         entry.hasFigures =
             !entry.isItem &&
             [layout.quantity, layout.amount].some(

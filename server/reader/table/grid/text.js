@@ -5,6 +5,7 @@ import { boxAround, overlap, widthOf } from '../page/geometry.js';
 import { lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 
 const WIDEST_GAP_IN_A_NAME = 2.5;
+const LEAST_WORDS_IN_A_REMARK = 9;
 const LEAST_LETTERS_BESIDE_A_COUNT = 7;
 
 function textIn({ row, cells, isItem }, { names, code, columns }) {
@@ -20,6 +21,7 @@ function textIn({ row, cells, isItem }, { names, code, columns }) {
         if (startsName(phrase[0]) || phrase.some((token) => inColumns.includes(token))) return true;
         // A row of its own under the figures may start anywhere, unless it is the wrapped cell of another column.
         const home = homeOf(phrase[0]);
+        if (home === code && !code.isHeaded && names[0].isTight) return true;
         return (
             names[0].isEmpty &&
             lettersIn(phrase) > 2 &&
@@ -34,6 +36,15 @@ function textIn({ row, cells, isItem }, { names, code, columns }) {
     )
         .filter(isName)
         .flat();
+}
+
+/** Whether a row is a sentence that runs on across the columns of figures. */
+export function isRemark({ tokens }, { quantity }) {
+    const crosses = (phrase) => phrase[0].left < quantity?.left && phrase.at(-1).right > quantity.right;
+    return phrasesOf(tokens).some(
+        (phrase) =>
+            phrase.length >= LEAST_WORDS_IN_A_REMARK && crosses(phrase) && /[.:!]$/.test(phrase.at(-1).text),
+    );
 }
 
 /** The tokens of a row that are part of an item's name. */

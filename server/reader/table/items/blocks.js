@@ -1,7 +1,8 @@
-import { best, countOf, shareOf, takeWhile } from '../lists.js';
+import { best, countOf, shareOf, sum, takeWhile } from '../lists.js';
 
 // Distances between rows, in text heights.
 const WIDEST_PITCH = 2.3;
+const WIDEST_PITCH_IN_A_CELL = 1.8;
 const CLEARLY_WIDER = 0.15;
 
 const pitch = (a, b) => Math.abs(a.row.middle - b.row.middle) / Math.max(a.row.height, b.row.height);
@@ -53,7 +54,15 @@ function aboveWhenCentred(gaps) {
     const counts = [];
     gaps.forEach((gap, at) => {
         const { upper, between, isShared, up } = gap;
-        if (!isShared) return counts.push(up.length - up.findLastIndex((entry) => entry.isNote) - 1);
+        if (!isShared)
+            return counts.push(
+                takeWhile(
+                    up.toReversed(),
+                    (entry, back) =>
+                        !entry.isNote &&
+                        pitch(entry, up[up.length - back] ?? gap.lower) < WIDEST_PITCH_IN_A_CELL,
+                ).length,
+            );
         const upward = reach(upper, counts[at - 1] ? gaps[at - 1].between.at(-counts[at - 1]) : null);
         const rest = between.filter((entry) => reach(upper, entry) > upward + 0.4);
         return counts.push(
@@ -87,7 +96,7 @@ const ARRANGEMENTS = [
     {
         bias: -0.1,
         above: (gaps) => gaps.map(({ up }) => Math.min(up.length, 1)),
-        breaks: ({ above }) => !above.length,
+        breaks: ({ above }) => !above.length || above[0].isNote,
     },
     { bias: -0.2, above: aboveWhenCentred, breaks: isLopsided },
 ];
@@ -113,10 +122,10 @@ function merit(gaps, { counts, bias, breaks = () => false }) {
     const blocks = toBlocks(gaps, counts);
     const has = (trait) =>
         countOf(blocks, ({ item, above, below }) => [item, ...above, ...below].some((entry) => entry[trait]));
-    const cutsAtSpace = countOf(
-        gaps,
-        (gap, at) => gap.isShared && aboveBySpace(gap) === counts[at] && !gap.between.at(-1).isNote,
-    );
+    const cutsAtSpace = sum(gaps, (gap, at) => {
+        const above = gap.upper && gap.lower && !gap.between.at(-1)?.isNote ? aboveBySpace(gap) : undefined;
+        return above === counts[at] && gap.isShared ? 1 : 0;
+    });
     const stranded = countOf(gaps, ({ up, isShared }, at) => !isShared && up.at(-1 - counts[at])?.hasName);
     const startsMidSentence = countOf(
         blocks,

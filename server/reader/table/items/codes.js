@@ -11,12 +11,14 @@ const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d)$/;
 const SIZE =
     /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^\d+[.,]\d{1,2}$|^\d\/\d$/i;
 
+export const isDate = (text) => DATE.test(text);
+
 /** Whether a word could be an article code, as against a word, a size, a price or a date. */
 export const looksLikeCode = (text) =>
     text.length >= 3 &&
     /^[\p{L}\d][\p{L}\d._/+-]*$/u.test(text) &&
     (/\d/.test(text) || /^\p{Lu}+([_-]\p{Lu}+)+$/u.test(text)) &&
-    !DATE.test(text) &&
+    !isDate(text) &&
     !SIZE.test(text);
 
 export const withoutPunctuation = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '');

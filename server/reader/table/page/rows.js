@@ -57,7 +57,8 @@ function settleNumbers(rows) {
     }
 }
 
-const saysSomething = (token) => token.number || token.spelling.length > 1 || token.text === '%';
+// In a photo, a letter on a row of its own is a speck.
+const saysSomething = (token, origin) => token.number || token.spelling.length > (origin === 'ocr' ? 1 : 0);
 
 /** Some forms print "1 2 3 4" under their headings. */
 const numbersColumns = (tokens) =>
@@ -68,7 +69,10 @@ export function readRows(pages) {
     const rows = pages.flatMap((page, at) =>
         groupWords(page)
             .map((words) => tokenise(words, page.origin === 'ocr'))
-            .filter(({ tokens }) => tokens.some(saysSomething) && !numbersColumns(tokens))
+            .filter(
+                ({ tokens }) =>
+                    tokens.some((token) => saysSomething(token, page.origin)) && !numbersColumns(tokens),
+            )
             .map((row) => toRow(row, at, page.origin === 'ocr')),
     );
     settleNumbers(rows);

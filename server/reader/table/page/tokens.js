@@ -6,7 +6,7 @@ import { boxAround, widthOf } from './geometry.js';
 import { isCurrency, parseNumber } from './numbers.js';
 
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
-const WIDEST_SPACE = 1.35;
+const WIDEST_SPACE = { text: 1.35, ocr: 1.65 };
 const LEAST_DIGITS_OF_A_CODE = 7;
 const MOST_CUTS_TRIED = 4;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
@@ -112,7 +112,9 @@ export function tokenise(rowWords, isOcr) {
     const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
     const isRule = (word) => word.text.startsWith('|');
     const follows = (word, before) =>
-        Boolean(before) && !isRule(before) && word.left - before.right < WIDEST_SPACE * characterWidth;
+        Boolean(before) &&
+        !isRule(before) &&
+        word.left - before.right < WIDEST_SPACE[isOcr ? 'ocr' : 'text'] * characterWidth;
     const tokens = words.flatMap((word, at) =>
         isRule(word) ? [] : toToken(word, follows(word, words[at - 1])),
     );
