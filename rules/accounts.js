@@ -31,7 +31,7 @@ export const linkedInviteCode = (text) =>
 
 /** What the invite field keeps of typing, or of a whole invitation pasted into it. */
 export function inviteCodeIn(text) {
-    const named = /code:?\s+([A-Z\d]{4} ?[A-Z\d]{4})\b/.exec(text)?.[1];
+    const named = /code:\s+([A-Z\d]{4} ?[A-Z\d]{4})\b/.exec(text)?.[1];
     return plainInviteCode(linkedInviteCode(text) ?? named ?? text)
         .replace(/[^A-Z\d]/g, '')
         .slice(0, INVITE_CODE.length);

@@ -19,8 +19,17 @@ const NO_TAX_NUMBERS = new Set(['BA', 'BO', 'CU', 'HK', 'MU', 'MY']);
 const formatsOf = (country) =>
     PREFIXED[country] ?? (NO_TAX_NUMBERS.has(country) ? [] : Object.values(stdnum[country] ?? {}));
 
+function passes(format, number) {
+    try {
+        return format.validate(number).isValid;
+    } catch {
+        // Some of the library's checks throw on text that is far from their format.
+        return false;
+    }
+}
+
 const fits = (country, ...spellings) =>
-    formatsOf(country).some((format) => spellings.some((spelling) => format.validate(spelling).isValid));
+    formatsOf(country).some((format) => spellings.some((spelling) => passes(format, spelling)));
 
 /**
  * A VAT number as it is stored. Where the library knows the `country`, or the one that the prefix names,
