@@ -1,8 +1,10 @@
 import { expect } from '@playwright/test';
 
+const ENTER = { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 };
+
 /** Runs in the page, and notes the name of each sound that the app starts. */
 function noteSounds() {
-    const { play } = HTMLAudioElement.prototype;
+    const { play } = HTMLMediaElement.prototype;
     globalThis.sounds = [];
     HTMLAudioElement.prototype.play = function noted() {
         globalThis.sounds.push(/sounds\/(\w+)/.exec(this.src)[1]);
@@ -13,11 +15,14 @@ function noteSounds() {
 /** Opens a receipt's Scan screen from the Receipts list, and gives the means to work it. */
 export async function openCheckIn(page, { invoiceNumber }) {
     const handheld = page.getByLabel('Handheld scanner');
-    await page
-        .evaluate(() => globalThis.sounds?.splice(0))
-        .then((noted) => noted ?? page.evaluate(noteSounds));
+    await page.evaluate(noteSounds);
     await page.getByRole('button', { name: `${invoiceNumber},` }).click();
     await expect(handheld).toBeFocused();
+    const browser = await page.context().newCDPSession(page);
+    function press(character) {
+        const key = character === '\n' ? ENTER : { key: character, text: character };
+        return ['keyDown', 'keyUp'].map((type) => browser.send('Input.dispatchKeyEvent', { type, ...key }));
+    }
     return {
         page,
         handheld,
@@ -26,8 +31,8 @@ export async function openCheckIn(page, { invoiceNumber }) {
         rows: page.getByRole('button', { name: /, (To count|Partial|Correct|Over|Extra)$/ }),
         row: (description) => page.getByRole('button', { name: `${description}, ` }),
         tap: (name) => page.getByRole('button', { name }).click(),
-        /** Types as a handheld does, into whatever has the focus. */
-        scan: (code, ending = '\n') => page.keyboard.type(code + ending),
+        /** Types as a handheld does: into whatever has the focus, and without waiting for the app. */
+        scan: (code, ending = '\n') => Promise.all([...(code + ending)].flatMap(press)),
         sounds: () => page.evaluate(() => globalThis.sounds),
     };
 }
