@@ -85,10 +85,23 @@ export function multiplies(tokens, { plainly = false } = {}) {
             for (let first = second - 1; first >= 0; first -= 1) {
                 const [a, b] = [numbers[first], numbers[second]];
                 const [count, price] = a.decimals > b.decimals && Number.isInteger(b.value) ? [b, a] : [a, b];
+                // A whole number beside the count may be the size of its pack.
+                const packs = plainly
+                    ? []
+                    : [first - 1, first + 1, second + 1]
+                          .filter(
+                              (at) =>
+                                  at !== second &&
+                                  at < last &&
+                                  numbers[at]?.decimals === 0 &&
+                                  Math.abs(at - numbers.indexOf(count)) === 1 &&
+                                  price.decimals,
+                          )
+                          .map((at) => numbers[at].value);
                 if (
                     !a.percent &&
                     !b.percent &&
-                    shares.some((share) => isProduct(count.value * share, price, amount))
+                    [...shares, ...packs].some((share) => isProduct(count.value * share, price, amount))
                 ) {
                     return [figures[first], figures[second], figures[last]];
                 }

@@ -62,7 +62,8 @@ const CHECKS = [
         doubt: () => 'The quantity is not a whole number, so it is taken as kg.',
     },
     {
-        applies: (item) => item.badBarcode && item.row.isOcr,
+        applies: (item, table) =>
+            item.row.isOcr && (item.badBarcode || (!item.barcode && table.isMostlyBarcoded)),
         confidence: 0.6,
         doubt: (item) =>
             item.barcode ? 'One digit of the barcode was unclear.' : 'The barcode could not be read.',
@@ -73,7 +74,7 @@ const CHECKS = [
         doubt: () => 'The code was hard to read.',
     },
     {
-        applies: (item, table) => !item.code && !item.barcode && table.isMostlyCoded,
+        applies: (item, table) => !item.code && (!item.barcode || item.row.isOcr) && table.isMostlyCoded,
         confidence: 0.7,
         doubt: () => 'No code was found, though other lines have one.',
     },

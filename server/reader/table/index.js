@@ -77,6 +77,7 @@ export function readTable(pages) {
                 (item) => item.evidence === 'proven',
             ) > 0.5;
         table.hasProof = table.items.some((item) => item.evidence === 'proven');
+        table.isMostlyBarcoded = shareOf(table.items, (item) => item.barcode) > 0.6;
         table.isMostlyCoded = shareOf(table.items, (item) => item.code) > 0.6;
     }
     const read = items.map((item) => ({

@@ -3,8 +3,10 @@ import { readIdentities } from './items/identity.js';
 import { countMaking, findTimes, isFigure, isMoney, isTimesSign } from './items/times.js';
 import { shareOf, takeWhile } from './lists.js';
 
+import { signed } from './page/numbers.js';
 import { openingOf } from './page/rows.js';
 import { lettersIn } from './page/tokens.js';
+import { beforeUnnamedTotal } from './totals.js';
 import { measureOf } from './vocabulary/measures.js';
 
 const MOST_FLAG_CHARACTERS = 2;
@@ -110,18 +112,18 @@ export function readRoll(rows) {
     );
     const items = blocks.map(({ item, own }, at) => {
         const { count, unit, evidence } = readCount(item, [entries[item.at - 1], entries[item.at + 1]]);
-        const { negative, value } = item.amount.number;
+
         return {
             ...identities[at],
-            quantity: count.negative ? -count.value : count.value,
+            quantity: signed(count),
             count,
             unit,
             measure: unit && measureOf(unit),
             evidence,
-            amount: negative ? -value : value,
+            amount: signed(item.amount.number),
             row: item.row,
             rows: own.map((entry) => entry.row),
         };
     });
-    return { items, extras: [], isRoll: true };
+    return { items: beforeUnnamedTotal(items), extras: [], isRoll: true };
 }

@@ -1,6 +1,7 @@
-import { sum } from './lists.js';
+import { sum, takeWhile } from './lists.js';
 
 const MOST_PARTS_TRIED = 40;
+const MOST_SLIPS_TRIED = 5;
 const MOST_TAX_RATE = 28;
 
 const toCents = (value) => Math.round(Math.abs(value) * 100);
@@ -23,9 +24,14 @@ function figuresOutside(items, rows) {
 export function checkTotal({ items, extras }, rows) {
     const priced = items.filter((item) => item.amount);
     if (!priced.length) return 'unknown';
+    const slips = priced
+        .filter((item) => item.mendedAmount)
+        .slice(0, MOST_SLIPS_TRIED)
+        .map((item) => item.mendedAmount - item.amount);
     const amountOf = (some) => sum(some, (item) => item.amount ?? 0);
     const sums = [priced, [...priced, ...extras], priced.filter((item) => item.amount > 0 && !item.isReturn)]
         .map(amountOf)
+        .flatMap((total) => slips.reduce((all, slip) => [...all, ...all.map((one) => one + slip)], [total]))
         .map(toCents);
     const figures = figuresOutside(items, rows);
     const printed = figures.filter(
@@ -48,4 +54,14 @@ export function checkTotal({ items, extras }, rows) {
     )
         return 'agrees';
     return printed.some(({ row }) => row.sumKind) ? 'differs' : 'unknown';
+}
+
+/** The items before a row that has no quantity and only sums them up, whatever it calls itself. */
+export function beforeUnnamedTotal(items) {
+    let cents = 0;
+    return takeWhile(items, ({ evidence, amount = 0 }, at) => {
+        const isTotal = at > 1 && evidence === 'assumed' && cents > 0 && toCents(amount) === cents;
+        cents += Math.round(amount * 100);
+        return !isTotal;
+    });
 }

@@ -3,7 +3,7 @@ import { chargeNamed } from '../items/notGoods.js';
 import { countOf, shareOf } from '../lists.js';
 import { openingOf } from '../page/rows.js';
 import { lettersIn, textOf } from '../page/tokens.js';
-import { countsIn, provenCount } from './count.js';
+import { countsIn, provenCount } from './proof.js';
 
 // The share of the usual columns that a row must fill: within the table, and after something has ended it.
 const LEAST_FILL = 0.55;
@@ -42,7 +42,10 @@ function isItem(entry, layout, isOpen) {
     const identified = isIdentified(entry, layout);
     const isAside = !identified && (row.sumKind || openingOf(row.tokens) === 'note');
     const isLot =
-        layout.isNamedInRow && !wordsOf(row.tokens).length && row.tokens.some(({ text }) => isDate(text));
+        !identified &&
+        !numbers.has(amount) &&
+        !wordsOf(row.tokens).length &&
+        row.tokens.some(({ text }) => isDate(text));
     const isNamed = identified || lettersIn(row.tokens) > 2;
     if (provenCount(numbers, layout)) {
         const isSum = row.sumKind && !identified && wordsOf(row.tokens).length <= MOST_WORDS_IN_A_SUM_LABEL;

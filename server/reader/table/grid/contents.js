@@ -35,14 +35,10 @@ const filledCells = (column, seeds) =>
         .filter((cell) => cell.length);
 
 function countsUp(cells, { isHeaded }) {
-    const values = cells.map(([token]) =>
-        /^\d{1,6}[.)]?$/.test(token.text) ? parseInt(token.text, 10) : NaN,
-    );
-    const rises = (step) => shareOf(values.slice(1), (value, at) => value - values[at] === step) >= 0.7;
-    if (values.length < 3)
-        return (
-            isHeaded && POSITION_STEPS.some((step) => values.every((value, at) => value === step * (at + 1)))
-        );
+    const values = cells.map(([token]) => (/^\d{1,6}\D?$/.test(token.text) ? parseInt(token.text, 10) : NaN));
+    const rises = (step) =>
+        shareOf(values.slice(1), (value, at) => [step, 2 * step].includes(value - values[at])) >= 0.7;
+    if (values.length < 3) return isHeaded && values.every((value) => value < 100);
     return POSITION_STEPS.some((step) => rises(step) && values[0] < 100 * step && values[0] < 1000);
 }
 
@@ -61,8 +57,10 @@ function settledRole(column, cells, isFirst) {
         !holdsWords
     )
         return 'barcode';
-    const mayBePosition = role ? ['item', 'number', 'code'].includes(role) : isFirst;
-    if (mayBePosition && holdsFigures && countsUp(cells, column)) return 'position';
+    const mayBePosition = role
+        ? column.meanings.every((meaning) => ['item', 'number'].includes(meaning))
+        : isFirst;
+    if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
     if (holdsUnits && !holdsFigures) return 'unit';
     if (role === 'unit' && holdsFigures)
         return cells.some(([{ number }]) => number?.money || (number?.decimals === 2 && number.value % 1))

@@ -1,8 +1,8 @@
-import { explainAmount } from '../arithmetic.js';
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
 import { figureIn } from './contents.js';
+import { explainRow } from './proof.js';
 
 const MOST_ROWS_TRIED = 16;
 const MOST_COLUMNS_TRIED = 14;
@@ -25,7 +25,7 @@ const HEADING_SUPPORT = {
         weight: 0.6,
         undefined: 0,
         number: 0,
-        pack: -0.5,
+        pack: -1.5,
         item: -0.5,
         amount: -2.5,
         position: -2.5,
@@ -34,8 +34,6 @@ const HEADING_SUPPORT = {
     price: { price: 1, undefined: 0, amount: -0.3, pieces: -1, tax: -1.5, weight: -1.5, quantity: -3 },
     amount: { amount: 1, undefined: 0, price: -0.3, tax: -1.2, discount: -1.5 },
 };
-const ADJUSTER_ROLES = ['discount', 'tax', 'amount', 'price', undefined];
-const PACK_ROLES = ['pack', 'pieces', 'cases', 'quantity', 'weight', undefined];
 
 /**
  * Notes how many `decimals` a number such as "3.180" has in each column, where the column's other cells tell:
@@ -72,22 +70,6 @@ export function numbersOf(cells, isOcr) {
         numbers.set(column, { ...number, token, column, role: column.role });
     }
     return numbers;
-}
-
-/** Explains a row's amount with `count` as its quantity; see `explainAmount`. */
-export function explainRow(numbers, count, { price, amount }) {
-    if (!numbers.has(price) || !numbers.has(amount)) return null;
-    const others = [...numbers.values()].filter(
-        ({ column }) => ![count.column, price, amount].includes(column),
-    );
-    const helpers = {
-        adjusters: others.filter(({ role }) => ADJUSTER_ROLES.includes(role)),
-        packs: others.filter(
-            ({ role, percent, value }) =>
-                PACK_ROLES.includes(role) && !percent && (role || Number.isInteger(value)),
-        ),
-    };
-    return explainAmount(count.value, numbers.get(price), numbers.get(amount), helpers);
 }
 
 function proofOf(rows, figures) {

@@ -3,15 +3,16 @@ import { holdsCode, isNaming } from '../items/codes.js';
 import { findBlocks } from '../items/blocks.js';
 import { readIdentities } from '../items/identity.js';
 import { countMaking, findTimes } from '../items/times.js';
-import { sample, shareOf } from '../lists.js';
+import { countOf, sample, shareOf } from '../lists.js';
 import { isNote } from '../page/rows.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 import { isIdentified, markItems } from './anchors.js';
 import { cellsOf, findColumns } from './columns.js';
 import { chooseNameColumns, settleRoles } from './contents.js';
-import { provenCount, readCount } from './count.js';
+import { readCount } from './count.js';
 import { chooseFigureColumns, numbersOf, settleDecimals } from './figures.js';
 import { labelColumns } from './labels.js';
+import { provenCount } from './proof.js';
 import { findSeeds } from './seeds.js';
 import { isRemark, nameIn, partsOf } from './text.js';
 
@@ -45,9 +46,23 @@ function learnLayout(section) {
             usual.includes(column),
         ),
         isNamedInRow: shareOf(seeds, (row) => lettersIn(row.tokens) > 2) >= USUAL_SHARE,
-        isWeighed: numbers.some((row) => row.get(figures.quantity)?.value % 1 > 0),
+        countDecimals: Math.max(
+            0,
+            ...numbers
+                .map((row) => row.get(figures.quantity))
+                .filter((count) => count?.value % 1)
+                .map((count) => count.decimals),
+        ),
         isProven: forms.length >= numbers.length / 2,
-        forms: new Set(['plain', ...forms.filter((form) => form !== 'twiceAdjusted')]),
+        forms: new Set([
+            'plain',
+            ...forms.filter(
+                (form) =>
+                    form !== 'twiceAdjusted' &&
+                    (form !== 'based' ||
+                        countOf(forms, (other) => other === form) >= Math.min(2, numbers.length)),
+            ),
+        ]),
     };
 }
 

@@ -52,6 +52,8 @@ export function parseNumber(text) {
     };
 }
 
+export const signed = ({ negative, value }) => (negative ? -value : value) + 0;
+
 export const isCurrency = (text) => CURRENCY_ALONE.test(text);
 
 /** The same number under its other reading. */

@@ -17,6 +17,7 @@ export function openingOf(tokens) {
         const meaning = ROW_WORDS.meaningOf(spellings.slice(0, length).join(''));
         if (meaning) return meaning;
     }
+    return tokens[0]?.confidence < 1 ? ROW_WORDS.misread(spellings[0] ?? '') : undefined;
 }
 
 /** Whether a line says something about an item (its lot, a date, a reference) without being part of its name. */

@@ -9,6 +9,7 @@ import { isCurrency, parseNumber } from './numbers.js';
 const WIDEST_SPACE = { text: 1.35, ocr: 1.65 };
 const LEAST_DIGITS_OF_A_CODE = 7;
 const MOST_CUTS_TRIED = 4;
+const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]$|^[✓✔√'‘`](?=[\d.,]+$)/;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
 const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\|+|[^\s|]+/g;
 
@@ -108,7 +109,9 @@ function cutWord(word) {
  * `number` if it reads as one, and is `tight` if no more than a space parts it from the token before.
  */
 export function tokenise(rowWords, isOcr) {
-    const words = rowWords.flatMap(cutWord);
+    const words = rowWords
+        .flatMap(cutWord)
+        .map((word) => (isOcr ? { ...word, text: word.text.replace(PEN_TICK, '') } : word));
     const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
     const isRule = (word) => word.text.startsWith('|');
     const follows = (word, before) =>

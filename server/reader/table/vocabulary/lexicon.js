@@ -48,9 +48,17 @@ export class Lexicon {
         if (spelling.length > MOST_LETTERS) return [];
         const parts = this.#split(spelling);
         if (parts) return parts;
-        const slips = spelling.length < LEAST_LETTERS_FOR_A_SLIP ? [] : withOneLetterLess(spelling);
-        const known = [`${spelling}.`, spelling, ...slips].find((variant) => this.#near.has(variant));
-        return known ? [this.#near.get(known)] : [];
+        const meaning = this.#near.get(`${spelling}.`) ?? this.misread(spelling);
+        return meaning ? [meaning] : [];
+    }
+
+    /** The meaning of a longer word in which one letter is wrong, missing or added. */
+    misread(spelling) {
+        if (spelling.length < LEAST_LETTERS_FOR_A_SLIP - 1 || spelling.length > MOST_LETTERS)
+            return undefined;
+        return [spelling, ...withOneLetterLess(spelling)]
+            .map((variant) => this.#near.get(variant))
+            .find(Boolean);
     }
 
     #split(spelling) {
