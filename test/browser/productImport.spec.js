@@ -1,0 +1,58 @@
+import { makeInvoice } from '../fixtures/invoices/index.js';
+import { ean } from '../fixtures/receipts.js';
+import { expect, expectAccessible, test } from './support/index.js';
+import { withMoves } from './support/managing.js';
+
+const LIST = `Stock list;;;;;
+
+CODE;DESCRIPTION;BARCODE;SUPPLIER;BOX BARCODE;PIECES
+CF-10;Crème fraîche 200 g;${ean(1)};Northern Dairy;${ean(90)};12
+TH-20;Thyme honey 450 g;${ean(2)};;;
+GT-30;Green tea;5.2E+12;;;
+`;
+
+test('after an import, the first delivery already scans', async ({ openPhone, manager }) => {
+    const { page, button, tap, tab, text } = withMoves(await openPhone({ as: manager }));
+    async function choose(label, name, mimeType, buffer) {
+        const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(label)]);
+        await chooser.setFiles({ name, mimeType, buffer });
+    }
+    const chooseList = (encoding) =>
+        choose('Choose a CSV file', 'stock.csv', 'text/csv', Buffer.from(LIST, encoding));
+
+    await tab('Box links');
+    await expect(text('No box links yet')).toBeVisible();
+    await tap('Import a product list');
+    await expectAccessible(page);
+    await chooseList('latin1');
+    await expect(page.getByRole('alert')).toContainText('Line 4 of this file is not UTF-8 text');
+    await chooseList('utf8');
+    await expect(text('Importing brings 2 new products, 1 box link and 1 new supplier.')).toBeVisible();
+    await expect(text('Row 6 · Green tea')).toBeVisible();
+    await expect(text(/shortened the barcode to “5.2E\+12”/)).toBeVisible();
+    await expectAccessible(page);
+    expect((await manager.get('/products')).products).toEqual([]);
+
+    await tap('Import');
+    await tap('Done');
+    await expect(button(/^Crème fraîche .* 12 per box$/)).toBeVisible();
+    await tap('Import a product list');
+    await chooseList('utf8');
+    await expect(text('Nothing to import')).toBeVisible();
+    await tap('Back');
+
+    const { pdf } = await makeInvoice({
+        seed: 8,
+        lines: [
+            { code: 'CF-10', barcode: null, description: 'CREME FRAICHE 200GR', quantity: 12 },
+            { code: 'TH-20', barcode: null, description: 'Honey, thyme', quantity: 2 },
+        ],
+    });
+    await tab('New receipt');
+    await choose(/Upload PDF/, 'invoice.pdf', 'application/pdf', pdf);
+    await tap('Start receiving');
+    await expect(page.getByLabel('Handheld scanner')).toBeFocused();
+    await page.keyboard.type(`${ean(90)}\n${ean(2)}\n`);
+    await expect(button('CREME FRAICHE 200GR, 12 of 12 pcs, Correct')).toBeVisible();
+    await expect(button('Honey, thyme, 1 of 2 pcs, Partial')).toBeVisible();
+});
