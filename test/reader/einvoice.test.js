@@ -88,6 +88,23 @@ test('subtotals and a bundle’s listed parts are not lines', () => {
     ]);
 });
 
+test('a code or barcode that stands only in the name is found', () => {
+    const names = [
+        '[TEA_12] Green tea',
+        '*55102* Jam',
+        'Rye, Art.-Nr. 4711, EAN: 2000000000015',
+        '(Organic) Figs 500g',
+    ];
+    const { lines } = read(ubl(names.map((name) => ({ name, quantity: 1 })))).table;
+    assert.deepEqual(summary(lines, 'code'), [
+        ['Green tea', 'TEA_12'],
+        ['Jam', '55102'],
+        [names[2], '4711'],
+        [names[3], ''],
+    ]);
+    assert.equal(lines[2].barcode, '2000000000015');
+});
+
 test('a stated pack size stands beside the cases billed', () => {
     const [{ quantity, unit, packSize }] = read(ubl([{ ...TEA, unit: 'XBX', packSize: 24 }])).table.lines;
     assert.deepEqual([quantity, unit, packSize], [12, 'case', 24]);

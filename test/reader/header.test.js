@@ -46,6 +46,11 @@ test('a VAT number from OCR counts only if its check digit holds', () => {
     assert.equal(vatOf('999128450'), null);
 });
 
+test('a label that OCR got one letter wrong still counts', () => {
+    const page = { ...typedPage('Ref: 7100\nlnvoice Numbr: 5521'), origin: 'ocr' };
+    assert.equal(readHeader([page]).invoiceNumber, '5521');
+});
+
 test('the order of day and month comes from the other dates, then from the address', () => {
     const dateBeside = (more) => headerOf(`Invoice date: 03/04/2026\n${more}`).invoiceDate;
     assert.equal(dateBeside(''), '2026-04-03');

@@ -2,6 +2,7 @@ import { isGtin, tidyText } from '@tallybay/rules';
 import { statedLine } from '../statedLine.js';
 import { reasonToLeaveOut } from '../table/index.js';
 import { isPackSize } from '../table/items/packSize.js';
+import { namingIn } from './naming.js';
 
 // UN/ECE codes of units that cannot be counted at the door, in words for the doubt that says so.
 const UNIT_WORDS = new Map(
@@ -28,15 +29,16 @@ function rowOf(element, paths) {
     const quantity = element.first(...paths.quantity);
     const isStated = Boolean(quantity?.value) && Number.isFinite(Number(quantity.value));
     const amount = Number(text('amount'));
-    const standardIds = paths.standardId.flatMap((path) => element.all(path)).map(({ value }) => value);
+    const texts = (field) => paths[field].flatMap((path) => element.all(path)).map(({ value }) => value);
+    const naming = namingIn(texts('description'));
     const packSize = Number(text('packSize'));
     return {
         id: text('id'),
         parentId: text('parentId'),
         role: text('role'),
-        code: text('code'),
-        barcode: standardIds.find(isGtin),
-        description: tidyText(text('description') ?? text('code') ?? standardIds[0]) || 'Unnamed item',
+        code: text('code') ?? naming.code,
+        barcode: texts('standardId').find(isGtin) ?? naming.barcode,
+        description: tidyText(naming.description ?? text('code') ?? text('standardId')) || 'Unnamed item',
         quantity: isStated ? Number(quantity.value) : 1,
         doubt: !isStated && 'The invoice states no quantity, so 1 is assumed.',
         unit: UNIT_WORDS.get(quantity?.attributes.unitCode) ?? quantity?.attributes.unitCode,

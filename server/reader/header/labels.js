@@ -1,4 +1,5 @@
 import { LANGUAGES, NUMBER_SIGNS, POINT_OF_SALE } from './languages.js';
+import { mendSlip } from './slips.js';
 import { spelling, spellings } from './spelling.js';
 
 const MOST_TOKENS = 8;
@@ -61,10 +62,10 @@ export const opensCode = ({ key, end }, text) =>
     key.length <= 4 && LABELS.get(key)?.field === 'title' && /^[\p{Lu}/_-]{0,12}\d/u.test(text.slice(end));
 
 /** The labels in a text, the longest at each place: `{field, of, start, end}`. */
-export function findLabels(text) {
+export function findLabels(text, isOcr = false) {
     // "º" counts as a letter, but it ends a word: "NºFACTURA".
     const tokens = [...text.matchAll(/(?:(?!º)[\p{L}\p{M}])+º?|[#№º]|\d+/gu)].map((match) => ({
-        key: spelling(match[0]),
+        key: isOcr ? mendSlip(spelling(match[0])) : spelling(match[0]),
         start: match.index,
         end: match.index + match[0].length,
     }));

@@ -113,7 +113,7 @@ export const LANGUAGES = {
         yours: 'su',
         vat: 'cif, nif, cif nif, nif cif, nif iva, dni cif, cuit, ruc, rut, rfc, nit, rif',
         seller: 'proveedor, emisor, remitente',
-        buyer: 'cliente, comprador, receptor, destinatario, facturar a, facturado a, enviar a, entregar a, entregado a, dirección de entrega, dirección entrega, dirección de envío, dirección de facturación, dirección fiscal, señores, señor es, sres, adquiriente',
+        buyer: 'cliente, comprador, receptor, destinatario, facturar a, facturado a, enviar a, entregar a, entregar en, entregado a, dirección de entrega, dirección entrega, dirección de envío, dirección de facturación, dirección fiscal, señores, señor es, sres, adquiriente',
         thirdParty: 'transportista, banco',
         details: 'datos',
         name: 'nombre, razón social',
@@ -184,7 +184,8 @@ export const LANGUAGES = {
         name: 'naam, bedrijfsnaam',
     },
     pl: {
-        invoice: 'faktura, faktury, faktura vat, faktury vat, faktura sprzedaży, faktura pro forma, rachunek',
+        invoice:
+            'faktura, faktury, faktura vat, faktury vat, faktura sprzedaży, faktura pro forma, rachunek, rachunek sprzedaży',
         credit: 'faktura korygująca, faktury korygującej, faktura vat korygująca, faktura korekta, korekta, nota kredytowa',
         delivery: 'wz, wydanie zewnętrzne, dowód dostawy',
         document: 'dokument, dokumentu, paragon',

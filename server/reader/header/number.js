@@ -139,7 +139,9 @@ function candidateAt({ place, phrase, text }, label, sheet) {
 /** A last resort: a code in the title after words we do not know, or standing by itself near the title. */
 function unlabelledCandidates(sheet, title) {
     if (!title) return [];
-    const inTitle = leadingNumber(title.phrase.text.slice(title.end).replace(/^( \p{L}{5,}){1,2}/u, ''));
+    const inTitle = leadingNumber(
+        title.phrase.text.slice(title.end).replace(/^( \p{L}{5,}){1,2}( n[ro°º]?(?!\p{L}))?/iu, ''),
+    );
     const isLoneCode = (phrase) =>
         LONE_CODE.test(phrase.text) &&
         isNear(phrase, title, sheet) &&
@@ -149,16 +151,25 @@ function unlabelledCandidates(sheet, title) {
         { value: inTitle, phrase: title.phrase },
         ...sheet.phrases.filter(isLoneCode).map((phrase) => ({ value: phrase.text, phrase })),
     ]
-        .filter(({ value }) => value && !findDates(value).length)
+        .filter(
+            ({ value, phrase }) =>
+                value && (!findDates(value).length || (phrase === title.phrase && value.includes('/'))),
+        )
         .filter(
             ({ phrase }) =>
+                phrase === title.phrase ||
                 !sheet.labels.some(
                     (label) =>
                         label.of === 'other' &&
                         sheet.placesFor(label).some((place) => place.phrase === phrase),
                 ),
         )
-        .map((one) => ({ ...one, score: 3.5 - Math.abs(one.phrase.top - title.phrase.top) / sheet.height }));
+        .map((one) => ({
+            ...one,
+            score:
+                (one.phrase === title.phrase ? 5 + 3 * sheet.prominenceOf(one.phrase) : 3.5) -
+                Math.abs(one.phrase.top - title.phrase.top) / sheet.height,
+        }));
 }
 
 /** The invoice's or delivery note's own number: `{value, phrase, score}`, or null. */

@@ -34,7 +34,7 @@ export class Parties {
             const sideways =
                 indent >= 0
                     ? 70 * Math.max(0, indent - 0.2) + 4 * indent
-                    : 25 * -indent + 70 * Math.max(0, -indent - 0.15);
+                    : 15 * -indent + 70 * Math.max(0, -indent - 0.15);
             return { ...heading, score: lines < -0.4 ? 0 : 1 - (lines + sideways) / REACH_IN_LINES };
         });
         return bestOf(candidates, 0.05);

@@ -28,13 +28,13 @@ function continues(last, word) {
     );
 }
 
-function toPhrase(words) {
+function toPhrase(words, isOcr) {
     let start = 0;
     const text = words.map((word) => word.text).join(' ');
     return {
         text,
         words: words.map((word) => ({ ...word, start, end: (start += word.text.length + 1) - 1 })),
-        labels: findLabels(text),
+        labels: findLabels(text, isOcr),
         left: words[0].left,
         right: words.at(-1).right,
         top: words[0].top,
@@ -45,7 +45,7 @@ function toPhrase(words) {
 }
 
 /** Words are chained to their left neighbours, so a phrase may slope as it does in a photo. */
-function phrasesOf(words) {
+function phrasesOf(words, isOcr) {
     const tidied = words
         .slice(0, MOST_WORDS)
         .map((word) => ({ ...word, text: tidyText(word.text.slice(0, LONGEST_WORD)) }));
@@ -58,7 +58,7 @@ function phrasesOf(words) {
         else chains.push([word]);
     }
     return chains
-        .map(toPhrase)
+        .map((chain) => toPhrase(chain, isOcr))
         .filter(({ text }) => /[\p{L}\d#]/u.test(text))
         .sort((a, b) => a.top - b.top);
 }
@@ -67,7 +67,7 @@ function phrasesOf(words) {
 export class Sheet {
     constructor({ width, height, origin, words }) {
         Object.assign(this, { width, height, origin });
-        this.phrases = phrasesOf(words);
+        this.phrases = phrasesOf(words, origin === 'ocr');
         this.labels = this.phrases.flatMap((phrase) => phrase.labels.map((label) => ({ ...label, phrase })));
         this.usualSize = this.phrases.map(({ size }) => size).sort((a, b) => a - b)[this.phrases.length >> 1];
     }

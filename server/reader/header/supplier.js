@@ -88,7 +88,7 @@ function mentionIn(phrase, sheet, parties) {
         phrase,
         rest: text.slice(text.indexOf(name) + name.length),
         isNamed,
-        isOtherValue: Boolean(caption) && !isNamed,
+        isOtherValue: Boolean(caption) && !isNamed && caption.labels[0]?.field !== 'title',
         heading: parties.headingOver((isNamed && caption) || phrase),
     };
 }
@@ -118,12 +118,14 @@ function scoreMention(mention, { sheet, mentions, domains }) {
         [1, hasAddress],
         [2, [rest, ...under].some((text) => OWN_DETAILS.test(text))],
         [1, [phrase, ...block].some(({ labels }) => labels.some(({ field }) => field === 'vat'))],
-        [1.5, mention.isNamed],
+        // A firm labels its customer's name, and its own only under a heading.
+        [heading?.of === 'seller' ? 1.5 : -1.5, mention.isNamed],
         [-2.5, !hasForm && !hasAddress && sheet.isInTableRow(phrase)],
         [-2.5, !hasAddress && !heading && depth > 0.25 && !sheet.isAtFoot(phrase)],
         [leadsBlock ? 8 : 1, heading?.of === 'seller' && heading.score],
         [-8, heading && heading.of !== 'seller' && heading.score],
         [-4, mention.isOtherValue],
+        [-4, /\s\d+\p{L}?$/u.test(name) && (POSTCODE.test(rest) || POSTCODE.test(under[0] ?? ''))],
         [-5, BANK.test(name)],
         [-3, /^\p{Ll}+( \p{Ll}|$)|( \p{Ll}+){3}| \p{Ll}{1,3}$|^[^(]*\)/u.test(name) && (hasForm ? 0.5 : 1)],
         [-6, 1 - phrase.confidence],

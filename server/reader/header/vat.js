@@ -85,7 +85,7 @@ export function findVat(sheet, { parties, supplier, buyer }) {
                 (isValid ? 1 : 0) +
                 (isLabelled ? 1.5 : 0) +
                 (sheet.isAtFoot(phrase) ? 1.5 : 0) +
-                4 * (of === 'seller' ? 1 : parties.leaningOf(phrase)) +
+                5 * (of === 'seller' ? 1 : parties.leaningOf(phrase)) +
                 4 * closenessTo(supplier.ownPhrases, phrase, sheet) -
                 3.5 * closenessTo(supplier.otherPhrases, phrase, sheet) -
                 0.3 * sheet.depthOf(phrase),
