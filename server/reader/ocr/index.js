@@ -2,6 +2,7 @@ import { findCells } from './cells/index.js';
 import { decodeRaster, toSharp } from './image/raster.js';
 import { releaseModels } from './models.js';
 import { straighten } from './straighten/index.js';
+import { releaseGreek } from './greek/engine.js';
 import { readCells } from './text/index.js';
 
 const MAX_PHOTO_PIXELS = 6_000_000;
@@ -25,5 +26,5 @@ export async function readPicture(bytes) {
 
 /** Releases the engines. The next picture loads them again. */
 export async function closeOcr() {
-    await releaseModels();
+    await Promise.all([releaseModels(), releaseGreek()]);
 }

@@ -6,8 +6,8 @@ const MAX_THREADS = 4;
 
 const sessions = new Map();
 
-/** Runs a PP-OCR network on rasters of one size. It wants three colour planes, each from -1 to 1. */
-async function runModel(path, rasters) {
+/** Runs a PP-OCR network on a raster. It wants three colour planes, each from -1 to 1. */
+async function runModel(path, { width, height, data }) {
     const { InferenceSession, Tensor } = (await import('onnxruntime-node')).default;
     if (!sessions.has(path)) {
         const options = {
@@ -21,22 +21,17 @@ async function runModel(path, rasters) {
     }
     const session = await sessions.get(path);
 
-    const { width, height } = rasters[0];
     const size = width * height;
-    const planes = new Float32Array(rasters.length * 3 * size);
-    rasters.forEach(({ data }, index) => {
-        const start = index * 3 * size;
-        for (let i = 0; i < size; i++) planes[start + i] = data[i] / 127.5 - 1;
-        planes.copyWithin(start + size, start, start + size);
-        planes.copyWithin(start + 2 * size, start, start + size);
-    });
-    const input = new Tensor('float32', planes, [rasters.length, 3, height, width]);
+    const planes = new Float32Array(3 * size);
+    for (let i = 0; i < size; i++) planes[i] = data[i] / 127.5 - 1;
+    planes.copyWithin(size, 0, size).copyWithin(2 * size, 0, size);
+    const input = new Tensor('float32', planes, [1, 3, height, width]);
     return (await session.run({ [session.inputNames[0]]: input }))[session.outputNames[0]];
 }
 
-export const runDetector = (raster) => runModel(modelFiles.detectionPath, [raster]);
+export const runDetector = (raster) => runModel(modelFiles.detectionPath, raster);
 
-export const runRecogniser = (rasters) => runModel(modelFiles.recognitionPath, rasters);
+export const runRecogniser = (raster) => runModel(modelFiles.recognitionPath, raster);
 
 export async function releaseModels() {
     const open = [...sessions.values()];

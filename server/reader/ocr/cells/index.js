@@ -1,10 +1,12 @@
 import { greatest, sort } from 'd3-array';
 import { darkestByColumn, stretches } from '../image/profiles.js';
 import { clip, shadeQuantiles } from '../image/raster.js';
+import { withoutBackground } from './background.js';
 import { gapBetween, grow, heightOf, sharedRows, widthOf } from './boxes.js';
-import { liftInk } from './ink.js';
+import { eraseDashedRules } from './dashedRules.js';
+import { restoreHeading } from './headings.js';
 import { letterBoxes } from './letterBoxes.js';
-import { findStrays } from './strays.js';
+import { findMarks, findStrays } from './strays.js';
 
 /** In the text's own heights: boxes nearer than this are one run of text, and a wider blank ends a cell. */
 const JOINING_GAP = 0.6;
@@ -73,8 +75,11 @@ function partAtGaps(box, ink, page) {
  * their tall letters to their baseline. Gives them with the page's bare ink, from which they are to be read.
  */
 export function findCells({ page, cores, letterHeight }) {
-    const boxes = cores.flatMap((core) => letterBoxes(page, core, letterHeight));
-    const ink = liftInk(page, boxes, letterHeight);
-    const runs = joinNeighbours([...boxes, ...findStrays(ink, boxes, letterHeight)]);
+    const ink = withoutBackground(page, letterHeight);
+    const boxes = cores.flatMap(
+        (core) => restoreHeading(ink, page, core, letterHeight) ?? letterBoxes(ink, core, letterHeight),
+    );
+    const marks = eraseDashedRules(ink, findMarks(ink, boxes), boxes, letterHeight);
+    const runs = joinNeighbours([...boxes, ...findStrays(marks, boxes, letterHeight)]);
     return { ink, cells: runs.flatMap((run) => partAtGaps({ ...run, ...clip(ink, run) }, ink, page)) };
 }

@@ -4,7 +4,7 @@ import { clip } from '../image/raster.js';
 import { grow, heightOf, sharedRows } from './boxes.js';
 
 /** Shares of the busiest row's strokes: above the first a row is within letters, above the second within their bodies. */
-const LETTER_STROKES = 0.17;
+const LETTER_STROKES = 0.08;
 const BODY_STROKES = 0.36;
 /** In the page's usual letter heights. */
 const MIN_HEIGHT = 0.3;

@@ -9,10 +9,15 @@ const MIN_DARKNESS = 0.5;
 const HEIGHT = { min: 0.5, max: 1.5 };
 const MIN_WIDTH = 0.1;
 
+/** The separate blots of a page's ink. */
+export function findMarks(ink, boxes) {
+    const usualInk = median(boxes, (box) => shadeQuantiles(ink, box, [0.05])[0]) ?? 0;
+    return findBlobs(ink, 255 - MIN_DARKNESS * (255 - usualInk));
+}
+
 /** Marks the size of a letter that the detector passed over, such as a quantity "1" alone in its column. */
-export function findStrays(ink, boxes, letterHeight) {
-    const usualInk = median(boxes, (box) => shadeQuantiles(ink, box, [0.05])[0]);
-    return findBlobs(ink, 255 - MIN_DARKNESS * (255 - usualInk))
+export function findStrays(marks, boxes, letterHeight) {
+    return marks
         .filter((mark) => {
             const height = heightOf(mark);
             if (height < HEIGHT.min * letterHeight || height > HEIGHT.max * letterHeight) return false;

@@ -11,7 +11,7 @@ const GLANCE_PIXELS = 750_000;
 const MIN_ELONGATION = 3;
 const SAME_DIRECTION = Math.cos(Math.PI / 12);
 /** This many lines, cut to this many letter heights, are read both ways up. */
-const TRIAL_LINES = 8;
+const TRIAL_LINES = 5;
 const TRIAL_LENGTH = 12;
 const TRIAL_HEIGHT = 1.8;
 const LETTER_STROKES = 0.2;
@@ -57,7 +57,7 @@ async function legibility(photo, lines, turn) {
             turnedView({ ...line, angle: line.angle + turn, width, height }, STRIP_HEIGHT / height),
         );
     });
-    return sum((await recognise(strips)).flat(), ({ chance }) => chance ** 8);
+    return sum((await Promise.all(strips.map(recognise))).flat(), ({ chance }) => chance ** 8);
 }
 
 function frameAround(bars, angle, margin) {

@@ -1,23 +1,62 @@
-import { mean, min } from 'd3-array';
+import { mean, min, sum } from 'd3-array';
 import { heightOf } from '../cells/boxes.js';
-import { recognise } from './recognise.js';
+import { hintsAtGreek, withGreek } from '../greek/index.js';
+import { restoreDecimalMarks } from './decimalMarks.js';
+import { certaintyOf, textOf } from './glyphs.js';
+import { readGlyphs } from './looks.js';
 import { splitIntoWords } from './spacing.js';
-import { stripOf } from './strips.js';
+import { mendSpelling } from './spelling.js';
+import { Typeface } from './typeface.js';
 
+/** In letter heights: what a PDF's word boxes have above the tall letters and below the baseline. */
+const BOX = { above: 0.05, below: 0.25 };
+/** A cell read with less certainty is a logo, a scribble or another script. A stray has no detector behind it. */
+const LEAST_CERTAINTY = { detected: 0.5, stray: 0.7 };
+/** A picture with fewer clear signs than this shows something other than a page. */
+const PAGE_PROOF = { signs: 12, wordLength: 3, confidence: 0.7 };
+
+function toWord(glyphs) {
+    const [first] = glyphs;
+    return {
+        text: textOf(glyphs),
+        left: first.left,
+        top: first.top - BOX.above * heightOf(first),
+        right: glyphs.at(-1).right,
+        bottom: first.bottom + BOX.below * heightOf(first),
+        confidence: min(glyphs, certaintyOf),
+    };
+}
+
+function isText({ cell, glyphs, words }) {
+    const certainty = Math.max(
+        mean(glyphs, certaintyOf),
+        mean(words, (word) => word.confidence),
+    );
+    return certainty > (cell.isStray ? LEAST_CERTAINTY.stray : LEAST_CERTAINTY.detected);
+}
+
+function showsPage(words) {
+    const clear = words.filter(
+        ({ text, confidence }) => text.length >= PAGE_PROOF.wordLength && confidence > PAGE_PROOF.confidence,
+    );
+    return sum(clear, ({ text }) => text.length) >= PAGE_PROOF.signs;
+}
+
+/** Reads the cells of a page into words, `{ text, left, top, right, bottom, confidence }`. */
 export async function readCells({ ink, cells }) {
-    const strips = cells.map((cell) => stripOf(ink, cell, { fill: 0.56, stretch: 1 }));
-    const read = await recognise(strips);
-    return cells.flatMap((cell, index) => {
-        const glyphs = read[index].map((glyph) => ({ ...glyph, x: strips[index].toPageX(glyph.x) }));
-        if (!glyphs.length || mean(glyphs, (g) => g.chance) < (cell.isStray ? 0.7 : 0.5)) return [];
-        const height = heightOf(cell);
-        return splitIntoWords(ink, cell, glyphs).map(({ glyphs, left, right }) => ({
-            text: glyphs.map(({ sign }) => sign).join(''),
-            left,
-            top: cell.top - 0.05 * height,
-            right,
-            bottom: cell.bottom + 0.25 * height,
-            confidence: min(glyphs, ({ chance }) => chance),
-        }));
-    });
+    const spelt = [...(await readGlyphs(ink, cells))]
+        .filter(([, glyphs]) => glyphs.length)
+        .map(([cell, glyphs]) => ({ cell, glyphs, words: splitIntoWords(restoreDecimalMarks(ink, glyphs)) }))
+        .filter(({ words }) => words.length);
+    const typeface = new Typeface(
+        ink,
+        spelt.flatMap(({ words }) => words),
+    );
+    const latin = spelt.map((run) => ({
+        ...run,
+        words: run.words.map((word) => toWord(mendSpelling(typeface.settle(word)))),
+    }));
+    const runs = hintsAtGreek(latin.flatMap(({ glyphs }) => glyphs)) ? await withGreek(ink, latin) : latin;
+    const words = runs.filter(isText).flatMap((run) => run.words);
+    return showsPage(words) ? words : [];
 }

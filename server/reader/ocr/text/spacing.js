@@ -1,43 +1,42 @@
-import { greatest, median, min, pairs } from 'd3-array';
+import { median, pairs, sum } from 'd3-array';
 import { heightOf } from '../cells/boxes.js';
-import { darkestByColumn, stretches } from '../image/profiles.js';
 
-const INK_SHARE = 0.45;
-const NARROW = /[1.,:;'!|ilI()[\]]/;
+/** The log odds of a space between two glyphs: a logistic regression fitted on photos of PDFs. */
+const ODDS = { base: 2.4, perExtraGap: 15, perLogChance: 1.6 };
+/** What the signs on either side add. The space in each pattern stands for the place in question. */
+const SETTINGS = [
+    { pattern: /\d[.,:] \d|\d [.,:]\d/, odds: -6 },
+    { pattern: / [.,;:)%']|[('] /, odds: -4.5 },
+    { pattern: /[.,;:] /, odds: -2 },
+    { pattern: /\p{L} \p{Ll}/u, odds: -2 },
+    { pattern: /1 | 1/, odds: -1.5 },
+    { pattern: /\p{Ll} [\p{Lu}\d]/u, odds: 3.5 },
+];
+const RULE = '|';
+const LEAST_CHANCE = 0.002;
+/** In letter heights. These steady the median in a cell of few glyphs. */
+const TYPICAL_GAPS = [0.15, 0.15];
 
-function blanksIn(ink, cell) {
-    const columns = darkestByColumn(ink, cell);
-    const limit = 255 - INK_SHARE * (255 - min(columns));
-    return stretches(columns, (shade) => shade > limit).map(({ start, end }) => ({
-        left: cell.left + start,
-        right: cell.left + end,
-    }));
-}
+/** Groups a cell's glyphs into words. The recogniser drops many spaces, so the gaps in the ink have a say too. */
+export function splitIntoWords(glyphs) {
+    const text = glyphs.map(({ sign }) => sign).join('');
+    const gaps = pairs(glyphs, (before, after) => (after.left - before.right) / heightOf(before));
+    const usualGap = median([...gaps, ...TYPICAL_GAPS]);
+    const isSpaceBefore = (at) => {
+        const setting = `${text.substring(at - 2, at)} ${text.substring(at, at + 2)}`;
+        const odds =
+            ODDS.base +
+            ODDS.perExtraGap * (gaps[at - 1] - usualGap) +
+            ODDS.perLogChance * Math.log((glyphs[at].skipped[' '] ?? 0) + LEAST_CHANCE) +
+            sum(SETTINGS, ({ pattern, odds }) => pattern.test(setting) * odds);
+        return odds > 0;
+    };
 
-/** Groups a cell's glyphs into words, `{ glyphs, left, right }`. */
-export function splitIntoWords(ink, cell, glyphs) {
-    const blanks = blanksIn(ink, cell);
-    const height = heightOf(cell);
-    const joints = pairs(glyphs, (before, after) => {
-        const between = blanks.filter(
-            ({ left, right }) => (left + right) / 2 > before.x && (left + right) / 2 <= after.x,
-        );
-        const middle = (before.x + after.x) / 2;
-        const blank = greatest(between, ({ left, right }) => right - left) ?? { left: middle, right: middle };
-        return { before, after, ...blank, gap: (blank.right - blank.left) / height };
+    const words = [];
+    glyphs.forEach((glyph, at) => {
+        if (glyph.sign === RULE) return;
+        if (at === 0 || text[at - 1] === RULE || isSpaceBefore(at)) words.push([]);
+        words.at(-1).push(glyph);
     });
-    const usualGap = Math.min(
-        0.25,
-        median(joints, ({ gap }) => gap),
-    );
-    const words = [{ glyphs: [glyphs[0]], left: cell.left, right: cell.right }];
-    for (const { before, after, left, right, gap } of joints) {
-        const allowance = 0.1 * (NARROW.test(before.sign) + NARROW.test(after.sign));
-        if (gap - usualGap - allowance + 0.4 * Math.sqrt(after.spaceBefore) > 0.3) {
-            words.at(-1).right = left;
-            words.push({ glyphs: [], left: right, right: cell.right });
-        }
-        words.at(-1).glyphs.push(after);
-    }
     return words;
 }

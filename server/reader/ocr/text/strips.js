@@ -1,38 +1,87 @@
+import { max } from 'd3-array';
 import { heightOf, widthOf } from '../cells/boxes.js';
-import { shadeQuantiles } from '../image/raster.js';
+import { blankRaster, shadeQuantiles } from '../image/raster.js';
 import { resample } from '../image/resample.js';
 import { STRIP_HEIGHT } from './recognise.js';
 
-/** In the cell's heights: how far accents and tails reach, and how much of the paper beside it is shown. */
+/** In the cell's heights: how far accents and tails reach, and how much of the paper beside it is drawn. */
 const ACCENTS = 0.35;
 const TAILS = 0.35;
-const BESIDE = 0.2;
-const MARGIN_PIXELS = 12;
+const BESIDE = 0.15;
+/** The point of a cell, from its top, that lies in the middle of the strip. */
+const MIDDLE = 0.53;
+/** Ink lighter than this is the paper's grain. */
+const PAPER = 245;
 
-/**
- * A cell alone on a white strip, at full contrast. Its letters fill `fill` of the strip's height and are
- * `stretch` times as wide as printed. `toPageX` leads from the strip back to the page.
- */
-export function stripOf(ink, cell, { fill, stretch }) {
+/** In strip pixels. The recogniser drops letters set tighter than this, and looser ones only cost time. */
+const STROKE_PITCH = 10.5;
+const WIDENING = { least: 0.65, most: 1.3 };
+/** A stroke is darker than the ink on both sides of it by this much. */
+const STROKE_DEPTH = 18;
+
+function strokesAlong(ink, { left, right }, y) {
+    let [strokes, isFalling, extreme] = [1, true, 255];
+    for (const shade of ink.data.subarray(y * ink.width + left, y * ink.width + right)) {
+        const rebound = isFalling ? shade - extreme : extreme - shade;
+        if (rebound > STROKE_DEPTH) [strokes, isFalling] = [strokes + !isFalling, !isFalling];
+        if (rebound > STROKE_DEPTH || rebound < 0) extreme = shade;
+    }
+    return strokes;
+}
+
+/** Widens condensed print and narrows wide print. Short cells have too few strokes to go by. */
+function wideningOf(ink, cell, zoom) {
+    if (widthOf(cell) < 2.5 * heightOf(cell)) return 1;
+    const strokes = max([0.35, 0.55, 0.75], (depth) =>
+        strokesAlong(ink, cell, Math.floor(cell.top + depth * heightOf(cell))),
+    );
+    const least = widthOf(cell) < 12 * heightOf(cell) ? 0.85 : WIDENING.least;
+    return Math.min(WIDENING.most, Math.max(least, (strokes * STROKE_PITCH) / (widthOf(cell) * zoom)));
+}
+
+function draw(strip, ink, { cell, start, zoomX, zoomY }) {
     const height = heightOf(cell);
-    const zoomY = (fill * STRIP_HEIGHT) / height;
-    const zoomX = zoomY * stretch;
-    const toPageX = (x) => cell.left + (x - MARGIN_PIXELS) / zoomX;
-    const toPageY = (y) => cell.top + 0.55 * height + (y - STRIP_HEIGHT / 2) / zoomY;
-    const strip = resample(ink, {
-        width: Math.ceil(widthOf(cell) * zoomX) + 2 * MARGIN_PIXELS,
+    const beside = Math.floor(BESIDE * height * zoomX);
+    const toPageY = (y) => cell.top + MIDDLE * height + (y - STRIP_HEIGHT / 2) / zoomY;
+    const { width, data } = resample(ink, {
+        width: Math.ceil(widthOf(cell) * zoomX) + 2 * beside,
         height: STRIP_HEIGHT,
-        toSource: (x, y) => ({ x: toPageX(x), y: toPageY(y) }),
+        toSource: (x, y) => ({ x: cell.left + (x - beside) / zoomX, y: toPageY(y) }),
     });
-
     const [darkest] = shadeQuantiles(ink, cell, [0.01]);
-    for (let y = 0; y < strip.height; y++) {
-        const isOwnRow =
-            toPageY(y) > cell.top - ACCENTS * height && toPageY(y) < cell.bottom + TAILS * height;
-        for (let x = 0, at = y * strip.width; x < strip.width; x++, at++) {
-            const isOwn = isOwnRow && Math.min(x, strip.width - x) > MARGIN_PIXELS - BESIDE * height * zoomX;
-            strip.data[at] = isOwn ? (255 * (strip.data[at] - darkest)) / (245 - darkest) : 255;
+    for (let y = 0; y < STRIP_HEIGHT; y++) {
+        if (toPageY(y) < cell.top - ACCENTS * height || toPageY(y) > cell.bottom + TAILS * height) continue;
+        for (let x = 0; x < width; x++) {
+            strip.data[y * strip.width + start - beside + x] =
+                (255 * (data[y * width + x] - darkest)) / (PAPER - darkest);
         }
     }
-    return { ...strip, toPageX };
+}
+
+/**
+ * Sets cells side by side on white strips, at full contrast, `gap` pixels apart and up to `length` pixels a
+ * strip. Their letters take up `fill` of the strip's height and are `stretch` times as wide as printed. A strip
+ * is a raster whose `placeAt(x)` gives the `cell` set there and `toPageX`, which leads back to the page.
+ */
+export function setOnStrips(ink, cells, { fill, stretch, gap, length }) {
+    const lines = [];
+    for (const cell of cells) {
+        const zoomY = (fill * STRIP_HEIGHT) / heightOf(cell);
+        const zoomX = zoomY * stretch * wideningOf(ink, cell, zoomY);
+        const width = Math.ceil(widthOf(cell) * zoomX) + gap;
+        if (!lines.length || lines.at(-1).width + width > length) lines.push({ width: 0, places: [] });
+        const line = lines.at(-1);
+        line.places.push({ cell, start: line.width + gap / 2, zoomX, zoomY });
+        line.width += width;
+    }
+    return lines.map(({ width, places }) => {
+        const strip = blankRaster(width, STRIP_HEIGHT);
+        strip.data.fill(255);
+        for (const place of places) draw(strip, ink, place);
+        const placeAt = (stripX) => {
+            const { cell, start, zoomX } = places.findLast((place) => place.start - gap / 2 <= stripX);
+            return { cell, toPageX: (x) => cell.left + (x - start) / zoomX };
+        };
+        return { ...strip, placeAt };
+    });
 }

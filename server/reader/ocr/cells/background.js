@@ -1,10 +1,9 @@
-import { blankRaster, clip, shadeQuantiles, transpose } from '../image/raster.js';
-import { grow, heightOf } from './boxes.js';
+import { blankRaster, transpose } from '../image/raster.js';
 
 /** Anything dark over more than this, in letter heights, is a rule, a band or a shadow and not a letter. */
 const LONGEST_STROKE = { across: 4, down: 2 };
-/** Letters this much taller than usual would lose their stems with the rules. */
-const LARGE_LETTERS = 1.45;
+/** A rule is this much darker than the paper a few pixels above and below it. */
+const RULE = { shade: 0.8, reach: 4 };
 
 /** Each pixel becomes the lightest, or the darkest, of itself and the one `distance` further on in memory. */
 function mix(data, distance, lightest) {
@@ -32,7 +31,19 @@ function withoutShortMarks({ width, height, data }, length) {
     return { width, height, data: closed };
 }
 
-function withoutBackground(page, letterHeight) {
+/** Joins up the strokes that went missing where a horizontal rule ran through letters. */
+function bridgeRules({ width, data }, level) {
+    const reach = RULE.reach * width;
+    for (let at = reach; at < data.length - reach; at++) {
+        const crossing = Math.max(data[at - reach], data[at + reach]);
+        if (crossing >= data[at]) continue;
+        const rule = Math.min(level[at - width], level[at], level[at + width]);
+        if (rule < RULE.shade * Math.min(level[at - reach], level[at + reach])) data[at] = crossing;
+    }
+}
+
+/** The letters of a straightened page, dark on white, without its rules, bands, shadows and watermarks. */
+export function withoutBackground(page, letterHeight) {
     const upright = withoutShortMarks(page, LONGEST_STROKE.down * letterHeight).data;
     const level = transpose(withoutShortMarks(transpose(page), LONGEST_STROKE.across * letterHeight)).data;
     const { width, data } = page;
@@ -50,37 +61,6 @@ function withoutBackground(page, letterHeight) {
         );
         ink.data[at] = (255 * (data[at] + 1)) / (background + 1);
     }
-    return ink;
-}
-
-function shadesOf(page, box) {
-    const [darkest, lightest] = shadeQuantiles(page, box, [0.04, 0.96]);
-    const [above] = shadeQuantiles(page, { ...box, top: box.top - 2, bottom: box.top }, [0.5]);
-    const [below] = shadeQuantiles(page, { ...box, top: box.bottom, bottom: box.bottom + 2 }, [0.5]);
-    const isReversed = Math.max(above, below) < darkest + 0.3 * (lightest - darkest);
-    return isReversed
-        ? { isReversed, paper: Math.max(above, below), letters: lightest }
-        : { isReversed, paper: Math.max(above, below), letters: 0 };
-}
-
-function repaint(ink, page, box, { paper, letters }) {
-    const { left, top, right, bottom } = clip(page, box);
-    for (let y = top; y < bottom; y++) {
-        for (let at = y * page.width + left, end = at + right - left; at < end; at++) {
-            ink.data[at] = (255 * (page.data[at] - letters)) / (paper - letters);
-        }
-    }
-}
-
-/** The letters of a straightened page, dark on white, without its rules, bands, shadows and watermarks. */
-export function liftInk(page, boxes, letterHeight) {
-    const ink = withoutBackground(page, letterHeight);
-    for (const box of boxes) {
-        const shades = shadesOf(page, box);
-        const height = heightOf(box);
-        if (shades.isReversed || height > LARGE_LETTERS * letterHeight) {
-            repaint(ink, page, grow(box, 0.2 * height, 0.3 * height), shades);
-        }
-    }
+    bridgeRules(ink, level);
     return ink;
 }
