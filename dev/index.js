@@ -20,13 +20,17 @@ Sign-in codes appear here and in the inbox. Any other address starts a new busin
 Press Ctrl-C to stop.
 `;
 
+function announce(desk) {
+    console.log(welcome(desk));
+    desk.mailbox.arrivals.on('mail', ({ to, subject }) => console.log(`Mail to ${to?.text}: ${subject}`));
+}
+
 const interrupted = new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
 
 let desk;
 try {
     desk = await startDesk(process.env, { beforePreview: bundle });
-    desk.mailbox.arrivals.on('mail', ({ to, subject }) => console.log(`Mail to ${to?.text}: ${subject}`));
-    await Promise.race([bundle().then(() => console.log(welcome(desk))), interrupted]);
+    await Promise.race([bundle().then(() => announce(desk)), interrupted]);
     await interrupted;
 } catch (error) {
     console.error(error.message);

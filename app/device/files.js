@@ -4,6 +4,11 @@ import { shareAsync } from 'expo-sharing';
 
 const keptFolder = () => new Directory(Paths.document, 'kept');
 const sharedFolder = () => new Directory(Paths.cache, 'shared');
+/** Where the camera, the pickers and the resizer leave their copies. */
+const scratchFolders = () =>
+    ['Camera', 'DocumentPicker', 'ImagePicker', 'ImageManipulator'].map(
+        (name) => new Directory(Paths.cache, name),
+    );
 
 // Invoice numbers end up in names, and hold slashes. The end is kept because the extension is there.
 const safeName = (name) => name.replace(/[\s/\\:*?"<>|#%[\]{}^`]+/g, '-').slice(-80);
@@ -53,8 +58,7 @@ export const files = {
 
     discard: async (ref) => remove(fileOf(ref)),
 
-    /** Also empties the cache, where the camera, the pickers and `share` leave their copies. */
-    discardAll: async () => [keptFolder(), ...Paths.cache.list()].forEach(remove),
+    discardAll: async () => [keptFolder(), sharedFolder(), ...scratchFolders()].forEach(remove),
 
     async share({ name, type, bytes }) {
         // The file outlives the share sheet, since the chosen app may read it later.

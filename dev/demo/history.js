@@ -1,14 +1,22 @@
 import dayjs from 'dayjs';
 import { SUPPLIERS } from './shop.js';
 
-const DELIVERIES = 36;
-const DAYS_APART = 1.2;
+const DAYS = 35;
+const DELIVERIES_A_DAY = [2, 3, 1, 0, 2, 4, 1, 2, 0];
+/** How many days ago each delivery came, oldest first. */
+const AGES = Array.from({ length: DAYS }, (_, age) =>
+    Array(DELIVERIES_A_DAY[age % DELIVERIES_A_DAY.length]).fill(age),
+)
+    .flat()
+    .reverse();
+// Shortages after this delivery are left unreported, so that a manager has something to attend to.
+const LAST_REPORTED = AGES.length - 10;
 
 /** Ids are fixed, so that a seeding which was cut short can be sent again without doubling anything. */
 const fixedId = (...numbers) =>
     `de300000-0000-4000-8000-${numbers.map((number) => String(number).padStart(4, '0')).join('')}`;
 
-const KIND = { receipt: 1, line: 2, event: 3, close: 4, supplier: 5 };
+const KIND = { receipt: 1, line: 2, event: 3, close: 4, supplier: 5, report: 6 };
 
 export const supplierIdOf = (supplier) => fixedId(KIND.supplier, SUPPLIERS.indexOf(supplier), 0);
 
@@ -21,10 +29,8 @@ function arrived({ products, shortEvery }, visit, place) {
 function delivery(number, now) {
     const supplier = SUPPLIERS[number % SUPPLIERS.length];
     const visit = Math.floor(number / SUPPLIERS.length) + 1;
-    const isLatest = number === DELIVERIES - 1;
-    const began = now
-        .subtract(Math.round((DELIVERIES - 1 - number) * DAYS_APART), 'day')
-        .subtract(20, 'minute');
+    const isLatest = number === AGES.length - 1;
+    const began = now.subtract(AGES[number], 'day').subtract(20 + AGES.length - number, 'minute');
 
     const lines = supplier.products.map(({ quantity, price, ...product }, place) => ({
         ...product,
@@ -38,6 +44,9 @@ function delivery(number, now) {
         qtyAdded: arrived(supplier, visit, place),
         at: began.add(place + 1, 'minute').toISOString(),
     }));
+
+    const cameShort = events.some(({ qtyAdded }, place) => qtyAdded < lines[place].expectedQty);
+    const report = { id: fixedId(KIND.report, number, 0), recipients: [supplier.email] };
 
     return {
         receipt: {
@@ -54,9 +63,9 @@ function delivery(number, now) {
         close: isLatest
             ? null
             : { id: fixedId(KIND.close, number, 0), at: began.add(15, 'minute').toISOString() },
+        report: cameShort && number <= LAST_REPORTED ? report : null,
     };
 }
 
-/** Six weeks of deliveries, oldest first. Some came short, and the latest is still being counted. */
-export const pastDeliveries = (now = dayjs()) =>
-    Array.from({ length: DELIVERIES }, (_, number) => delivery(number, now));
+/** Five weeks of deliveries, oldest first. Some came short, and the latest is still being counted. */
+export const pastDeliveries = (now = dayjs()) => AGES.map((_, number) => delivery(number, now));

@@ -46,6 +46,8 @@ export async function seedDemo({ databaseUrl, ...server }) {
         (await manager('GET /me')).business ?? (await manager('POST /businesses', BUSINESS));
     if (!(await receiver('GET /me')).business) await receiver('POST /businesses/join', { inviteCode });
 
+    const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
+    await manager('PATCH /business', { managementEmails: [MANAGER], timeZone });
     for (const supplier of SUPPLIERS) {
         await manager('POST /suppliers', {
             id: supplierIdOf(supplier),
@@ -53,9 +55,10 @@ export async function seedDemo({ databaseUrl, ...server }) {
             email: supplier.email,
         });
     }
-    for (const { receipt, events, close } of deliveries) {
+    for (const { receipt, events, close, report } of deliveries) {
         await receiver('POST /receipts', receipt);
         await receiver(`POST /receipts/${receipt.id}/scan-events`, { events });
         if (close) await receiver(`POST /receipts/${receipt.id}/close`, close);
+        if (report) await manager(`POST /receipts/${receipt.id}/reports`, report);
     }
 }

@@ -23,7 +23,7 @@ export const SUPPLIERS = [
         prefix: 'HW',
         name: 'Demo Harbour Wholesale Ltd',
         email: 'accounts@harbour.example',
-        shortEvery: 4,
+        shortEvery: 7,
         goods: [
             ['Espresso beans 1 kg', 3, 11.9],
             ['Strawberry jam 340 g', 2, 1.85],
@@ -51,7 +51,7 @@ export const SUPPLIERS = [
         prefix: 'OF',
         name: 'Demo Orchard Fresh',
         email: 'office@orchard.example',
-        shortEvery: 3,
+        shortEvery: 5,
         goods: [
             ['Gala apples', 18, 1.1, 'kg'],
             ['Vine tomatoes', 12.5, 1.9, 'kg'],

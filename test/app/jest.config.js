@@ -1,5 +1,8 @@
 import path from 'node:path';
 
+// Packages published as ES modules or with Flow types, which Jest can run only through Babel.
+const NEED_BABEL = ['@?react-native', '@?expo', '@react-navigation', 'standard-navigation', '@noble'];
+
 const project = (platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
@@ -7,6 +10,7 @@ const project = (platform) => ({
     roots: ['<rootDir>/app'],
     testMatch: ['**/*.test.js'],
     setupFiles: ['react-native-gesture-handler/jestSetup.js'],
+    transformIgnorePatterns: [`/node_modules/(?!${NEED_BABEL.join('|')})`],
     transform: {
         '\\.[jt]sx?$': [
             'babel-jest',

@@ -8,7 +8,7 @@ import { Icon } from './Icon.js';
 
 const TONE_ICONS = { success: 'checkmark-circle', warning: 'warning', danger: 'alert-circle' };
 
-export const iconOfTone = (tone) => TONE_ICONS[tone] ?? 'information-circle';
+const iconOfTone = (tone) => TONE_ICONS[tone] ?? 'information-circle';
 
 /** A tinted message inside a page, with an optional `action` of `{ label, onPress }`. */
 export function Notice({ tone = 'brand', icon = iconOfTone(tone), title, message, action, style, children }) {
