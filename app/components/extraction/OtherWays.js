@@ -1,6 +1,7 @@
 import { useIntake } from '../../hooks/useIntake.js';
 import { useUploads } from '../../hooks/usePaperwork.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
+import { useIsOnline } from '../../hooks/useStore.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 
 /** Gives the same draft photos or a PDF, in place of any that it has. */
@@ -10,7 +11,9 @@ export function OtherWays({ draft: { receipt, state, isReadingInUse } }) {
     const uploads = useUploads(receipt.id) ?? [];
     const hasPhotos = uploads.some(({ isPhoto }) => isPhoto);
     const hasFiles = uploads.length > 0 || receipt.sourceFileRefs.length > 0;
-    if (state.stage === 'waiting' && state.step !== 'offline') return null;
+    const isOnline = useIsOnline();
+    // Offline, new pages would take away lines that can be received against now.
+    if (isOnline ? state.stage === 'waiting' : isReadingInUse) return null;
 
     return (
         <RowGroup
