@@ -29,7 +29,7 @@ function withoutOverlaps(tables) {
 
 /** Without a heading for its quantities, a reading must be borne out by its arithmetic or by the total. */
 function isCredible(table, rows) {
-    const named = table.items.filter((item) => item.description);
+    const named = table.items.filter((item) => /\p{L}{3}/u.test(item.description));
     const proven = named.filter(isProven);
     if (
         proven.length >= named.length / 2 &&
@@ -38,7 +38,7 @@ function isCredible(table, rows) {
         return true;
     const isCounted = (item) => item.evidence === 'printed' && (item.barcode || (item.code && item.measure));
     if (countOf(named, isCounted) >= Math.max(LEAST_UNPROVEN_ITEMS, 0.8 * table.items.length)) return true;
-    return named.length > (table.isRoll && !proven.length ? 1 : 0) && checkTotal(table, rows) === 'agrees';
+    return named.length > table.items.length / 2 && checkTotal(table, rows) === 'agrees';
 }
 
 /** The tables on one photo, or on a run of PDF pages. */

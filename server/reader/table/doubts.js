@@ -1,3 +1,4 @@
+import { LIMITS } from '@tallybay/rules';
 import { sum } from './lists.js';
 
 // OCR scores below which a field is doubted, where nothing else vouches for it.
@@ -9,7 +10,8 @@ const meanScore = (tokens) =>
 // Each check has the confidence that is left when it applies, and what the receiver is told.
 const CHECKS = [
     {
-        applies: (item, table) => item.evidence === 'assumed' && !(table.isRoll && table.addsUp),
+        applies: (item, table) =>
+            item.evidence === 'assumed' && !(table.isRoll && table.addsUp && table.items.length > 1),
         confidence: 0.4,
         doubt: (item) => `No quantity was found, so ${item.quantity} is assumed.`,
     },
@@ -79,10 +81,16 @@ const CHECKS = [
         doubt: () => 'No code was found, though other lines have one.',
     },
     {
-        applies: (item) => !item.description,
-        confidence: 0.4,
-        doubt: () => 'No description was found.',
+        applies: (item) => item.isCredit,
+        confidence: 0.5,
+        doubt: () => 'The document shows this as returned or credited.',
     },
+    {
+        applies: (item) => Math.abs(item.quantity) > LIMITS.quantity,
+        confidence: 0.3,
+        doubt: () => 'The printed quantity is too large to count.',
+    },
+    { applies: (item) => !item.description, confidence: 0.4, doubt: () => 'No description was found.' },
     {
         applies: (item) => item.description && meanScore(item.nameTokens) < LEAST_SCORE.name,
         confidence: 0.7,

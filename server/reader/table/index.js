@@ -51,8 +51,24 @@ function toLine(item, pages) {
     };
 }
 
-const reasonFor = (item) =>
-    item.isReturn ? 'return' : (reasonToLeaveOut(item) ?? (item.measure === 'time' ? 'fee' : null));
+const reasonFor = (item) => item.reason ?? reasonToLeaveOut(item) ?? (item.measure === 'time' ? 'fee' : null);
+
+/** A document of nothing but returns is a credit note, or counts goods out of the supplier's stock. */
+function turnCreditRound(items) {
+    const reasons = items.map(reasonFor);
+    if (reasons.includes(null)) return items;
+    return items.map((item, at) =>
+        reasons[at] === 'return'
+            ? {
+                  ...item,
+                  quantity: Math.abs(item.quantity),
+                  amount: undefined,
+                  reason: undefined,
+                  isCredit: true,
+              }
+            : item,
+    );
+}
 
 /**
  * Reads the goods of an invoice, delivery note or till roll from its words and their places.
@@ -80,7 +96,7 @@ export function readTable(pages) {
         table.isMostlyBarcoded = shareOf(table.items, (item) => item.barcode) > 0.6;
         table.isMostlyCoded = shareOf(table.items, (item) => item.code) > 0.6;
     }
-    const read = items.map((item) => ({
+    const read = turnCreditRound(items).map((item) => ({
         line: { ...toLine(item, pages), ...judge(item, item.table) },
         reason: reasonFor(item),
     }));

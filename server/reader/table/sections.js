@@ -1,7 +1,8 @@
 import { openingOf } from './page/rows.js';
 
 const TITLE_ROWS = 2;
-const MOST_WORDS_IN_A_TITLE = 5;
+const MOST_WORDS_IN_A_TITLE = 4;
+const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
 /** The same for a heading that is repeated, in the same place, on a later page of a PDF. */
 function signatureOf({ rows }) {
@@ -11,12 +12,20 @@ function signatureOf({ rows }) {
     return [rows[0].isOcr ? rows[0].page : '', ...words].join(' ');
 }
 
-function isTitledReturns(heading, rows) {
+/** Why the items under a row are left out, if it is a title such as "Returns" or "Back orders". */
+export function reasonInTitle({ tokens }) {
+    if (tokens.length > MOST_WORDS_IN_A_TITLE || tokens.some((token) => token.kind === 'number'))
+        return undefined;
+    return tokens.map((_, at) => REASON_BY_TITLE[openingOf(tokens.slice(at))]).find(Boolean);
+}
+
+function reasonAbove(heading, rows) {
     const [{ index, page }] = heading.rows;
     return rows
         .slice(Math.max(0, index - TITLE_ROWS), index)
-        .filter((row) => row.page === page && row.tokens.length <= MOST_WORDS_IN_A_TITLE)
-        .some((row) => row.tokens.some((token) => openingOf([token]) === 'returns'));
+        .filter((row) => row.page === page)
+        .map(reasonInTitle)
+        .find(Boolean);
 }
 
 const isComplete = ({ topics }) => topics.has('name') && topics.has('count');
@@ -26,7 +35,7 @@ const replaces = (later, heading) =>
 /**
  * The stretches of rows that each heading of goods governs, with those of a repeated heading together.
  * A stretch runs on over the pages of a PDF. It stops at the edge of a photo, since the next is framed anew.
- * @returns {{heading: object, stretches: object[][], isReturns: boolean}[]}
+ * @returns {{heading: object, stretches: object[][], reason?: string}[]}
  */
 export function findSections(rows, headings) {
     const openers = headings.filter((heading) => heading.opensItems);
@@ -41,9 +50,9 @@ export function findSections(rows, headings) {
             if (openerAt.has(row) && replaces(openerAt.get(row), heading)) break;
             stretch.push(row);
         }
-        const isReturns = sections.size > 0 && isTitledReturns(heading, rows);
-        const key = `${isReturns} ${signatureOf(heading)}`;
-        if (!sections.has(key)) sections.set(key, { heading, stretches: [], isReturns });
+        const reason = sections.size > 0 ? reasonAbove(heading, rows) : undefined;
+        const key = `${reason} ${signatureOf(heading)}`;
+        if (!sections.has(key)) sections.set(key, { heading, stretches: [], reason });
         sections.get(key).stretches.push(stretch);
     }
     return [...sections.values()];

@@ -29,7 +29,7 @@ export function checkTotal({ items, extras }, rows) {
         .slice(0, MOST_SLIPS_TRIED)
         .map((item) => item.mendedAmount - item.amount);
     const amountOf = (some) => sum(some, (item) => item.amount ?? 0);
-    const sums = [priced, [...priced, ...extras], priced.filter((item) => item.amount > 0 && !item.isReturn)]
+    const sums = [priced, [...priced, ...extras], priced.filter((item) => item.amount > 0 && !item.reason)]
         .map(amountOf)
         .flatMap((total) => slips.reduce((all, slip) => [...all, ...all.map((one) => one + slip)], [total]))
         .map(toCents);

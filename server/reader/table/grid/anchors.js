@@ -3,6 +3,7 @@ import { chargeNamed } from '../items/notGoods.js';
 import { countOf, shareOf } from '../lists.js';
 import { openingOf } from '../page/rows.js';
 import { lettersIn, textOf } from '../page/tokens.js';
+import { reasonInTitle } from '../sections.js';
 import { countsIn, provenCount } from './proof.js';
 
 // The share of the usual columns that a row must fill: within the table, and after something has ended it.
@@ -101,9 +102,14 @@ const completes = (entry, above, layout) =>
  */
 export function markItems(entries, layout, startsOpen) {
     let isOpen = startsOpen;
+    let reason;
     entries.forEach((entry, at) => {
         const { row, numbers } = entry;
         if (at > 0 && row.page !== entries[at - 1].row.page) isOpen = false;
+        const standsApart = at > 0 && row.top - entries[at - 1].row.bottom > row.height;
+        entry.isTitle = standsApart && row.tokens.length <= 2 && Boolean(reasonInTitle(row));
+        if (entry.isTitle) reason = reasonInTitle(row);
+        entry.reason = reason;
         entry.isItem = isItem(entry, layout, isOpen);
         if (entry.isItem && at > 0 && completes(entry, entries[at - 1], layout))
             Object.assign(entries[at - 1], { isItem: false, numbers: new Map() });

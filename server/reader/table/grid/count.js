@@ -50,7 +50,12 @@ function reconcile(numbers, printed, layout) {
     const lostItsMark =
         implied && [10, 100, 1000].some((factor) => Math.abs(implied.value * factor - printed?.value) < 1);
     if ((price || amount) && !lostItsMark) {
-        return { count: printed, evidence: implied ? 'contradicted' : 'proven', mendedAmount: amount?.value };
+        const isCertain = !implied || amount?.decimals > numbers.get(layout.amount).decimals;
+        return {
+            count: printed,
+            evidence: isCertain ? 'proven' : 'contradicted',
+            mendedAmount: amount?.value,
+        };
     }
     if (implied) return { count: { ...printed, ...implied }, evidence: 'implied' };
     return printed

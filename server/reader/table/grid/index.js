@@ -75,7 +75,8 @@ function readEntries(rows, layout, startsOpen) {
     for (const entry of entries) {
         entry.name = nameIn(entry, layout);
         entry.isNote =
-            !entry.isItem && (entry.isCharge || isNote(entry.row.tokens) || isRemark(entry.row, layout));
+            !entry.isItem &&
+            (entry.isCharge || entry.isTitle || isNote(entry.row.tokens) || isRemark(entry.row, layout));
         entry.hasFigures =
             !entry.isItem &&
             [layout.quantity, layout.amount].some(
@@ -101,7 +102,7 @@ function withStrayFigures({ item, above, below }, { columns, price, amount }) {
     return {
         ...item,
         numbers,
-        times: [...below, ...above]
+        times: [item, ...below, ...above]
             .map((entry) => findTimes(entry.row.tokens))
             .find((times) => countMaking(times, numbers.get(amount))),
     };
@@ -127,13 +128,15 @@ export function readGrid(section) {
     const entriesOf = ({ above, item, below }) => [...above, item, ...below];
     const identities = readIdentities(blocks.map((block) => partsOf(entriesOf(block), layout)));
     return {
-        items: blocks.map((block, at) => ({
-            ...identities[at],
-            ...readCount(withStrayFigures(block, layout), layout),
-            row: block.item.row,
-            rows: entriesOf(block).map((entry) => entry.row),
-            isReturn: section.isReturns,
-        })),
+        items: blocks
+            .map((block, at) => ({
+                ...identities[at],
+                ...readCount(withStrayFigures(block, layout), layout),
+                row: block.item.row,
+                rows: entriesOf(block).map((entry) => entry.row),
+                reason: section.reason ?? block.item.reason,
+            }))
+            .filter((item) => item.description || item.code || item.barcode || item.amount),
         extras: entries
             .filter((entry) => entry.isExtra)
             .map((entry) => ({ ...toCharge(entry, layout), row: entry.row })),

@@ -54,6 +54,7 @@ export const roleOf = (meanings) =>
 
 function meaningsOfWord({ text, spelling }) {
     const whole = HEADING_WORDS.guess(spelling);
+    if (text.includes('/') && whole[1] === 'cases') return [...whole, 'each'];
     if (whole.length || /\d{2}/.test(text)) return whole;
     const parts = text
         .split(/[^\p{L}\p{N}]+/u)

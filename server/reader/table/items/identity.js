@@ -2,6 +2,7 @@ import { shareOf } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
 import { isNote } from '../page/rows.js';
 import { textOf } from '../page/tokens.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { codeWithin, gtinIn, labelledValues, withoutPunctuation } from './codes.js';
 
 const LEAST_SHARE_WITH_CODES = 0.6;
@@ -47,6 +48,16 @@ function findBarcode({ barcodeCell = [], runs }, labelled) {
     };
 }
 
+/** In a cell where each line has a label, the line that is labelled as the description. */
+function statedName(lines) {
+    const labelLength = (line) => line.slice(0, 2).findIndex(({ text }) => text.endsWith(':')) + 1;
+    if (!lines.length || !labelLength(lines[0])) return undefined;
+    const stated = lines.find(
+        (line) => labelLength(line) && HEADING_WORDS.meaningOf(line[0].spelling) === 'description',
+    );
+    return stated && [stated.slice(labelLength(stated))];
+}
+
 function readParts(parts) {
     const labelled = parts.runs.flatMap(labelledValues);
     const { token: barcodeToken, ...barcode } = findBarcode(parts, labelled);
@@ -67,7 +78,7 @@ function readParts(parts) {
             line.filter((token) => token !== barcodeToken && (!taken.has(token) || (cell && at === 0))),
         )
         .filter((line) => line.some((token) => token.kind !== 'mark'));
-    return { ...barcode, code, lines, within: code ? null : codeWithin(lines) };
+    return { ...barcode, code, lines: statedName(lines) ?? lines, within: code ? null : codeWithin(lines) };
 }
 
 /**

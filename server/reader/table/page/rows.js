@@ -7,6 +7,7 @@ import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { phrasesOf, textOf, tokenise } from './tokens.js';
 
 const MOST_WORDS_IN_A_TERM = 3;
+const LABELLED_SUM = /: -?[\d.,]+[.,]\d\d( \p{Sc})?$/u;
 const BANNER = /^[-*=#]{2}.*[-*=#]{2}$/;
 const LABELLED_REFERENCE = /^\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
 
@@ -23,7 +24,7 @@ export function openingOf(tokens) {
 /** Whether a line says something about an item (its lot, a date, a reference) without being part of its name. */
 export const isNote = (tokens) =>
     openingOf(tokens) === 'note' ||
-    [LABELLED_REFERENCE, BANNER].some((pattern) => pattern.test(textOf(tokens)));
+    [LABELLED_REFERENCE, LABELLED_SUM, BANNER].some((pattern) => pattern.test(textOf(tokens)));
 
 /** `total` or `carried` for a row with such a label, at the start of a phrase or just before a sum of money. */
 function sumKindOf(tokens) {

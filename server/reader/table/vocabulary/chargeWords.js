@@ -10,7 +10,7 @@ export const CHARGE_OPENINGS = new Lexicon({
         spese-di-spedizione verzendkosten bezorgkosten vrachtkosten koszt-dostawy koszty-dostawy koszt-wysyłki
         koszty-wysyłki koszt-transportu usługa-transportowa przesyłka`,
     deposit: `εγγυοδοσία pfand leergut leergutpfand flaschenpfand kistenpfand einwegpfand mehrwegpfand consigne
-        consignes déconsigne fianza vasilhame caução cauzione statiegeld emballage kaucja`,
+        consignes déconsigne fianza vasilhame caução cauzione statiegeld kaucja`,
     discount:
         'έκπτωση rabatt nachlass skonto remise ristourne escompte descuento desconto sconto korting rabat',
     fee: `surcharge service-charge zuschlag gebühr mindermengenzuschlag bearbeitungsgebühr verpackungskosten frais-de
