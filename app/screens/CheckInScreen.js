@@ -81,8 +81,8 @@ function CheckIn({ receiptId }) {
             <CountList
                 receiptId={receiptId}
                 search={search ?? ''}
-                onArrived={checkIn.markArrived}
-                onAddLine={addLine}
+                onArrived={isClosed ? null : checkIn.markArrived}
+                onAddLine={isClosed ? null : addLine}
             />
             <HandheldInput onScan={checkIn.scan} onUnfinished={() => checkIn.refuse(UNFINISHED)} />
 

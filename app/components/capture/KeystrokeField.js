@@ -18,7 +18,7 @@ export function KeystrokeField({ ref, roomFor, onEdit, ...inputProps }) {
     }
 
     function read(text) {
-        const wasCleared = field.clearing && !text.startsWith(field.text);
+        const wasCleared = field.clearing && textEdit(field.text, text).removed > roomFor / 2;
         const edit = textEdit(wasCleared ? '' : field.text, text);
         clearTimeout(field.timer);
         field.text = text;

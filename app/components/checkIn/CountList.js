@@ -45,7 +45,9 @@ export const CountList = memo(function CountList({ receiptId, search, onArrived,
                 )}
                 ListEmptyComponent={<Notice tone="neutral" {...(search ? NO_MATCH : NO_LINES)} />}
                 ListFooterComponent={
-                    <ActionButton kind="quiet" icon="add" label="Add a missed line" onPress={onAddLine} />
+                    onAddLine && (
+                        <ActionButton kind="quiet" icon="add" label="Add a missed line" onPress={onAddLine} />
+                    )
                 }
                 windowSize={7}
                 keyboardShouldPersistTaps="always"

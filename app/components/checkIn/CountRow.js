@@ -19,7 +19,7 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onAr
     const { tone, label, icon } = lookOf(line);
     const isComplete = tone === 'correct';
     const ink = isComplete ? 'muted' : 'text';
-    const isCountedByEye = !line.barcode && !line.barcodes.length;
+    const isCountedByEye = Boolean(onArrived) && !line.barcode && !line.barcodes.length;
     const isShort = line.receivedQty < line.expectedQty;
     return (
         <View style={[styles.row, isComplete ? styles.complete : styles.open]}>

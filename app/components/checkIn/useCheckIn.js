@@ -2,8 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { addQuantities, LIMITS, lineState } from '@tallybay/rules';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useDevice } from '../../contexts/DeviceContext.js';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useStore } from '../../hooks/useStore.js';
+import { ShownError } from '../../utils/ShownError.js';
 import { useCovered, useToast } from '../modals/index.js';
 import { signed, spoken } from './lineWords.js';
 
@@ -35,6 +37,7 @@ const whyUnreadable = (text) =>
  */
 export function useCheckIn(receiptId) {
     const store = useStore();
+    const { crashReporter } = useDevice();
     const signal = useFeedback();
     const toast = useToast();
     const covered = useCovered();
@@ -82,7 +85,12 @@ export function useCheckIn(receiptId) {
         return setQuestion((waiting) => waiting ?? { ...result, text });
     }
 
-    const enter = (text) => count(text).catch(refuse);
+    const enter = (text) =>
+        count(text).catch((error) => {
+            if (error instanceof ShownError) return refuse(error);
+            crashReporter.report(error);
+            return refuse({ message: 'That did not work. Scan it again.' });
+        });
 
     function scan(text) {
         if (!covered) return enter(text);
