@@ -78,11 +78,8 @@ export async function withGreek(ink, runs) {
             sort(doubtful.slice(TRIAL_CELLS), ({ cell }) => cell.bottom),
         )),
     ];
-    return runs.map(({ cell, words }) => ({
-        cell,
-        words: matchUp(
-            words,
-            found.filter((word) => word.cell === cell),
-        ).flatMap(chooseScript),
-    }));
+    return runs.map((run) => {
+        const greekWords = found.filter(({ cell }) => cell === run.cell);
+        return { ...run, words: matchUp(run.words, greekWords).flatMap(chooseScript) };
+    });
 }
