@@ -11,8 +11,7 @@ function untilSent(store, receiptId) {
             const { isOnline, fault } = store.sync.status;
             if (isWaiting && isOnline && !fault) return;
             stop();
-            if (isWaiting)
-                reject(new ShownError('Your counts have not reached the server yet. Try again when online.'));
+            if (isWaiting) reject(new ShownError('Your counts have not reached the server yet.'));
             else resolve();
         }
         check();

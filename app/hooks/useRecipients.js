@@ -21,6 +21,7 @@ export function useRecipients(prefilled) {
 
     return {
         ...list,
+        hasAdditions: Boolean(list.typed) || list.addresses.some((address) => !prefilled.includes(address)),
 
         type(text) {
             const grewBy = text.length - list.typed.length;

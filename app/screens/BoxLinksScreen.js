@@ -2,13 +2,13 @@ import { formatQuantity } from '@tallybay/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BoxLinkSheets, BoxRow, FoundList, ProductRow } from '../components/boxLinks/index.js';
-import { ActionButton, RoundButton } from '../components/buttons/index.js';
+import { ActionButton } from '../components/buttons/index.js';
 import { useScanGuard } from '../components/capture/index.js';
 import { EmptyBay, Page, pageContent, TallHeader } from '../components/common/index.js';
 import { SearchField, Segments } from '../components/inputs/index.js';
 import { SyncMark } from '../components/sync/index.js';
 import { useCatalogueSearch } from '../hooks/useCatalogueSearch.js';
-import { radius, size, space } from '../utils/tokens.js';
+import { size, space } from '../utils/tokens.js';
 
 const KINDS = {
     boxLinks: {
@@ -43,7 +43,7 @@ export function BoxLinksScreen({ navigation }) {
         boxLinks: { label: 'Add a box', icon: 'scan', onPress: () => setOpen({ isAiming: true }) },
         products: {
             label: 'Import products',
-            icon: 'cloud-upload',
+            icon: 'document-text',
             onPress: () => navigation.navigate('ProductImport'),
         },
     };
@@ -77,8 +77,19 @@ export function BoxLinksScreen({ navigation }) {
                 ListHeaderComponent={
                     <View style={styles.tools}>
                         <View style={styles.searchRow}>
-                            <SearchField label="Search code or product" style={styles.search} {...guard} />
-                            <RoundButton kind="tinted" {...actions.products} label="Import a product list" />
+                            <SearchField
+                                label="Search code or product"
+                                placeholder="Code or product"
+                                style={styles.search}
+                                {...guard}
+                            />
+                            <ActionButton
+                                label="Import"
+                                aria-label="Import a product list"
+                                kind="secondary"
+                                compact
+                                onPress={actions.products.onPress}
+                            />
                         </View>
                         <Segments label="Show" options={options} value={kind} onChange={setKind} />
                     </View>
@@ -98,7 +109,6 @@ const styles = StyleSheet.create({
         position: 'absolute',
         right: space.lg,
         bottom: space.xxxl,
-        borderRadius: radius.pill,
         paddingHorizontal: space.xl,
     },
     clearOfButton: { paddingBottom: space.xxxl + size.button + space.md },

@@ -1,8 +1,10 @@
+import { StyleSheet, View } from 'react-native';
 import { ActionButton } from '../components/buttons/index.js';
 import { GhostCards, Notice, Page, SlimHeader } from '../components/common/index.js';
 import { changesIn, ImportGuide, ImportPreview, ImportRun } from '../components/transfer/index.js';
 import { useProductImport } from '../hooks/useProductImport.js';
 import { useIsOnline } from '../hooks/useStore.js';
+import { space } from '../utils/tokens.js';
 
 export function ProductImportScreen({ navigation }) {
     const { fileName, isChecking, error, preview, run, pick, confirm } = useProductImport();
@@ -26,10 +28,10 @@ export function ProductImportScreen({ navigation }) {
 
     if (preview) {
         const footer = changesIn(preview.counts) ? (
-            <>
-                <ActionButton label="Import" icon="cloud-upload" onPress={confirm} />
-                {choose('Choose another file', { kind: 'quiet' })}
-            </>
+            <View style={styles.actions}>
+                <ActionButton label="Other file" kind="secondary" onPress={pick} />
+                <ActionButton label="Import" icon="checkmark" onPress={confirm} style={styles.main} />
+            </View>
         ) : (
             choose('Choose another file')
         );
@@ -53,3 +55,8 @@ export function ProductImportScreen({ navigation }) {
         </Page>
     );
 }
+
+const styles = StyleSheet.create({
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    main: { flexGrow: 1 },
+});

@@ -1,5 +1,5 @@
 import { describeReport, receiptFileName } from '@tallybay/rules';
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useRef, useState } from 'react';
 import { ActionButton } from '../components/buttons/index.js';
 import { IconRow, RowGroup } from '../components/cards/index.js';
 import { Notice, Page, SlimHeader } from '../components/common/index.js';
@@ -9,6 +9,7 @@ import { useToast } from '../components/modals/index.js';
 import { MailPreview, PdfSheet, RecipientChips } from '../components/reports/index.js';
 import { SyncMark } from '../components/sync/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
+import { useCarefulBack } from '../hooks/useCarefulBack.js';
 import { useDelivery } from '../hooks/useDelivery.js';
 import { useReportDraft } from '../hooks/useReportDraft.js';
 import { useIsOnline } from '../hooks/useStore.js';
@@ -24,6 +25,12 @@ function SendReport({ receiptId, navigation }) {
     const toast = useToast();
     const scroll = useRef(null);
     const [showsPdf, setShowsPdf] = useState(false);
+    const [isQueued, setIsQueued] = useState(false);
+
+    useCarefulBack(draft.recipients.hasAdditions && !isQueued);
+    useEffect(() => {
+        if (isQueued) navigation.goBack();
+    }, [isQueued, navigation]);
 
     async function send() {
         if (!(await draft.send())) return scroll.current.scrollTo({ y: 0 });
@@ -31,7 +38,7 @@ function SendReport({ receiptId, navigation }) {
             tone: 'neutral',
             icon: 'paper-plane',
         });
-        return navigation.goBack();
+        return setIsQueued(true);
     }
 
     const lacksAddress = draft.supplier && !draft.supplier.email && !draft.addressToKeep;
@@ -39,7 +46,7 @@ function SendReport({ receiptId, navigation }) {
         <Page
             scrollRef={scroll}
             header={<SlimHeader title="Send report" subtitle={receiptName(receipt)} right={<SyncMark />} />}
-            footer={<ActionButton label="Send" icon="paper-plane" onPress={send} />}
+            footer={<ActionButton label="Send" icon="paper-plane" busy={isQueued} onPress={send} />}
         >
             {report.isProvisional && (
                 <Notice

@@ -1,5 +1,6 @@
 import { periodFileName, receiptFileName } from '@tallybay/rules';
 import { getLocales } from 'expo-localization';
+import { ShownError } from '../utils/ShownError.js';
 import { answerOf } from './apiClient.js';
 
 const FILE_TIMEOUT_MS = 5 * 60_000;
@@ -21,7 +22,12 @@ export const fetchReceiptCsv = (api, receipt) =>
     fetchCsv(api, `/receipts/${receipt.id}/export`, receiptFileName(receipt, 'csv'));
 
 export const fetchPeriodCsv = (api, overview) =>
-    fetchCsv(api, '/export', periodFileName(overview), { period: overview.period });
+    fetchCsv(api, '/export', periodFileName(overview), { period: overview.period }).catch((failure) => {
+        // The answer was asked for as bytes, so the server's own words are not at hand.
+        throw failure.status === 413
+            ? new ShownError('That is too many lines for one file. Choose a shorter period.')
+            : failure;
+    });
 
 export const fetchReportPdf = (api, receipt) =>
     fetchFile(api, `/receipts/${receipt.id}/report`, {

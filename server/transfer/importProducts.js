@@ -5,6 +5,10 @@ import { ensureSupplier } from '../catalogue/suppliers.js';
 import { transact } from '../database/transact.js';
 import { planList } from './productList/index.js';
 
+// While PostgreSQL takes the business for a small one, it reads all its products for each slice.
+const SLICES_BEFORE_ANALYSIS = [10, 100];
+const ANALYSE = `ANALYZE (SKIP_LOCKED) products (business_id, id), product_keys, box_links (business_id, box_key)`;
+
 const idsOf = (records) => records.map(({ id }) => id);
 
 /** Staff go on working during an import, so each slice is laid over what is stored by then. */
@@ -58,12 +62,13 @@ export async function importProducts(services, { businessId, id }, { isLastAttem
     try {
         const { slices } = await planList(services, businessId, { file: held.file, wantsSlices: true });
         const supplierIds = new Map();
-        for (const [place, slice] of slices.entries()) {
+        for (const [done, slice] of slices.entries()) {
+            const { kind, place, records } = JSON.parse(slice);
+            if (SLICES_BEFORE_ANALYSIS.includes(place)) await services.database.sequelize.query(ANALYSE);
             await inBooks(async (books, now) => {
-                const { kind, records } = JSON.parse(slice);
                 await books.business({ lock: true });
                 await STORE[kind]({ books, now, supplierIds }, records);
-                await noteProgress(books, id, 'importing', (place + 1) / slices.length);
+                await noteProgress(books, id, 'importing', (done + 1) / slices.length);
             });
         }
         await inBooks((books) => noteProgress(books, id, 'done', 1));

@@ -11,10 +11,13 @@ import { SERIES, TrendChart } from './TrendChart.js';
 
 const TITLES = { day: 'Daily trend', week: 'Weekly trend', month: 'Monthly trend' };
 
+const ENOUGH_TO_COMPARE = 5;
+
+/** How the share of complete deliveries stands against the period before. */
 function changeOf(overview) {
     const before = shareComplete(overview.earlier);
     const rise = shareComplete(overview) - before;
-    if (!rise) return null;
+    if (!rise || overview.earlier.deliveries < ENOUGH_TO_COMPARE) return null;
     return rise > 0
         ? { icon: 'trending-up', tone: 'success', label: `Up from ${before}% complete` }
         : { icon: 'trending-down', tone: 'warning', label: `Down from ${before}% complete` };

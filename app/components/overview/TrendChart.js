@@ -19,7 +19,7 @@ export function TrendChart({ overview: { trend, step, deliveries, short }, chose
     const colors = useColors();
     const [width, setWidth] = useState(0);
     const data = trend.map((part) => ({ ...part, complete: part.deliveries - part.short }));
-    // An even top keeps the middle grid line on a whole number.
+    // An even top keeps the grid lines on whole numbers.
     const top = 2 * Math.ceil(Math.max(...trend.map((part) => part.deliveries)) / 2);
     const theme = {
         background: colors.card,
@@ -59,7 +59,7 @@ export function TrendChart({ overview: { trend, step, deliveries, short }, chose
                     height={HEIGHT}
                     theme={theme}
                     yDomain={[0, top]}
-                    yTickCount={3}
+                    yTickCount={top > 2 ? 3 : 2}
                     formatYLabel={(count) => (Number.isInteger(count) ? String(count) : '')}
                     formatXLabel={(day) =>
                         dayjs(day).format(step === 'month' ? 'MMM' : trend.length > 7 ? 'D MMM' : 'ddd')

@@ -40,7 +40,7 @@ export function PdfSheet({ receipt, onClose }) {
                 <EmptyBay
                     picture={error.status ? 'trouble' : 'offline'}
                     title="The PDF cannot be shown yet"
-                    message={`${error.message} You can still send the report.`}
+                    message={`${error.message} You can send the report anyway.`}
                     action={{ label: 'Try again', icon: 'refresh', kind: 'secondary', onPress: refetch }}
                 />
             )}

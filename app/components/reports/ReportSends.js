@@ -15,8 +15,8 @@ function useOutcomeToasts(sends) {
     useEffect(() => {
         const ended = sends.find(({ id, status }) => status !== 'queued' && queuedIds.current.includes(id));
         queuedIds.current = sends.filter(({ status }) => status === 'queued').map(({ id }) => id);
-        if (ended?.status === 'failed') toast(`Report not sent. ${ended.error}`, { tone: 'danger' });
-        else if (ended?.error) toast(`Report partly sent. ${ended.error}`, { tone: 'warning' });
+        if (ended?.status === 'failed') toast('Report not sent. See why under Reports.', { tone: 'danger' });
+        else if (ended?.error) toast('Report sent, but not to everyone', { tone: 'warning' });
         else if (ended) toast('Report sent');
     }, [sends, toast]);
 }
@@ -29,7 +29,7 @@ function SendRow({ receiptId, send }) {
             <IconDisc icon={icon} tone={tone} size={size.discSmall} />
             <View style={styles.words}>
                 <BayText variant="strong">{label}</BayText>
-                <BayText variant="caption">{send.recipients.join(', ')}</BayText>
+                <BayText variant="caption">{send.recipients.join('\n')}</BayText>
                 <BayText variant="caption" tone={send.error ? tone : 'muted'}>
                     {note}
                 </BayText>

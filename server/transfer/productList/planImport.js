@@ -20,7 +20,7 @@ function slicesOf(plan) {
     };
     return Object.entries(RECORDS_PER_SLICE).flatMap(([kind, size]) =>
         Array.from({ length: Math.ceil(changes[kind].length / size) }, (_, place) =>
-            JSON.stringify({ kind, records: changes[kind].slice(place * size, (place + 1) * size) }),
+            JSON.stringify({ kind, place, records: changes[kind].slice(place * size, (place + 1) * size) }),
         ),
     );
 }
