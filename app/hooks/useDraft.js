@@ -29,6 +29,7 @@ function useTable(receipt, supplierId, edits) {
     const { catalogue } = useStore();
     const lines = useDelivery(receipt.id, (delivery) => delivery.outline);
     const leftOut = useDelivery(receipt.id, (delivery) => delivery.leftOut);
+    // On a new phone the products may arrive after the draft, and its rows are then worked out afresh.
     const hasCatalogue = useStored((store) => store.sync.status.hasCatalogue);
     const id = receipt.reading.id ?? receipt.id;
     const isOutdated = receipt.extractionStatus === 'pending';

@@ -21,3 +21,15 @@ export function usePagePicture(receipt, number) {
     const uri = data ?? (upload?.isPhoto ? upload.uri : null);
     return { uri, isAsRead: Boolean(data), error: uri || isFetching ? null : error, retry: refetch };
 }
+
+/** Fetches the pages of `lines` ahead, since they may be checked where there is no signal. */
+export function usePagesAhead(receipt, lines) {
+    const numbers = [...new Set(lines.flatMap(({ region }) => region?.page ?? []))];
+    async function fetchAll(paperwork) {
+        for (const number of numbers) await paperwork.pageUri(receipt, number);
+        return numbers;
+    }
+    usePaperwork(receipt.id, `pages ahead of ${receipt.reading.id}`, fetchAll, {
+        enabled: numbers.length > 0 && Boolean(receipt.reading.pages?.length),
+    });
+}

@@ -186,7 +186,10 @@ test('bad files name their cause, and a retried reading that comes late leaves t
     await phone.fill({ Description: 'Capers', Quantity: '4' });
     await phone.tap('Add');
     release();
-    await phone.sees('It has 3 lines, and you have typed 1');
+    await phone.sees('3 lines read, 1 typed by you');
+    await phone.tap('Start receiving');
+    await phone.sees('Start without the 3 read lines?');
+    await phone.tap('Cancel');
     await expect(phone.rows).toHaveText([/Capers/]);
     await phone.tap('Use the read lines');
     await expect(phone.rows).toHaveText([/Green tea/, /Apricot jam/, /Rye crackers/]);

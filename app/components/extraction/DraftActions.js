@@ -4,7 +4,6 @@ import { useStartReceiving } from '../../hooks/useStartReceiving.js';
 import { space } from '../../utils/tokens.js';
 import { countOf } from '../../utils/wording.js';
 import { ActionButton } from '../buttons/index.js';
-import { needsCheck } from './draftWords.js';
 
 function WithoutLines({ draft: { receipt, state }, onAdd }) {
     const retry = useReadingRetry(receipt, state);
@@ -24,9 +23,8 @@ function WithoutLines({ draft: { receipt, state }, onAdd }) {
     );
 }
 
-function WithLines({ draft, onCheck, onStart }) {
+function WithLines({ draft, toCheck, onCheck, onStart }) {
     const start = useStartReceiving(draft, { onCheck, onStart });
-    const toCheck = draft.lines.filter(needsCheck);
     return (
         <>
             {toCheck.length > 0 && (

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 import { useDiscard } from '../../hooks/useDiscard.js';
 import { useDraft } from '../../hooks/useDraft.js';
+import { usePagesAhead } from '../../hooks/useInvoicePages.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { RoundButton } from '../buttons/index.js';
 import { Page, SlimHeader } from '../common/index.js';
@@ -22,13 +23,12 @@ export function DraftPage({ receipt, storedEdits, onStart }) {
     const askToDiscard = useDiscard();
     const [task, setTask] = useState(null);
     const hasLines = draft.lines.length > 0;
+    const toCheck = draft.lines.filter(needsCheck);
+    usePagesAhead(receipt, toCheck);
 
     const openLine = useCallback((row) => setTask({ row }), []);
     const addLine = () => setTask({ besideReading: draft.isReadingInUse && draft.readingId });
-    function checkFrom(row) {
-        const others = draft.lines.filter((line) => needsCheck(line) && line !== row);
-        setTask({ row, round: [row, ...others] });
-    }
+    const checkFrom = (row) => setTask({ row, round: [...new Set([row, ...toCheck])] });
     const [discard] = useSinglePress(async () => {
         if (await askToDiscard({ ...receipt, ...draft.details }))
             navigation.popTo('Tabs', { screen: 'Receipts' });
@@ -44,7 +44,15 @@ export function DraftPage({ receipt, storedEdits, onStart }) {
         <Page
             scroll={false}
             header={<SlimHeader title="Invoice lines" subtitle="Draft" right={controls} />}
-            footer={<DraftActions draft={draft} onAdd={addLine} onCheck={checkFrom} onStart={onStart} />}
+            footer={
+                <DraftActions
+                    draft={draft}
+                    toCheck={toCheck}
+                    onAdd={addLine}
+                    onCheck={checkFrom}
+                    onStart={onStart}
+                />
+            }
         >
             <DraftTable
                 draft={draft}

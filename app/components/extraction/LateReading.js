@@ -23,7 +23,7 @@ export function LateReading({ draft: { readingId, lines, offered, edit } }) {
                 <View style={styles.wide}>
                     <BayText variant="strong">The invoice has been read</BayText>
                     <BayText variant="caption" tone="muted">
-                        It has {countOf(offered.length, 'line')}, and you have typed {lines.length}.
+                        {countOf(offered.length, 'line')} read, {lines.length} typed by you
                     </BayText>
                 </View>
             </View>

@@ -7,7 +7,7 @@ import { Card, IconRow, RowGroup } from '../cards/index.js';
 import { BayText } from '../common/index.js';
 import { SourceArt } from './SourceArt.js';
 
-function SourceTile({ art, tone, label, detail, onPress, style }) {
+function SourceTile({ art, tone, label, detail, onPress, isMain }) {
     const { tint, ink } = useColors().tones[tone];
     const [press, running] = useSinglePress(onPress);
     return (
@@ -16,7 +16,7 @@ function SourceTile({ art, tone, label, detail, onPress, style }) {
             accessibilityHint={detail}
             aria-busy={running}
             onPress={press}
-            style={[styles.tile, style]}
+            style={[styles.tile, isMain ? styles.main : styles.half]}
         >
             <View style={[styles.stage, { backgroundColor: tint }]}>
                 {running ? (
@@ -26,7 +26,7 @@ function SourceTile({ art, tone, label, detail, onPress, style }) {
                 )}
             </View>
             <View style={styles.words}>
-                <BayText variant="strong">{label}</BayText>
+                <BayText variant={isMain ? 'subheading' : 'label'}>{label}</BayText>
                 <BayText variant="caption" tone="muted">
                     {detail}
                 </BayText>
@@ -46,7 +46,7 @@ export function SourceChoices({ intake }) {
                 label="Take photo"
                 detail={`Up to ${LIMITS.photosPerInvoice} pages, or from the gallery`}
                 onPress={intake.takePhotos}
-                style={styles.first}
+                isMain
             />
             <View style={styles.pair}>
                 <SourceTile
@@ -55,7 +55,6 @@ export function SourceChoices({ intake }) {
                     label="Upload PDF"
                     detail={`Up to ${LIMITS.fileBytes / 2 ** 20} MB`}
                     onPress={intake.uploadPdf}
-                    style={styles.half}
                 />
                 <SourceTile
                     art="qr"
@@ -63,7 +62,6 @@ export function SourceChoices({ intake }) {
                     label="Scan invoice QR"
                     detail="The tax code"
                     onPress={intake.scanTaxCode}
-                    style={styles.half}
                 />
             </View>
             <RowGroup>
@@ -82,7 +80,7 @@ export function SourceChoices({ intake }) {
 
 const styles = StyleSheet.create({
     choices: { flexGrow: 1, gap: space.md },
-    first: { flexGrow: 5 },
+    main: { flexGrow: 5 },
     pair: { flexGrow: 2, flexDirection: 'row', gap: space.md },
     half: { flex: 1 },
     tile: { padding: space.xs + space.hair },
@@ -93,5 +91,5 @@ const styles = StyleSheet.create({
         borderRadius: radius.lg,
     },
     art: { position: 'absolute', left: 0, right: 0, top: '10%', bottom: '10%' },
-    words: { paddingHorizontal: space.sm + space.hair, paddingVertical: space.sm },
+    words: { padding: space.sm },
 });

@@ -81,6 +81,6 @@ const useStyles = themed(({ camera, glass }) =>
     StyleSheet.create({
         frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
         buttons: { position: 'absolute', right: space.md, bottom: space.md, gap: space.sm },
-        button: { borderWidth: 1, borderColor: glass, backgroundColor: camera.pill },
+        button: { borderWidth: 1, borderColor: glass, backgroundColor: camera.ground },
     }),
 );

@@ -8,7 +8,6 @@ import { size, space } from '../../utils/tokens.js';
 import { ActionButton, RoundButton } from '../buttons/index.js';
 import { HandheldInput } from '../capture/index.js';
 import { Notice } from '../common/index.js';
-import { FormField } from '../inputs/index.js';
 import { Sheet, useToast } from '../modals/index.js';
 import { AmountFields } from './AmountFields.js';
 import { BarcodeField } from './BarcodeField.js';
@@ -103,7 +102,8 @@ export function LineFormSheet({
                 onSubmit={() => quantity.current?.focus()}
             />
             <AmountFields control={control} isExtra={line?.isExtra} quantityRef={quantity} onSubmit={save} />
-            <FormField
+            <GuardedField
+                onSubmit={save}
                 control={control}
                 name="code"
                 label="Code"
