@@ -1,6 +1,6 @@
 import { INVITE_CODE, inviteCodeIn } from '@tallybay/rules';
 import { useQuery } from '@tanstack/react-query';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useToast } from '../components/modals/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
 import { joinBusiness, previewInvite } from '../services/business.js';
@@ -15,6 +15,8 @@ export function useJoining(givenCode = '') {
     const join = useAccountChange(joinBusiness);
     const [code, setCode] = useState(givenCode);
     useResumePoint({ code });
+    // An invitation can be opened with the phone's own camera while this screen shows.
+    useEffect(() => setCode(givenCode), [givenCode]);
 
     const { data, error, isFetching, refetch } = useQuery({
         queryKey: ['invite', code],

@@ -148,8 +148,10 @@ export class Shift extends Watched {
         this.#stopRemembering();
         this.queryClient.clear();
         await store.close();
-        if (!keep && !unsentCount(store)) await store.wipe();
-        await this.#device.storage.removeItem(`${storeOf(profile)}/answers`);
+        const { storage, crashReporter } = this.#device;
+        // A disk that fails here must not leave the user on the launch screen.
+        if (!keep && !unsentCount(store)) await store.wipe().catch(crashReporter.report);
+        await storage.removeItem(`${storeOf(profile)}/answers`).catch(crashReporter.report);
     }
 
     async #leave({ isLost = false, erase = false }) {

@@ -53,9 +53,10 @@ export async function openStore({
         return kind === 'pages' ? Boolean(status) : status === 'draft' || (kind === 'uploads' && isUnsent);
     }
 
+    let closing;
     const close = () => {
         sync.stop();
-        return Promise.all([exchange.end(), writer.end()]);
+        return (closing ??= Promise.all([exchange.end(), writer.end()]));
     };
 
     return {

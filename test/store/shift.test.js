@@ -59,6 +59,18 @@ async function meet401(shift) {
     await eventually(() => shift.state.stage === 'signed-out');
 }
 
+test('signing out with everything sent leaves nothing on the phone', async () => {
+    const phone = newPhone();
+    const shift = await phone.launch(await openShop(server));
+    await workOffline(phone, shift, 'photo');
+    await syncFully(shift.state.store);
+    await shift.signOut();
+    assert.deepEqual(
+        [shift.state.stage, phone.keys(), phone.files.size],
+        ['signed-out', ['tallybay:format'], 0],
+    );
+});
+
 test('a lost session keeps unsent work for its owner', async () => {
     const manager = await openShop(server);
     const phone = newPhone();
