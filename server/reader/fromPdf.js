@@ -1,4 +1,5 @@
 import { foldText } from '@tallybay/rules';
+import sharp from 'sharp';
 import { findEinvoice } from './einvoice/index.js';
 import { previewOfRecognised, recognise } from './fromPhotos.js';
 import { readHeader } from './header/index.js';
@@ -14,15 +15,16 @@ const PREVIEW_EDGE = 1600;
 const TAX_CODE_CAPTION =
     /^(QR|ATCUD|TBAI|VERI.?FACTU|KSeF|IRN|CUFE|CAE|CFDI|DANFE|myDATA|MARK|Μ\.?ΑΡ\.?Κ)(?!\p{L})/u;
 
-async function recognisePage(pdf, index) {
-    const picture = await pdf.pictureOf(index, { longEdge: OCR_EDGE });
-    return recognise(await picture.png({ compressionLevel: 0 }).toBuffer());
+async function scanOf(pdf, index, { turns }) {
+    const picture = await pdf.pictureOf(index, { longEdge: OCR_EDGE, turns });
+    return picture.png({ compressionLevel: 0 }).toBuffer();
 }
 
 async function readPage(pdf, index) {
     const page = await pdf.textOf(index);
-    const needsOcr = isGarbled(page) || (isSparse(page) && (await hasUnreadInk(pdf, index, page)));
-    return needsOcr ? recognisePage(pdf, index) : page;
+    if (!isGarbled(page) && !isSparse(page)) return page;
+    const scan = await scanOf(pdf, index, page);
+    return isGarbled(page) || (await hasUnreadInk(sharp(scan), page)) ? recognise(scan) : page;
 }
 
 /** A text layer may hold only a stamp or a letterhead, or be a scanner's own invisible OCR. */
@@ -43,7 +45,7 @@ async function lookAgain(pdf, pages, onPageRead) {
     const again = [...pages];
     for (const [index, page] of pages.entries()) {
         if (page.origin === 'ocr' || isSparse(page)) continue;
-        const seen = await recognisePage(pdf, index);
+        const seen = await recognise(await scanOf(pdf, index, page));
         if (!page.isInvisible && !showsMore(seen, page)) break;
         again[index] = seen;
         onPageRead(index + 1);

@@ -19,7 +19,7 @@ function scoreLabel(label, sheet, title) {
             ? neighbour.labels
             : [];
     const subject = [...earlier, ...phrase.labels.filter((other) => other.end <= label.start)].findLast(
-        (other) => other.field === 'number' && other.of,
+        (other) => ['number', 'title'].includes(other.field) && other.of,
     );
     if (subject) return 4.5 + 5.5 * relevanceOf(subject, title);
     const isQualified =

@@ -76,7 +76,7 @@ export function findVat(sheet, { parties, supplier, buyer }) {
         ...found.filter(({ of }) => of && of !== 'seller').map(({ number }) => number),
     ]);
     // Once the buyer's own number has been seen, one that seems to stand in the buyer's block is not theirs.
-    const least = found.some(({ number }) => number === buyerNumber) ? -4 : 0.5;
+    const least = found.some(({ number }) => number === buyerNumber) ? -4 : 0.8;
     const candidates = found
         .filter(({ number }) => !others.has(number))
         .map(({ number, phrase, of, isValid, isLabelled }) => ({

@@ -17,10 +17,13 @@ export function isGarbled({ words }) {
 
 export const isSparse = ({ words }) => words.length < FEWEST_WORDS;
 
-/** Whether a page shows anything that its text layer lacks, as a scan does. */
-export async function hasUnreadInk(pdf, index, page) {
-    const picture = await pdf.pictureOf(index, { longEdge: PROBE_EDGE, turns: page.turns });
-    const { data, info } = await picture.greyscale().raw().toBuffer({ resolveWithObject: true });
+/** Whether a page's picture (a sharp image) shows anything that its text layer lacks, as a scan does. */
+export async function hasUnreadInk(picture, page) {
+    const { data, info } = await picture
+        .resize(PROBE_EDGE, PROBE_EDGE, { fit: 'inside' })
+        .greyscale()
+        .raw()
+        .toBuffer({ resolveWithObject: true });
     const scale = info.width / page.width;
     const within = (value, most) => Math.max(0, Math.min(most, Math.round(value * scale)));
     for (const { left, top, right, bottom } of page.words) {
