@@ -2,7 +2,7 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect } from 'react';
 import { useAppActive } from './useAppActive.js';
 
-/** The camera permission: a `status` of `checking`, `undetermined`, `granted` or `denied`, and `ask()`. */
+/** The camera permission: a `status` of `checking`, `undetermined`, `granted` or `denied`, `canAsk` and `ask()`. */
 export function useCameraAccess() {
     const [permission, ask, check] = useCameraPermissions({ get: false });
     const active = useAppActive();
@@ -12,5 +12,5 @@ export function useCameraAccess() {
         if (active) check();
     }, [active, check]);
 
-    return { status: permission?.status ?? 'checking', ask };
+    return { status: permission?.status ?? 'checking', canAsk: permission?.canAskAgain, ask };
 }

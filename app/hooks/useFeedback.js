@@ -33,9 +33,10 @@ function loadedPlayers() {
     return players;
 }
 
-function play(name) {
+/** iOS seeks on another thread than it plays on, and its `play` throws during a call. */
+async function play(name) {
     const [player] = loadedPlayers().get(name).reverse();
-    player.seekTo(0).catch(carryOn);
+    await player.seekTo(0);
     player.play();
 }
 
@@ -50,7 +51,7 @@ export function useFeedback() {
 
     return useCallback(
         (name) => {
-            if (sound) play(name);
+            if (sound) play(name).catch(carryOn);
             if (vibration) VIBRATIONS[name]().catch(carryOn);
         },
         [sound, vibration],

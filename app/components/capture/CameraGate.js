@@ -8,7 +8,7 @@ import { CameraMessage } from './CameraMessage.js';
  * or after a refusal the way to the settings and what works `instead`.
  */
 export function CameraGate({ purpose, instead = '', children }) {
-    const { status, ask } = useCameraAccess();
+    const { status, canAsk, ask } = useCameraAccess();
     const toast = useToast();
     const showSettings = () =>
         openSettings().catch(() =>
@@ -17,12 +17,14 @@ export function CameraGate({ purpose, instead = '', children }) {
 
     if (status === 'granted') return children;
     if (status === 'checking') return null;
+    // Android also says `denied` once "Only this time" has run out, and its settings cannot renew that.
     return status === 'denied' ? (
         <CameraMessage
             icon="videocam-off"
             title="Camera access is off"
             message={`Allow the camera in your phone’s settings. ${instead}`}
             action={{ label: 'Open settings', onPress: showSettings }}
+            otherAction={canAsk && { label: 'Ask again', onPress: ask }}
         />
     ) : (
         <CameraMessage

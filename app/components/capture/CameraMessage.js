@@ -4,7 +4,7 @@ import { ActionButton } from '../buttons/index.js';
 import { BayText, IconDisc } from '../common/index.js';
 
 /** Stands where the camera's picture would be, and says why it is not there. */
-export function CameraMessage({ icon, title, message, action }) {
+export function CameraMessage({ icon, title, message, action, otherAction }) {
     return (
         <View style={styles.message}>
             <View style={styles.row}>
@@ -18,7 +18,17 @@ export function CameraMessage({ icon, title, message, action }) {
                     </BayText>
                 </View>
             </View>
-            <ActionButton kind="secondary" compact {...action} />
+            <View style={styles.actions}>
+                {[otherAction, action].filter(Boolean).map((button) => (
+                    <ActionButton
+                        key={button.label}
+                        kind="secondary"
+                        compact
+                        style={styles.action}
+                        {...button}
+                    />
+                ))}
+            </View>
         </View>
     );
 }
@@ -35,4 +45,6 @@ const styles = StyleSheet.create({
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     words: { flex: 1 },
+    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    action: { flexGrow: 1 },
 });

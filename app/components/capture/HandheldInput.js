@@ -6,6 +6,7 @@ import { frontListener, listenToHandheld, noteHandheldTyping } from './handheldL
 import { KeystrokeField } from './KeystrokeField.js';
 
 const FOCUS_CHECK_MS = 100;
+const FOCUS_ANSWER_MS = 500;
 const UNFINISHED_AFTER_MS = 3000;
 const KEYBOARD_TURN_MS = 20_000;
 
@@ -29,6 +30,7 @@ function ListeningFields({ onScan, onUnfinished, maxLength = LIMITS.scanLength }
     const afterTab = useRef(null);
     const unfinished = useRef(null);
     const keyboardUntil = useRef(0);
+    const focusDue = useRef(Infinity);
     const [cutter] = useState(() => createScanCutter(maxLength));
     const hear = useEffectEvent((scan) => onScan(scan));
 
@@ -36,8 +38,13 @@ function ListeningFields({ onScan, onUnfinished, maxLength = LIMITS.scanLength }
         const listener = {
             hear: (scan) => hear(scan),
             takeFocus() {
-                const isWanted = frontListener() === listener && performance.now() > keyboardUntil.current;
-                if (isWanted && !someFieldHasFocus()) main.current?.focus();
+                const now = performance.now();
+                if (frontListener() !== listener || now <= keyboardUntil.current) return;
+                // React Native counts a field as focused once it has asked, even if the phone did not comply.
+                if (now > focusDue.current) main.current?.blur();
+                if (someFieldHasFocus()) return;
+                focusDue.current = now + FOCUS_ANSWER_MS;
+                main.current?.focus();
             },
         };
         const stopListening = listenToHandheld(listener);
@@ -56,7 +63,10 @@ function ListeningFields({ onScan, onUnfinished, maxLength = LIMITS.scanLength }
         if (text) onUnfinished?.(text);
     }
 
+    const noteFocus = () => void (focusDue.current = Infinity);
+
     function read(edit) {
+        noteFocus();
         noteHandheldTyping();
         keyboardUntil.current = 0;
         clearTimeout(unfinished.current);
@@ -83,7 +93,7 @@ function ListeningFields({ onScan, onUnfinished, maxLength = LIMITS.scanLength }
     };
     return (
         <View style={styles.corner}>
-            <KeystrokeField ref={main} aria-label="Handheld scanner" {...shared} />
+            <KeystrokeField ref={main} aria-label="Handheld scanner" onFocus={noteFocus} {...shared} />
             <KeystrokeField ref={afterTab} aria-label="End of scan" onFocus={endByTab} {...shared} />
         </View>
     );
