@@ -1,9 +1,10 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../utils/themed.js';
 import { size, space } from '../../utils/tokens.js';
+import { AboveKeyboard } from './AboveKeyboard.js';
 
 /** Centres a view and stops it growing past a readable width on a tablet. */
 export const pageColumn = { width: '100%', maxWidth: size.column, alignSelf: 'center' };
@@ -27,9 +28,8 @@ export function Page({ header, footer, scroll = true, scrollRef, refreshControl,
     const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
     const homeBar = aboveTabs ? 0 : insets.bottom;
 
-    // Android draws edge to edge and does not resize the window for the keyboard, so it pads as iOS does.
     return (
-        <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-homeBar} style={styles.page}>
+        <AboveKeyboard homeBar={homeBar} style={styles.page}>
             {header}
             {scroll ? (
                 <ScrollView
@@ -49,7 +49,7 @@ export function Page({ header, footer, scroll = true, scrollRef, refreshControl,
                     <View style={[styles.actions, aboveTabs && styles.clearOfTabButton]}>{footer}</View>
                 )}
             </View>
-        </KeyboardAvoidingView>
+        </AboveKeyboard>
     );
 }
 

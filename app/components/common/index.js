@@ -1,3 +1,4 @@
+export { AboveKeyboard } from './AboveKeyboard.js';
 export { Badge, LINE_STATE_LOOK, StateBadge } from './Badge.js';
 export { BayPicture } from './BayPicture.js';
 export { BayText } from './BayText.js';

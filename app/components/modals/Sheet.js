@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Animated, KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance.js';
 import { usePullDown } from '../../hooks/usePullDown.js';
 import { themed } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { RoundButton } from '../buttons/RoundButton.js';
+import { AboveKeyboard } from '../common/AboveKeyboard.js';
 import { BayText } from '../common/BayText.js';
 import { pageColumn } from '../common/Page.js';
 import { Cover } from './Cover.js';
@@ -36,11 +37,7 @@ function SheetPanel({ title, subtitle, onClose, footer, scroll = true, children 
 
     return (
         <Cover onDismiss={onClose}>
-            <KeyboardAvoidingView
-                behavior="padding"
-                keyboardVerticalOffset={-bottom}
-                style={[styles.frame, { paddingTop: top + space.xxl }]}
-            >
+            <AboveKeyboard homeBar={bottom} style={[styles.frame, { paddingTop: top + space.xxl }]}>
                 <Animated.View role="dialog" aria-modal aria-label={title} style={[styles.panel, placing]}>
                     <View {...pull.handlers}>
                         <View style={styles.handle} />
@@ -71,7 +68,7 @@ function SheetPanel({ title, subtitle, onClose, footer, scroll = true, children 
                     )}
                     {footer && <View style={styles.footer}>{footer}</View>}
                 </Animated.View>
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </Cover>
     );
 }

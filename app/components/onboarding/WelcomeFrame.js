@@ -1,8 +1,8 @@
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { themed } from '../../utils/themed.js';
 import { radius, space } from '../../utils/tokens.js';
-import { BrandWash, pageColumn } from '../common/index.js';
+import { AboveKeyboard, BrandWash, pageColumn } from '../common/index.js';
 import { WelcomePitch } from './WelcomePitch.js';
 
 /** What the app does on the gradient, over a card that keeps its form above the keyboard. */
@@ -11,18 +11,14 @@ export function WelcomeFrame({ children }) {
     const { top, bottom } = useSafeAreaInsets();
     return (
         <BrandWash style={styles.fill}>
-            <KeyboardAvoidingView
-                behavior="padding"
-                keyboardVerticalOffset={-bottom}
-                style={[styles.fill, { paddingTop: top }]}
-            >
+            <AboveKeyboard homeBar={bottom} style={[styles.fill, { paddingTop: top }]}>
                 <WelcomePitch />
                 <View style={[styles.card, { paddingBottom: bottom }]}>
                     <ScrollView contentContainerStyle={styles.form} keyboardShouldPersistTaps="handled">
                         {children}
                     </ScrollView>
                 </View>
-            </KeyboardAvoidingView>
+            </AboveKeyboard>
         </BrandWash>
     );
 }
