@@ -6,7 +6,8 @@ const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE
 
 /** Holds the session token in the iOS keychain or behind Android's keystore. */
 export const vault = {
-    read: () => SecureStore.getItemAsync(KEY, OPTIONS),
+    // Android's keystore can fail to decrypt for good. Signing in again mends that, and loses no work.
+    read: () => SecureStore.getItemAsync(KEY, OPTIONS).catch(() => null),
     write: (text) => SecureStore.setItemAsync(KEY, text, OPTIONS),
     clear: () => SecureStore.deleteItemAsync(KEY, OPTIONS),
 };

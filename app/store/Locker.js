@@ -2,6 +2,8 @@ import { StorageFault } from './faults.js';
 
 // Android cannot read a row of 2 MB, and a character takes up to three bytes.
 const PIECE_LENGTH = 250_000;
+// AsyncStorage compares each key of one read with all the others.
+const KEYS_PER_READ = 250;
 
 function cutIntoPieces(text) {
     const pieces = [];
@@ -43,12 +45,14 @@ export class Locker {
     names = (start = '') => [...this.#names].filter((name) => name.startsWith(start));
 
     async getMany(names) {
-        if (!names.length) return [];
         const read = async (keys) => (await this.#storage.multiGet(keys)).map(([, text]) => text);
         const values = [];
-        for (const text of await read(names.map((name) => this.#prefix + name))) {
-            const value = JSON.parse(text);
-            values.push(value?.$pieces ? JSON.parse((await read(value.$pieces)).join('')) : value);
+        for (let from = 0; from < names.length; from += KEYS_PER_READ) {
+            const keys = names.slice(from, from + KEYS_PER_READ).map((name) => this.#prefix + name);
+            for (const text of await read(keys)) {
+                const value = JSON.parse(text);
+                values.push(value?.$pieces ? JSON.parse((await read(value.$pieces)).join('')) : value);
+            }
         }
         return values;
     }
@@ -74,6 +78,8 @@ export class Locker {
                 $pieces.length ? JSON.stringify({ $pieces }) : text,
             );
         } catch (cause) {
+            // iOS keeps a value that it failed to write, and would store it along with the next one.
+            if (!this.#names.has(name)) await this.#storage.removeItem(this.#prefix + name).catch(() => {});
             throw new StorageFault(cause);
         }
         this.#names.add(name);

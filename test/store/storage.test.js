@@ -63,3 +63,21 @@ test('stored data is migrated step by step, goes on after a failure, and is neve
     assert.deepEqual(steps, [2, 3]);
     await assert.rejects(migrateStorage(storage, [toTwo]), /newer Tallybay/);
 });
+
+test('a scan that was refused for a full disk does not count after a restart on iOS', async () => {
+    const disk = new Map();
+    let isFull = false;
+    // There, a write changes the copy in memory first, and the next one that succeeds stores all of it.
+    const storage = memoryStorage(disk, (key, value) => {
+        if (!isFull) return;
+        if (value) disk.set(key, value);
+        else disk.delete(key);
+        throw new Error('Failed to write manifest file.');
+    });
+    const store = await openLoneStore({ storage });
+    const { receipt, lines } = await receiveOnPhone(store, [{}]);
+    isFull = true;
+    await assert.rejects(store.scan(receipt.id, lines[0].barcode), /Not saved/);
+    isFull = false;
+    assert.equal((await openLoneStore({ storage })).delivery(receipt.id).lines[0].receivedQty, 0);
+});
