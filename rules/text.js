@@ -8,12 +8,16 @@ export const tidyText = (text) =>
         .trim();
 
 /** Text without letter case, accents or stray spaces, for comparing and searching. */
-export const foldText = (text) =>
-    tidyText(text)
+export function foldText(text) {
+    const tidy = tidyText(text);
+    // Most text is plain, and on Android each `normalize` is a slow call out of Hermes into Java.
+    if (!/[^ -~]/.test(tidy)) return tidy.toLowerCase();
+    return tidy
         .normalize('NFKD')
         .replace(/\p{M}/gu, '')
         .toLowerCase()
         .replace(/[ςßłøđıæœ]/g, (letter) => PLAIN_LETTERS[letter]);
+}
 
 export const searchWords = (search) => foldText(search).split(' ').filter(Boolean);
 

@@ -7,18 +7,13 @@ import { useDevice } from '../contexts/DeviceContext.js';
 // Lets the first screen draw before the catalogue is read and old receipts are cleared away.
 const CHORES_AFTER_MS = 600;
 
+// Syncing finds out whether the server is there. Left to itself, NetInfo would keep asking Google.
+NetInfo.configure({ reachabilityShouldRun: () => false });
+
 /** Syncs whenever the app is in front or the network returns, and does the store's chores once it is open. */
 export function useBackgroundSync(shift, { store, profile }) {
-    const { apiUrl, crashReporter } = useDevice();
+    const { crashReporter } = useDevice();
     const isSignedIn = Boolean(profile);
-
-    useEffect(() => {
-        // By default, NetInfo asks a Google address whether the internet is there.
-        NetInfo.configure({
-            reachabilityUrl: `${apiUrl}/health`,
-            reachabilityTest: async (response) => response.headers.has('tallybay-api'),
-        });
-    }, [apiUrl]);
 
     useEffect(() => {
         if (!isSignedIn) return undefined;

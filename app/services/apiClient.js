@@ -26,11 +26,16 @@ const TOO_LARGE = { status: 413, code: 'too_large', message: 'That is too large 
 // A Wi-Fi login page answers 200 to anything, so only an answer that our server signed counts.
 const isOurs = (response) => Boolean(response?.headers['tallybay-api']);
 
+/** A call for a file gets its refusal as bytes too. */
+function errorIn({ data, config }) {
+    return (config.responseType === 'arraybuffer' ? JSON.parse(new TextDecoder().decode(data)) : data)?.error;
+}
+
 function failureOf(response) {
     if (!isOurs(response) || response.status < 400) {
         return new CallFailure(response?.status === 413 ? TOO_LARGE : OFFLINE);
     }
-    const { code = 'failed', message = 'The server could not do that.' } = response.data?.error ?? {};
+    const { code = 'failed', message = 'The server could not do that.' } = errorIn(response) ?? {};
     return new CallFailure({
         status: response.status,
         code,

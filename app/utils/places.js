@@ -1,7 +1,13 @@
+import { foldText } from '@tallybay/rules';
 import { getAllCountries, getAllTimezones, getCountry, getTimezone } from 'countries-and-timezones';
 import { getCalendars, getLocales } from 'expo-localization';
 
-const byLabel = (a, b) => a.label.localeCompare(b.label);
+/** Not by `localeCompare`, for which Hermes makes a new system collator at every comparison. */
+const inLabelOrder = (choices) =>
+    choices
+        .map((choice) => [foldText(choice.label), choice])
+        .sort(([a], [b]) => (a < b ? -1 : 1))
+        .map(([, choice]) => choice);
 
 export const countryName = (code) => getCountry(code)?.name ?? '';
 
@@ -18,16 +24,15 @@ export function placeOfPhone() {
 }
 
 export const countryChoices = () =>
-    Object.values(getAllCountries())
-        .map(({ id, name }) => ({ value: id, label: name }))
-        .sort(byLabel);
+    inLabelOrder(Object.values(getAllCountries()).map(({ id, name }) => ({ value: id, label: name })));
 
 export const timeZoneChoices = () =>
-    Object.values(getAllTimezones())
-        .filter(({ countries }) => countries.length)
-        .map(({ name, countries }) => ({
-            value: name,
-            label: timeZoneName(name),
-            detail: countries.map(countryName).join(', '),
-        }))
-        .sort(byLabel);
+    inLabelOrder(
+        Object.values(getAllTimezones())
+            .filter(({ countries }) => countries.length)
+            .map(({ name, countries }) => ({
+                value: name,
+                label: timeZoneName(name),
+                detail: countries.map(countryName).join(', '),
+            })),
+    );

@@ -16,7 +16,8 @@ export function ToggleRow({ label, detail, value, onChange, ...rowProps }) {
             tabIndex={-1}
             right={
                 <Switch
-                    aria-label={label}
+                    // A phone's Switch does not take aria-label.
+                    accessibilityLabel={label}
                     accessibilityHint={detail}
                     value={value}
                     onValueChange={onChange}

@@ -44,7 +44,9 @@ export function PageView({ receipt, number, region }) {
                     <MarkedPage uri={uri} size={size} region={isAsRead ? region : null} />
                 </Zoomable>
             ) : (
-                <ActivityIndicator aria-label="Loading the page" size="large" color={camera.ink} />
+                <View accessible role="progressbar" aria-label="Loading the page">
+                    <ActivityIndicator aria-hidden size="large" color={camera.ink} />
+                </View>
             )}
         </View>
     );
