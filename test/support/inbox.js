@@ -1,20 +1,14 @@
 import { once } from 'node:events';
 import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
-import { eventually } from './waiting.js';
+import { createMailbox } from './mailbox.js';
 
 /**
  * A real SMTP server on loopback. `mails` holds what it took, parsed, each with its `recipients`.
  * Set `refuse` to a function from an address to an SMTP code to have that address turned down.
  */
 export async function startInbox() {
-    const inbox = {
-        mails: [],
-        refuse: () => null,
-        mailsTo: (address) => inbox.mails.filter((mail) => mail.recipients.includes(address)),
-        /** The latest mail to an address that passes `test`, once there is one. */
-        waitFor: (address, test = () => true) => eventually(() => inbox.mailsTo(address).findLast(test)),
-    };
+    const inbox = { ...createMailbox(), refuse: () => null };
 
     const smtp = new SMTPServer({
         disabledCommands: ['STARTTLS', 'AUTH'],
