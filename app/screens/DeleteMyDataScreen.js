@@ -14,7 +14,7 @@ const timing = (days) =>
         ? {
               icon: 'hourglass',
               title: `You get ${countOf(days, 'day')} to change your mind`,
-              message: 'We confirm by e-mail, and write again when it is done.',
+              message: 'We mail you now, and when it is done.',
           }
         : {
               tone: 'warning',

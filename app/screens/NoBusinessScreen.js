@@ -49,7 +49,7 @@ export function NoBusinessScreen({ navigation }) {
                 icon="people"
                 tone="extra"
                 title="Join a business"
-                message="I have an invite code or a QR code to scan."
+                message="I have an invite code or QR code."
                 onPress={() => navigation.navigate('JoinBusiness')}
             />
             <RowGroup title={`Signed in as ${breakable(user.email)}`} style={styles.account}>

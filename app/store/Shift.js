@@ -105,10 +105,11 @@ export class Shift extends Watched {
 
     async #enter(api, profile) {
         const isSameStore = api === this.state.api && storeOf(profile) === storeOf(this.state.profile);
-        if (isSameStore) return this.#become({ ...this.state, profile });
-        await this.#closeStore();
-        const store = profile.business && (await this.#openStore(api, profile));
-        return this.#become({ stage: store ? 'ready' : 'no-business', api, profile, store });
+        if (!isSameStore) await this.#closeStore();
+        const store = this.state.store ?? (profile.business && (await this.#openStore(api, profile)));
+        this.#become({ stage: store ? 'ready' : 'no-business', api, profile, store });
+        // If this is cut off, the next refresh does it again.
+        store?.dropErased(profile.business.erasureCount).catch(() => {});
     }
 
     async #openStore(api, profile) {
@@ -193,8 +194,6 @@ export class Shift extends Watched {
             if (profile.business && !this.state.store) await storage.removeItem(RESUME_KEY);
             await storage.setItem(PROFILE_KEY, JSON.stringify(profile));
             await this.#enter(api, profile);
-            // If this is cut off, the next refresh does it again.
-            this.state.store?.dropErased(profile.business.erasureCount).catch(() => {});
         });
     };
 

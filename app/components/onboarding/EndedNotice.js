@@ -13,6 +13,6 @@ export function EndedNotice({ isErased, hasUnsent }) {
     }
     const message = hasUnsent
         ? 'Your unsent work is kept on this phone. It goes out when you sign in again.'
-        : 'Sign in again to carry on. None of your work is lost.';
+        : 'Nothing is lost. Sign in again to carry on.';
     return <Notice tone="warning" title="You were signed out" message={message} />;
 }

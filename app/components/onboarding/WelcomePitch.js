@@ -12,13 +12,12 @@ const STEPS = [
 ];
 
 // The heights at which each part fits, so a small phone or an open keyboard shows less and cuts nothing.
-const ROOM_FOR = { headline: 170, steps: 280, picture: 500 };
+const ROOM_FOR = { headline: 170, steps: 280, picture: 445, largeType: 530 };
 
 /** Says what the app does, in as much room as the form leaves. */
 export function WelcomePitch() {
     const styles = useStyles();
     const [room, setRoom] = useState(0);
-    const isRoomy = room >= ROOM_FOR.picture;
     return (
         <ScrollView
             style={styles.fill}
@@ -32,11 +31,15 @@ export function WelcomePitch() {
                 </BayText>
             </View>
             {room >= ROOM_FOR.headline && (
-                <BayText variant={isRoomy ? 'display' : 'title'} tone="onBrand" role="heading">
+                <BayText
+                    variant={room >= ROOM_FOR.largeType ? 'display' : 'title'}
+                    tone="onBrand"
+                    role="heading"
+                >
                     Check every delivery against its invoice
                 </BayText>
             )}
-            {isRoomy && <CheckedInvoice />}
+            {room >= ROOM_FOR.picture && <CheckedInvoice />}
             {room >= ROOM_FOR.steps && (
                 <View style={styles.steps}>
                     {STEPS.map(({ icon, words }) => (

@@ -1,4 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
+import { previewList } from '../../fixtures/deliveries.js';
 import { closeReceipt, createReceipt, ean, scanEvent, sendScans } from '../../fixtures/receipts.js';
 import { addReceiver } from '../../support/client.js';
 import { memberOf } from '../../support/team.js';
@@ -21,6 +22,8 @@ const MAKERS = {
     closedReceipt: async (shop) => closeReceipt(shop.manager, await newReceipt(shop)),
     user: ({ manager }) => ({ id: manager.userId }),
     business: ({ manager }) => manager.business,
+    productImport: ({ manager, mark }) =>
+        previewList(manager, `Description,Barcode\n${mark} tea,${anyBarcode()}`),
 
     member: async ({ server, manager }) => memberOf(await addReceiver(server, await manager.get('/me'))),
 

@@ -1,5 +1,5 @@
 import { makeInvoice } from '../../fixtures/invoices/index.js';
-import { filesForm } from '../../fixtures/receipts.js';
+import { ean, filesForm } from '../../fixtures/receipts.js';
 
 const { pdf } = await makeInvoice({ seed: 1, lineCount: 1 });
 
@@ -81,4 +81,7 @@ export const ACCESS = {
     'GET /receipts/:id/export': ['member', '/receipts/<receipt>/export'],
     'GET /overview': ['manager', '/overview'],
     'GET /export': ['manager', '/export'],
+    'POST /product-imports': ['manager', '/product-imports', { upload: new Blob([`Description,Barcode\nRice,${ean(1)}`]) }],
+    'GET /product-imports/:id': ['manager', '/product-imports/<productImport>'],
+    'POST /product-imports/:id/confirm': ['manager', '/product-imports/<productImport>/confirm'],
 };
