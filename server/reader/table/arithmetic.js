@@ -2,23 +2,24 @@ const CENT = 0.0101;
 const MOST_PRICE_ROUNDING = 0.012;
 const LEAST_AMOUNT_ROUNDED_TO_UNITS = 200;
 const PRICE_BASES = [100, 1000, 10];
+const MOST_ADJUSTERS_PAIRED = 6;
 const MOST_EXTRAS = 4;
 const MOST_NUMBERS_IN_A_ROW = 12;
 
 /** How much a match in each form proves: the more numbers a form may draw on, the likelier it is chance. */
 const PROOF = { plain: 1, adjusted: 0.9, packed: 0.85, based: 0.7, twiceAdjusted: 0.6, free: 0.2 };
 
-/** A test of whether a worked-out value is the printed amount, given how price and amount were rounded. */
-function matcher(price, amount) {
-    const rounding = price.decimals
-        ? Math.min((0.5 * 10 ** -Math.max(price.decimals, 2)) / price.value, MOST_PRICE_ROUNDING)
-        : 0;
+/** Whether a worked-out value is the printed amount, given how the price and the amount were rounded. */
+function isAmount(value, price, amount) {
+    const miss = Math.abs(value - amount.value);
     const slack = !amount.decimals && amount.value >= LEAST_AMOUNT_ROUNDED_TO_UNITS ? 0.51 : CENT;
-    return (value) => Math.abs(value - amount.value) <= slack + value * rounding;
+    if (miss > slack + value * MOST_PRICE_ROUNDING) return false;
+    const priceRounding = price.decimals ? 0.5 / 10 ** Math.max(price.decimals, 2) / price.value : 0;
+    return miss <= slack + value * priceRounding;
 }
 
 export const isProduct = (quantity, price, amount) =>
-    price.value > 0 && amount.value > 0 && matcher(price, amount)(quantity * price.value);
+    price.value > 0 && amount.value > 0 && isAmount(quantity * price.value, price, amount);
 
 /** What `value` becomes if `number` is a discount or a tax: as a rate, a sum, or a sum for each unit. */
 function adjustments(value, quantity, { value: by, percent, role }) {
@@ -45,7 +46,7 @@ export function explainAmount(quantity, price, amount, { adjusters = [], packs =
     const found = (form, pack) => ({ form, proof: PROOF[form], pack });
     if (!amount.value) return found('free');
     if (!price.value || price.percent || !quantity) return null;
-    const matches = matcher(price, amount);
+    const matches = (value) => isAmount(value, price, amount);
     const full = quantity * price.value;
     if (matches(full)) return found('plain');
 
@@ -57,6 +58,7 @@ export function explainAmount(quantity, price, amount, { adjusters = [], packs =
     if (pack) return found('packed', pack);
     if (PRICE_BASES.some((base) => matches(full / base) || adjusts(full / base))) return found('based');
 
+    if (usable.length > MOST_ADJUSTERS_PAIRED) return null;
     const twice = usable.some((first, at) =>
         adjustments(full, quantity, first).some((value) => adjusts(value, usable.slice(at + 1))),
     );
@@ -66,9 +68,28 @@ export function explainAmount(quantity, price, amount, { adjusters = [], packs =
 
 const looksLikeMoney = (number) => number.decimals >= 2 || number.money || number.value >= 100;
 
+/** Whether two of a row's numbers make a third, with a rate that stands before it or a pack size beside the count. */
+function makesAmount(numbers, first, second, last, plainly) {
+    const isPriceFirst =
+        numbers[first].decimals > numbers[second].decimals && Number.isInteger(numbers[second].value);
+    const countAt = isPriceFirst ? second : first;
+    const count = numbers[countAt];
+    const price = numbers[isPriceFirst ? first : second];
+    if (count.percent || price.percent) return false;
+    if (isProduct(count.value, price, numbers[last])) return true;
+    for (let at = 0; at < last && !plainly; at += 1) {
+        const { value, decimals } = numbers[at];
+        const isRate = at > second && value < 100;
+        const isPack = Math.abs(at - countAt) === 1 && !decimals && price.decimals > 0;
+        if (isRate && isProduct(count.value * (1 - value / 100), price, numbers[last])) return true;
+        if (isPack && isProduct(count.value * value, price, numbers[last])) return true;
+    }
+    return false;
+}
+
 /**
- * Finds two numbers of a row whose product, perhaps less a rate between them, is a later number of it.
- * It needs no columns, so it is what marks out the rows that columns are learnt from.
+ * Finds two numbers of a row whose product is a later number of it. It needs no columns, so it is what marks
+ * out the rows that columns are learnt from. `plainly` allows for no discount or pack.
  * @returns {object[] | null} the tokens of the two factors and of the amount
  */
 export function multiplies(tokens, { plainly = false } = {}) {
@@ -77,34 +98,11 @@ export function multiplies(tokens, { plainly = false } = {}) {
         .slice(-MOST_NUMBERS_IN_A_ROW);
     const numbers = figures.map((token) => token.number);
     for (let last = numbers.length - 1; last >= 2; last -= 1) {
-        const amount = numbers[last];
-        if (amount.percent || !looksLikeMoney(amount)) continue;
+        if (numbers[last].percent || !looksLikeMoney(numbers[last])) continue;
         for (let second = last - 1; second >= 1; second -= 1) {
-            const rates = plainly ? [] : numbers.slice(second + 1, last).filter(({ value }) => value < 100);
-            const shares = [1, ...rates.map(({ value }) => 1 - value / 100)];
             for (let first = second - 1; first >= 0; first -= 1) {
-                const [a, b] = [numbers[first], numbers[second]];
-                const [count, price] = a.decimals > b.decimals && Number.isInteger(b.value) ? [b, a] : [a, b];
-                // A whole number beside the count may be the size of its pack.
-                const packs = plainly
-                    ? []
-                    : [first - 1, first + 1, second + 1]
-                          .filter(
-                              (at) =>
-                                  at !== second &&
-                                  at < last &&
-                                  numbers[at]?.decimals === 0 &&
-                                  Math.abs(at - numbers.indexOf(count)) === 1 &&
-                                  price.decimals,
-                          )
-                          .map((at) => numbers[at].value);
-                if (
-                    !a.percent &&
-                    !b.percent &&
-                    [...shares, ...packs].some((share) => isProduct(count.value * share, price, amount))
-                ) {
+                if (makesAmount(numbers, first, second, last, plainly))
                     return [figures[first], figures[second], figures[last]];
-                }
             }
         }
     }

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tallybay/rules';
-import { sum } from './lists.js';
+import { mostOf, sum } from './lists.js';
 
 // OCR scores below which a field is doubted, where nothing else vouches for it.
 const LEAST_SCORE = { code: 0.9, count: 0.9, name: 0.75 };
@@ -81,7 +81,7 @@ const CHECKS = [
         doubt: () => 'No code was found, though other lines have one.',
     },
     {
-        applies: (item) => item.isCredit,
+        applies: (_, table) => table.isCredit,
         confidence: 0.5,
         doubt: () => 'The document shows this as returned or credited.',
     },
@@ -98,12 +98,30 @@ const CHECKS = [
     },
 ];
 
-/** How far an item can be trusted, and each reason for doubt in a sentence for the receiver. */
-export function judge(item, table) {
-    const failed = CHECKS.filter((check) => check.applies(item, table));
-    const earned = 0.85 + (item.evidence === 'proven' ? 0.1 : 0) + (table.addsUp ? 0.04 : 0);
-    return {
-        confidence: Number(Math.min(earned, ...failed.map((check) => check.confidence)).toFixed(2)),
-        doubts: failed.map((check) => check.doubt(item)),
+export const UNDOUBTED = { confidence: 0.85, doubts: [] };
+const EARNED = { byArithmetic: 0.1, byTotal: 0.04 };
+
+/** Makes the function that says how far an item of this table can be trusted, with a sentence for each doubt. */
+export function judgeFor(table, { addsUp, isCredit }) {
+    const { items } = table;
+    const isProven = (item) => item.evidence === 'proven';
+    const charged = items.filter((item) => item.amount);
+    const context = {
+        ...table,
+        addsUp,
+        isCredit,
+        hasProof: items.some(isProven),
+        isMostlyProven: mostOf(charged, isProven),
+        isMostlyCoded: mostOf(items, (item) => item.code),
+        isMostlyBarcoded: mostOf(items, (item) => item.barcode),
+    };
+    return (item) => {
+        const failed = CHECKS.filter((check) => check.applies(item, context));
+        const earned =
+            UNDOUBTED.confidence + (isProven(item) ? EARNED.byArithmetic : 0) + (addsUp ? EARNED.byTotal : 0);
+        return {
+            confidence: Math.round(100 * Math.min(earned, ...failed.map((check) => check.confidence))) / 100,
+            doubts: failed.map((check) => check.doubt(item)),
+        };
     };
 }

@@ -4,7 +4,7 @@ import { countMaking, findTimes, isFigure, isMoney, isTimesSign } from './items/
 import { shareOf, takeWhile } from './lists.js';
 
 import { signed } from './page/numbers.js';
-import { openingOf } from './page/rows.js';
+import { openingOf } from './page/openings.js';
 import { lettersIn } from './page/tokens.js';
 import { beforeUnnamedTotal } from './totals.js';
 import { measureOf } from './vocabulary/measures.js';

@@ -17,11 +17,13 @@ function figuresOutside(items, rows) {
 }
 
 /**
- * Compares the amounts of a table with the document's totals. These may be net or gross, split by tax rate,
+ * Compares the amounts of tables with the document's totals. These may be net or gross, split by tax rate,
  * and with or without the `extras` (charges and discounts that have a row but no quantity).
  * @returns {'agrees' | 'differs' | 'unknown'}
  */
-export function checkTotal({ items, extras }, rows) {
+export function checkTotal(tables, rows) {
+    const items = tables.flatMap((table) => table.items).sort((a, b) => a.row.index - b.row.index);
+    const extras = tables.flatMap((table) => table.extras);
     const priced = items.filter((item) => item.amount);
     if (!priced.length) return 'unknown';
     const slips = priced

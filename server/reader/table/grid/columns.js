@@ -1,7 +1,7 @@
 import { isGtin } from '@tallybay/rules';
 import { roleOf } from '../headings/roles.js';
 import { best, countOf, median, shareOf, splitRuns } from '../lists.js';
-import { centreOf, overlap, widthOf } from '../page/geometry.js';
+import { overlap, widthOf } from '../page/geometry.js';
 import { lettersIn } from '../page/tokens.js';
 
 // The share of rows that may run across a gutter, as an overlong name does.
@@ -30,6 +30,13 @@ function coveredSpans(boxes, floor) {
 
 /** Cuts the rows at every gutter that runs through nearly all of them, however narrow. */
 function findStrips(rows) {
+    // In "2 Tea" over "12 Jam" the names start unevenly, so only the counts' first digits mark their column.
+    const countsLead = rows.every(
+        ({ tokens: [first, next], characterWidth }) =>
+            /^\d{1,3}x?$/.test(first.text) &&
+            next?.tight &&
+            Math.abs(first.left - rows[0].left) < characterWidth / 2,
+    );
     const entries = rows.flatMap((row) =>
         row.tokens
             .filter((token) => token.kind !== 'mark')
@@ -38,7 +45,9 @@ function findStrips(rows) {
                     row.characterWidth * (row.isOcr ? OCR_EDGE_ERROR : 0.05),
                     widthOf(token) / 4,
                 );
-                return { row, token, left: token.left + inset, right: token.right - inset };
+                const right =
+                    countsLead && token === row.tokens[0] ? token.left + row.characterWidth : token.right;
+                return { row, token, left: token.left + inset, right: Math.min(right, token.right) - inset };
             }),
     );
     const busy = coveredSpans(entries, Math.floor(rows.length * MOST_CROSSING_SHARE));
@@ -74,7 +83,7 @@ function partsColumns(strip, before, rows, terms) {
     const isFull = (one) =>
         leadersOf(one).length >= Math.max(LEAST_ROWS_TO_SHOW_A_COLUMN, UNIFORM_SHARE * rows.length);
     const isProven = ({ entries }) =>
-        shareOf(entries, ({ row, token }) => row.multiplies?.includes(token) || isGtin(token.text)) > 0.5 &&
+        shareOf(entries, ({ token }) => token.isFactor || isGtin(token.text)) > 0.5 &&
         entries.length > rows.length / 2;
     if (uniform.some((one) => isFull(one) || isProven(one))) return true;
     if (
@@ -130,31 +139,4 @@ export function findColumns(rows, heading) {
             };
         },
     );
-}
-
-function nearness(token, column, row) {
-    const shared = overlap(column, token);
-    if (column.isEmpty) return shared - row.characterWidth;
-    return shared > 0 && token.kind === 'number' && column.holdsFigures ? shared + widthOf(token) : shared;
-}
-
-/** A row's tokens, column by column. Text that overruns its column stays with it. */
-export function cellsOf(row, columns) {
-    const cells = new Map(columns.map((column) => [column, []]));
-    let previous;
-    row.tokens.forEach((token, at) => {
-        const nearest = best(columns, (column) => nearness(token, column, row));
-        const next = row.tokens[at + 1];
-        const isText =
-            token.kind === 'word' || (next?.tight && next.kind === 'word' && centreOf(next) < nearest.right);
-        const isOutside = nearest.isEmpty || overlap(nearest, token) < -row.characterWidth;
-        const overruns =
-            token.tight &&
-            previous.holdsWords &&
-            !previous.holdsFigures &&
-            (isOutside || (nearest.holdsFigures && isText));
-        previous = overruns ? previous : nearest;
-        cells.get(previous).push(token);
-    });
-    return cells;
 }

@@ -1,5 +1,5 @@
 import { isPackSize, packSizeIn } from '../items/packSize.js';
-import { countMaking } from '../items/times.js';
+import { countMaking, findTimes } from '../items/times.js';
 import { best } from '../lists.js';
 import { overlap } from '../page/geometry.js';
 import { signed } from '../page/numbers.js';
@@ -72,13 +72,16 @@ function standIn({ row, numbers }, other) {
 }
 
 function chooseCount(entry, layout) {
-    const { row, numbers, times } = entry;
+    const { row, numbers, otherRows = [] } = entry;
     const amount = numbers.get(layout.amount);
     const proven = provenCount(numbers, layout);
     // A decimal mark that OCR lost looks just like a price per hundred.
     const isSlip = row.isOcr && proven?.form === 'based' && !layout.forms.has('based');
     if (proven && !isSlip)
         return { count: { ...proven.count, isProven: true }, pack: proven.pack, evidence: 'proven' };
+    const times = [row, ...otherRows]
+        .map(({ tokens }) => findTimes(tokens))
+        .find((one) => countMaking(one, amount));
     if (times) return { count: { ...countMaking(times, amount), unit: times.unit }, evidence: 'proven' };
 
     const isCharged = amount?.value > 0;

@@ -1,7 +1,7 @@
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
-import { figureIn } from './contents.js';
+
 import { explainRow } from './proof.js';
 
 const MOST_ROWS_TRIED = 16;
@@ -35,43 +35,6 @@ const HEADING_SUPPORT = {
     amount: { amount: 1, undefined: 0, price: -0.3, tax: -1.2, discount: -1.5 },
 };
 
-/**
- * Notes how many `decimals` a number such as "3.180" has in each column, where the column's other cells tell:
- * quantities and money often differ, and OCR confuses points with commas.
- */
-export function settleDecimals(columns, seeds, isOcr) {
-    for (const column of columns.filter(({ holdsFigures }) => holdsFigures)) {
-        const numbers = seeds.flatMap((cells) => figureIn(cells.get(column))?.number ?? []);
-        const [unclear, clear] = [true, false].map((wanted) =>
-            numbers.filter((number) => Boolean(number.otherwise) === wanted),
-        );
-        if (!unclear.length) continue;
-        const usesMark = ({ mark, decimals }) => (isOcr ? decimals === 3 : mark === unclear[0].mark);
-        if (clear.some(usesMark) || (isOcr && shareOf(numbers, ({ decimals }) => decimals === 3) > 0.3))
-            column.decimals = 3;
-        else if (
-            unclear[0].guessed &&
-            clear.length &&
-            clear.every(({ decimals }) => !decimals) &&
-            unclear.every(({ value }) => Math.round(value * 1000) % 10 === 0)
-        )
-            column.decimals = 0;
-    }
-}
-
-/** The number in each of a row's cells that holds one, by column. */
-export function numbersOf(cells, isOcr) {
-    const numbers = new Map();
-    for (const [column, cell] of cells) {
-        const token = (column.holdsFigures || column.isEmpty) && figureIn(cell, isOcr && column.holdsFigures);
-        if (!token) continue;
-        const number =
-            readingsOf(token.number).find(({ decimals }) => decimals === column.decimals) ?? token.number;
-        numbers.set(column, { ...number, token, column, role: column.role });
-    }
-    return numbers;
-}
-
 function proofOf(rows, figures) {
     return (
         sum(rows, (numbers) => {
@@ -99,8 +62,13 @@ function countLikeness(column, columns, rows) {
     );
 }
 
+const isFactor = (column, rows) => shareOf(rows, (numbers) => numbers.get(column)?.token.isFactor) >= 0.4;
+
 function byArithmetic(columns, rows) {
-    const numeric = columns.filter((column) => column.holdsFigures).slice(-MOST_COLUMNS_TRIED);
+    const isCandidate = (column) =>
+        column.holdsFigures &&
+        (columns.length <= MOST_COLUMNS_TRIED || column.role || isFactor(column, rows));
+    const numeric = columns.filter(isCandidate).slice(0, MOST_COLUMNS_TRIED);
     const [quantities, prices, amounts] = Object.values(HEADING_SUPPORT).map((support) =>
         numeric.filter((column) => column.role in support),
     );

@@ -2,7 +2,7 @@ import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, MONEY_ROLES, roleOf } from '../headings/roles.js';
 import { best, countOf, sample, sum, takeWhile } from '../lists.js';
 import { overlap, widthOf } from '../page/geometry.js';
-import { isNote } from '../page/rows.js';
+import { isNote } from '../page/openings.js';
 
 const MOST_ROWS_COMPARED = 40;
 const LEAST_LIKENESS = 0.6;

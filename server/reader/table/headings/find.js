@@ -87,17 +87,22 @@ function toHeading(lines) {
 }
 
 /**
- * Finds the bands of column headings. One that `opensItems` may stand over goods; the others (a tax summary,
+ * Finds the bands of column headings and marks their rows.
+ * One that `opensItems` may stand over goods; the others (a tax summary,
  * delivery details) show only that the goods have ended. `lines` holds each row's phrases, as lists of terms.
  */
-export function findHeadings(rows) {
+export function markHeadings(rows) {
     const lines = rows.map((row) => ({ row, phrases: headingPhrases(row) })).filter((line) => line.phrases);
     const apart = ({ row }, { row: above }) =>
         row.index !== above.index + 1 ||
         row.page !== above.page ||
         row.middle - above.middle > WIDEST_PITCH * row.height;
-    return splitRuns(lines, apart)
+    const headings = splitRuns(lines, apart)
         .map(trimBand)
         .map(toHeading)
         .filter((heading) => heading.isHeading);
+    for (const heading of headings.filter(({ isBarrier }) => isBarrier)) {
+        for (const row of heading.rows) Object.assign(row, { isHeading: true, endsItems: true });
+    }
+    return headings;
 }

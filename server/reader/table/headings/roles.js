@@ -1,12 +1,9 @@
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { spell } from '../vocabulary/lexicon.js';
-
-const MOST_WORDS_IN_A_TERM = 4;
+import { MOST_WORDS_IN_A_TERM, spell } from '../vocabulary/lexicon.js';
 
 /** The roles of columns that say how much arrived, the most telling first. */
 export const COUNT_ROLES = ['shipped', 'quantity', 'pieces', 'cases', 'ordered', 'weight'];
 export const MONEY_ROLES = ['price', 'amount'];
-export const NAME_ROLES = ['description', 'item', 'code', 'supplierCode', 'barcode'];
 export const FIGURE_ROLES = [...COUNT_ROLES, ...MONEY_ROLES, 'outstanding', 'free', 'discount', 'tax'];
 
 // The first rule whose meanings a heading all has gives its role. `a|b` asks for either.

@@ -1,9 +1,21 @@
-import { best, countOf, shareOf, sum, takeWhile } from '../lists.js';
+import { best, countOf, takeWhile } from '../lists.js';
 
 // Distances between rows, in text heights.
 const WIDEST_PITCH = 2.3;
 const WIDEST_PITCH_IN_A_CELL = 1.8;
 const CLEARLY_WIDER = 0.15;
+
+const MERIT = {
+    named: 2,
+    coded: 1,
+    cutAtSpace: 1,
+    strandedName: -1,
+    strandedTitle: -0.4,
+    startsMidSentence: -0.8,
+    breaksPattern: -0.8,
+};
+
+export const entriesOf = ({ above, item, below }) => [...above, item, ...below];
 
 const pitch = (a, b) => Math.abs(a.row.middle - b.row.middle) / Math.max(a.row.height, b.row.height);
 
@@ -118,29 +130,24 @@ function overleaf({ between, lower }, claimed) {
 }
 
 /** An arrangement is good if it cuts at wide spaces, strands no text, and gives each item a name and a code. */
-function merit(gaps, { counts, bias, breaks = () => false }) {
+function meritOf(gaps, { counts, bias, breaks = () => false }) {
     const blocks = toBlocks(gaps, counts);
-    const has = (trait) =>
-        countOf(blocks, ({ item, above, below }) => [item, ...above, ...below].some((entry) => entry[trait]));
-    const cutsAtSpace = sum(gaps, (gap, at) => {
-        const above = gap.upper && gap.lower && !gap.between.at(-1)?.isNote ? aboveBySpace(gap) : undefined;
-        return above === counts[at] && gap.isShared ? 1 : 0;
-    });
-    const stranded = countOf(gaps, ({ up, isShared }, at) => !isShared && up.at(-1 - counts[at])?.hasName);
-    const startsMidSentence = countOf(
-        blocks,
-        ({ item, above, below }) => [...above, item, ...below].find((entry) => entry.hasName)?.startsSmall,
-    );
-    const isNamedInRow = shareOf(blocks, ({ item }) => item.hasName) === 1;
+    const items = blocks.map(entriesOf);
+    const having = (trait) => countOf(items, (entries) => entries.some((entry) => entry[trait]));
+    const isCutAtSpace = (gap, at) =>
+        gap.isShared && !gap.between.at(-1).isNote && aboveBySpace(gap) === counts[at];
+    const strandsName = ({ up, isShared }, at) => !isShared && up.at(-1 - counts[at])?.hasName;
+    // Text above an item that has a name of its own is as likely the title of a group.
+    const stranding = blocks.every(({ item }) => item.hasName) ? MERIT.strandedTitle : MERIT.strandedName;
     return (
-        bias -
-        0.8 * countOf(blocks, breaks) +
-        2 * has('hasName') +
-        has('isIdentified') +
-        has('hasCode') +
-        cutsAtSpace -
-        stranded * (isNamedInRow ? 0.4 : 1) -
-        0.8 * startsMidSentence
+        bias +
+        MERIT.named * having('hasName') +
+        MERIT.coded * (having('isIdentified') + having('hasCode')) +
+        MERIT.cutAtSpace * countOf(gaps, isCutAtSpace) +
+        stranding * countOf(gaps, strandsName) +
+        MERIT.startsMidSentence *
+            countOf(items, (entries) => entries.find((entry) => entry.hasName)?.startsSmall) +
+        MERIT.breaksPattern * countOf(blocks, breaks)
     );
 }
 
@@ -152,8 +159,8 @@ function merit(gaps, { counts, bias, breaks = () => false }) {
 export function findBlocks(entries) {
     const gaps = findGaps(entries);
     const options = ARRANGEMENTS.map((option) => ({ ...option, counts: option.above(gaps) }));
-    const { counts } = best(options, (option) => merit(gaps, option));
-    const isNameless = ({ above, item, below }) => ![...above, item, ...below].some((entry) => entry.hasName);
+    const { counts } = best(options, (option) => meritOf(gaps, option));
+    const isNameless = (block) => !entriesOf(block).some((entry) => entry.hasName);
     // Whatever the table's habit, an item with no name takes the one just above it.
     toBlocks(gaps, counts).forEach((block, at) => {
         if (isNameless(block) && gaps[at].up.at(-1 - counts[at])?.hasName) counts[at] += 1;

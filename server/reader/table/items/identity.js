@@ -1,6 +1,6 @@
 import { shareOf } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
-import { isNote } from '../page/rows.js';
+import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { codeWithin, gtinIn, labelledValues, withoutPunctuation } from './codes.js';

@@ -15,10 +15,8 @@ export function chargeNamed(description) {
         .split(/[\s/,:()]+/)
         .map(spell)
         .filter((word) => word && !/\d/.test(word));
-    for (let length = MOST_WORDS_IN_A_CHARGE; length > 0; length -= 1) {
-        const opening = CHARGE_OPENINGS.meaningOf(words.slice(0, length).join(''));
-        if (opening) return opening;
-    }
+    const opening = CHARGE_OPENINGS.opening(words);
+    if (opening) return opening;
     const telling = words.filter((word) => !CHARGE_FILLERS.has(word));
     const name = CHARGE_NAMES.meaningOf(
         telling.every((word) => CHARGE_NAMES.meaningOf(word)) ? telling[0] : telling.join(''),

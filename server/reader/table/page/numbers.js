@@ -41,7 +41,10 @@ export function parseNumber(text) {
     const end = reading && readEnding(start.ending, reading);
     if (!end || (start.sign === '(') !== (end.sign === ')')) return null;
     return {
-        ...reading,
+        value: reading.value,
+        decimals: reading.decimals,
+        mark: reading.mark,
+        otherwise: reading.otherwise,
         negative: Boolean(start.sign ?? start.lateSign ?? end.sign),
         money: Boolean(start.currency ?? end.currency),
         percent: Boolean(end.percent),

@@ -8,6 +8,7 @@ import { isCurrency, parseNumber } from './numbers.js';
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
 const WIDEST_SPACE = { text: 1.35, ocr: 1.65 };
 const LEAST_DIGITS_OF_A_CODE = 7;
+const LONGEST_UNIT = 12;
 const MOST_CUTS_TRIED = 4;
 const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]$|^[✓✔√'‘`](?=[\d.,]+$)/;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
@@ -21,10 +22,14 @@ export const phrasesOf = (tokens) => splitRuns(tokens, (token) => !token.tight);
 export const lettersIn = (tokens) =>
     sum(tokens, (token) => (token.kind === 'word' ? token.spelling.length : 0));
 
+export const isWord = (token) => token.kind === 'word';
+export const hasText = (tokens) => lettersIn(tokens) > 2;
+export const withoutMarks = (tokens) => tokens.filter((token) => token.kind !== 'mark');
+
 function kindOf(text, number) {
     if (number) return /^\d+$/.test(text) && text.length >= LEAST_DIGITS_OF_A_CODE ? 'code' : 'number';
     if (isCurrency(text) || !/[\p{L}\p{Nd}]/u.test(text)) return 'mark';
-    if (measureOf(text)) return 'unit';
+    if (text.length <= LONGEST_UNIT && measureOf(text)) return 'unit';
     const isWorded = /\p{Ll}{4}/u.test(text) || (/\p{L}{4}/u.test(text) && /[,;"+]/.test(text));
     return /\d/.test(text) && !isWorded ? 'code' : 'word';
 }
@@ -94,6 +99,7 @@ function joinThousands(tokens) {
 
 /** Cuts a word at table rules and dot leaders, and around the "x" of "2x1.50". */
 function cutWord(word) {
+    if (/^[\p{L}\d]+$/u.test(word.text)) return word;
     const pieces = [...word.text.replace(RULE_OR_LEADER, (run) => '|'.repeat(run.length)).matchAll(PIECE)];
     const at = (index) => word.left + (widthOf(word) * index) / word.text.length;
     return pieces.map(({ 0: text, index }) => ({

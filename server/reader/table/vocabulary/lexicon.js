@@ -8,12 +8,15 @@ const LEAST_LETTERS_FOR_A_SLIP = 6;
 const LEAST_LETTERS_CUT_SHORT = 5;
 const LEAST_LETTERS_IN_COMPOUND = 3;
 const MOST_LETTERS = 32;
+export const MOST_WORDS_IN_A_TERM = 4;
 
 /** A word or phrase as it is compared: its letters and digits, without case, accents or alphabet. */
 export const spell = (text) =>
-    foldText(text)
-        .replace(/[^\p{L}\p{N}#]/gu, '')
-        .replace(/[α-ω]/g, (letter) => LOOKALIKES[letter] ?? letter);
+    /^[ -~]*$/.test(text)
+        ? text.toLowerCase().replace(/[^a-z\d#]/g, '')
+        : foldText(text)
+              .replace(/[^\p{L}\p{N}#]/gu, '')
+              .replace(/[α-ω]/g, (letter) => LOOKALIKES[letter] ?? letter);
 
 /** Terms are listed with spaces between them and hyphens within a phrase. */
 export const spellAll = (terms) => terms.trim().split(/\s+/).map(spell);
@@ -41,6 +44,15 @@ export class Lexicon {
 
     meaningOf(spelling) {
         return this.#exact.get(spelling);
+    }
+
+    /** The meaning of the longest term that a run of words begins with. */
+    opening(spellings) {
+        for (let length = Math.min(MOST_WORDS_IN_A_TERM, spellings.length); length > 0; length -= 1) {
+            const meaning = this.#exact.get(spellings.slice(0, length).join(''));
+            if (meaning) return meaning;
+        }
+        return undefined;
     }
 
     /** The meanings of a word that may be a compound, cut short, or wrong in one letter. */

@@ -1,0 +1,78 @@
+import { best, countOf, shareOf } from '../lists.js';
+import { centreOf, overlap, widthOf } from '../page/geometry.js';
+import { asDigits, parseNumber, readingsOf } from '../page/numbers.js';
+import { isWord, withoutMarks } from '../page/tokens.js';
+
+const LEAST_SHARE_WITH_THREE_DECIMALS = 0.3;
+
+function nearness(token, column, row) {
+    const shared = overlap(column, token);
+    if (column.isEmpty) return shared - row.characterWidth;
+    return shared > 0 && token.kind === 'number' && column.holdsFigures ? shared + widthOf(token) : shared;
+}
+
+/** A row's tokens, by column. Text that overruns its column stays with it. */
+export function cellsOf(row, columns) {
+    const cells = new Map(columns.map((column) => [column, []]));
+    let previous;
+    row.tokens.forEach((token, at) => {
+        const nearest = best(columns, (column) => nearness(token, column, row));
+        const next = row.tokens[at + 1];
+        const isText = isWord(token) || (next?.tight && isWord(next) && centreOf(next) < nearest.right);
+        const isOutside = nearest.isEmpty || overlap(nearest, token) < -row.characterWidth;
+        const followsText = token.tight && previous.holdsWords && !previous.holdsFigures;
+        if (!(followsText && (isOutside || (nearest.holdsFigures && isText)))) previous = nearest;
+        cells.get(previous).push(token);
+    });
+    return cells;
+}
+
+/** What a column holds in those of the seed rows that fill it. */
+export const filledCells = (column, seeds) =>
+    seeds.map((cells) => withoutMarks(cells.get(column))).filter((cell) => cell.length);
+
+/** A token of a column of figures that OCR gave as "l2", "1O" or "3:50", read as a number. */
+function repaired(token) {
+    const mayBeNumber = token.text.length === 1 || /\d/.test(token.text);
+    const digits = asDigits(token.text).replace(/^[^\d-]|\D$/g, '');
+    const number = mayBeNumber && parseNumber(digits.replace(/[:;]/, '.'));
+    return number ? { ...token, number, isRepaired: true } : undefined;
+}
+
+/** The token that holds a cell's number, or undefined if the cell holds none or is running text. */
+function figureIn(cell, mayRepair) {
+    const [first] = withoutMarks(cell);
+    const mostWords = first?.number && !first.tight ? 2 : 1;
+    if (!first || countOf(cell, isWord) > mostWords) return undefined;
+    return cell.find((token) => token.kind === 'number') ?? (mayRepair ? repaired(first) : undefined);
+}
+
+/**
+ * How many decimals a number such as "3.180" has in this column, where its other cells tell: quantities and
+ * money are often written differently, and OCR confuses points with commas.
+ */
+export function decimalsOf(column, seeds, isOcr) {
+    const numbers = filledCells(column, seeds).flatMap((cell) => figureIn(cell)?.number ?? []);
+    const unclear = numbers.filter((number) => number.otherwise);
+    const clear = numbers.filter((number) => !number.otherwise);
+    if (!unclear.length) return undefined;
+    const hasThree = ({ decimals }) => decimals === 3;
+    if (isOcr && (clear.some(hasThree) || shareOf(numbers, hasThree) > LEAST_SHARE_WITH_THREE_DECIMALS))
+        return 3;
+    if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
+    const areWhole = clear.length > 0 && clear.every(({ decimals }) => !decimals);
+    return unclear[0].guessed && areWhole ? 0 : undefined;
+}
+
+/** The number in each of a row's cells that holds one, by column. */
+export function numbersOf(cells, isOcr) {
+    const numbers = new Map();
+    for (const [column, cell] of cells) {
+        const token = (column.holdsFigures || column.isEmpty) && figureIn(cell, isOcr && column.holdsFigures);
+        if (!token) continue;
+        const number =
+            readingsOf(token.number).find(({ decimals }) => decimals === column.decimals) ?? token.number;
+        numbers.set(column, { token, column, role: column.role, ...number });
+    }
+    return numbers;
+}

@@ -1,0 +1,73 @@
+import { holdsCode, isNaming } from '../items/codes.js';
+import { chargeNamed } from '../items/notGoods.js';
+import { isNote, reasonInTitle } from '../page/openings.js';
+import { hasText, isWord, textOf } from '../page/tokens.js';
+import { isIdentified, isItem } from './anchors.js';
+import { cellsOf, numbersOf } from './cells.js';
+import { isRemark, nameIn } from './text.js';
+
+const MOST_WORDS_IN_AN_INNER_TITLE = 2;
+
+function toEntry(row, layout) {
+    const cells = cellsOf(row, layout.columns);
+    return {
+        row,
+        cells,
+        numbers: numbersOf(cells, row.isOcr),
+        isIdentified: isIdentified({ cells }, layout),
+    };
+}
+
+/** Whether a row with no name holds the figures that the item above it lacks, as for goods that are weighed. */
+const completes = (entry, above, { isNamedInRow, amount }) =>
+    isNamedInRow &&
+    !hasText(entry.row.tokens) &&
+    !entry.isIdentified &&
+    entry.numbers.has(amount) &&
+    !above.numbers.has(amount);
+
+const isInnerTitle = ({ row }, above) =>
+    row.top - above.row.bottom > row.height &&
+    row.tokens.length <= MOST_WORDS_IN_AN_INNER_TITLE &&
+    Boolean(reasonInTitle(row));
+
+function markItems(entries, layout, startsOpen) {
+    let isOpen = startsOpen;
+    entries.forEach((entry, at) => {
+        const { row, numbers } = entry;
+        const above = entries[at - 1];
+        if (above && row.page !== above.row.page) isOpen = false;
+        entry.isTitle = Boolean(above) && isInnerTitle(entry, above);
+        entry.reason = entry.isTitle ? reasonInTitle(row) : above?.reason;
+        entry.isItem = isItem(entry, layout, isOpen);
+        if (entry.isItem && above && completes(entry, above, layout))
+            Object.assign(above, { isItem: false, numbers: new Map() });
+        isOpen = entry.isItem || (isOpen && !row.endsItems);
+        entry.isExtra = isOpen && !entry.isItem && numbers.has(layout.amount) && hasText(row.tokens);
+        entry.isCharge = entry.isExtra && Boolean(chargeNamed(textOf(row.tokens.filter(isWord))));
+    });
+}
+
+function describeText(entry, layout) {
+    const { row, numbers, isItem: isMain } = entry;
+    const standsAlone = (column) => numbers.has(column) && !numbers.get(column).token.tight;
+    entry.name = nameIn(entry, layout);
+    entry.isNote =
+        !isMain && (entry.isCharge || entry.isTitle || isNote(row.tokens) || isRemark(row, layout));
+    entry.hasFigures = !isMain && [layout.quantity, layout.amount].some(standsAlone);
+    entry.hasName = !entry.isNote && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
+    entry.hasCode = !isMain && holdsCode(row.tokens);
+    entry.startsSmall = /^\p{Ll}/u.test(entry.name[0]?.text ?? '');
+}
+
+/**
+ * Cuts rows into cells and says what each is: the main row of an item (`isItem`), a sum with no quantity such
+ * as freight or a discount (`isExtra`), a note, or more of some item's name or codes.
+ */
+export function readEntries(rows, layout, followHeading) {
+    const entries = rows.map((row) => toEntry(row, layout));
+    markItems(entries, layout, followHeading);
+    entries.forEach((entry) => describeText(entry, layout));
+    if (entries.length) entries[0].followsHeading = followHeading;
+    return entries;
+}

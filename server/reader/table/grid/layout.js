@@ -1,0 +1,66 @@
+import { countOf, sample, shareOf } from '../lists.js';
+import { hasText } from '../page/tokens.js';
+import { cellsOf, decimalsOf, filledCells, numbersOf } from './cells.js';
+import { findColumns } from './columns.js';
+import { settledRole } from './contents.js';
+import { chooseFigureColumns } from './figures.js';
+import { labelColumns } from './labels.js';
+import { chooseNameColumns } from './naming.js';
+import { provenCount } from './proof.js';
+import { findSeeds } from './seeds.js';
+
+const MOST_SEEDS = 120;
+const USUAL_SHARE = 0.7;
+
+/** How the table does its sums. Only the `forms` that it is known to use may excuse or correct a misread row. */
+function habitsOf(seedNumbers, figures) {
+    const forms = seedNumbers.flatMap((numbers) => provenCount(numbers, figures)?.form ?? []);
+    const isBased = countOf(forms, (form) => form === 'based') >= Math.min(2, seedNumbers.length);
+    const counts = seedNumbers.flatMap((numbers) => numbers.get(figures.quantity) ?? []);
+    return {
+        forms: new Set([
+            'plain',
+            ...forms.filter((form) => form !== 'twiceAdjusted' && (form !== 'based' || isBased)),
+        ]),
+        isProven: forms.length >= seedNumbers.length / 2,
+        countDecimals: Math.max(
+            0,
+            ...counts.map(({ value, decimals }) => (Number.isInteger(value) ? 0 : decimals)),
+        ),
+    };
+}
+
+/**
+ * Learns from the surest rows of a section where its `columns` are, which of them are `usual`ly filled, and
+ * which hold the `quantity`, `price`, `amount`, `code`, `barcode`, `position` and `names`.
+ */
+export function learnLayout(section) {
+    const allSeeds = findSeeds(section);
+    const found = findColumns(sample(allSeeds, MOST_SEEDS), section.heading);
+    if (!found.length) return null;
+
+    const columns = labelColumns(found, section.heading);
+    const rows = allSeeds.slice(0, MOST_SEEDS);
+    const [{ isOcr }] = rows;
+    const seeds = rows.map((row) => cellsOf(row, columns));
+    columns.forEach((column, at) => {
+        column.role = settledRole(column, filledCells(column, seeds), at === 0);
+        column.decimals = decimalsOf(column, seeds, isOcr);
+    });
+
+    const seedNumbers = seeds.map((cells) => numbersOf(cells, isOcr));
+    const figures = chooseFigureColumns(columns, seedNumbers);
+    if (!Object.values(figures).some(Boolean)) return null;
+    const naming = chooseNameColumns(columns, seeds, figures);
+    const usual = columns.filter((column) => filledCells(column, seeds).length >= USUAL_SHARE * seeds.length);
+    return {
+        columns,
+        usual,
+        ...figures,
+        ...naming,
+        ...habitsOf(seedNumbers, figures),
+        hasIdentifiers: [naming.code, naming.barcode, naming.position].some((one) => usual.includes(one)),
+        hasMoney: usual.includes(figures.price) || usual.includes(figures.amount),
+        isNamedInRow: shareOf(rows, (row) => hasText(row.tokens)) >= USUAL_SHARE,
+    };
+}

@@ -1,0 +1,107 @@
+import { FIGURE_ROLES } from '../headings/roles.js';
+import { looksLikeCode, withoutPunctuation } from '../items/codes.js';
+import { best, mostOf, shareOf, sum, takeWhile } from '../lists.js';
+import { lettersIn, textOf } from '../page/tokens.js';
+import { filledCells } from './cells.js';
+import { countsUp } from './contents.js';
+
+const MOST_WORDS_IN_A_CODE = 3;
+// Letters a row: enough to be a name at all, and to be one even if every row says the same.
+const LEAST_LETTERS = { varied: 3, repeated: 8 };
+const NEVER_NAMES = [...FIGURE_ROLES, 'unit', 'aside'];
+
+// How readily a column of each role is taken for the supplier's codes, and what being filled adds to that.
+const CODE_PREFERENCE = {
+    supplierCode: 6,
+    code: 5,
+    item: 4,
+    number: 3,
+    description: 2,
+    undefined: 2,
+    barcode: 1.5,
+    position: 1,
+    buyerCode: 0.5,
+};
+const PREFERENCE_FOR_FILL = 3.5;
+
+const isVaried = ({ cells }) => new Set(cells.map(textOf)).size > cells.length / 3;
+
+const isWordy = (option) =>
+    option.column.holdsWords &&
+    option.letters >= (isVaried(option) ? LEAST_LETTERS.varied : LEAST_LETTERS.repeated);
+
+function chooseName(options) {
+    const headed = options.filter(({ column }) => column.role === 'description' && !column.holdsFigures);
+    const wordy = options.filter((option) => isWordy(option) && !NEVER_NAMES.includes(option.column.role));
+    return best(headed.length ? headed : wordy, ({ letters }) => letters)?.column;
+}
+
+function holdsCodes(option, name) {
+    const { column, cells } = option;
+    if (['supplierCode', 'code', 'buyerCode'].includes(column.role)) return true;
+    const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
+    const isBarcode = ([{ text }]) => column.role === 'barcode' && /^\d{8}/.test(text);
+    const isCoded =
+        shareOf(
+            cells,
+            (cell) => isShort(cell) && looksLikeCode(withoutPunctuation(cell[0].text)) && !isBarcode(cell),
+        ) >= 0.5;
+    if (!['item', 'number'].includes(column.role))
+        return isCoded && isVaried(option) && !countsUp(cells, column);
+
+    // Beside a description, "Item" heads the seller's short names, which serve as codes.
+    const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
+    return isCoded || (Boolean(name) && (column.isEmpty || mostOf(cells, isShortName)));
+}
+
+function chooseCode(options, name) {
+    const coded = options.filter(
+        (option) =>
+            option.column !== name && option.column.role in CODE_PREFERENCE && holdsCodes(option, name),
+    );
+    return best(coded, ({ column, fill }) => CODE_PREFERENCE[column.role] + PREFERENCE_FOR_FILL * fill)
+        ?.column;
+}
+
+/** The name's column with those beside it that are only more of its words, lined up by chance. */
+function widenName(name, columns, options) {
+    const isMore = (column) => {
+        const option = options.find((one) => one.column === column);
+        if (!option) return false;
+        if (column.isHeaded || column.role)
+            return column.role === 'description' || (column.role === 'item' && column.holdsWords);
+        return column.left < name.left
+            ? name.isTight
+            : column.isTight || isWordy(option) || option.fill < 1 / 3;
+    };
+    const at = columns.indexOf(name);
+    const before = takeWhile(columns.slice(0, at).reverse(), isMore).reverse();
+    return [...before, name, ...takeWhile(columns.slice(at + 1), isMore)];
+}
+
+/** Picks the columns that say what the goods are, from those that the `figures` leave. */
+export function chooseNameColumns(columns, seeds, figures) {
+    const end = (figures.amount ?? figures.quantity)?.right;
+    const isPastFigures = (column) =>
+        !column.role && column.left > end && (figures.amount || !column.holdsWords);
+    const options = columns
+        .filter((column) => !Object.values(figures).includes(column) && !isPastFigures(column))
+        .map((column) => {
+            const cells = filledCells(column, seeds);
+            return {
+                column,
+                cells,
+                fill: cells.length / seeds.length,
+                letters: sum(cells, lettersIn) / seeds.length,
+            };
+        });
+    const name = chooseName(options);
+    const code = chooseCode(options, name);
+    const others = columns.filter((column) => column !== code);
+    return {
+        names: name ? widenName(name, others, options) : [],
+        code,
+        barcode: others.find(({ role }) => role === 'barcode'),
+        position: others.find((column) => column.role === 'position' && column !== figures.quantity),
+    };
+}

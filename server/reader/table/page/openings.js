@@ -1,0 +1,46 @@
+import { ROW_WORDS } from '../vocabulary/rowWords.js';
+import { phrasesOf, textOf, withoutMarks } from './tokens.js';
+
+const MOST_WORDS_IN_A_TITLE = 4;
+const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
+
+const BANNER = /^[-*=#]{2}.*[-*=#]{2}$/;
+const LABELLED_SUM = /: -?[\d.,]+[.,]\d\d( \p{Sc})?$/u;
+const LABELLED_REFERENCE = /^\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
+
+/** What the first words of a phrase announce: one of the meanings of `ROW_WORDS`, or undefined. */
+export function openingOf(tokens) {
+    const words = withoutMarks(tokens);
+    if (!words.length || words[0].number) return undefined;
+    const meaning = ROW_WORDS.opening(words.map((word) => word.spelling));
+    return meaning ?? (words[0].confidence < 1 ? ROW_WORDS.misread(words[0].spelling) : undefined);
+}
+
+/** Whether a line says something about an item (its lot, a date, a reference) without being part of its name. */
+export function isNote(tokens) {
+    const text = textOf(tokens);
+    return (
+        openingOf(tokens) === 'note' ||
+        [LABELLED_REFERENCE, LABELLED_SUM, BANNER].some((form) => form.test(text))
+    );
+}
+
+/** `total` or `carried` for a row with such a label, at the start of a phrase or just before a sum of money. */
+export function sumKindOf(tokens) {
+    const labels = tokens.filter(
+        (token, at) => token.text.endsWith(':') && tokens[at + 1]?.number?.decimals >= 2,
+    );
+    return [...phrasesOf(tokens), ...labels.map((label) => [label])]
+        .map(openingOf)
+        .find((meaning) => meaning === 'total' || meaning === 'carried');
+}
+
+/** Why the items under a row are left out, if it is a title such as "Returns" or "Back orders". */
+export function reasonInTitle({ tokens }) {
+    const isTitle =
+        tokens.length <= MOST_WORDS_IN_A_TITLE &&
+        tokens.every((token, at) => !token.number && (token.tight || at === 0));
+    return isTitle
+        ? tokens.map((_, at) => REASON_BY_TITLE[openingOf(tokens.slice(at))]).find(Boolean)
+        : undefined;
+}
