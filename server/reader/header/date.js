@@ -3,6 +3,8 @@ import { linksToDate } from './labels.js';
 import { bestOf, labelBefore, wordsBefore } from './sheet.js';
 import { relevanceOf } from './title.js';
 
+// Terms of sale speak of "the invoice date" and go on to cite the date of a law.
+const SENTENCE_WORDS = 15;
 const PLACE_DOUBT = { inline: 0, beside: 0.3, below: 0.8 };
 
 /** A label's worth; below 0 if it names another date, such as the day that payment is due. */
@@ -71,7 +73,7 @@ export function findDate(sheet, { title, number, isMonthFirst }) {
         anchor ? Math.abs(phrase.top - anchor.top) / sheet.height : sheet.depthOf(phrase);
     const candidates = [...labelled, ...unlabelled].map((one) => ({
         ...one,
-        score: one.score - 4 * distanceOf(one.phrase),
+        score: one.score - 4 * distanceOf(one.phrase) - (one.phrase.words.length > SENTENCE_WORDS ? 5 : 0),
     }));
     return bestOf(candidates, 0)?.value ?? null;
 }
