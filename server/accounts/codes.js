@@ -66,12 +66,11 @@ async function tryCode({ models, transaction, now }, { email, code }) {
 /** Uses up a mailed code and runs `task(work)` in the same transaction, or throws why the code is no good. */
 export async function redeemCode({ services, ip }, attempt, task) {
     const { rateLimits } = services;
-    await rateLimits.spend(WRONG_GUESSES_PER_CLIENT, clientOf(ip));
-    const outcome = await transact(services, async (work) => (await tryCode(work, attempt)) ?? task(work));
-    if (outcome instanceof ApiError) throw outcome;
-    await Promise.all([
-        rateLimits.refund(WRONG_GUESSES_PER_CLIENT, clientOf(ip)),
-        ...CODES_PER_ADDRESS.map((rule) => rateLimits.forget(rule, attempt.email)),
-    ]);
+    const outcome = await rateLimits.guess(WRONG_GUESSES_PER_CLIENT, clientOf(ip), async () => {
+        const result = await transact(services, async (work) => (await tryCode(work, attempt)) ?? task(work));
+        if (result instanceof ApiError) throw result;
+        return result;
+    });
+    await Promise.all(CODES_PER_ADDRESS.map((rule) => rateLimits.forget(rule, attempt.email)));
     return outcome;
 }

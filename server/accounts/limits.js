@@ -15,5 +15,6 @@ export const WRONG_GUESSES_PER_CLIENT = {
     name: 'client-guesses',
     points: 500,
     seconds: HOUR,
+    wrongCodes: ['code_wrong', 'invite_unknown'],
     message: FROM_NETWORK,
 };

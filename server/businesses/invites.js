@@ -11,6 +11,7 @@ const WRONG_GUESSES_PER_USER = {
     name: 'invite-guesses',
     points: 10,
     seconds: 15 * MINUTE,
+    wrongCodes: ['invite_unknown'],
     message: 'Too many wrong invite codes. Try again {when}.',
 };
 const INVITATIONS_PER_BUSINESS = {
@@ -38,17 +39,14 @@ export const unknownInvite = () =>
     );
 
 /** The Business that an invite code opens. Only wrong codes count towards the limits. */
-export async function findInvited({ services: { rateLimits, database }, user, ip, body: { inviteCode } }) {
-    const limits = [
-        [WRONG_GUESSES_PER_USER, user.id],
-        [WRONG_GUESSES_PER_CLIENT, clientOf(ip)],
-    ];
-    for (const limit of limits) await rateLimits.spend(...limit);
-    const business = await database.sequelize.models.Business.findOne({ where: { inviteCode } });
-    if (!business) throw unknownInvite();
-    await Promise.all(limits.map((limit) => rateLimits.refund(...limit)));
-    return business;
-}
+export const findInvited = ({ services: { rateLimits, database }, user, ip, body: { inviteCode } }) =>
+    rateLimits.guess(WRONG_GUESSES_PER_USER, user.id, () =>
+        rateLimits.guess(WRONG_GUESSES_PER_CLIENT, clientOf(ip), async () => {
+            const business = await database.sequelize.models.Business.findOne({ where: { inviteCode } });
+            if (!business) throw unknownInvite();
+            return business;
+        }),
+    );
 
 const invitationMail = ({ name, inviteCode }, sender) =>
     composeMail({

@@ -46,16 +46,29 @@ export function createRateLimits({ pool }) {
             duration: seconds,
         });
 
-    return {
-        async spend(rule, subject, points = 1) {
-            try {
-                await limiter(rule).consume(hashOf(subject), points);
-            } catch (refusal) {
-                throw refusal instanceof Error ? refusal : tooMany(rule, refusal);
-            }
-        },
-        /** A guess is paid for first and refunded if it was right, so that parallel guesses cannot slip by. */
-        refund: (rule, subject) => limiter(rule).reward(hashOf(subject)),
-        forget: (rule, subject) => limiter(rule).delete(hashOf(subject)),
-    };
+    async function spend(rule, subject, points = 1) {
+        try {
+            await limiter(rule).consume(hashOf(subject), points);
+        } catch (refusal) {
+            throw refusal instanceof Error ? refusal : tooMany(rule, refusal);
+        }
+    }
+
+    /**
+     * Runs `attempt`, and counts it only if it fails with one of the rule's `wrongCodes`. It is paid for first
+     * and refunded after, so that parallel guesses cannot slip by.
+     */
+    async function guess(rule, subject, attempt) {
+        const refund = () => limiter(rule).reward(hashOf(subject));
+        const result = await spend(rule, subject)
+            .then(attempt)
+            .catch(async (failure) => {
+                if (failure instanceof ApiError && !rule.wrongCodes.includes(failure.code)) await refund();
+                throw failure;
+            });
+        await refund();
+        return result;
+    }
+
+    return { spend, guess, forget: (rule, subject) => limiter(rule).delete(hashOf(subject)) };
 }

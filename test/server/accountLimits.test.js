@@ -113,10 +113,17 @@ test('a shift behind one router signs in, but a client has an end, also across i
     await leave(3, MAILS_PER_CLIENT);
     assert.deepEqual(await atOnce(8, '/auth/code', someone, router), { ok: 3, too_many_requests: 5 });
 
-    await atOnce(1, '/auth/verify', someone, router);
+    const mails = inbox.mails.slice(-9);
+    const wrongGuess = () => {
+        const { recipients, subject } = mails.pop();
+        return { email: recipients[0], code: subject.startsWith('000000') ? '000001' : '000000' };
+    };
+    await atOnce(1, '/auth/verify', wrongGuess, router);
     await leave(3, WRONG_GUESSES_PER_CLIENT);
-    assert.deepEqual(await atOnce(8, '/auth/verify', someone, router), {
-        code_expired: 3,
+    // A try at a code that is spent guesses nothing, so one stuck phone cannot lock out the shop.
+    assert.deepEqual(await atOnce(3, '/auth/verify', someone, router), { code_expired: 3 });
+    assert.deepEqual(await atOnce(8, '/auth/verify', wrongGuess, router), {
+        code_wrong: 3,
         too_many_requests: 5,
     });
     assert.deepEqual(await atOnce(1, '/auth/code', someone, { clientOf: () => '2001:db8:0:2::1' }), {
