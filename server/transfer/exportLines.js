@@ -1,39 +1,14 @@
-import {
-    describeBarcode,
-    formatQuantity,
-    LINE_STATES,
-    lineState,
-    periodFileName,
-    receiptFileName,
-    subtractQuantities,
-} from '@tallybay/rules';
+import { formatQuantity, LINE_STATES, periodFileName, receiptFileName } from '@tallybay/rules';
 import { ApiError } from '../http/errors.js';
 import { Reply } from '../http/replies.js';
 import { CLOSED_IN_PERIOD, resolvePeriod } from '../overview/period.js';
 import { getReceipt, refuseIfDraft } from '../receipts/receiptRecords.js';
 import { linesIn } from '../receipts/search.js';
-import { asCode, asDate, spreadsheetRows } from './spreadsheet.js';
 
 const MOST_ROWS = 200_000;
 // Few enough that other requests are served between one slice and the next.
-const ROWS_PER_SLICE = 100;
-
-const COLUMNS = {
-    Closed: (line) => asDate(line.closed),
-    Supplier: (line) => line.supplierName,
-    'Supplier VAT number': (line) => asCode(line.supplierVat),
-    'Invoice number': (line) => asCode(line.invoiceNumber),
-    'Invoice date': (line) => asDate(line.invoiceDate),
-    Code: (line) => asCode(line.code),
-    Barcode: (line) => asCode(describeBarcode(line.barcode)),
-    Description: (line) => line.description,
-    Unit: (line) => line.unit,
-    Expected: (line) => line.expectedQty,
-    Received: (line) => line.receivedQty,
-    Difference: (line) => subtractQuantities(line.receivedQty, line.expectedQty),
-    State: lineState,
-    Note: (line) => line.note,
-};
+const ROWS_PER_SLICE = 500;
+const SPREADSHEET = new URL('./spreadsheet.js', import.meta.url);
 
 const linesOf = (receipts) => `
     SELECT to_char(closed_at AT TIME ZONE $timeZone, 'YYYY-MM-DD HH24:MI') AS closed,
@@ -46,7 +21,7 @@ const linesOf = (receipts) => `
     WHERE NOT line.removed AND left_out IS NULL AND (received_qty > 0 OR NOT is_extra)
     ORDER BY closed_at, receipt.id, position`;
 
-async function exportLines({ books, sql, query: { decimalMark } }, { where, bind, fileName }) {
+async function exportLines({ books, sql, threads, query: { decimalMark } }, { where, bind, fileName }) {
     const receipts = `receipts WHERE business_id = $businessId AND NOT removed AND ${where}`;
     const [{ count }] = await books.sql(
         `SELECT sum(${linesIn(...LINE_STATES)})::float8 AS count FROM ${receipts}`,
@@ -57,12 +32,17 @@ async function exportLines({ books, sql, query: { decimalMark } }, { where, bind
         throw new ApiError(413, 'too_large', message);
     }
 
-    const slices = [Buffer.from(spreadsheetRows([Object.keys(COLUMNS)], { decimalMark, isFirst: true }))];
-    await books.sql(`DECLARE exported NO SCROLL CURSOR FOR ${linesOf(receipts)}`, bind);
-    for (let lines; (lines = await sql(`FETCH ${ROWS_PER_SLICE} FROM exported`)).length;) {
-        const rows = lines.map((line) => Object.values(COLUMNS).map((cellOf) => cellOf(line)));
-        slices.push(Buffer.from(spreadsheetRows(rows, { decimalMark })));
-    }
+    await books.sql(
+        `DECLARE exported NO SCROLL CURSOR FOR SELECT to_json(line)::text AS json FROM (${linesOf(receipts)}) AS line`,
+        bind,
+    );
+    const slices = [];
+    let lines;
+    do {
+        lines = await sql(`FETCH ${ROWS_PER_SLICE} FROM exported`);
+        const text = await threads.run(SPREADSHEET, { lines, decimalMark, isFirst: !slices.length });
+        slices.push(Buffer.from(text));
+    } while (lines.length === ROWS_PER_SLICE);
     return new Reply({ type: 'text/csv; charset=utf-8', body: Buffer.concat(slices), fileName });
 }
 

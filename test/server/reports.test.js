@@ -2,10 +2,13 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, before, test } from 'node:test';
 import { describeReport } from '@tallybay/rules';
+import { createMailer } from '@tallybay/server/mail/mailer.js';
+import { handOver } from '@tallybay/server/reports/handOver.js';
 import { mailReport } from '@tallybay/server/reports/mailReport.js';
 import { askForReport, receiveDelivery, sendOnce } from '../fixtures/deliveries.js';
 import { createReceipt } from '../fixtures/receipts.js';
 import { addReceiver, newAddress, openShop } from '../support/client.js';
+import { startInbox } from '../support/inbox.js';
 import { startTestServer } from '../support/server.js';
 import { eventually } from '../support/waiting.js';
 
@@ -138,6 +141,17 @@ test('a fault that never passes ends as failed', async () => {
     await skipToLastAttempt(send);
     const { status, error } = await sendOnce(manager, send);
     assert.deepEqual([status, error], ['failed', `The mail server could not take mail for ${to} (452).`]);
+});
+
+test('an SMTP server that is down counts as a passing fault', async () => {
+    const stopped = await startInbox();
+    await stopped.close();
+    const mailer = createMailer({ smtpUrl: stopped.url, mailFrom: newAddress() });
+    assert.deepEqual(await handOver({ ...server.services, mailer }, { to: newAddress() }), {
+        accepted: [],
+        error: 'The mail server could not be reached.',
+        mayPass: true,
+    });
 });
 
 test('a mail repeated after a crash has the same Message-ID', async () => {

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
 import { resolveScan } from '@tallybay/rules';
+import { parse } from 'csv-parse/sync';
 import { receiveDelivery, importList, previewList } from '../fixtures/deliveries.js';
 import { createReceipt, ean } from '../fixtures/receipts.js';
 import { openShop } from '../support/client.js';
@@ -106,4 +107,22 @@ test('an export keeps codes and text as they are in a spreadsheet', async () => 
     ]);
     assert.deepEqual(await linesOf('/export?period=2024-02'), [headings, ...rows]);
     assert.match((await linesOf('/export?period=2024&decimalMark=,'))[3], /;"kg";0,3;0,1;-0,2;/);
+});
+
+test('a list and an export longer than one slice lose no row', async () => {
+    const manager = await openShop(server);
+    const codes = Array.from({ length: 520 }, (_, number) => `P-${number}`);
+    await importList(
+        manager,
+        ['Code,Name,EAN', ...codes.map((code, number) => `${code},Product,${ean(number)}`)].join('\n'),
+    );
+    const receipt = await createReceipt(
+        manager,
+        codes.map((code) => ({ code, barcode: null })),
+    );
+    const rows = parse(await manager.get(`/receipts/${receipt.id}/export`), { bom: true, columns: true });
+    assert.deepEqual(
+        rows.map((row) => [row.Code, row.Barcode]),
+        codes.map((code, number) => [code, `="${ean(number)}"`]),
+    );
 });

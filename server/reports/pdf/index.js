@@ -1,4 +1,6 @@
 import { receiptFileName } from '@tallybay/rules';
+// Its manual asks that the main thread load it first, so that its libraries outlive any other thread.
+import 'sharp';
 
 export const reportPdf = async ({ threads }, facts) => ({
     fileName: receiptFileName(facts.receipt, 'pdf'),
