@@ -2,7 +2,7 @@ import { LIMITS } from '@tallybay/rules';
 import { mostOf, sum } from './lists.js';
 
 // OCR scores below which a field is doubted, where nothing else vouches for it.
-const LEAST_SCORE = { code: 0.9, count: 0.9, name: 0.75 };
+const LEAST_SCORE = { code: 0.85, count: 0.9, name: 0.72 };
 
 const meanScore = (tokens) =>
     sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);

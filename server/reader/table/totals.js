@@ -1,6 +1,7 @@
 import { sum, takeWhile } from './lists.js';
 
 const MOST_PARTS_TRIED = 40;
+const MOST_PARTS_IN_THREES = 20;
 const MOST_SLIPS_TRIED = 5;
 const MOST_TAX_RATE = 28;
 
@@ -49,7 +50,17 @@ export function checkTotal(tables, rows) {
     const rates = [
         ...new Set(figures.map(({ value }) => value).filter((value) => value && value <= MOST_TAX_RATE)),
     ].slice(-MOST_PARTS_TRIED);
-    const isSplit = parts.some((a, at) => parts.slice(at + 1).some((b) => sums.includes(a + b)));
+    const isSplit = parts.some((a, at) =>
+        parts
+            .slice(at + 1)
+            .some((b) =>
+                sums.some(
+                    (one) =>
+                        one === a + b ||
+                        (parts.length <= MOST_PARTS_IN_THREES && parts.includes(one - a - b)),
+                ),
+            ),
+    );
     if (
         isSplit ||
         parts.some((total) => rates.some((rate) => sums.includes(Math.round(total / (1 + rate / 100)))))

@@ -80,7 +80,10 @@ function hasItemShape(entry, layout, isOpen) {
 export function isItem(entry, layout, isOpen) {
     const { row, numbers } = entry;
     if (row.isHeading) return false;
-    if (!provenCount(numbers, layout)) return hasItemShape(entry, layout, isOpen);
+    const multipliesOut =
+        [layout.price, layout.amount].every((column) => numbers.get(column)?.token.isFactor) &&
+        hasText(row.tokens);
+    if (!multipliesOut && !provenCount(numbers, layout)) return hasItemShape(entry, layout, isOpen);
     if (entry.isIdentified) return true;
     if (row.sumKind && countOf(row.tokens, isWord) <= MOST_WORDS_IN_A_SUM_LABEL) return false;
     return isOpen || hasText(row.tokens) || !(layout.isNamedInRow || layout.hasIdentifiers);

@@ -1,35 +1,35 @@
 import { isGtin } from '@tallybay/rules';
 import { roleOf } from '../headings/roles.js';
 import { best, countOf, median, shareOf, splitRuns } from '../lists.js';
-import { overlap, widthOf } from '../page/geometry.js';
-import { lettersIn } from '../page/tokens.js';
+import { mostOverlapping, overlap, widthOf } from '../page/geometry.js';
+import { lettersIn, withoutMarks } from '../page/tokens.js';
 
 // The share of rows that may run across a gutter, as an overlong name does.
 const MOST_CROSSING_SHARE = 0.15;
 const LEAST_ROWS_TO_SHOW_A_COLUMN = 3;
 const UNIFORM_SHARE = 0.8;
-const OCR_EDGE_ERROR = 0.3;
+// In character widths.
+const EDGE_ERROR = { text: 0.05, ocr: 0.3 };
+const WIDEST_STAGGER = 1.5;
 
 /** The spans that more than `floor` of the boxes cover. */
 function coveredSpans(boxes, floor) {
-    const edges = boxes
-        .flatMap(({ left, right }) => [
-            [left, 1],
-            [right, -1],
-        ])
-        .sort((a, b) => a[0] - b[0] || b[1] - a[1]);
+    const edges = boxes.flatMap(({ left, right }) => [
+        { at: left, step: 1 },
+        { at: right, step: -1 },
+    ]);
     const spans = [];
     let depth = 0;
-    for (const [at, step] of edges) {
+    for (const { at, step } of edges.sort((a, b) => a.at - b.at || b.step - a.step)) {
         depth += step;
-        if (step > 0 && depth === floor + 1) spans.push({ left: at, right: at, entries: [] });
+        if (step > 0 && depth === floor + 1) spans.push({ left: at, right: at, boxes: [] });
         if (step < 0 && depth === floor) spans.at(-1).right = at;
     }
     return spans;
 }
 
-/** Cuts the rows at every gutter that runs through nearly all of them, however narrow. */
-function findStrips(rows) {
+/** The stretch of page that each token of the rows takes up. */
+function boxesOf(rows) {
     // In "2 Tea" over "12 Jam" the names start unevenly, so only the counts' first digits mark their column.
     const countsLead = rows.every(
         ({ tokens: [first, next], characterWidth }) =>
@@ -37,106 +37,110 @@ function findStrips(rows) {
             next?.tight &&
             Math.abs(first.left - rows[0].left) < characterWidth / 2,
     );
-    const entries = rows.flatMap((row) =>
-        row.tokens
-            .filter((token) => token.kind !== 'mark')
-            .map((token) => {
-                const inset = Math.min(
-                    row.characterWidth * (row.isOcr ? OCR_EDGE_ERROR : 0.05),
-                    widthOf(token) / 4,
-                );
-                const right =
-                    countsLead && token === row.tokens[0] ? token.left + row.characterWidth : token.right;
-                return { row, token, left: token.left + inset, right: Math.min(right, token.right) - inset };
-            }),
+    return rows.flatMap((row) =>
+        withoutMarks(row.tokens).map((token, at) => {
+            const width = countsLead && at === 0 ? widthOf(token) / token.text.length : widthOf(token);
+            const inset = Math.min(row.characterWidth * EDGE_ERROR[row.isOcr ? 'ocr' : 'text'], width / 4);
+            return { row, token, left: token.left + inset, right: token.left + width - inset };
+        }),
     );
-    const busy = coveredSpans(entries, Math.floor(rows.length * MOST_CROSSING_SHARE));
-    const sparse = coveredSpans(
-        entries.filter((entry) => !busy.some((span) => overlap(span, entry) >= 0)),
-        0,
-    );
-    const strips = [...busy, ...sparse].sort((a, b) => a.left - b.left);
-    for (const entry of entries) best(strips, (strip) => overlap(strip, entry))?.entries.push(entry);
-    return strips.filter((strip) => strip.entries.length);
 }
 
-/** The first token that each row has in a strip. */
-const leadersOf = ({ entries }) =>
-    splitRuns(entries, (entry, before) => entry.row !== before.row).map(([{ token }]) => token);
+/** Cuts the rows at every gutter that runs through nearly all of them, however narrow. */
+function findStrips(rows) {
+    const boxes = boxesOf(rows);
+    const busy = coveredSpans(boxes, Math.floor(rows.length * MOST_CROSSING_SHARE));
+    const strays = boxes.filter((box) => !busy.some((span) => overlap(span, box) >= 0));
+    const strips = [...busy, ...coveredSpans(strays, 0)].sort((a, b) => a.left - b.left);
+    for (const box of boxes) best(strips, (strip) => overlap(strip, box)).boxes.push(box);
+    return strips
+        .filter((strip) => strip.boxes.length)
+        .map(({ left, right, boxes: own }) => {
+            const tokens = own.map((box) => box.token);
+            const leaders = own.filter((box, at) => box.row !== own[at - 1]?.row).map((box) => box.token);
+            const holds = (...kinds) =>
+                leaders.length >= UNIFORM_SHARE * own.length &&
+                shareOf(tokens, ({ kind }) => kinds.includes(kind)) >= UNIFORM_SHARE;
+            return {
+                left,
+                right,
+                boxes: own,
+                tokens,
+                leaders,
+                isTight: shareOf(leaders, (token) => token.tight) >= 0.5,
+                isNumeric: holds('number'),
+                // One figure, code or unit a row, as against running text.
+                isUniform: holds('number', 'code') || holds('unit'),
+            };
+        });
+}
 
-const isTight = (strip) => shareOf(leadersOf(strip), (token) => token.tight) >= 0.5;
+/** Whether two strips are one column of figures that line up badly, so that each row fills just one. */
+const areStaggered = (before, strip, rows) =>
+    before.isNumeric &&
+    strip.isNumeric &&
+    !strip.isTight &&
+    !before.isTight &&
+    strip.left - before.right < WIDEST_STAGGER * rows[0].characterWidth &&
+    !before.boxes.some(({ row }) => strip.boxes.some((box) => box.row === row));
 
-/** Whether a strip holds one figure, code or unit a row, as against running text. */
-function isUniform(strip) {
-    const isKind = (...kinds) =>
-        shareOf(strip.entries, ({ token }) => kinds.includes(token.kind)) >= UNIFORM_SHARE;
+function standsOnItsOwn({ isUniform, tokens, leaders }, rows) {
+    const isFull = leaders.length >= Math.max(LEAST_ROWS_TO_SHOW_A_COLUMN, UNIFORM_SHARE * rows.length);
     return (
-        leadersOf(strip).length >= UNIFORM_SHARE * strip.entries.length &&
-        (isKind('number', 'code') || isKind('unit'))
+        isUniform &&
+        (isFull || countOf(tokens, (token) => token.isFactor || isGtin(token.text)) > rows.length / 2)
+    );
+}
+
+function haveOwnHeadings(pair, rows, terms) {
+    const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
+    if (!second || second === first) return false;
+    const isOnePhrase = second.tokens[0].tight;
+    if (!isOnePhrase && Math.abs(second.left - pair[1].left) < rows[0].characterWidth / 2) return true;
+    if (
+        !first ||
+        (isOnePhrase &&
+            [first, second].every(({ meanings }) => ['description', 'item'].includes(roleOf(meanings))))
+    )
+        return false;
+    return (
+        pair.every((strip) => strip.isUniform) ||
+        pair.some((strip) => strip.isUniform && strip.leaders.length > rows.length / 2)
     );
 }
 
 /** Whether the gutter between two strips parts columns, rather than words that happen to line up. */
-function partsColumns(strip, before, rows, terms) {
-    if (!isTight(strip)) return true;
-    const uniform = [before, strip].filter(isUniform);
-    const isFull = (one) =>
-        leadersOf(one).length >= Math.max(LEAST_ROWS_TO_SHOW_A_COLUMN, UNIFORM_SHARE * rows.length);
-    const isProven = ({ entries }) =>
-        shareOf(entries, ({ token }) => token.isFactor || isGtin(token.text)) > 0.5 &&
-        entries.length > rows.length / 2;
-    if (uniform.some((one) => isFull(one) || isProven(one))) return true;
-    if (
-        uniform.length === 2 &&
-        uniform.every(({ entries }) => entries.every(({ token }) => token.number?.decimals >= 2))
-    )
-        return true;
-    const [termBefore, term] = [before, strip].map((one) =>
-        best(
-            terms.filter((each) => overlap(each, one) > 0),
-            (each) => overlap(each, one),
-        ),
-    );
-    if (!term || term === termBefore) return false;
-    const startsWithHeading =
-        Math.abs(term.left - strip.left) < rows[0].characterWidth / 2 && !term.tokens[0].tight;
-    return (
-        startsWithHeading ||
-        ((uniform.length === 2 || uniform.some((one) => one.entries.length > rows.length / 2)) &&
-            Boolean(termBefore) &&
-            !isNameTerm(term, termBefore))
-    );
+function partsColumns(before, strip, rows, terms) {
+    if (!strip.isTight) return !areStaggered(before, strip, rows);
+    const pair = [before, strip];
+    const areMoney = pair.every(({ tokens }) => tokens.every(({ number }) => number?.decimals >= 2));
+    return areMoney || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);
 }
 
-const isNameTerm = (...terms) =>
-    terms.every((term) => ['description', 'item'].includes(roleOf(term.meanings))) &&
-    terms[0].tokens[0].tight;
+function toColumn(strips, rows) {
+    const boxes = strips.flatMap((strip) => strip.boxes).sort((a, b) => a.row.index - b.row.index);
+    const cells = splitRuns(boxes, (box, before) => box.row !== before.row).map((cell) =>
+        cell.map((box) => box.token),
+    );
+    const share = (...kinds) => shareOf(boxes, ({ token }) => kinds.includes(token.kind));
+    const leadsWithFigures =
+        shareOf(cells, ([first]) => first.kind === 'number') > UNIFORM_SHARE &&
+        cells.every((cell) => cell.length <= 2 || lettersIn(cell) <= 3);
+    return {
+        left: strips[0].left,
+        right: strips.at(-1).right,
+        start: median(cells.map(([first]) => first.left)),
+        fill: cells.length / rows.length,
+        isTight: strips[0].isTight,
+        holdsFigures: leadsWithFigures || share('number') > 2 * share('word', 'code'),
+        holdsWords: share('word') > 1 / 3,
+        holdsUnits: share('unit') > 1 / 2,
+    };
+}
 
-/** The columns that the seed rows show, left to right, each `{ left, right, holdsFigures }`. */
+/** The columns that the seed rows show, from left to right, with what each holds. */
 export function findColumns(rows, heading) {
     const terms = (heading?.lines.flat(2) ?? []).filter((term) => roleOf(term.meanings));
-    return splitRuns(findStrips(rows), (strip, before) => partsColumns(strip, before, rows, terms)).map(
-        (strips) => {
-            const entries = strips
-                .flatMap((strip) => strip.entries)
-                .sort((a, b) => a.row.index - b.row.index);
-            const cells = splitRuns(entries, (entry, before) => entry.row !== before.row).map((cell) =>
-                cell.map((entry) => entry.token),
-            );
-            const tokens = cells.flat();
-            const ofKind = (...kinds) => countOf(tokens, (token) => kinds.includes(token.kind));
-            return {
-                left: strips[0].left,
-                right: strips.at(-1).right,
-                start: median(leadersOf(strips[0]).map((token) => token.left)),
-                holdsFigures:
-                    ofKind('number') > 2 * ofKind('word', 'code') ||
-                    (shareOf(cells, ([first]) => first.kind === 'number') > UNIFORM_SHARE &&
-                        cells.every((cell) => cell.length <= 2 || lettersIn(cell) <= 3)),
-                holdsWords: ofKind('word') > tokens.length / 3,
-                holdsUnits: ofKind('unit') > tokens.length / 2,
-                isTight: isTight(strips[0]),
-            };
-        },
-    );
+    const runs = splitRuns(findStrips(rows), (strip, before) => partsColumns(before, strip, rows, terms));
+    return runs.map((strips) => toColumn(strips, rows));
 }

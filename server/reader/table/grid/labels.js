@@ -1,8 +1,9 @@
 import { FIGURE_ROLES, meaningsIn, roleOf } from '../headings/roles.js';
 import { best } from '../lists.js';
-import { boxAround, overlap, widthOf } from '../page/geometry.js';
+import { boxAround, mostOverlapping, overlap, widthOf } from '../page/geometry.js';
 
-const FIT = { paired: 1, overlapping: 1, suited: 0.6, unsuited: -1.5, perHeightApart: -0.08 };
+// What speaks for and against a heading's belonging to a column.
+const FIT = { paired: 0.6, filled: 0.4, overlapping: 1, suited: 0.6, unsuited: -1.5, perHeightApart: -0.08 };
 
 // Meanings that are never part of one heading, however close they stand.
 const APART = [
@@ -17,11 +18,7 @@ const linksOn = ({ meanings, tokens: [{ text }] }) =>
 
 /** Cuts a phrase where a new heading starts, since tight headings are only a space apart. */
 function splitPhrase(terms, columns) {
-    const columnUnder = (term) =>
-        best(
-            columns.filter((column) => overlap(column, term) > 0),
-            (column) => overlap(column, term),
-        );
+    const columnUnder = (term) => mostOverlapping(term, columns);
     const runs = [];
     for (const term of terms) {
         const run = runs.at(-1);
@@ -96,7 +93,7 @@ function fit(cell, column, height) {
         shared > 0
             ? FIT.overlapping * Math.sqrt(shared / Math.min(widthOf(cell), widthOf(column)))
             : (FIT.perHeightApart * -shared) / height;
-    return FIT.paired + place + suitability(cell, column);
+    return FIT.paired + FIT.filled * column.fill + place + suitability(cell, column);
 }
 
 /** The pairing of cells with columns that keeps both in order and fits best. */

@@ -1,3 +1,5 @@
+import { best } from '../lists.js';
+
 export const centreOf = (box) => (box.left + box.right) / 2;
 export const middleOf = (box) => (box.top + box.bottom) / 2;
 export const widthOf = (box) => box.right - box.left;
@@ -16,3 +18,10 @@ export function boxAround(boxes) {
     }
     return around;
 }
+
+/** The one of `others` that overlaps a box most, if any does. */
+export const mostOverlapping = (box, others) =>
+    best(
+        others.filter((other) => overlap(other, box) > 0),
+        (other) => overlap(other, box),
+    );

@@ -18,7 +18,13 @@ function readDigits(digits) {
     if (/^\d+$/.test(digits)) return { value: Number(digits), decimals: 0 };
     const [, whole, mark, fraction] = /^(.*)([.,])(\d+)$/.exec(digits) ?? [];
     const asGrouped = GROUPED.test(digits) ? { value: Number(digits.replace(/\D/g, '')), decimals: 0 } : null;
-    if (!mark || whole.includes(mark) || !(/^\d*$/.test(whole) || GROUPED.test(whole))) return asGrouped;
+    // OCR confuses the marks, so "1.199.03" has cents.
+    if (
+        !mark ||
+        (whole.includes(mark) && fraction.length !== 2) ||
+        !(/^\d*$/.test(whole) || GROUPED.test(whole))
+    )
+        return asGrouped;
     const asDecimal = { value: Number(`${whole.replace(/\D/g, '')}.${fraction}`), decimals: fraction.length };
     return { ...asDecimal, mark, otherwise: asGrouped };
 }
