@@ -26,8 +26,8 @@ test('a cancelled picker gives nothing, and a failing one or a full disk says so
     );
 });
 
-test('a page’s gestures attach without Reanimated', () => {
+test('a page’s gestures attach without Reanimated', async () => {
     const size = { width: 300, height: 400 };
     render(<Zoomable label="Page 1" size={size} frame={size} />);
-    expect(screen.getByLabelText('Page 1')).toBeOnTheScreen();
+    expect(await screen.findByLabelText('Page 1')).toBeOnTheScreen();
 });
