@@ -8,7 +8,8 @@ const LEAST_SHARE_WITH_THREE_DECIMALS = 0.3;
 function nearness(token, column, row) {
     const shared = overlap(column, token);
     if (column.isEmpty) return shared - row.characterWidth;
-    return shared > 0 && token.kind === 'number' && column.holdsFigures ? shared + widthOf(token) : shared;
+    const suits = token.kind === 'number' && column.holdsFigures && column.fill > 0.5;
+    return shared > 0 && suits ? shared + widthOf(token) : shared;
 }
 
 /** A row's tokens, by column. Text that overruns its column stays with it. */
@@ -61,7 +62,8 @@ export function decimalsOf(column, seeds, isOcr) {
         return 3;
     if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
     const areWhole = clear.length > 0 && clear.every(({ decimals }) => !decimals);
-    return unclear[0].guessed && areWhole ? 0 : undefined;
+    const areRound = unclear.every(({ otherwise }) => otherwise.value % 500 === 0);
+    return unclear[0].guessed && areWhole && areRound ? 0 : undefined;
 }
 
 /** The number in each of a row's cells that holds one, by column. */

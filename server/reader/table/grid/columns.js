@@ -113,8 +113,9 @@ function haveOwnHeadings(pair, rows, terms) {
 function partsColumns(before, strip, rows, terms) {
     if (!strip.isTight) return !areStaggered(before, strip, rows);
     const pair = [before, strip];
-    const areMoney = pair.every(({ tokens }) => tokens.every(({ number }) => number?.decimals >= 2));
-    return areMoney || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);
+    const areFigures =
+        pair.every((one) => one.isNumeric) && strip.tokens.every(({ number }) => number?.decimals >= 2);
+    return areFigures || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);
 }
 
 function toColumn(strips, rows) {

@@ -33,7 +33,10 @@ const isWordy = (option) =>
 function chooseName(options) {
     const headed = options.filter(({ column }) => column.role === 'description' && !column.holdsFigures);
     const wordy = options.filter((option) => isWordy(option) && !NEVER_NAMES.includes(option.column.role));
-    return best(headed.length ? headed : wordy, ({ letters }) => letters)?.column;
+    const unheaded = wordy.filter(
+        ({ column }) => !column.isHeaded && headed.every((one) => one.column.isEmpty),
+    );
+    return best(headed.length ? [...headed, ...unheaded] : wordy, ({ letters }) => letters)?.column;
 }
 
 function holdsCodes(option, name) {

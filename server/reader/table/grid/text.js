@@ -1,8 +1,8 @@
 import { gtinIn, looksLikeCode } from '../items/codes.js';
 import { findTimes, isFigure, isMoney } from '../items/times.js';
-import { splitRuns } from '../lists.js';
+import { best, splitRuns } from '../lists.js';
 import { boxAround, overlap, widthOf } from '../page/geometry.js';
-import { lettersIn, phrasesOf, textOf } from '../page/tokens.js';
+import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 
 const WIDEST_GAP_IN_A_NAME = 2.5;
 const LEAST_WORDS_IN_A_REMARK = 9;
@@ -74,6 +74,15 @@ function continuesCode(first, second, column, { columns }) {
     );
 }
 
+/** The wordiest text of an item whose name is not in its column, as when it runs on from the code. */
+function strayedName(entries) {
+    const phrase = best(
+        entries.flatMap(({ row }) => phrasesOf(row.tokens)),
+        lettersIn,
+    );
+    return hasText(phrase) ? phrase.slice(phrase.findIndex(isWord)) : null;
+}
+
 /** Sorts the text of an item's rows into what `readIdentities` takes. */
 export function partsOf(entries, layout) {
     const { code, barcode } = layout;
@@ -97,11 +106,15 @@ export function partsOf(entries, layout) {
             { ...first.at(-1), text: first.at(-1).text + rest.text },
         ]);
     }
+    const nameLines = entries
+        .filter((entry) => !isNamed || !(entry.isNote || (entry.hasFigures && !entry.hasName)))
+        .map((entry) => entry.name);
+    const strayed = nameLines.some((line) => line.length) ? null : strayedName(entries);
     return {
-        nameLines: entries
-            .filter((entry) => !isNamed || !(entry.isNote || (entry.hasFigures && !entry.hasName)))
-            .map((entry) => entry.name),
-        codeLines,
+        nameLines: strayed ? [strayed] : nameLines,
+        codeLines: strayed
+            ? codeLines.map((line) => line.filter((token) => !strayed.includes(token)))
+            : codeLines,
         barcodeCell: linesIn(barcode).flat(),
         runs: [
             linesIn(code).flat(),

@@ -6,7 +6,7 @@ import { boxAround, widthOf } from './geometry.js';
 import { isCurrency, parseNumber } from './numbers.js';
 
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
-const WIDEST_SPACE = { text: 1.35, ocr: 1.65 };
+const WIDEST_SPACE = { text: 1.35, ocr: 1.65, inNumber: 0.9 };
 const LEAST_DIGITS_OF_A_CODE = 7;
 const LONGEST_UNIT = 12;
 const MOST_CUTS_TRIED = 4;
@@ -81,9 +81,11 @@ const splitAtDecimals = (first, second) =>
  * "3 301,50" is one number, unless the row's arithmetic works only when it is two. At the start of a row it is
  * more likely a position and a code.
  */
-function joinThousands(tokens) {
+function joinThousands(tokens, widestGap) {
+    const mayJoin = (first, second) =>
+        second.left - first.right <= widestGap && splitAtThousands(first, second);
     const joinIf = (isLikely) =>
-        joinWhere(tokens, (first, second) => splitAtThousands(first, second) && isLikely(first, second), ' ');
+        joinWhere(tokens, (first, second) => mayJoin(first, second) && isLikely(first, second), ' ');
     const joined = joinIf((first, second) => first !== tokens[0] || /^\d00(?![.,]\d{4})/.test(second.text));
     if (joined.length === tokens.length || multiplies(joined)) return joined;
     const cuts = tokens
@@ -129,5 +131,9 @@ export function tokenise(rowWords, isOcr) {
     );
     const isSplit = (first, second) =>
         splitAtPercent(first, second) || (isOcr && first !== tokens[0] && splitAtDecimals(first, second));
-    return { tokens: joinThousands(joinWhere(tokens, isSplit, '')), characterWidth };
+    const isProportional =
+        !isOcr &&
+        words.some((word) => Math.abs(widthOf(word) / word.text.length / characterWidth - 1) > 0.05);
+    const widestGap = isProportional ? WIDEST_SPACE.inNumber * characterWidth : Infinity;
+    return { tokens: joinThousands(joinWhere(tokens, isSplit, ''), widestGap), characterWidth };
 }
