@@ -14,15 +14,17 @@ const KINDS = {
     boxLinks: {
         label: 'Boxes',
         title: 'No box links yet',
-        message: 'Link a box’s barcode to its product, and one scan counts the whole box.',
+        message: 'Link a box once, and one scan counts all that is in it.',
     },
     products: {
         label: 'Products',
         title: 'No products yet',
         message:
-            'They come from your invoices. Import your product list, and the first delivery already scans.',
+            'Products come from your invoices. Or import your list now, and the first delivery already scans.',
     },
 };
+
+const hasNone = ({ total, search }) => total === 0 && !search.trim();
 
 export function BoxLinksScreen({ navigation }) {
     const [kind, setKind] = useState('boxLinks');
@@ -47,8 +49,10 @@ export function BoxLinksScreen({ navigation }) {
             onPress: () => navigation.navigate('ProductImport'),
         },
     };
-    const { title, message } = KINDS[kind];
-    const isBare = results[kind].total === 0 && !results[kind].search.trim();
+    const isBare = hasNone(results[kind]);
+    // A box cannot be linked before there is a product to put in it.
+    const lacking = hasNone(results.products) ? 'products' : kind;
+    const { title, message } = KINDS[lacking];
 
     const renderRow = (record) =>
         kind === 'boxLinks' ? (
@@ -72,27 +76,29 @@ export function BoxLinksScreen({ navigation }) {
             <FoundList
                 result={results[kind]}
                 renderRow={renderRow}
-                whenNone={<EmptyBay title={title} message={message} action={actions[kind]} />}
+                whenNone={<EmptyBay title={title} message={message} action={actions[lacking]} />}
                 contentContainerStyle={[pageContent, !isBare && styles.clearOfButton]}
                 ListHeaderComponent={
-                    <View style={styles.tools}>
-                        <View style={styles.searchRow}>
-                            <SearchField
-                                label="Search code or product"
-                                placeholder="Code or product"
-                                style={styles.search}
-                                {...guard}
-                            />
-                            <ActionButton
-                                label="Import"
-                                aria-label="Import a product list"
-                                kind="secondary"
-                                compact
-                                onPress={actions.products.onPress}
-                            />
+                    hasNone(results.products) ? null : (
+                        <View style={styles.tools}>
+                            <View style={styles.searchRow}>
+                                <SearchField
+                                    label="Search code or product"
+                                    placeholder="Code or product"
+                                    style={styles.search}
+                                    {...guard}
+                                />
+                                <ActionButton
+                                    label="Import"
+                                    aria-label="Import a product list"
+                                    kind="secondary"
+                                    compact
+                                    onPress={actions.products.onPress}
+                                />
+                            </View>
+                            <Segments label="Show" options={options} value={kind} onChange={setKind} />
                         </View>
-                        <Segments label="Show" options={options} value={kind} onChange={setKind} />
-                    </View>
+                    )
                 }
             />
             {!isBare && <ActionButton style={styles.floating} {...actions.boxLinks} />}

@@ -21,8 +21,8 @@ test('after an import, the first delivery already scans', async ({ openPhone, ma
         choose('Choose a CSV file', 'stock.csv', 'text/csv', Buffer.from(LIST, encoding));
 
     await tab('Box links');
-    await expect(text('No box links yet')).toBeVisible();
-    await tap('Import a product list');
+    await expect(text('No products yet')).toBeVisible();
+    await tap('Import products');
     await expectAccessible(page);
     await chooseList('latin1');
     await expect(page.getByRole('alert')).toContainText('Line 4 of this file is not UTF-8 text');
