@@ -1,8 +1,9 @@
 import { findCells } from './cells/index.js';
+import { releaseDetector } from './engines/detector.js';
+import { releaseRecogniser, warmUpRecogniser } from './engines/recogniser.js';
+import { releaseTesseract } from './engines/tesseract.js';
 import { decodeRaster, toSharp } from './image/raster.js';
-import { releaseModels } from './models.js';
 import { straighten } from './straighten/index.js';
-import { releaseGreek } from './greek/engine.js';
 import { readCells } from './text/index.js';
 
 const MAX_PHOTO_PIXELS = 6_000_000;
@@ -17,6 +18,7 @@ async function pageOf(raster, words) {
  * boxes are pixels of `picture`, a JPEG of the page turned upright and straightened.
  */
 export async function readPicture(bytes) {
+    warmUpRecogniser();
     const photo = await decodeRaster(bytes, MAX_PHOTO_PIXELS);
     const straightened = await straighten(photo);
     if (!straightened) return pageOf(photo, []);
@@ -26,5 +28,5 @@ export async function readPicture(bytes) {
 
 /** Releases the engines. The next picture loads them again. */
 export async function closeOcr() {
-    await Promise.all([releaseModels(), releaseGreek()]);
+    await Promise.all([releaseDetector(), releaseRecogniser(), releaseTesseract()]);
 }

@@ -16,3 +16,11 @@ export const gapBetween = (a, b) => Math.max(a.left, b.left) - Math.min(a.right,
 
 /** How many rows two boxes have in common. */
 export const sharedRows = (a, b) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
+
+/** In letter heights. */
+const BASELINE_LEEWAY = 0.25;
+
+export const shareBaseline = (a, b) =>
+    Math.abs(a.bottom - b.bottom) <= BASELINE_LEEWAY * Math.max(heightOf(a), heightOf(b));
+
+export const overlap = (a, b) => gapBetween(a, b) < 0 && sharedRows(a, b) > 0;

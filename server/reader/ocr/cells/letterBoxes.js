@@ -1,13 +1,15 @@
 import { max, min } from 'd3-array';
 import { stretches, strokesByRow } from '../image/profiles.js';
 import { clip } from '../image/raster.js';
-import { grow, heightOf, sharedRows } from './boxes.js';
+import { grow, heightOf, sharedRows, widthOf } from './boxes.js';
 
 /** Shares of the busiest row's strokes: above the first a row is within letters, above the second within their bodies. */
 const LETTER_STROKES = 0.08;
 const BODY_STROKES = 0.36;
 /** In the page's usual letter heights. */
 const MIN_HEIGHT = 0.3;
+const MENDED_HEIGHT = 1.25;
+const LINE_LENGTH = 12;
 /** How far ink reaches past the ends of a core, in its own heights. */
 const OVERHANG = 0.35;
 
@@ -32,10 +34,9 @@ export function letterBoxes(page, core, letterHeight) {
     // Vertical rules add the same to every row.
     const floor = min(strokes);
     const peak = max(strokes.subarray(core.top - around.top, core.bottom - around.top)) - floor;
-    const bodies = mend(
-        stretches(strokes, (value) => value - floor > BODY_STROKES * peak),
-        1.25 * letterHeight,
-    );
+    const bands = stretches(strokes, (value) => value - floor > BODY_STROKES * peak);
+    const holdsSeveralLines = heightOf(core) > letterHeight && widthOf(core) > LINE_LENGTH * letterHeight;
+    const bodies = holdsSeveralLines ? bands : mend(bands, MENDED_HEIGHT * letterHeight);
     return bodies.flatMap(({ start, end }) => {
         let top = start;
         const isLetter = (row) =>

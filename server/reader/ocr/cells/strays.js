@@ -25,11 +25,5 @@ export function findStrays(marks, boxes, letterHeight) {
             const row = boxes.filter((box) => sharedRows(box, mark) > height / 2);
             return row.length > 0 && row.every((box) => gapBetween(box, mark) > -widthOf(mark));
         })
-        .map(({ left, top, right, bottom }) => ({
-            left: left - 1,
-            top,
-            right: right + 1,
-            bottom,
-            isStray: true,
-        }));
+        .map(({ left, top, right, bottom }) => ({ left, top, right, bottom, isStray: true }));
 }

@@ -1,7 +1,7 @@
 import { greatest, sort, sum } from 'd3-array';
 import { gapBetween, widthOf } from '../cells/boxes.js';
 import { setOnStrips } from '../text/strips.js';
-import { recogniseGreek } from './engine.js';
+import { recogniseGreek } from '../engines/tesseract.js';
 import { chooseScript, isPlainlyGreek, mayBeGreek, tidyGreek } from './scripts.js';
 
 const SETTING = { fill: 0.6, stretch: 1, gap: 28, length: 1200 };

@@ -1,6 +1,5 @@
-import { resize } from '../image/raster.js';
 import { resample, turnedView } from '../image/resample.js';
-import { mapText, textCores } from '../textMap.js';
+import { mapText, textCores } from '../engines/detector.js';
 import { levelRows } from './levelRows.js';
 import { findPose } from './pose.js';
 import { uprightColumns } from './uprightColumns.js';
@@ -35,11 +34,7 @@ export async function straighten(photo) {
     const letterHeight = pose.letterHeight * zoom;
     const view = turnedView(pose.frame, zoom);
     const turned = resample(photo, view);
-    const map = await resize(
-        await mapText(turned, zoomFor(turned, letterHeight, DETECTOR)),
-        view.width,
-        view.height,
-    );
+    const map = await mapText(turned, zoomFor(turned, letterHeight, DETECTOR));
 
     const cores = textCores(map);
     const rows = levelRows(turned, cores, letterHeight);

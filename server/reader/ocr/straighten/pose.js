@@ -1,10 +1,9 @@
 import { extent, greatest, max, median, sort, sum } from 'd3-array';
 import { barOf } from '../image/blobs.js';
 import { stretches, strokesByRow } from '../image/profiles.js';
-import { resize } from '../image/raster.js';
 import { resample, turnedView } from '../image/resample.js';
-import { recognise, STRIP_HEIGHT } from '../text/recognise.js';
-import { mapText, textCores } from '../textMap.js';
+import { recognise, STRIP_HEIGHT } from '../engines/recogniser.js';
+import { mapText, textCores } from '../engines/detector.js';
 
 const GLANCE_PIXELS = 750_000;
 /** A core must be this many times longer than thick to show a direction. */
@@ -86,7 +85,7 @@ function frameAround(bars, angle, margin) {
  */
 export async function findPose(photo) {
     const zoom = Math.min(1, Math.sqrt(GLANCE_PIXELS / (photo.width * photo.height)));
-    const map = await resize(await mapText(photo, zoom), photo.width, photo.height);
+    const map = await mapText(photo, zoom);
     const bars = textCores(map).map(barOf);
     const lines = parallelLines(bars).map((line) => ({ ...line, letterHeight: letterHeightOf(photo, line) }));
     if (!lines.length) return null;

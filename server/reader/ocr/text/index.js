@@ -4,7 +4,7 @@ import { hintsAtGreek, withGreek } from '../greek/index.js';
 import { restoreDecimalMarks } from './decimalMarks.js';
 import { certaintyOf, textOf } from './glyphs.js';
 import { readGlyphs } from './looks.js';
-import { splitIntoWords } from './spacing.js';
+import { splitIntoWords, TYPED_RULE } from './spacing.js';
 import { mendSpelling } from './spelling.js';
 import { Typeface } from './typeface.js';
 
@@ -29,8 +29,8 @@ function toWord(glyphs) {
 
 function isText({ cell, glyphs, words }) {
     const certainty = Math.max(
-        mean(glyphs, certaintyOf),
-        mean(words, (word) => word.confidence),
+        mean(glyphs, (glyph) => (glyph.hidesInk ? 0 : certaintyOf(glyph))),
+        mean(words, ({ text, confidence }) => (/\p{Script=Greek}/u.test(text) ? confidence : 0)),
     );
     return certainty > (cell.isStray ? LEAST_CERTAINTY.stray : LEAST_CERTAINTY.detected);
 }
@@ -44,10 +44,9 @@ function showsPage(words) {
 
 /** Reads the cells of a page into words, `{ text, left, top, right, bottom, confidence }`. */
 export async function readCells({ ink, cells }) {
-    const spelt = [...(await readGlyphs(ink, cells))]
-        .filter(([, glyphs]) => glyphs.length)
-        .map(([cell, glyphs]) => ({ cell, glyphs, words: splitIntoWords(restoreDecimalMarks(ink, glyphs)) }))
-        .filter(({ words }) => words.length);
+    const spelt = (await readGlyphs(ink, cells))
+        .filter(({ glyphs }) => glyphs.length)
+        .map((run) => ({ ...run, words: splitIntoWords(restoreDecimalMarks(ink, run.glyphs)) }));
     const typeface = new Typeface(
         ink,
         spelt.flatMap(({ words }) => words),
@@ -57,6 +56,9 @@ export async function readCells({ ink, cells }) {
         words: run.words.map((word) => toWord(mendSpelling(typeface.settle(word)))),
     }));
     const runs = hintsAtGreek(latin.flatMap(({ glyphs }) => glyphs)) ? await withGreek(ink, latin) : latin;
-    const words = runs.filter(isText).flatMap((run) => run.words);
+    const words = runs
+        .filter(isText)
+        .flatMap((run) => run.words)
+        .filter(({ text }) => text !== TYPED_RULE);
     return showsPage(words) ? words : [];
 }

@@ -1,54 +1,79 @@
-import { mean, sort } from 'd3-array';
+import { groups, sort, zip } from 'd3-array';
+import { heightOf, widthOf } from '../cells/boxes.js';
+import { recognise } from '../engines/recogniser.js';
 import { withEdges } from './glyphEdges.js';
-import { certaintyOf } from './glyphs.js';
-import { recognise } from './recognise.js';
+import { certaintyOf, textOf } from './glyphs.js';
+import { splitIntoWords } from './spacing.js';
 import { setOnStrips } from './strips.js';
 
 /** Cells share a strip with the rest of their row, because a lone "1" is only known for a digit among others. */
-const FIRST_LOOK = { fill: 0.62, stretch: 1, gap: 28, length: 560 };
-const SECOND_LOOK = { fill: 0.56, stretch: 1.35, gap: 36, length: 240 };
+const FIRST_LOOK = { fill: 0.62, stretch: 1, gap: 28, length: 440 };
+const SECOND_LOOK = { fill: 0.56, stretch: 1.3, gap: 36, length: 240 };
 const SURE = 0.8;
+/** Each glyph earns a bonus, or a reading that drops a hard one would be surer for the wrong reason. */
 const GLYPH_BONUS = 1.6;
-const MAX_SECOND_LOOKS = 40;
-const MAX_SECOND_LOOK_GLYPHS = 16;
+/** In letter heights: how much text of a page is read again at most, and how much of it in one piece. */
+const SECOND_LOOK_LENGTH = 170;
+const PASSAGE_LENGTH = 11;
 
 async function look(ink, cells, setting) {
+    const strips = setOnStrips(ink, cells, setting);
+    const readings = await Promise.all(strips.map(recognise));
     const read = new Map(cells.map((cell) => [cell, []]));
-    for (const strip of setOnStrips(ink, cells, setting)) {
-        for (const glyph of await recognise(strip)) {
+    for (const [strip, glyphs] of zip(strips, readings)) {
+        for (const glyph of glyphs) {
             const { cell, toPageX } = strip.placeAt(glyph.x);
             read.get(cell).push({ ...glyph, x: toPageX(glyph.x) });
         }
     }
-    return new Map([...read].map(([cell, glyphs]) => [cell, withEdges(ink, cell, glyphs)]));
+    return cells.map((cell) => ({ cell, glyphs: withEdges(ink, cell, read.get(cell)) }));
 }
+
+const lengthOf = (box) => widthOf(box) / heightOf(box);
 
 const certainty = (glyphs) =>
     glyphs.reduce((product, glyph) => product * certaintyOf(glyph), Math.sign(glyphs.length));
 
-/** Each glyph earns a bonus, or a reading that drops a hard one would be surer for the wrong reason. */
 const merit = (glyphs) => certainty(glyphs) * GLYPH_BONUS ** glyphs.length;
 
-function mayBeFigure(glyphs) {
-    const digitShare = mean(glyphs, ({ sign }) => /\d/.test(sign));
-    return glyphs.length <= 2 || (glyphs.length <= MAX_SECOND_LOOK_GLYPHS && digitShare > 0.3);
+/** A cell's words, the long ones cut into even parts, each as a box with its glyphs. */
+function passagesOf({ cell, glyphs }) {
+    if (!glyphs.length) return [{ ...cell, glyphs }];
+    const around = (some) => ({ ...cell, left: some[0].left, right: some.at(-1).right, glyphs: some });
+    return splitIntoWords(glyphs)
+        .map(around)
+        .flatMap((word) => {
+            const partWidth = widthOf(word) / Math.ceil(lengthOf(word) / PASSAGE_LENGTH);
+            return groups(word.glyphs, ({ left }) => Math.floor((left - word.left) / partWidth)).map(
+                ([, part]) => around(part),
+            );
+        });
 }
 
-/** Maps each cell to its glyphs. Doubtful codes and numbers are read again, wider and beside their column. */
+/** A slip in a plain word is not worth the time, unless letters have gone missing from it. */
+function needsSecondLook(passage) {
+    const { glyphs } = passage;
+    const matters =
+        glyphs.length <= 2 || /\d/.test(textOf(glyphs)) || glyphs.some(({ hidesInk }) => hidesInk);
+    return matters && widthOf(passage) > 0 && certainty(glyphs) < SURE;
+}
+
+/** Reads cells into runs, `{ cell, glyphs }`. Doubtful passages are read again, wider and beside their column. */
 export async function readGlyphs(ink, cells) {
-    const read = await look(
-        ink,
-        sort(cells, (cell) => cell.bottom),
-        FIRST_LOOK,
-    );
-    const doubtful = cells.filter((cell) => mayBeFigure(read.get(cell)) && certainty(read.get(cell)) < SURE);
-    const worst = sort(doubtful, (cell) => certainty(read.get(cell))).slice(0, MAX_SECOND_LOOKS);
-    for (const [cell, glyphs] of await look(
-        ink,
-        sort(worst, (cell) => cell.right),
-        SECOND_LOOK,
-    )) {
-        if (merit(glyphs) > merit(read.get(cell))) read.set(cell, glyphs);
+    const byRow = sort(cells, ({ bottom }) => bottom);
+    const runs = (await look(ink, byRow, FIRST_LOOK)).map((run) => ({ ...run, passages: passagesOf(run) }));
+
+    // Short cells come first, since they are the table's and long ones are prose.
+    let allowance = SECOND_LOOK_LENGTH;
+    const doubtful = sort(runs, ({ cell }) => lengthOf(cell))
+        .flatMap(({ passages }) => passages.filter(needsSecondLook))
+        .filter((passage) => (allowance -= lengthOf(passage) + 1) >= 0);
+    const byColumn = sort(doubtful, ({ right }) => right);
+    for (const { cell: passage, glyphs } of await look(ink, byColumn, SECOND_LOOK)) {
+        if (merit(glyphs) <= merit(passage.glyphs)) continue;
+        // Only the first look saw what stands before the passage.
+        glyphs[0].skipped = passage.glyphs[0]?.skipped ?? {};
+        passage.glyphs = glyphs;
     }
-    return read;
+    return runs.map(({ cell, passages }) => ({ cell, glyphs: passages.flatMap(({ glyphs }) => glyphs) }));
 }

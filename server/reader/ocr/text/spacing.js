@@ -12,10 +12,12 @@ const SETTINGS = [
     { pattern: /1 | 1/, odds: -1.5 },
     { pattern: /\p{Ll} [\p{Lu}\d]/u, odds: 3.5 },
 ];
-const RULE = '|';
 const LEAST_CHANCE = 0.002;
 /** In letter heights. These steady the median in a cell of few glyphs. */
 const TYPICAL_GAPS = [0.15, 0.15];
+
+/** Always a word of its own. */
+export const TYPED_RULE = '|';
 
 /** Groups a cell's glyphs into words. The recogniser drops many spaces, so the gaps in the ink have a say too. */
 export function splitIntoWords(glyphs) {
@@ -34,8 +36,7 @@ export function splitIntoWords(glyphs) {
 
     const words = [];
     glyphs.forEach((glyph, at) => {
-        if (glyph.sign === RULE) return;
-        if (at === 0 || text[at - 1] === RULE || isSpaceBefore(at)) words.push([]);
+        if (at === 0 || [text[at - 1], glyph.sign].includes(TYPED_RULE) || isSpaceBefore(at)) words.push([]);
         words.at(-1).push(glyph);
     });
     return words;

@@ -13,12 +13,13 @@ const SLIPS = [
     // Letters inside a number.
     {
         pattern:
-            /(?<=^[\d.,]*\d[.,]?[Oo]*)[Oo](?=[Oo]*([.,]\d+|m[lI]|gr?|cm|mm)$)|(?<=^\d+[.,][\dOo]*)[Oo](?=[\dOo]*$)/g,
+            /(?<=^[\d.,]*\d[.,]?[Oo]*)[Oo](?=[Oo]*([.,]\d+|m[lI]|gr?|cm|mm|[MC]?L|K?G|GR)$)|(?<=^\d+[.,][\dOo]*)[Oo](?=[\dOo]*$)/g,
         becomes: () => '0',
     },
     { pattern: /^[Oo](?=[.,]\d+$)/g, becomes: () => '0' },
     { pattern: /^[Il](?=\d*[.,]\d+$)/g, becomes: () => '1' },
     { pattern: /^[Il](?=(L|KG|kg)$)/g, becomes: () => '1' },
+    { pattern: /(?<=\d[mc])[1I]$|(?<=\d[.,]\d+)I$/g, becomes: () => 'l' },
     // "I" and "l" are one shape in most typefaces.
     {
         pattern: /^l(?=[mnr]\p{Ll}|\p{Lu}{2})|(?<=\p{Lu}{2})l(?!\p{Ll})|(?<=\p{Lu})l(?=\p{Lu})/gu,

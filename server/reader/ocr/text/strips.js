@@ -2,7 +2,7 @@ import { max } from 'd3-array';
 import { heightOf, widthOf } from '../cells/boxes.js';
 import { blankRaster, shadeQuantiles } from '../image/raster.js';
 import { resample } from '../image/resample.js';
-import { STRIP_HEIGHT } from './recognise.js';
+import { STRIP_HEIGHT } from '../engines/recogniser.js';
 
 /** In the cell's heights: how far accents and tails reach, and how much of the paper beside it is drawn. */
 const ACCENTS = 0.35;
@@ -15,7 +15,7 @@ const PAPER = 245;
 
 /** In strip pixels. The recogniser drops letters set tighter than this, and looser ones only cost time. */
 const STROKE_PITCH = 10.5;
-const WIDENING = { least: 0.65, most: 1.3 };
+const WIDENING = { least: 0.72, most: 1.3 };
 /** A stroke is darker than the ink on both sides of it by this much. */
 const STROKE_DEPTH = 18;
 

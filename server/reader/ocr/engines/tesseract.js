@@ -1,7 +1,6 @@
 import greekData from '@tesseract.js-data/ell';
 import { toSharp } from '../image/raster.js';
-
-let starting = null;
+import { onDemand } from './onDemand.js';
 
 async function start() {
     const { createWorker, OEM, PSM } = (await import('tesseract.js')).default;
@@ -18,9 +17,13 @@ async function start() {
     return worker;
 }
 
+const engine = onDemand(start, (worker) => worker.terminate());
+
+export const releaseTesseract = engine.release;
+
 /** Reads a raster that shows one line of Greek into words, `{ text, left, right, confidence }`. */
 export async function recogniseGreek(strip) {
-    const worker = await (starting ??= start());
+    const worker = await engine.get();
     const { data } = await worker.recognize(
         await toSharp(strip).png().toBuffer(),
         {},
@@ -35,10 +38,4 @@ export async function recogniseGreek(strip) {
             right: Math.min(bbox.x1, words[index + 1]?.bbox.x0 ?? Infinity),
             confidence: confidence / 100,
         }));
-}
-
-export async function releaseGreek() {
-    const worker = starting;
-    starting = null;
-    await (await worker)?.terminate();
 }
