@@ -4,6 +4,7 @@ import { newestFirst, RECENT_CLOSED_KEPT } from './Mirror.js';
 import { takingTurns } from './takingTurns.js';
 
 const POSITIONS_PER_PULL = 50;
+const START_OF_LOG = '0.0';
 
 const seqOf = (position) => parseInt(position, 10);
 const isFirstCopy = (cursor) => !cursor || cursor.split('.').length > 2;
@@ -54,6 +55,11 @@ export class Exchange {
         const { api, files, outbox, picture } = this.#parts;
         const batch = outbox.nextBatch(this.#batchLimit);
         if (!batch.length) return false;
+        // The invoice of a draft that was discarded meanwhile need not leave the phone.
+        if (batch[0].files && !picture.receipt(batch[0].receiptId)) {
+            outbox.acknowledge(batch, START_OF_LOG);
+            return true;
+        }
 
         const sending = sendChanges(api, batch, files).then(
             (position) => ({ position }),

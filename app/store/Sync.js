@@ -16,12 +16,16 @@ export class Sync {
 
     #watcher = this.#loop(async () => {
         const { exchange } = this.#parts;
+        const wasOffline = !this.#isOnline;
         const wasCompleting = await exchange.completeOne();
         this.#poll = new AbortController();
         const { signal } = this.#poll;
-        const wait = !wasCompleting && this.#isOnline;
+        const wait = !wasCompleting && !wasOffline;
         return exchange.pull({ wait, signal }).then(
-            () => true,
+            () => {
+                if (wasOffline && !signal.aborted) this.#sender.wake();
+                return true;
+            },
             (failure) => (signal.aborted ? false : Promise.reject(failure)),
         );
     });

@@ -1,6 +1,7 @@
 import { LIMITS } from '@tallybay/rules';
 import { linkToProducts } from '../catalogue/products.js';
 import { conflict } from '../http/errors.js';
+import { COUNTED_COLUMNS } from './receiptRecords.js';
 
 const SET_BY_A_PERSON = [
     ...['position', 'productId', 'code', 'barcode', 'description', 'expectedQty', 'unit', 'packSize'],
@@ -65,8 +66,7 @@ export async function appendLines(books, receipt, lines, { mergeInvoiceLines = f
 export async function currentLines(books, receiptId, ids) {
     const load = (wanted) =>
         books.sql(
-            `SELECT id, unit, removed, merged_into AS "mergedInto", is_extra AS "isExtra",
-                expected_qty::float8 AS "expectedQty", received_qty::float8 AS "receivedQty"
+            `SELECT id, removed, merged_into AS "mergedInto", ${COUNTED_COLUMNS}
             FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId AND id = ANY($wanted::uuid[])`,
             { receiptId, wanted },
         );

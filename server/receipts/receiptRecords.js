@@ -4,6 +4,10 @@ import { conflict, notFound } from '../http/errors.js';
 import { presentReport } from '../reports/present.js';
 import { presentLine, presentReceipt } from './present.js';
 
+/** What the counting rules need of a row of `receipt_lines`. */
+export const COUNTED_COLUMNS = `unit, is_extra AS "isExtra",
+    expected_qty::float8 AS "expectedQty", received_qty::float8 AS "receivedQty"`;
+
 export async function getReceipt(books, id, { evenDiscarded = false, ...options } = {}) {
     const receipt = await books.table('Receipt').findOne({ id }, options);
     if (!receipt || (receipt.removed && !evenDiscarded)) throw notFound('receipt');
@@ -20,10 +24,6 @@ export async function updateReceipt(books, receipt, values, touched) {
     return updated ?? receipt;
 }
 
-/** The lines to count, in the invoice's order. */
-export const goodsLines = (books, receiptId) =>
-    books.table('ReceiptLine').findAll({ receiptId, removed: false, leftOut: null }, { order: ['position'] });
-
 /** What follows for a receipt when work reaches it: a discarded one returns, and a closed one is marked. */
 export const afterWork = (receipt) => ({
     removed: false,
@@ -31,7 +31,13 @@ export const afterWork = (receipt) => ({
 });
 
 export async function noteChangedLines(books, receipt, lineIds, values) {
-    const tally = tallyLines(await goodsLines(books, receipt.id));
+    const tally = tallyLines(
+        await books.sql(
+            `SELECT ${COUNTED_COLUMNS} FROM receipt_lines
+            WHERE business_id = $businessId AND receipt_id = $id AND NOT removed AND left_out IS NULL`,
+            { id: receipt.id },
+        ),
+    );
     return updateReceipt(books, receipt, { ...values, ...afterWork(receipt), tally }, { lines: lineIds });
 }
 
