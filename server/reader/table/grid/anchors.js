@@ -69,6 +69,7 @@ function hasItemShape(entry, layout, isOpen) {
     if (overrun > (identified && isCounted && hasMoney ? MOST_COLUMNS_OVERRUN : 0)) return false;
     if (!isCounted) return isUncountedItem(entry, traits, layout);
     if (layout.hasMoney && !hasMoney) {
+        if (hasText(row.tokens) && !layout.isNamedInRow) return false;
         return layout.position
             ? numbers.has(layout.position)
             : flush && (identified || !layout.hasIdentifiers);

@@ -1,12 +1,14 @@
-import { countOf, shareOf, splitRuns } from '../lists.js';
+import { best, countOf, mostOf, shareOf, splitRuns } from '../lists.js';
 import { boxAround } from '../page/geometry.js';
 import { phrasesOf } from '../page/tokens.js';
 import { meaningsIn, termsOf } from './roles.js';
 
-const MOST_ROWS = 5;
+const MOST_ROWS_EITHER_SIDE = 2;
 const MOST_TERMS_IN_A_CELL = 4;
 const WIDEST_PITCH = 1.9;
-const LEAST_KNOWN_SHARE = 0.4;
+const MOST_SHARE_OF_FIGURES = 1 / 6;
+// The share of its words that must be heading words: in any row, and in one that is a single phrase.
+const LEAST_KNOWN_SHARE = { row: 0.4, phrase: 0.7 };
 
 const TOPICS = {
     name: ['description', 'item', 'code', 'barcode'],
@@ -16,29 +18,27 @@ const TOPICS = {
     unit: ['unit'],
 };
 
-/** A row's phrases as lists of terms, if it is made of heading words and holds no figures. */
-function headingPhrases(row) {
-    const figures = row.tokens.filter(
-        (token) =>
-            token.number &&
-            !token.number.percent &&
-            !/^10+$/.test(token.text) &&
-            !(token.tight && /^[1-3]$/.test(token.text)),
-    );
-    const codes = countOf(row.tokens, (token) => token.kind === 'code' && /\d{3}/.test(token.text));
-    if (figures.length + codes > row.tokens.length / 6) return null;
-    const phrases = phrasesOf(row.tokens).map((phrase) =>
-        termsOf(phrase).map((term) => ({ ...term, ...boxAround(term.tokens) })),
-    );
-    const isLabelled = (terms) => terms.slice(0, -1).some((term) => term.tokens.at(-1).text.endsWith(':'));
-    if (shareOf(phrases, isLabelled) > 0.5) return null;
-    const worded = phrases
-        .flat()
-        .filter((term) => term.meanings.length || term.tokens[0].spelling.length > 2);
-    const isKnown = worded.length
-        ? shareOf(worded, (term) => term.meanings.length) >= LEAST_KNOWN_SHARE
-        : true;
-    return isKnown ? phrases : null;
+/** Whether a token is data, unlike the numbers in "VAT 20%", "Price per 100" and "Discount 2". */
+function isFigure({ kind, number, text, tight }) {
+    if (!number) return kind === 'code' && /\d{3}/.test(text);
+    return !number.percent && !/^10+$/.test(text) && !(tight && /^[1-3]$/.test(text));
+}
+
+function knownShare(terms) {
+    const words = terms.filter((term) => term.meanings.length || term.tokens[0].spelling.length > 2);
+    return words.length ? shareOf(words, (term) => term.meanings.length) : 1;
+}
+
+const isLabelAndValue = (terms) => terms.slice(0, -1).some((term) => term.tokens.at(-1).text.endsWith(':'));
+
+/** A row with its phrases as lists of terms, if it is made of heading words. */
+function toLine(row) {
+    if (shareOf(row.tokens, isFigure) > MOST_SHARE_OF_FIGURES) return [];
+    const withBox = (term) => ({ ...term, ...boxAround(term.tokens) });
+    const phrases = phrasesOf(row.tokens).map((phrase) => termsOf(phrase).map(withBox));
+    return mostOf(phrases, isLabelAndValue) || knownShare(phrases.flat()) < LEAST_KNOWN_SHARE.row
+        ? []
+        : { row, phrases };
 }
 
 function topicsOf(lines) {
@@ -48,29 +48,23 @@ function topicsOf(lines) {
     );
 }
 
-const knownTerms = (line) =>
+const termCount = (line) =>
     countOf(line.phrases.flat(), ({ meanings }) => meanings.some((one) => one !== 'qualifier'));
+const isInCells = ({ phrases }) => phrases.length > 1 || knownShare(phrases[0]) >= LEAST_KNOWN_SHARE.phrase;
 
-/** Of a run of rows of heading words, the fullest one and those that complete its cells. */
-function trimBand(lines) {
-    const main = lines.reduce((a, b) =>
-        topicsOf([b]).size * 2 + knownTerms(b) > topicsOf([a]).size * 2 + knownTerms(a) ? b : a,
+/** Makes a heading of the fullest of a run of lines, with those around it that complete its cells. */
+function toHeading(run) {
+    const main = best(run, (line) => 2 * topicsOf([line]).size + termCount(line));
+    if (!isInCells(main) || termCount(main) < 2) return [];
+    const completes = (line) =>
+        isInCells(line) && (line.phrases.length > 1 || line.phrases[0].length <= MOST_TERMS_IN_A_CELL);
+    const at = run.indexOf(main);
+    const lines = run.filter(
+        (line, index) => line === main || (Math.abs(index - at) <= MOST_ROWS_EITHER_SIDE && completes(line)),
     );
-    const completesCell = ([terms]) =>
-        terms.length <= MOST_TERMS_IN_A_CELL &&
-        shareOf(terms, (term) => term.meanings.length || term.tokens[0].spelling.length < 3) > 0.6;
-    const belongs = (line) => line === main || line.phrases.length > 1 || completesCell(line.phrases);
-    const at = lines.indexOf(main);
-    return lines.filter((line, index) => Math.abs(index - at) <= MOST_ROWS / 2 && belongs(line));
-}
 
-function toHeading(lines) {
     const topics = topicsOf(lines);
-    const terms = Math.max(...lines.map(knownTerms));
     const hasMoney = topics.has('price') || topics.has('amount');
-    const isSpread = lines.some(
-        (line) => line.phrases.length > 1 || shareOf(line.phrases[0], (term) => term.meanings.length) > 0.7,
-    );
     const opensItems = topics.has('name')
         ? topics.has('count') || hasMoney
         : hasMoney && topics.has('count') && topics.size > 2;
@@ -78,30 +72,25 @@ function toHeading(lines) {
         rows: lines.map((line) => line.row),
         lines: lines.map((line) => line.phrases),
         topics,
-        isHeading: isSpread && terms >= 2,
         opensItems,
-        isBarrier:
-            (opensItems && (terms > 2 || lines.some((line) => line.phrases.length > 1))) ||
-            lines.some((line) => line.phrases.length > 2),
+        isCertain:
+            main.phrases.length > 2 || (opensItems && (termCount(main) > 2 || main.phrases.length > 1)),
     };
 }
 
 /**
- * Finds the bands of column headings and marks their rows.
- * One that `opensItems` may stand over goods; the others (a tax summary,
- * delivery details) show only that the goods have ended. `lines` holds each row's phrases, as lists of terms.
+ * Finds the bands of column headings and marks their rows. One that `opensItems` may stand over goods; the
+ * others (a tax summary, delivery details) show only that the goods have ended.
+ * @returns {{rows: object[], lines: object[][][], topics: Set<string>, opensItems: boolean}[]} `lines` holds each
+ *     row's phrases, as lists of terms
  */
 export function markHeadings(rows) {
-    const lines = rows.map((row) => ({ row, phrases: headingPhrases(row) })).filter((line) => line.phrases);
     const apart = ({ row }, { row: above }) =>
         row.index !== above.index + 1 ||
         row.page !== above.page ||
         row.middle - above.middle > WIDEST_PITCH * row.height;
-    const headings = splitRuns(lines, apart)
-        .map(trimBand)
-        .map(toHeading)
-        .filter((heading) => heading.isHeading);
-    for (const heading of headings.filter(({ isBarrier }) => isBarrier)) {
+    const headings = splitRuns(rows.flatMap(toLine), apart).flatMap(toHeading);
+    for (const heading of headings.filter(({ isCertain }) => isCertain)) {
         for (const row of heading.rows) Object.assign(row, { isHeading: true, endsItems: true });
     }
     return headings;
