@@ -1,5 +1,5 @@
 import { withoutBackground } from './background.js';
-import { overlap, widthOf } from './boxes.js';
+import { gapBetween, heightOf, overlap, sharedRows, widthOf } from './boxes.js';
 import { eraseDashedRules } from './dashedRules.js';
 import { restoreHeading } from './headings.js';
 import { joinIntoRuns, partIntoCells } from './joinAndPart.js';
@@ -13,6 +13,12 @@ function survey(ink, { page, cores, letterHeight }) {
     );
     return { boxes, marks: findMarks(ink, boxes) };
 }
+
+const isPieceOf = (cell, other) =>
+    sharedRows(cell, other) > heightOf(cell) / 2 &&
+    -gapBetween(cell, other) > widthOf(cell) / 2 &&
+    widthOf(other) > widthOf(cell) &&
+    heightOf(other) < 2 * heightOf(cell);
 
 /**
  * Cuts a straightened page into cells: runs of text with no rule or wide blank inside, boxed from the top of
@@ -30,5 +36,5 @@ export function findCells(straightened) {
     const cells = joinIntoRuns([...boxes, ...findStrays(marks, boxes, letterHeight)])
         .flatMap((run) => partIntoCells(run, ink, page))
         .filter((cell) => !isSideways(cell));
-    return { ink, cells };
+    return { ink, cells: cells.filter((cell) => !cells.some((other) => isPieceOf(cell, other))) };
 }

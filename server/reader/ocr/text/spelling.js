@@ -28,7 +28,8 @@ const SLIPS = [
     { pattern: /(?<=\p{Ll})I(?!\p{L})|(?<=^\p{Lu})I(?=\p{Ll}{2})/gu, becomes: () => 'l' },
     // Letters whose two cases differ only in size.
     {
-        pattern: /^[cosuvwyz](?=\p{Lu}{2})|(?<=\p{Lu}{2})[cosuvwxz](?!\p{Ll}|\d)/gu,
+        pattern:
+            /^[cosuvwyz](?=\p{Lu}{2})|(?<=\p{Lu}{2})[cosuvwxz](?!\p{Ll}|\d)|(?<=^\p{Lu}+)[csuvwz](?=\d)/gu,
         becomes: (sign) => sign.toUpperCase(),
     },
     // The recogniser has no "ß".
