@@ -46,9 +46,9 @@ export function createRateLimits({ pool }) {
             duration: seconds,
         });
 
-    async function spend(rule, subject, points = 1) {
+    async function spend(rule, subject) {
         try {
-            await limiter(rule).consume(hashOf(subject), points);
+            await limiter(rule).consume(hashOf(subject));
         } catch (refusal) {
             throw refusal instanceof Error ? refusal : tooMany(rule, refusal);
         }

@@ -6,9 +6,8 @@ const asText = loadTemplate(new URL('./templates/mail.txt.hbs', import.meta.url)
 /**
  * A branded mail as `{ subject, html, text }`. `preview` is the line that an inbox shows beside the subject.
  * `blocks` skips what is falsy, and a `tone` is a line state. Each block is one of:
- * - `{ text }`, `{ subheading }`, `{ quote }` (someone's own words), `{ code }` or `{ steps: [text] }`
+ * - `{ text }`, `{ subheading }`, `{ code }` or `{ steps: [text] }`
  * - `{ notice, tone }` or `{ button, url }`
- * - `{ facts: [{ label, value }] }` or `{ figures: [{ label, value, tone }] }`
  * - `{ items: [{ title, detail, badge, tone }] }`
  */
 export function composeMail({ subject, preview, heading, blocks, footnote }) {

@@ -28,7 +28,6 @@ const helpers = {
     ink: (tone) => TONES[tone ?? 'brand'].ink,
     tint: (tone) => TONES[tone ?? 'brand'].tint,
     place: (index) => index + 1,
-    lines: (text) => text.split(/\r?\n/),
 };
 
 /** A Handlebars file as a function of its values. Every value is escaped, except in a `.txt.hbs` file. */
