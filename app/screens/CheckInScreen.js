@@ -62,7 +62,8 @@ function CheckIn({ receiptId }) {
             }
         >
             <Viewfinder
-                folded={cameraFolded || isClosed || search !== null}
+                // The line form has a camera of its own, and Android runs only one at a time.
+                folded={cameraFolded || isClosed || search !== null || sheet === 'line'}
                 paused={checkIn.covered}
                 isTrusted={checkIn.isKnown}
                 onScan={checkIn.scan}

@@ -67,8 +67,8 @@ test('an unknown code is matched in two taps, taken back, ignored or recorded as
     await bay.row('Capers').click();
     await bay.tap(`Forget ${STRANGER}`);
     await bay.tap('Forget code');
-    await bay.tap('Done');
     await expect(bay.rows).toHaveCount(2);
+    await expect(bay.handheld).toBeFocused();
     await bay.scan(STRANGER);
     await expect(bay.sheet).toContainText('Unknown code');
 });

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { barcodeKey, canTakeBackBoxLink, describeBarcode, pieceBarcodeOf } from '@tallybay/rules';
 import { useShift } from '../../contexts/ShiftContext.js';
 import { useStored } from '../../hooks/useStore.js';
@@ -8,6 +9,7 @@ import { useConfirm, useToast } from '../modals/index.js';
 /** The barcodes that people matched to a line's product, and the boxes scanned onto it. Each can be taken back. */
 export function TaughtCodes({ receiptId, line, events }) {
     const { store, profile, isManager } = useShift();
+    const navigation = useNavigation();
     const confirm = useConfirm();
     const toast = useToast();
 
@@ -43,6 +45,8 @@ export function TaughtCodes({ receiptId, line, events }) {
         if (!agreed) return;
         await store.takeBackMatch(receiptId, { lineId: line.id, barcode });
         toast('Code forgotten');
+        // An extra line goes with its last scan.
+        if (!store.delivery(receiptId).line(line.id)) navigation.goBack();
     }
 
     if (!codes.length) return null;
