@@ -26,10 +26,11 @@ CREATE TABLE receipts (
     revision integer NOT NULL DEFAULT 1,
     PRIMARY KEY (business_id, id)
 ) WITH (fillfactor = 85);
-CREATE INDEX ON receipts (business_id, created_at, id);
+-- Each has a condition, so that the planner cannot take it for a look-up by id while the table is small.
+CREATE INDEX ON receipts (business_id, created_at, id) WHERE NOT removed;
 CREATE INDEX ON receipts (business_id, created_at, id) WHERE status <> 'closed' AND NOT removed;
-CREATE INDEX ON receipts (business_id, closed_at);
-CREATE INDEX ON receipts (business_id, invoice_key);
+CREATE INDEX ON receipts (business_id, closed_at) WHERE closed_at IS NOT NULL;
+CREATE INDEX ON receipts (business_id, invoice_key) WHERE invoice_key IS NOT NULL;
 CREATE TRIGGER revise BEFORE UPDATE ON receipts FOR EACH ROW EXECUTE FUNCTION next_revision();
 
 CREATE TABLE receipt_lines (
@@ -58,7 +59,7 @@ CREATE TABLE receipt_lines (
     PRIMARY KEY (business_id, receipt_id, id),
     FOREIGN KEY (business_id, receipt_id) REFERENCES receipts ON DELETE CASCADE
 ) WITH (fillfactor = 85);
-CREATE INDEX ON receipt_lines (business_id, product_id);
+CREATE INDEX ON receipt_lines (business_id, product_id) WHERE product_id IS NOT NULL;
 -- Phones sum the events themselves, so a new count is no new revision of the line.
 CREATE TRIGGER revise BEFORE UPDATE ON receipt_lines FOR EACH ROW
     WHEN (OLD.received_qty = NEW.received_qty) EXECUTE FUNCTION next_revision();
