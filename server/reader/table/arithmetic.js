@@ -66,7 +66,7 @@ export function explainAmount(quantity, price, amount, { adjusters = [], packs =
     return twice || withExtras(full, extras).some(matches) ? found('twiceAdjusted') : null;
 }
 
-const looksLikeMoney = (number) => number.decimals >= 2 || number.money || number.value >= 100;
+export const looksLikeMoney = (number) => number.decimals >= 2 || number.money || number.value >= 100;
 
 /** Whether two of a row's numbers make a third, with a rate that stands before it or a pack size beside the count. */
 function makesAmount(numbers, first, second, last, plainly) {

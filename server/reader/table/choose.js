@@ -1,5 +1,6 @@
 import { readGrid } from './grid/index.js';
 import { best, countOf, mostOf, shareOf, splitRuns, sum } from './lists.js';
+import { readRecords } from './records.js';
 import { readRoll } from './roll.js';
 import { findSections } from './sections.js';
 import { checkTotal } from './totals.js';
@@ -54,7 +55,7 @@ function meritOf(tables, rows) {
     return checkTotal(tables, rows) === 'agrees' ? worth * FACTOR.total : worth;
 }
 
-/** Reads under the headings. If that leaves much unexplained, reading by arithmetic and as a till roll compete. */
+/** Reads under the headings. If that leaves much unexplained, the other ways of reading compete. */
 function readSheet(rows, sections) {
     const headed = withoutOverlaps(sections.map(readGrid).filter((table) => table?.items.length));
     const sound = itemsOf(headed.filter(isSound));
@@ -62,7 +63,7 @@ function readSheet(rows, sections) {
     if (sound.length > countOf(rows, (row) => row.multiplies && !explained.has(row))) {
         return headed.filter((table) => table.isCountHeaded);
     }
-    const readings = [headed, [readGrid({ stretches: [rows] })], [readRoll(rows)]];
+    const readings = [headed, [readGrid({ stretches: [rows] })], [readRoll(rows)], [readRecords(rows)]];
     const credible = readings.map((tables) => tables.filter((table) => isCredible(table, rows)));
     return best(credible, (tables) => meritOf(tables, rows));
 }

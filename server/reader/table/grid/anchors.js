@@ -66,7 +66,7 @@ function hasItemShape(entry, layout, isOpen) {
             isCounted && fill >= LEAST_FILL.closed && !overrun && (layout.hasIdentifiers ? identified : flush)
         );
     }
-    if (overrun > (identified && isCounted && hasMoney ? MOST_COLUMNS_OVERRUN : 0)) return false;
+    if (overrun > (identified && isCounted && (hasMoney || flush) ? MOST_COLUMNS_OVERRUN : 0)) return false;
     if (!isCounted) return isUncountedItem(entry, traits, layout);
     if (layout.hasMoney && !hasMoney) {
         if (hasText(row.tokens) && !layout.isNamedInRow) return false;

@@ -1,8 +1,10 @@
+import { MONEY_ROLES } from '../headings/roles.js';
 import { best, countOf, shareOf } from '../lists.js';
 import { centreOf, overlap, widthOf } from '../page/geometry.js';
 import { asDigits, parseNumber, readingsOf } from '../page/numbers.js';
 import { isWord, withoutMarks } from '../page/tokens.js';
 
+const ROUND_THOUSANDS = 1000;
 const LEAST_SHARE_WITH_THREE_DECIMALS = 0.3;
 
 function nearness(token, column, row) {
@@ -61,9 +63,12 @@ export function decimalsOf(column, seeds, isOcr) {
     if (isOcr && (clear.some(hasThree) || shareOf(numbers, hasThree) > LEAST_SHARE_WITH_THREE_DECIMALS))
         return 3;
     if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
-    const areWhole = clear.length > 0 && clear.every(({ decimals }) => !decimals);
-    const areRound = unclear.every(({ otherwise }) => otherwise.value % 500 === 0);
-    return unclear[0].guessed && areWhole && areRound ? 0 : undefined;
+    if (!clear.length || clear.some(({ decimals }) => decimals)) return undefined;
+    // Among whole numbers it is a whole number too, unless it may be a weight.
+    const areRound = unclear.every(
+        ({ value, otherwise }) => Math.max(value, otherwise.value) % ROUND_THOUSANDS === 0,
+    );
+    return MONEY_ROLES.includes(column.role) || !unclear[0].decimals || areRound ? 0 : undefined;
 }
 
 /** The number in each of a row's cells that holds one, by column. */

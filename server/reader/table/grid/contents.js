@@ -21,24 +21,29 @@ export function countsUp(cells, { isHeaded }) {
     );
 }
 
-const isLabel = ([token, more]) => !more && (token.text.endsWith(':') || isTimesSign(token));
 const isMeasure = ([token, more]) => !more && !token.number && likelyMeasureOf(token.text);
 const hasCents = ([{ number }]) =>
     number?.money || (number?.decimals === 2 && !Number.isInteger(number.value));
 
 /** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
-export function settledRole(column, cells, isFirst) {
+export function settledRole(column, cells, columns) {
     const { role, meanings, holdsFigures, holdsWords, holdsUnits } = column;
     if (!cells.length) return role;
-    if (!role && cells.every(isLabel)) return 'aside';
+    const isLabel = ([token, more]) => !more && (isTimesSign(token) || (!role && token.text.endsWith(':')));
+    if (cells.every(isLabel)) return 'aside';
 
     // One code of eight digits in ten passes for a GTIN, so it takes several to show anything.
     const isBarcode = ([{ text }]) => isGtin(text) && (text.length > 8 || cells.length > 2);
     if (role !== 'taxCode' && !holdsWords && mostOf(cells, isBarcode)) return 'barcode';
 
-    const mayBePosition = role ? meanings.every((meaning) => ['item', 'number'].includes(meaning)) : isFirst;
+    const mayBePosition = role
+        ? meanings.every((meaning) => ['item', 'number'].includes(meaning))
+        : column === columns[0];
     if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
     if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
+    const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
+    const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
+    if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';
     if (role === 'unit') return cells.some(hasCents) ? undefined : 'pieces';
     if (role === 'description' && !cells.every(([token]) => looksLikeCode(token.text))) {
         return roleOf(meanings.filter((meaning) => !['description', 'item'].includes(meaning)));

@@ -103,13 +103,17 @@ export function readCount(entry, layout) {
     const amount = entry.numbers.has(layout.amount) ? signed(entry.numbers.get(layout.amount)) : undefined;
     // In a photo, a dash beside the quantity alone is a pen stroke.
     const isStroke = entry.row.isOcr && !(amount < 0);
+    const measured = measureAndPack(entry, choice, layout);
+    // One pack that "holds 4.812 kg" was weighed.
+    const content = numberWithRole(entry.numbers, 'pack')?.value;
+    const weight = measured.measure === 'kg' && count.value === 1 && content % 1 ? content : 1;
     return {
-        quantity: isStroke ? count.value : signed(count),
+        quantity: (isStroke ? count.value : signed(count)) * weight,
         ordered: numberWithRole(entry.numbers, 'ordered', 'outstanding')?.value,
         amount,
         mendedAmount,
         count,
         evidence,
-        ...measureAndPack(entry, choice, layout),
+        ...measured,
     };
 }

@@ -1,3 +1,4 @@
+import { looksLikeMoney } from '../arithmetic.js';
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
@@ -12,6 +13,8 @@ const LEAST_COUNT_LIKENESS = 0.55;
 const LARGEST_USUAL_COUNT = 1000;
 // One times a price proves little about which column holds the one.
 const PROOF_OF_ONE = 0.75;
+// Among small whole numbers, as in a grid of sizes, some product fits by chance.
+const PROOF_OF_SMALL_NUMBERS = 0.2;
 
 // What a heading says for or against a column's being the quantity, the price or the amount.
 // A role that is not listed rules the column out.
@@ -62,6 +65,9 @@ function countLikeness(column, columns, rows) {
     );
 }
 
+const holdsMoney = (column, rows) =>
+    rows.some((numbers) => numbers.has(column) && looksLikeMoney(numbers.get(column)));
+
 const isFactor = (column, rows) => shareOf(rows, (numbers) => numbers.get(column)?.token.isFactor) >= 0.4;
 
 function byArithmetic(columns, rows) {
@@ -84,7 +90,9 @@ function byArithmetic(columns, rows) {
                 )
                 .map((amount) => {
                     const figures = { quantity, price, amount };
-                    const proof = proofOf(rows, figures);
+                    const proof =
+                        proofOf(rows, figures) *
+                        (price.role || holdsMoney(amount, rows) ? 1 : PROOF_OF_SMALL_NUMBERS);
                     const support = sum(
                         Object.entries(figures),
                         ([name, column]) => HEADING_SUPPORT[name][column.role],

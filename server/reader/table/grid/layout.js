@@ -1,5 +1,6 @@
+import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
 import { countOf, sample, shareOf } from '../lists.js';
-import { hasText } from '../page/tokens.js';
+import { hasText, textOf } from '../page/tokens.js';
 import { cellsOf, decimalsOf, filledCells, numbersOf } from './cells.js';
 import { findColumns } from './columns.js';
 import { settledRole } from './contents.js';
@@ -11,6 +12,7 @@ import { findSeeds } from './seeds.js';
 
 const MOST_SEEDS = 120;
 const USUAL_SHARE = 0.7;
+const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$/;
 
 /** How the table does its sums. Only the `forms` that it is known to use may excuse or correct a misread row. */
 function habitsOf(seedNumbers, figures) {
@@ -43,10 +45,17 @@ export function learnLayout(section) {
     const rows = allSeeds.slice(0, MOST_SEEDS);
     const [{ isOcr }] = rows;
     const seeds = rows.map((row) => cellsOf(row, columns));
-    columns.forEach((column, at) => {
-        column.role = settledRole(column, filledCells(column, seeds), at === 0);
+    columns.forEach((column) => {
+        column.role = settledRole(column, filledCells(column, seeds), columns);
+        column.isPerThousand ||=
+            !COUNT_ROLES.includes(column.role) &&
+            filledCells(column, seeds).some((cell) => cell.length <= 3 && PER_THOUSAND.test(textOf(cell)));
         column.decimals = decimalsOf(column, seeds, isOcr);
     });
+
+    const hasNoCents = columns.some(({ role, decimals }) => MONEY_ROLES.includes(role) && decimals === 0);
+    for (const column of columns.filter(({ role }) => hasNoCents && MONEY_ROLES.includes(role)))
+        column.decimals ??= 0;
 
     const seedNumbers = seeds.map((cells) => numbersOf(cells, isOcr));
     const figures = chooseFigureColumns(columns, seedNumbers);
@@ -58,7 +67,7 @@ export function learnLayout(section) {
         usual,
         ...figures,
         ...naming,
-        ...habitsOf(seedNumbers, figures),
+        ...habitsOf(seedNumbers, { columns, ...figures }),
         hasIdentifiers: [naming.code, naming.barcode, naming.position].some((one) => usual.includes(one)),
         hasMoney: usual.includes(figures.price) || usual.includes(figures.amount),
         isNamedInRow: shareOf(rows, (row) => hasText(row.tokens)) >= USUAL_SHARE,

@@ -54,7 +54,10 @@ function holdsCodes(option, name) {
 
     // Beside a description, "Item" heads the seller's short names, which serve as codes.
     const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
-    return isCoded || (Boolean(name) && (column.isEmpty || mostOf(cells, isShortName)));
+    return (
+        isCoded ||
+        (Boolean(name) && ((column.isEmpty && column.role === 'item') || mostOf(cells, isShortName)))
+    );
 }
 
 function chooseCode(options, name) {

@@ -32,6 +32,7 @@ export function explainRow(numbers, count, { price, amount }) {
 export function countsIn(numbers, { quantity, price, amount }) {
     const rank = ({ column, role }) => (column === quantity ? -1 : COUNT_ROLES.indexOf(role));
     return [...numbers.values()]
+        .filter(({ percent }) => !percent)
         .filter(
             ({ column, role }) =>
                 column === quantity || (COUNT_ROLES.includes(role) && column !== price && column !== amount),
@@ -43,11 +44,7 @@ export function countsIn(numbers, { quantity, price, amount }) {
 export function provenCount(numbers, layout) {
     const counts = countsIn(numbers, layout);
     // At a price per thousand, "2.000" multiplies out as 2 just as well.
-    const isPerThousand =
-        layout.price?.isPerThousand ||
-        [...numbers.values()].some(
-            ({ value, per, column }) => (value === 1000 || per === '/1000') && column !== layout.quantity,
-        );
+    const isPerThousand = layout.columns.some((column) => column.isPerThousand);
     const options = counts
         .flatMap((count) => (isPerThousand ? count : readingsOf(count)))
         .map((count) => ({ count, ...explainRow(numbers, count, layout) }))

@@ -23,11 +23,15 @@ function figuresOf({ tokens }) {
 function territories(heading, roles) {
     return (heading?.lines ?? []).flatMap((phrases) =>
         phrases.flatMap((terms, at) => {
-            if (!terms.some((term) => roles.includes(roleOf(term.meanings)))) return [];
+            const start = terms.findIndex((term) => roles.includes(roleOf(term.meanings)));
+            if (start < 0) return [];
             const furthest = terms[0].left - MOST_HEIGHTS_LEFT_OF_A_HEADING * heading.rows[0].height;
+            const next =
+                terms.slice(start).find((term) => term.meanings.includes('description')) ??
+                phrases[at + 1]?.[0];
             return {
                 left: Math.max(phrases[at - 1]?.at(-1).right ?? furthest, furthest),
-                right: phrases[at + 1]?.[0].left ?? Infinity,
+                right: next?.left ?? Infinity,
             };
         }),
     );

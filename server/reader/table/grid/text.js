@@ -5,10 +5,11 @@ import { boxAround, overlap, widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 
 const WIDEST_GAP_IN_A_NAME = 2.5;
+const LEAST_LENGTH_TO_WRAP = 14;
 const LEAST_WORDS_IN_A_REMARK = 9;
 const LEAST_LETTERS_BESIDE_A_COUNT = 7;
 
-function textIn({ row, cells, isItem }, { names, code, columns }) {
+function textIn({ row, cells, isItem }, { names, code, position, columns }) {
     const inColumns = names.flatMap((column) => cells.get(column));
     if (isItem) return inColumns;
     const startsName = (token) => Math.abs(token.left - names[0]?.start) < row.characterWidth / 2;
@@ -29,7 +30,7 @@ function textIn({ row, cells, isItem }, { names, code, columns }) {
         );
     };
     return splitRuns(
-        row.tokens,
+        row.tokens.filter((token, at) => !(at === 0 && token.number && homeOf(token) === position)),
         (token, before) =>
             !isNear(token, before) ||
             (before.kind !== 'word' && (startsName(token) || (!token.tight && !before.tight))),
@@ -67,10 +68,21 @@ function continuesCode(first, second, column, { columns }) {
     const characterWidth = widthOf(second[0]) / second[0].text.length;
     const room = (columns[columns.indexOf(column) + 1]?.left ?? Infinity) - first.at(-1).right;
     return (
-        room < 3 * characterWidth &&
+        (room < 3 * characterWidth ||
+            (textOf(first).length >= LEAST_LENGTH_TO_WRAP &&
+                first.at(-1).right >= column.right - characterWidth)) &&
         second[0].text.length < textOf(first).length &&
         !/\p{Ll}/u.test(second[0].text) &&
         !column.meanings.some((meaning) => ['buyer', 'aside', 'barcode', 'taxCode'].includes(meaning))
+    );
+}
+
+/** An item's lines of text. Rows with figures of their own, and then notes, count only if nothing else names it. */
+function nameLinesOf(entries) {
+    const unnoted = entries.filter((entry) => !entry.isNote);
+    const choices = [unnoted.filter((entry) => !entry.hasFigures), unnoted];
+    return (choices.find((some) => some.some((entry) => entry.hasName)) ?? entries).map(
+        (entry) => entry.name,
     );
 }
 
@@ -86,7 +98,7 @@ function strayedName(entries) {
 /** Sorts the text of an item's rows into what `readIdentities` takes. */
 export function partsOf(entries, layout) {
     const { code, barcode } = layout;
-    const isNamed = entries.some((entry) => entry.hasName);
+
     const linesIn = (column) =>
         entries
             .map((entry) =>
@@ -106,9 +118,7 @@ export function partsOf(entries, layout) {
             { ...first.at(-1), text: first.at(-1).text + rest.text },
         ]);
     }
-    const nameLines = entries
-        .filter((entry) => !isNamed || !(entry.isNote || (entry.hasFigures && !entry.hasName)))
-        .map((entry) => entry.name);
+    const nameLines = nameLinesOf(entries);
     const strayed = nameLines.some((line) => line.length) ? null : strayedName(entries);
     return {
         nameLines: strayed ? [strayed] : nameLines,

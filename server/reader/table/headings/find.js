@@ -10,6 +10,9 @@ const MOST_SHARE_OF_FIGURES = 1 / 6;
 // The share of its words that must be heading words: in any row, and in one that is a single phrase.
 const LEAST_KNOWN_SHARE = { row: 0.4, phrase: 0.7 };
 
+// The second row of an item may say "per pack" too.
+const ALSO_IN_ITEMS = ['qualifier', 'each', 'unit', 'pack', 'cases', 'pieces'];
+
 const TOPICS = {
     name: ['description', 'item', 'code', 'barcode'],
     count: ['quantity', 'shipped', 'ordered', 'pieces', 'cases', 'weight'],
@@ -50,12 +53,21 @@ function topicsOf(lines) {
 
 const termCount = (line) =>
     countOf(line.phrases.flat(), ({ meanings }) => meanings.some((one) => one !== 'qualifier'));
-const isInCells = ({ phrases }) => phrases.length > 1 || knownShare(phrases[0]) >= LEAST_KNOWN_SHARE.phrase;
+const isInCells = ({ phrases }) =>
+    phrases.length > 2 ||
+    phrases.every(
+        (terms) =>
+            knownShare(terms) >= LEAST_KNOWN_SHARE.phrase ||
+            (phrases.length > 1 && terms.length <= MOST_TERMS_IN_A_CELL),
+    );
 
 /** Makes a heading of the fullest of a run of lines, with those around it that complete its cells. */
 function toHeading(run) {
     const main = best(run, (line) => 2 * topicsOf([line]).size + termCount(line));
-    if (!isInCells(main) || termCount(main) < 2) return [];
+    const telling = new Set(
+        meaningsIn(main.phrases.flat()).filter((meaning) => !ALSO_IN_ITEMS.includes(meaning)),
+    );
+    if (!isInCells(main) || termCount(main) < 2 || !telling.size) return [];
     const completes = (line) =>
         isInCells(line) && (line.phrases.length > 1 || line.phrases[0].length <= MOST_TERMS_IN_A_CELL);
     const at = run.indexOf(main);

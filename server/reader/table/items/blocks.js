@@ -2,6 +2,7 @@ import { best, countOf, takeWhile } from '../lists.js';
 
 // Distances between rows, in text heights.
 const WIDEST_PITCH = 2.3;
+const WIDEST_PITCH_TO_A_NAME = 3;
 const WIDEST_PITCH_IN_A_CELL = 1.8;
 const CLEARLY_WIDER = 0.15;
 
@@ -26,7 +27,8 @@ const chainFrom = (start, entries) =>
         (entry, at) =>
             entry.row.page === start.row.page &&
             !entry.row.endsItems &&
-            pitch(entry, entries[at - 1] ?? start) <= WIDEST_PITCH,
+            pitch(entry, entries[at - 1] ?? start) <=
+                (at || start.hasName ? WIDEST_PITCH : WIDEST_PITCH_TO_A_NAME),
     );
 
 /** The rows between two items, with those that the upper could claim (`down`) and the lower (`up`). */
@@ -89,13 +91,9 @@ function aboveWhenCentred(gaps) {
 
 const isLopsided = ({ item, above, below }) =>
     item.hasName &&
-    Math.abs(
-        reach(item, above[0]) -
-            reach(
-                item,
-                below.findLast((entry) => !entry.isNote),
-            ),
-    ) > 0.5;
+    ![item, ...below].some(
+        (entry, at) => Math.abs(reach(item, above[0]) - reach(item, entry)) <= 0.5 && !below[at]?.hasName,
+    );
 
 // The ways in which an item's rows can stand around its figures. Each gives, gap by gap, the rows above.
 const ARRANGEMENTS = [
@@ -108,7 +106,8 @@ const ARRANGEMENTS = [
     {
         bias: -0.1,
         above: (gaps) => gaps.map(({ up }) => Math.min(up.length, 1)),
-        breaks: ({ above }) => !above.length || above[0].isNote,
+        breaks: ({ above: [first], below }) =>
+            !first || first.isNote || (first.hasName && below.some((entry) => entry.hasName)),
     },
     { bias: -0.2, above: aboveWhenCentred, breaks: isLopsided },
 ];

@@ -96,6 +96,7 @@ export function codeWithin(lines) {
     if (/^\d{1,3}[.)]?$/.test(first.text) && isCode(second) && second.text.length > 3)
         return found([second], false, [first]);
     if (isCode(first)) return found([first], lines[0].length === 1);
+    if (/^\p{Lu}{2,}$/u.test(first.text) && second.text === '-') return found([first], false);
     const isLong = (token) =>
         isCode(token) && withoutPunctuation(token.text).length >= LEAST_LENGTH_AFTER_A_NAME;
     const later =

@@ -99,6 +99,10 @@ function joinThousands(tokens, widestGap) {
     return options.find(isBorneOut)?.apart ?? joined;
 }
 
+/** Packing slips end a row with "2 of 3", of which only the first was sent. */
+const withoutOrdered = (words) =>
+    /^\d+ (of|von|sur|de|di|van|z|από) \d+$/.test(textOf(words.slice(-3))) ? words.slice(0, -2) : words;
+
 /** Cuts a word at table rules and dot leaders, and around the "x" of "2x1.50". */
 function cutWord(word) {
     if (/^[\p{L}\d]+$/u.test(word.text)) return word;
@@ -117,7 +121,7 @@ function cutWord(word) {
  * `number` if it reads as one, and is `tight` if no more than a space parts it from the token before.
  */
 export function tokenise(rowWords, isOcr) {
-    const words = rowWords
+    const words = withoutOrdered(rowWords)
         .flatMap(cutWord)
         .map((word) => (isOcr ? { ...word, text: word.text.replace(PEN_TICK, '') } : word));
     const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);

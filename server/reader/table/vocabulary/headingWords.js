@@ -15,10 +15,10 @@ export const HEADING_WORDS = new Lexicon({
         zamówiono zamówiona`,
     outstanding: `backorder backordered back-order back-ordered back-ord bo bko to-follow outstanding remaining
         balance pending υπόλοιπο rückstand offen rest reliquat reste reste-à-livrer pendiente pdte pendente
-        residuo residua nalevering pozostało`,
+        residuo residua nalevering nog pozostało`,
     free: 'free foc bonus δώρο gratis gratuit offert regalo omaggio',
     pieces: `pieces pcs units eaches τεμάχια τεμ τμχ stück stk stck stückzahl einheiten pièces unités uvc unidades
-        uds unds piezas pzas unitats peças pezzi pz stuks eenheden sztuk szt`,
+        uds unds piezas pzas unitats peças pezzi pz capi stuks eenheden sztuk szt`,
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo
         cartoni ct dozen doos kartony`,
@@ -40,7 +40,7 @@ export const HEADING_WORDS = new Lexicon({
     tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu`,
     taxCode: `hsn sac hs hts tariff commodity taric cpv zolltarif warennummer douane douanier arancel ncm sh cfop cst
-        csosn cest sat nomenclatura goederencode pkwiu pkwu pkob cn gtu sww`,
+        csosn cest sat clave-prod clave-prod-serv clave-del-producto nomenclatura goederencode pkwiu pkwu pkob cn gtu sww`,
     barcode: `barcode bar-code ean ean13 gtin upc isbn γραμμωτός strichcode gencod gencode code-barre code-barres
         barres barras cbarras barre streepjescode kreskowy`,
     description: `description descriptions descr descrip desc name particulars details title activity περιγραφή
@@ -53,7 +53,7 @@ export const HEADING_WORDS = new Lexicon({
         merce beni towar towaru produktu usługi usługa asortyment`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer référence código cód codi referencia
-        referência clave codice riferimento referentie kod indeks index symbol`,
+        referência clave identificación codice riferimento referentie kod indeks index symbol`,
     number: `# no nr num number n nº αρ αριθμός nummer numéro número nro numer`,
     position: `pos position line ln sl sr sno srno slno sn αα lfd ligne poste línea lín linha seq riga regel lp poz`,
     buyer: `your customer cust buyer client πελάτη ihre kunde kunden kd votre su cliente vostro vs uw klant nabywcy
@@ -63,8 +63,9 @@ export const HEADING_WORDS = new Lexicon({
     aside: `lot batch serial expiry exp date origin location bin brand manufacturer mfr mfg colour color notes remarks
         comments po παρτίδα λήξη ημερομηνία προέλευση charge mhd datum termin herkunft farbe bemerkung dlc dluo
         ddm origine provenance marque couleur lote caducidad cad fecha origen marca observaciones albarán validade
-        data lotto scadenza note partij tht kleur partia seria uwagi`,
-    qualifier: `net nett gross incl excl inc ex with without of and or the list taxable original eur euro euros usd gbp
+        data lotto scadenza note partij tht kleur partia seria uwagi
+ previously previous prev prior already bereits bisher déjà anterior già reeds eerder`,
+    qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura original now this jetzt nu eur euro euros usd gbp
         chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto brutto inkl exkl ohne mit ht htva ttc brut de du des
         ou et la neto neta bruto con sin del líquido liq ilíquido do dos da com sem di dei della lordo ivato en van
         lub bez po sprzedaży`,

@@ -12,7 +12,7 @@ export const ROW_WORDS = new Lexicon({
     carried: `carried-forward brought-forward carry-over balance-forward page-total continued σε-μεταφορά από-μεταφορά
         εκ-μεταφοράς übertrag à-reporter report suma-y-sigue suma-anterior a-transportar transportado a-riportare
         riporto transporteren do-przeniesienia z-przeniesienia`,
-    note: `lot batch serial sn expiry exp best-before use-by delivery-note delivery-date order your-order po tracking
+    note: `lot batch serial sn expiry exp best-before use-by delivery-note delivery-date order your-order po tracking carrier
         country-of-origin hs hsn tariff discount gross-price net-price παρτίδα λήξη δελτίο έκπτωση charge mhd
         seriennummer lieferschein lieferung auftrag bestellung ursprungsland herkunftsland zolltarifnummer rabatt
         artikelrabatt bruttopreis abschlag verpackung dlc dluo ddm bl bon-de-livraison commande remise prix-au dont
