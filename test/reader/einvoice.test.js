@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { findEinvoice } from '@tallybay/server/reader/einvoice/index.js';
+import { openPdf } from '@tallybay/server/reader/pdf/index.js';
 import { parseXml } from '@tallybay/server/xml.js';
 import fc from 'fast-check';
+import { drawPdf } from '../fixtures/documents/index.js';
 import { EINVOICE_HEADER, facturX, ubl, zugferd1 } from '../fixtures/einvoices/index.js';
 
 const read = (...xmls) => findEinvoice(xmls.map((xml) => ({ content: Buffer.from(xml) })));
@@ -29,7 +31,7 @@ for (const [dialect, write] of Object.entries({ facturX, zugferd1, ubl })) {
                 unit: 'pcs',
                 ...sure,
             },
-            { code: '', barcode: null, description: 'Steak', quantity: 5.25, unit: 'kg', ...sure },
+            { code: 'NOT-A-GTIN', barcode: null, description: 'Steak', quantity: 5.25, unit: 'kg', ...sure },
             {
                 code: '',
                 barcode: null,
@@ -124,6 +126,76 @@ test('a heading row is skipped; a missing quantity or a unit that cannot be coun
 test('the invoice is found among other attachments, with or without prefixes and a byte order mark', () => {
     const unprefixed = `\ufeff${ubl([TEA]).replaceAll('x:', '')}`;
     assert.equal(read('<timesheet/>', '<Invoice><broken></Invoice>', unprefixed).table.lines.length, 1);
+});
+
+test('sub-lines with amounts stand in for their parent, and those without do not', () => {
+    const { lines } = read(
+        ubl([
+            { name: 'Order 12', quantity: 1, parts: [{ name: 'Shelf 1', quantity: 1, parts: [TEA] }] },
+            { name: 'Gift basket', quantity: 4, parts: [{ name: 'Honey', quantity: 8, amount: 0 }] },
+        ]),
+    ).table;
+    assert.deepEqual(summary(lines, 'quantity'), [
+        ['Green tea', 12],
+        ['Gift basket', 4],
+    ]);
+});
+
+test('the seller’s code goes before the buyer’s, and a name that is only a code gets its description', () => {
+    const { lines } = read(
+        ubl([
+            { ...TEA, buyersCode: '900' },
+            { name: '[J-1] Jam', quantity: 1, buyersCode: '901' },
+            { name: 'R-7', code: 'R-7', description: 'Rye crackers', quantity: 1, gtin: '2 000000 000015' },
+        ]),
+    ).table;
+    assert.deepEqual(summary(lines, 'code'), [
+        ['Green tea', '900'],
+        ['Jam', 'J-1'],
+        ['R-7 Rye crackers', 'R-7'],
+    ]);
+    assert.equal(lines[2].barcode, '2000000000015');
+});
+
+test('a reversed discount does not make returns of a cancelled invoice’s goods', () => {
+    const rows = [
+        { ...TEA, quantity: -12, amount: -10 },
+        { name: 'Discount', quantity: 1, amount: 2 },
+    ];
+    assert.deepEqual(summary(read(facturX(rows, { total: -8 })).table.lines, 'quantity'), [
+        ['Green tea', 12],
+    ]);
+});
+
+test('a package code without its X and a kit are counted as pieces', () => {
+    const { lines } = read(zugferd1(['BO', 'KT'].map((unit) => ({ ...TEA, unit })))).table;
+    assert.deepEqual(
+        lines.map(({ unit, confidence }) => [unit, confidence]),
+        [
+            ['pcs', 1],
+            ['pcs', 1],
+        ],
+    );
+});
+
+test('other encodings, an envelope and the first ZUGFeRD’s early root are read', () => {
+    const cheese = [{ name: 'Bergkäse', quantity: 2 }];
+    for (const xml of [
+        Buffer.from(facturX(cheese).replace('UTF-8', 'ISO-8859-1'), 'latin1'),
+        Buffer.from(`\ufeff${facturX(cheese).replace('UTF-8', 'UTF-16')}`, 'utf16le'),
+        facturX(cheese).replace('UTF-8', 'utf-16'),
+        `${ubl(cheese).replace('?>', '?><StandardBusinessDocument><StandardBusinessDocumentHeader/>')}</StandardBusinessDocument>`,
+        zugferd1(cheese).replaceAll('CrossIndustryDocument', 'Invoice'),
+    ])
+        assert.deepEqual(summary(read(xml).table.lines, 'quantity'), [['Bergkäse', 2]]);
+});
+
+test('XML that is pinned to the page is found', async () => {
+    const file = { src: Buffer.from(facturX([TEA])), name: 'invoice data' };
+    const pdf = await openPdf(await drawPdf((page) => page.fileAnnotation(10, 10, 10, 10, file)));
+    const attachments = await pdf.attachments();
+    await pdf.close();
+    assert.deepEqual(summary(findEinvoice(attachments).table.lines, 'quantity'), [['Green tea', 12]]);
 });
 
 test('XML with a DOCTYPE or absurd nesting is not parsed', () => {

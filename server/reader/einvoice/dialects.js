@@ -3,11 +3,12 @@
 const under = (parent, ...paths) => paths.map((path) => `${parent}/${path}`);
 
 /** UN/CEFACT Cross Industry Invoice. Its two generations differ only in the names of these containers. */
-function crossIndustry({ document, transaction, agreement, totals, lineDelivery, lineTotals }) {
+function crossIndustry({ roots, document, transaction, agreement, totals, lineDelivery, lineTotals }) {
     const seller = `${transaction}/${agreement}/SellerTradeParty`;
     const product = 'SpecifiedTradeProduct';
     const position = 'AssociatedDocumentLineDocument';
     return {
+        roots,
         number: under(document, 'ID'),
         typeCode: under(document, 'TypeCode'),
         date: under(document, 'IssueDateTime/DateTimeString', 'IssueDateTime'),
@@ -18,8 +19,10 @@ function crossIndustry({ document, transaction, agreement, totals, lineDelivery,
         line: {
             id: under(position, 'LineID'),
             parentId: under(position, 'ParentLineID'),
+            parts: [],
             role: under(position, 'LineStatusReasonCode'),
-            code: under(product, 'SellerAssignedID', 'BuyerAssignedID'),
+            code: under(product, 'SellerAssignedID'),
+            otherCode: under(product, 'BuyerAssignedID', 'IndustryAssignedID', 'ID'),
             standardId: under(product, 'GlobalID'),
             description: [...under(product, 'Name', 'Description'), `${position}/IncludedNote/Content`],
             quantity: under(lineDelivery, 'BilledQuantity'),
@@ -31,6 +34,7 @@ function crossIndustry({ document, transaction, agreement, totals, lineDelivery,
 
 /** OASIS UBL, which Peppol and one syntax of XRechnung use. */
 const ubl = (kind, quantity) => ({
+    roots: [kind, `SelfBilled${kind}`],
     number: ['ID'],
     typeCode: [`${kind}TypeCode`],
     date: ['IssueDate'],
@@ -46,8 +50,10 @@ const ubl = (kind, quantity) => ({
     line: {
         id: ['ID'],
         parentId: [],
+        parts: [`Sub${kind}Line`],
         role: [],
-        code: under('Item', 'SellersItemIdentification/ID', 'BuyersItemIdentification/ID'),
+        code: under('Item', 'SellersItemIdentification/ID'),
+        otherCode: under('Item', 'BuyersItemIdentification/ID', 'ManufacturersItemIdentification/ID'),
         standardId: under('Item', 'StandardItemIdentification/ID'),
         description: [...under('Item', 'Name', 'Description'), 'Note'],
         quantity: [quantity],
@@ -57,6 +63,8 @@ const ubl = (kind, quantity) => ({
 });
 
 const zugferd1 = crossIndustry({
+    // The release candidate, which some programs went on writing, has the same root as UBL.
+    roots: ['CrossIndustryDocument', 'Invoice'],
     document: 'HeaderExchangedDocument',
     transaction: 'SpecifiedSupplyChainTradeTransaction',
     agreement: 'ApplicableSupplyChainTradeAgreement',
@@ -66,6 +74,7 @@ const zugferd1 = crossIndustry({
 });
 
 const facturX = crossIndustry({
+    roots: ['CrossIndustryInvoice'],
     document: 'ExchangedDocument',
     transaction: 'SupplyChainTradeTransaction',
     agreement: 'ApplicableHeaderTradeAgreement',
@@ -74,10 +83,9 @@ const facturX = crossIndustry({
     lineTotals: 'SpecifiedLineTradeSettlement/SpecifiedTradeSettlementLineMonetarySummation',
 });
 
-/** Dialects by the name of their root element. */
-export const DIALECTS = new Map([
-    ['CrossIndustryInvoice', facturX],
-    ['CrossIndustryDocument', zugferd1],
-    ['Invoice', ubl('Invoice', 'InvoicedQuantity')],
-    ['CreditNote', ubl('CreditNote', 'CreditedQuantity')],
-]);
+export const DIALECTS = [
+    facturX,
+    zugferd1,
+    ubl('Invoice', 'InvoicedQuantity'),
+    ubl('CreditNote', 'CreditedQuantity'),
+];

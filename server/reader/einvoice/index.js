@@ -1,4 +1,5 @@
 import { LIMITS, tidyText, vatKey } from '@tallybay/rules';
+import { decodeBuffer } from 'encoding-sniffer';
 import { parseXml } from '../../xml.js';
 import { isoDate } from '../header/calendar.js';
 import { DIALECTS } from './dialects.js';
@@ -18,10 +19,12 @@ function vatAmong(taxIds) {
     return vatKey(ids.find((id) => /^[A-Z]{2}/i.test(id)) ?? ids[0]).slice(0, LIMITS.vatLength) || null;
 }
 
-function readEinvoice(xml) {
-    const root = parseXml(xml);
-    const paths = DIALECTS.get(root?.name);
-    if (!paths || !root.first(...paths.number)) return null;
+function readEinvoice({ content }) {
+    const outermost = parseXml(decodeBuffer(content, { defaultEncoding: 'utf-8' }));
+    // Peppol sends the invoice in an envelope, after a header of its own.
+    const root = outermost?.name === 'StandardBusinessDocument' ? outermost.children.at(-1) : outermost;
+    const paths = DIALECTS.find(({ roots, number }) => roots.includes(root?.name) && root.first(...number));
+    if (!paths) return null;
     const field = (name, length) => tidyText(root.text(...paths[name])).slice(0, length) || null;
     const isNegative = Number(field('total')) < 0;
     const isCreditNote = isNegative || root.name === 'CreditNote' || CREDIT_TYPES.includes(field('typeCode'));
@@ -39,9 +42,6 @@ function readEinvoice(xml) {
 
 /** The e-invoice among a PDF's attachments as `{header, table}`, or null. Its table may have no rows. */
 export function findEinvoice(attachments) {
-    const invoices = attachments
-
-        .map(({ content }) => readEinvoice(new TextDecoder().decode(content)))
-        .filter(Boolean);
+    const invoices = attachments.map(readEinvoice).filter(Boolean);
     return invoices.find(({ table }) => table.lines.length) ?? invoices[0] ?? null;
 }

@@ -53,8 +53,16 @@ export async function openPdf(bytes) {
             return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
         },
 
+        /** The files in the document's list and those pinned to its first page. A damaged list counts as empty. */
         async attachments() {
-            return Object.values((await document.getAttachments()) ?? {});
+            const [listed, pinned] = await Promise.allSettled([
+                document.getAttachments(),
+                document.getPage(1).then((page) => page.getAnnotations({ intent: 'any' })),
+            ]);
+            return [
+                ...Object.values(listed.value ?? {}),
+                ...(pinned.value ?? []).map(({ file }) => file),
+            ].filter((file) => file?.content);
         },
 
         async close() {
