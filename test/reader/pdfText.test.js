@@ -88,6 +88,39 @@ test('a slanted watermark and text off the page are dropped; a margin note is ke
     );
 });
 
+test('a level watermark is dropped, and a title of the same size is not', async () => {
+    const texts = await textsOf((pdf) =>
+        pdf.text('Green tea 4 2.50', 40, 240).fontSize(70).text('COPY', 40, 205).text('Invoice', 40, 40),
+    );
+    assert.deepEqual(texts, ['Invoice', 'Green', 'tea', '4', '2.50']);
+});
+
+test('words that a cell hides are not read, and one that it cuts stays whole', async () => {
+    const texts = await textsOf((pdf) => {
+        pdf.save().rect(40, 38, pdf.widthOfString('Orange marma'), 14).clip();
+        pdf.text('Orange marmalade 340 g\n12 jars', 40, 40).restore().text('6', 170, 40);
+    });
+    assert.deepEqual(texts, ['Orange', 'marmalade', '6']);
+});
+
+test('numbers in cells that nearly touch stay apart', async () => {
+    const texts = await textsOf((pdf) =>
+        pdf.text('5102', 40, 40).text('12,000', 41.5 + pdf.widthOfString('5102'), 40),
+    );
+    assert.deepEqual(texts, ['5102', '12,000']);
+});
+
+test('look-alike signs and accents drawn apart give the letters that a person reads', async () => {
+    const texts = await textsOf((pdf) => {
+        const left = 40 + pdf.widthOfString('Caf');
+        pdf.text('Caf', 40, 40)
+            .text('´', left + 0.5, 40)
+            .text('e', left, 40);
+        pdf.text('ΚΩ\u2206ΙΚΟΣ A\u201112 d´Or', 40, 60);
+    });
+    assert.deepEqual(texts, ['Café', 'ΚΩΔΙΚΟΣ', 'A-12', 'd´Or']);
+});
+
 const TURNED = {
     'text drawn sideways': (pdf) => pdf.translate(595.28, 0).rotate(90),
     'text drawn upside down': (pdf) => pdf.translate(595.28, 841.89).rotate(180),

@@ -83,6 +83,16 @@ test('a scan whose text layer is only a stamp is read by OCR', async () => {
     assert.deepEqual(counts(lines), counts(GOODS));
 });
 
+test('a page whose font maps to the wrong characters is read by OCR', async () => {
+    const plain = (await drawPdf(drawInvoice, { compress: false })).toString('latin1');
+    const garbled = plain.replace(/\[[<>\da-f ]+\](?=\nendbfrange)/, (letters) =>
+        letters.replaceAll('<00', '<e0'),
+    );
+    assert.notEqual(garbled, plain);
+    const { lines, invoiceNumber } = await reader.read([Buffer.from(garbled, 'latin1')]);
+    assert.deepEqual([invoiceNumber, counts(lines)], ['A-7731', counts(GOODS)]);
+});
+
 test('two photos of one page count once, and its tax code is trusted over OCR', async () => {
     const picture = await pagePicture(await withTaxCode('A-7731'));
     const photos = [await photograph(picture, { seed: 1 }), await photograph(picture, { seed: 2, turn: 90 })];

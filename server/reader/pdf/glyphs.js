@@ -3,6 +3,9 @@ import { normalizeUnicode, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
 const IDENTITY = [1, 0, 0, 1, 0, 0];
 const THOUSANDTHS = [0.001, 0, 0, 0.001, 0, 0];
 const INVISIBLE_MODES = [3, 7];
+const EVERYWHERE = [-Infinity, -Infinity, Infinity, Infinity];
+
+const isWithin = (box, x, y) => Boolean(box) && x >= box[0] && y >= box[1] && x <= box[2] && y <= box[3];
 
 /**
  * Follows a page's drawing operations as far as they move text (ISO 32000, 9.3 and 9.4). pdf.js's own text
@@ -17,6 +20,7 @@ class Pen {
         this.fonts = fonts;
         this.initial = {
             matrix: pageMatrix,
+            clip: EVERYWHERE,
             line: IDENTITY,
             offset: 0,
             size: 0,
@@ -46,6 +50,16 @@ class Pen {
         if (matrix) this.set({ matrix: Util.transform(this.state.matrix, matrix) });
     }
 
+    /** A clipping path hides what lies outside its bounds, such as the end of a text too long for its cell. */
+    endPath(bounds) {
+        if (!this.state.isClipping) return;
+        this.set({ isClipping: false });
+        if (!bounds) return;
+        const box = [Infinity, Infinity, -Infinity, -Infinity];
+        Util.axialAlignedBoundingBox(bounds, this.state.matrix, box);
+        this.set({ clip: this.state.clip && Util.intersect(this.state.clip, box) });
+    }
+
     moveLine(x, y) {
         this.set({ line: Util.transform(this.state.line, [1, 0, 0, 1, x, y]), offset: 0 });
     }
@@ -55,13 +69,14 @@ class Pen {
     }
 
     write(items) {
-        const { font, size, charSpacing, wordSpacing, stretch, rise, mode } = this.state;
+        const { font, size, charSpacing, wordSpacing, stretch, rise, mode, clip } = this.state;
         const [a, b, c, d, e, f] = Util.transform(this.state.matrix, this.state.line);
         const unit = (font?.fontMatrix ?? THOUSANDTHS)[0] * size * stretch;
         const scale = Math.hypot(a, b);
         const height = Math.abs((emHeight(font) * size * (a * d - b * c)) / scale);
         const angle = Math.atan2(b * unit, a * unit);
         const isInvisible = INVISIBLE_MODES.includes(mode);
+        const piece = this.glyphs.length;
         let { offset } = this.state;
         for (const item of items) {
             if (typeof item === 'number') {
@@ -69,6 +84,8 @@ class Pen {
                 continue;
             }
             const text = normalizeUnicode(item.unicode).trim();
+            const [along, up] = [offset + (item.width * unit) / 2, rise + 0.3 * size * emHeight(font)];
+            const isShown = isWithin(clip, a * along + c * up + e, b * along + d * up + f);
             if (text && height > 0) {
                 this.glyphs.push({
                     text,
@@ -77,6 +94,8 @@ class Pen {
                     width: Math.abs(item.width * unit * scale),
                     size: height,
                     angle,
+                    piece,
+                    isShown,
                     isInvisible,
                     isAfterSpace: this.#isAfterSpace,
                 });
@@ -99,6 +118,9 @@ const OPERATIONS = {
     [OPS.save]: (pen) => pen.save(),
     [OPS.restore]: (pen) => pen.restore(),
     [OPS.transform]: (pen, matrix) => pen.transform(matrix),
+    [OPS.clip]: (pen) => pen.set({ isClipping: true }),
+    [OPS.eoClip]: (pen) => pen.set({ isClipping: true }),
+    [OPS.constructPath]: (pen, [, , bounds]) => pen.endPath(bounds),
     [OPS.paintFormXObjectBegin]: (pen, [matrix]) => {
         pen.save();
         pen.transform(matrix);
@@ -139,7 +161,8 @@ async function loadFonts(page, { fnArray, argsArray }) {
 
 /**
  * Every glyph of a page but its spaces, in drawing order, in points from the top left corner.
- * @returns {Promise<{text, x, y, width, size, angle, isInvisible, isAfterSpace}[]>} `x` and `y` lie on the baseline.
+ * @returns {Promise<{text, x, y, width, size, angle, piece, isShown, isInvisible, isAfterSpace}[]>} `x` and `y` lie on the
+ * baseline. Glyphs that were drawn in one go have the same `piece`.
  */
 export async function placeGlyphs(page) {
     const operations = await page.getOperatorList();

@@ -1,11 +1,15 @@
+import { lettersOf, withAccentsJoined } from './letters.js';
+
 // Distances are shares of the font size.
 const ASCENT = 0.8;
 const DESCENT = 0.2;
 const WORD_GAP = 0.2;
+const CELL_GAP = 0.12;
 const LEAST_SPACE = 0.05;
 const MOST_OVERLAP = 0.3;
 const MOST_TRACKING = 0.7;
 const SAME_BASELINE = 0.2;
+const WATERMARK_SIZE = 3.5;
 
 const gapBetween = (before, after) => (after.x - before.x - before.width) / Math.max(before.size, after.size);
 const shareBaseline = (a, b) => Math.abs(a.y - b.y) <= SAME_BASELINE * Math.min(a.size, b.size);
@@ -45,6 +49,12 @@ function follows(before, after) {
     return shareBaseline(before, after) && gap <= MOST_TRACKING && gap >= -MOST_OVERLAP;
 }
 
+/** A word that is only partly cut off stays whole, since half a number would be a wrong number. */
+const withoutClipped = (glyphs) =>
+    splitWhere(glyphs, (before, after) => after.isAfterSpace || !follows(before, after))
+        .filter((word) => word.some(({ isShown }) => isShown))
+        .flat();
+
 /**
  * Stretches of glyphs that follow each other. Drawing order comes first, so that a text which runs over the
  * next column is not shuffled into it; then neighbours that were drawn out of order are joined.
@@ -75,12 +85,20 @@ function trackingOf(run, isChosen) {
 /** A space is only a hint: some programs draw none, and others draw ones that take no room. */
 function splitRun(run) {
     const tracking = trackingOf(run, (glyph) => !glyph.isAfterSpace);
+    const pieces = splitWhere(run, (before, after) => before.piece !== after.piece);
+    // In a tight table, a number ends a hair before the next cell, which is drawn apart.
+    const cellStarts = new Set(
+        pieces
+            .filter(
+                (piece, at) =>
+                    piece.length > 1 && pieces[at - 1]?.length > 1 && /\d/.test(pieces[at - 1].at(-1).text),
+            )
+            .map(([first]) => first),
+    );
+    const widestGapBefore = (glyph) =>
+        glyph.isAfterSpace ? LEAST_SPACE : tracking + (cellStarts.has(glyph) ? CELL_GAP : WORD_GAP);
     return joinSpelledOut(
-        splitWhere(
-            run,
-            (before, after) =>
-                gapBetween(before, after) > (after.isAfterSpace ? LEAST_SPACE : tracking + WORD_GAP),
-        ),
+        splitWhere(run, (before, after) => gapBetween(before, after) > widestGapBefore(after)),
     );
 }
 
@@ -99,10 +117,7 @@ function toWord(glyphs) {
     const [first, last] = [glyphs[0], glyphs.at(-1)];
     const size = Math.max(first.size, last.size);
     return {
-        text: glyphs
-            .map((glyph) => glyph.text)
-            .join('')
-            .normalize('NFC'),
+        text: lettersOf(glyphs),
         left: first.x,
         top: first.y - ASCENT * size,
         right: last.x + last.width,
@@ -111,5 +126,25 @@ function toWord(glyphs) {
     };
 }
 
+/** A level watermark, such as "COPY", is huge and lies across other words. */
+function withoutWatermarks(words) {
+    const heightOf = ({ top, bottom }) => bottom - top;
+    const usual = words.map(heightOf).sort((a, b) => a - b)[words.length >> 1];
+    const isHuge = (word) => heightOf(word) > WATERMARK_SIZE * usual;
+    const covers = (mark, word) => {
+        const inset = DESCENT * heightOf(mark);
+        return (
+            word.right > mark.left &&
+            word.left < mark.right &&
+            word.top > mark.top + inset &&
+            word.bottom < mark.bottom - inset
+        );
+    };
+    return words.filter((mark) => !isHuge(mark) || !words.some((word) => covers(mark, word)));
+}
+
 /** Upright glyphs as words with their boxes, from top to bottom and left to right. */
-export const wordsOf = (glyphs) => runsOf(withoutOverprint(glyphs)).flatMap(splitRun).map(toWord);
+export function wordsOf(glyphs) {
+    const letters = withoutOverprint(withoutClipped(withAccentsJoined(glyphs)));
+    return withoutWatermarks(runsOf(letters).flatMap(splitRun).map(toWord));
+}
