@@ -64,6 +64,7 @@ const configFor = ({
             { ios: { useFrameworks: 'static', forceStaticLinking: ['RNFBApp', 'RNFBCrashlytics'] } },
         ],
         ['./plugins/withRoomyStorage.js', { megabytes: 512 }],
+        './plugins/withHandheldReconnects.js',
     ],
 });
 

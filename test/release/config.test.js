@@ -28,6 +28,13 @@ test('Android runs no service, makes no backup and has room for the store', () =
     assert.equal(cap.value, '512');
 });
 
+test('Android keeps the screen when a handheld connects or falls asleep', () => {
+    const [{ $: activity }] = manifest.application[0].activity;
+    const handled = activity['android:configChanges'].split('|');
+    for (const change of ['keyboard', 'keyboardHidden', 'navigation'])
+        assert.ok(handled.includes(change), change);
+});
+
 test('iOS explains the camera and photos, and asks for no microphone or background work', () => {
     // The development client adds the local network text, and takes it out of a release build.
     const reasons = Object.keys(ios.infoPlist).filter((key) =>
