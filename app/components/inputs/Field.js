@@ -45,7 +45,8 @@ export function Field({
                 <TextInput
                     aria-label={label}
                     aria-invalid={Boolean(error)}
-                    accessibilityHint={error || hint}
+                    // Android crashes on a hint of `false`.
+                    accessibilityHint={error || hint || undefined}
                     placeholderTextColor={colors.muted}
                     cursorColor={colors.brand}
                     maxFontSizeMultiplier={2}
