@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { createSightings } from '@tallybay/rules';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppActive } from '../../hooks/useAppActive.js';
+import { useCameraTurn } from '../../hooks/useCameraTurn.js';
 import { themed } from '../../utils/themed.js';
 import { CameraGate } from './CameraGate.js';
 import { LivePicture } from './LivePicture.js';
@@ -25,8 +24,7 @@ export function Viewfinder({
     ...scanning
 }) {
     const styles = useStyles();
-    const inFront = useIsFocused();
-    const active = useAppActive();
+    const hasTurn = useCameraTurn(!folded);
     const [sightings] = useState(createSightings);
     const [torch, setTorch] = useState(false);
 
@@ -34,7 +32,7 @@ export function Viewfinder({
     return (
         <View style={[styles.ground, style]}>
             <CameraGate purpose={purpose} instead={instead}>
-                {inFront && active && (
+                {hasTurn && (
                     <LivePicture
                         sightings={sightings}
                         barcodeTypes={barcodeTypes}

@@ -1,8 +1,7 @@
-import { useIsFocused } from '@react-navigation/native';
 import { CameraView } from 'expo-camera';
 import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useAppActive } from '../../hooks/useAppActive.js';
+import { useCameraTurn } from '../../hooks/useCameraTurn.js';
 import { pickPictures } from '../../utils/invoiceFiles.js';
 import { ShownError } from '../../utils/ShownError.js';
 import { themed } from '../../utils/themed.js';
@@ -60,8 +59,7 @@ function RunningCamera({ ref, hint, torch, onReady }) {
 export function PageCamera({ tray, children }) {
     const styles = useStyles();
     const camera = useRef(null);
-    const inFront = useIsFocused();
-    const active = useAppActive();
+    const hasTurn = useCameraTurn();
     const [isReady, setIsReady] = useState(false);
     const [torch, setTorch] = useState(false);
 
@@ -79,7 +77,7 @@ export function PageCamera({ tray, children }) {
                     purpose="Photograph the invoice, and Tallybay reads its lines."
                     instead="Photos from the gallery still work."
                 >
-                    {inFront && active && (
+                    {hasTurn && (
                         <RunningCamera ref={camera} hint={hintFor(tray)} torch={torch} onReady={setIsReady} />
                     )}
                 </CameraGate>
