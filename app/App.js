@@ -11,7 +11,7 @@ import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { SafetyNet } from './components/common/index.js';
-import { QuestionProvider, ToastProvider } from './components/modals/index.js';
+import { ToastProvider } from './components/modals/index.js';
 import { DeviceContext } from './contexts/DeviceContext.js';
 import { ShiftProvider } from './contexts/ShiftContext.js';
 import { BayNavigator } from './navigation/BayNavigator.js';
@@ -45,11 +45,9 @@ export function App({ vault, storage, files, crashReporter, apiUrl }) {
                     <PaletteContext value={colors}>
                         <SafetyNet crashReporter={crashReporter}>
                             <ToastProvider>
-                                <QuestionProvider>
-                                    <ShiftProvider>
-                                        <BayNavigator />
-                                    </ShiftProvider>
-                                </QuestionProvider>
+                                <ShiftProvider>
+                                    <BayNavigator />
+                                </ShiftProvider>
                             </ToastProvider>
                         </SafetyNet>
                     </PaletteContext>

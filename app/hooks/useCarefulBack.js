@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useCarefulClose } from './useCarefulClose.js';
+import { useCarefulClose } from '../components/modals/index.js';
 
 /** Asks before a screen with unsaved typing is left, by its Back button, Android's or a swipe. */
 export function useCarefulBack(isDirty) {

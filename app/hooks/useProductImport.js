@@ -17,10 +17,11 @@ export function useProductImport() {
 
     const upload = useMutation({
         async mutationFn({ uri, size }) {
-            if (size > LIMITS.productListBytes)
+            if (size > LIMITS.productListBytes) {
                 throw new ShownError(
                     `A list can be at most ${LIMITS.productListBytes / 2 ** 20} MB. Split it in two.`,
                 );
+            }
             const bytes = await files.readBytes(uri).catch((cause) => {
                 throw new ShownError('It could not be opened. Save it to the phone first.', { cause });
             });

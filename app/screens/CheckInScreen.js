@@ -8,17 +8,17 @@ import {
     CountList,
     CountProgress,
     LineSearchBar,
-    MissedLineSheet,
     ScanStrip,
     TypedBarcodeSheet,
     UnknownCodeSheet,
-    useCheckIn,
-    useScreenAwake,
 } from '../components/checkIn/index.js';
 import { Page } from '../components/common/index.js';
 import { DeliveryGate } from '../components/delivery/index.js';
+import { MissedLineSheet } from '../components/lines/index.js';
+import { useCheckIn } from '../hooks/useCheckIn.js';
 import { useDelivery } from '../hooks/useDelivery.js';
 import { usePreference } from '../hooks/usePreference.js';
+import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
 const CAMERA_SHARE = 0.24;
 const CLOSED = {

@@ -7,10 +7,11 @@ import { useReceiptHistory } from '../hooks/useReceiptHistory.js';
 
 function NoReceipts({ older: { isLoading, error, retry } }) {
     if (isLoading) return <GhostCards count={4} />;
-    if (!error)
+    if (!error) {
         return (
             <EmptyBay picture="search" title="No receipts here" message="Go back for the other figures." />
         );
+    }
     return (
         <EmptyBay
             picture={error.isOffline ? 'offline' : 'trouble'}

@@ -2,7 +2,8 @@ import { INVITE_CODE } from '@tallybay/rules';
 import { useState } from 'react';
 import { ActionButton } from '../components/buttons/index.js';
 import { Page, SlimHeader } from '../components/common/index.js';
-import { CodeBoxes, InviteScanSheet, StepCard } from '../components/onboarding/index.js';
+import { CodeBoxes } from '../components/inputs/index.js';
+import { InviteScanSheet, StepCard } from '../components/onboarding/index.js';
 import { useAnnouncement } from '../hooks/useAnnouncement.js';
 import { useJoining } from '../hooks/useJoining.js';
 

@@ -9,9 +9,9 @@ import {
     LineCorrections,
     LineNote,
     TaughtCodes,
-    useLineCount,
 } from '../components/lineCount/index.js';
 import { useDelivery } from '../hooks/useDelivery.js';
+import { useLineCount } from '../hooks/useLineCount.js';
 import { receiptName } from '../utils/wording.js';
 
 /** Line edit: one line's count, note and history. On a closed receipt it can only be read. */

@@ -1,8 +1,7 @@
 import { ActionButton, RoundButton } from '../components/buttons/index.js';
 import { Card, IconRow, RowGroup } from '../components/cards/index.js';
 import { EmptyBay, Page, SlimHeader } from '../components/common/index.js';
-import { Field } from '../components/inputs/index.js';
-import { ADDRESS_INPUT } from '../components/onboarding/index.js';
+import { ADDRESS_INPUT, Field } from '../components/inputs/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
 import { useManagementEmails } from '../hooks/useManagementEmails.js';
 import { useSinglePress } from '../hooks/useSinglePress.js';

@@ -2,7 +2,8 @@ import { SIGN_IN_CODE } from '@tallybay/rules';
 import { useRef } from 'react';
 import { ActionButton } from '../components/buttons/index.js';
 import { BayText, Page, SlimHeader } from '../components/common/index.js';
-import { CodeBoxes, StepCard } from '../components/onboarding/index.js';
+import { CodeBoxes } from '../components/inputs/index.js';
+import { StepCard } from '../components/onboarding/index.js';
 import { useSignInCode } from '../hooks/useSignInCode.js';
 import { breakable } from '../utils/people.js';
 

@@ -7,11 +7,12 @@ const productTexts = new WeakMap();
 
 function textOfProduct(product) {
     if (!product) return '';
-    if (!productTexts.has(product))
+    if (!productTexts.has(product)) {
         productTexts.set(
             product,
             foldText([product.description, product.code, ...product.barcodes].join(' ')),
         );
+    }
     return productTexts.get(product);
 }
 

@@ -26,8 +26,9 @@ function rowsOf({ properties = {}, required = [] }, path = '') {
 
 /** A list is checked for its length first and only then for its items, which are in its second half. */
 function showItems({ zodSchema, jsonSchema }) {
-    if (zodSchema instanceof z.ZodPipe && zodSchema.out instanceof z.ZodArray)
+    if (zodSchema instanceof z.ZodPipe && zodSchema.out instanceof z.ZodArray) {
         jsonSchema.items = describe(zodSchema.out).items;
+    }
 }
 
 const describe = (schema) =>

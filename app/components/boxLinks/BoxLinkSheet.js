@@ -1,14 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { boxLinkFormSchema } from '@tallybay/rules';
 import { useForm } from 'react-hook-form';
-import { useCarefulClose } from '../../hooks/useCarefulClose.js';
+import { BarcodeField, GuardedField } from '../lines/index.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { ActionButton } from '../buttons/index.js';
-import { BarcodeField } from '../lines/BarcodeField.js';
-import { GuardedField } from '../lines/GuardedField.js';
-import { Sheet } from '../modals/index.js';
+import { Sheet, useCarefulClose } from '../modals/index.js';
 import { ProductChoice } from './ProductChoice.js';
-import { useLinkChanges } from './useLinkChanges.js';
+import { useLinkChanges } from '../../hooks/useLinkChanges.js';
 
 /** Edits a `link`, or makes one from whichever of its fields are known if it has no id. */
 export function BoxLinkSheet({ link, onClose }) {

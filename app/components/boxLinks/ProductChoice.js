@@ -13,7 +13,7 @@ import { SearchField } from '../inputs/index.js';
 import { Sheet } from '../modals/index.js';
 import { FoundList } from './FoundList.js';
 import { ProductRow } from './rows.js';
-import { nameOf, originOf } from './words.js';
+import { productName, productOrigin } from '../../utils/productWords.js';
 
 function ProductSearch({ onChoose }) {
     const styles = useStyles();
@@ -59,8 +59,8 @@ export function ProductChoice({ control, name }) {
             <BayText variant="label">Product</BayText>
             <View style={[styles.box, fieldState.error && styles.wrong]}>
                 <IconRow
-                    label={field.value ? nameOf(product) : 'Choose a product'}
-                    detail={originOf(catalogue, product)}
+                    label={field.value ? productName(product) : 'Choose a product'}
+                    detail={productOrigin(catalogue, product)}
                     onPress={() => setIsChoosing(true)}
                 />
             </View>

@@ -4,7 +4,7 @@ import { useCatalogue, useStore, useStored } from '../../hooks/useStore.js';
 import { ActionButton } from '../buttons/index.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 import { Sheet, useConfirm, useToast } from '../modals/index.js';
-import { nameOf, originOf } from './words.js';
+import { productName, productOrigin } from '../../utils/productWords.js';
 
 /** Everything that counts as one product: its unit barcodes, which can be removed, and its boxes. */
 export function ProductSheet({ productId, onOpenLink, onClose }) {
@@ -31,8 +31,8 @@ export function ProductSheet({ productId, onOpenLink, onClose }) {
 
     return (
         <Sheet
-            title={nameOf(product)}
-            subtitle={originOf(store.catalogue, product)}
+            title={productName(product)}
+            subtitle={productOrigin(store.catalogue, product)}
             onClose={onClose}
             footer={
                 <ActionButton

@@ -4,16 +4,16 @@ import { useStore } from '../../hooks/useStore.js';
 import { size, space } from '../../utils/tokens.js';
 import { Card } from '../cards/index.js';
 import { BayText, Icon, IconDisc } from '../common/index.js';
-import { nameOf, originOf } from './words.js';
+import { productName, productOrigin } from '../../utils/productWords.js';
 
 function CatalogueRow({ icon, tone, product, barcode, onPress, children }) {
-    const origin = originOf(useStore().catalogue, product);
+    const origin = productOrigin(useStore().catalogue, product);
     return (
         <Card onPress={onPress} style={styles.row}>
             <IconDisc icon={icon} tone={tone} />
             <View style={styles.words}>
                 <BayText variant="strong" numberOfLines={2}>
-                    {nameOf(product)}
+                    {productName(product)}
                 </BayText>
                 <BayText variant="caption" numberOfLines={2}>
                     {barcode}

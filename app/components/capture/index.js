@@ -1,4 +1,5 @@
 export { CameraGate } from './CameraGate.js';
+export { CameraMessage } from './CameraMessage.js';
 export { HandheldInput } from './HandheldInput.js';
 export { useScanGuard } from './useScanGuard.js';
 export { Viewfinder } from './Viewfinder.js';

@@ -6,8 +6,8 @@ import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { Notice, pageColumn } from '../common/index.js';
 import { CountRow } from './CountRow.js';
-import { useLineSearch } from './useLineSearch.js';
-import { useSettledOrder } from './useSettledOrder.js';
+import { useLineSearch } from '../../hooks/useLineSearch.js';
+import { useSettledOrder } from '../../hooks/useSettledOrder.js';
 
 const NO_MATCH = {
     icon: 'search',

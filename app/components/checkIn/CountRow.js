@@ -7,7 +7,7 @@ import { themed } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { BayText, Icon } from '../common/index.js';
-import { lookOf, references, spoken, unitName } from './lineWords.js';
+import { lookOf, references, spoken, unitName } from '../../utils/lineWords.js';
 
 /** One line of the Scan screen. It follows its own count, so a scan redraws no other row. */
 export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onArrived }) {

@@ -5,7 +5,7 @@ import { themed, useColors } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { BayText, Icon, IconDisc, pageColumn } from '../common/index.js';
-import { fraction, lookOf, signed, unitName } from './lineWords.js';
+import { fraction, lookOf, signed, unitName } from '../../utils/lineWords.js';
 
 // One height for all that it shows, so that the rows below stay where they are.
 const HEIGHT = 96;

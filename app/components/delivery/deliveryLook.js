@@ -17,10 +17,12 @@ function draftStage({ extractionStatus, reading }, isOnline) {
 
 /** A receipt's icon and tone, its status `chip`, and for a draft a `note` on what happens next. */
 export function deliveryLook(receipt, isOnline) {
-    if (receipt.status === 'draft')
+    if (receipt.status === 'draft') {
         return { ...DRAFT_NOTES[draftStage(receipt, isOnline)], chip: { label: 'Draft' } };
-    if (receipt.status === 'receiving')
+    }
+    if (receipt.status === 'receiving') {
         return { icon: 'barcode', tone: 'brand', chip: { label: 'Receiving', tone: 'brand' } };
+    }
     const look = countDiscrepancies(receipt.tally)
         ? { icon: 'warning', tone: 'warning' }
         : { icon: 'checkmark-done', tone: 'success' };

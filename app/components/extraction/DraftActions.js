@@ -7,8 +7,9 @@ import { ActionButton } from '../buttons/index.js';
 
 function WithoutLines({ draft: { receipt, state }, onAdd }) {
     const retry = useReadingRetry(receipt, state);
-    if (state.stage === 'settled')
+    if (state.stage === 'settled') {
         return <ActionButton label="Add line" icon="add" onPress={onAdd} style={styles.wide} />;
+    }
     return (
         <>
             <ActionButton

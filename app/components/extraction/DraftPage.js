@@ -30,8 +30,9 @@ export function DraftPage({ receipt, storedEdits, onStart }) {
     const addLine = () => setTask({ besideReading: draft.isReadingInUse && draft.readingId });
     const checkFrom = (row) => setTask({ row, round: [...new Set([row, ...toCheck])] });
     const [discard] = useSinglePress(async () => {
-        if (await askToDiscard({ ...receipt, ...draft.details }))
+        if (await askToDiscard({ ...receipt, ...draft.details })) {
             navigation.popTo('Tabs', { screen: 'Receipts' });
+        }
     });
 
     const controls = (

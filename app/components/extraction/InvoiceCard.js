@@ -34,8 +34,9 @@ export function InvoiceCard({ draft: { receipt, details, state, lines, edit } })
     const [opened, setOpened] = useState(null);
     const { name, rest } = wordsFor(details);
     // Nobody should be invited to type what is about to be read.
-    if (state.stage === 'waiting' && !lines.length && !opened && !Object.values(details).some(Boolean))
+    if (state.stage === 'waiting' && !lines.length && !opened && !Object.values(details).some(Boolean)) {
         return null;
+    }
 
     function save(fields) {
         edit(draftEdits.setDetails, opened, fields);

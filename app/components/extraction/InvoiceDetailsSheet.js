@@ -4,13 +4,12 @@ import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useShift } from '../../contexts/ShiftContext.js';
-import { useCarefulClose } from '../../hooks/useCarefulClose.js';
 import { useCatalogue } from '../../hooks/useStore.js';
 import { formatDay } from '../../utils/dates.js';
 import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { Chip, FormField } from '../inputs/index.js';
-import { Sheet } from '../modals/index.js';
+import { Sheet, useCarefulClose } from '../modals/index.js';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 const CODE_KEYS = { autoCapitalize: 'characters', autoCorrect: false };
@@ -42,8 +41,9 @@ export function InvoiceDetailsSheet({ details, onSave, onClose }) {
 
     // A known supplier's VAT number would tie the invoice to them under any name.
     function dropKnownVat() {
-        if (matchSupplier(suppliers, { supplierVat: getValues('supplierVat') }))
+        if (matchSupplier(suppliers, { supplierVat: getValues('supplierVat') })) {
             setValue('supplierVat', '', AS_TYPED);
+        }
     }
 
     return (

@@ -9,8 +9,9 @@ import { PageShelf } from './PageShelf.js';
 
 function lookOf(reading, state) {
     if (state.stage === 'failed') return { icon: 'alert', tone: 'danger', ...failureWords(state) };
-    if (state.stage === 'header-only')
+    if (state.stage === 'header-only') {
         return { icon: 'qr-code', tone: state.retry ? 'warning' : 'brand', ...failureWords(state) };
+    }
     const sign = state.step === 'offline' ? { icon: 'cloud-offline', tone: 'neutral' } : { tone: 'brand' };
     return { ...sign, ...waitingWords(reading, state.step) };
 }

@@ -20,8 +20,9 @@ export const needsCheck = (row) => Boolean(row.problem) || row.doubts.length > 0
 
 /** The `title` and `message` for a reading under way, and the `share` of it that is done, where it moves. */
 export function waitingWords({ progress, isLookup }, step) {
-    if (step === 'sending' && isLookup)
+    if (step === 'sending' && isLookup) {
         return { title: 'Fetching the lines…', message: MAY_LEAVE, share: 0.5 };
+    }
     if (step !== 'reading') return { message: MAY_LEAVE, ...WAITING[step] };
     const { pagesRead, pageCount } = progress;
     return {

@@ -1,1 +1,2 @@
 export { DraftPage } from './DraftPage.js';
+export { InvoiceDetailsSheet } from './InvoiceDetailsSheet.js';

@@ -1,4 +1,8 @@
+export { ADDRESS_INPUT, AddressField } from './AddressField.js';
 export { Chip } from './Chip.js';
+export { ChoiceField } from './ChoiceField.js';
+export { ChoiceRow } from './ChoiceRow.js';
+export { CodeBoxes } from './CodeBoxes.js';
 export { Field } from './Field.js';
 export { FormField } from './FormField.js';
 export { SearchField } from './SearchField.js';

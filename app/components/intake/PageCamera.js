@@ -6,8 +6,7 @@ import { pickPictures } from '../../utils/invoiceFiles.js';
 import { ShownError } from '../../utils/ShownError.js';
 import { themed } from '../../utils/themed.js';
 import { radius, space } from '../../utils/tokens.js';
-import { CameraMessage } from '../capture/CameraMessage.js';
-import { CameraGate } from '../capture/index.js';
+import { CameraGate, CameraMessage } from '../capture/index.js';
 import { BayText } from '../common/index.js';
 import { ShutterBar } from './ShutterBar.js';
 

@@ -1,9 +1,9 @@
 import { formatAmount, lineState, subtractQuantities } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
+import { references, signed } from '../../utils/lineWords.js';
 import { themed } from '../../utils/themed.js';
 import { radius, space } from '../../utils/tokens.js';
 import { Card } from '../cards/index.js';
-import { references, signed } from '../checkIn/index.js';
 import { BayText, StateBadge } from '../common/index.js';
 import { CountControls } from './CountControls.js';
 

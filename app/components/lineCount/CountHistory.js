@@ -3,9 +3,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColleagueName } from '../../hooks/useColleagueName.js';
 import { formatMoment } from '../../utils/dates.js';
+import { signed } from '../../utils/lineWords.js';
 import { ActionButton } from '../buttons/index.js';
 import { IconRow, RowGroup } from '../cards/index.js';
-import { signed } from '../checkIn/index.js';
 import { BayText } from '../common/index.js';
 
 const FIRST_SHOWN = 5;

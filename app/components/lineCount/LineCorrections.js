@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { useStore } from '../../hooks/useStore.js';
 import { IconRow, RowGroup } from '../cards/index.js';
-import { MissedLineSheet } from '../checkIn/index.js';
-import { LineFormSheet } from '../lines/index.js';
+import { LineFormSheet, MissedLineSheet } from '../lines/index.js';
 import { useConfirm, useToast } from '../modals/index.js';
 
 /** Puts right a line that the reader got wrong, or adds one that it missed. */

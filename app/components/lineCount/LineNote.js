@@ -4,8 +4,9 @@ import { Field } from '../inputs/index.js';
 
 /** A line's note: a field while there is a `draft` to type in, and plain text otherwise. */
 export function LineNote({ line, draft }) {
-    if (!draft)
+    if (!draft) {
         return Boolean(line.note) && <Notice icon="chatbox-ellipses" title="Note" message={line.note} />;
+    }
     return (
         <Field
             label="Note"

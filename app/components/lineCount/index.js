@@ -3,4 +3,3 @@ export { CountHistory } from './CountHistory.js';
 export { LineCorrections } from './LineCorrections.js';
 export { LineNote } from './LineNote.js';
 export { TaughtCodes } from './TaughtCodes.js';
-export { useLineCount } from './useLineCount.js';

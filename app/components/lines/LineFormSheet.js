@@ -3,12 +3,11 @@ import { extraLineFormSchema, lineFormSchema, lineFormValues, scannedBarcode } f
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import { useCarefulClose } from '../../hooks/useCarefulClose.js';
 import { size, space } from '../../utils/tokens.js';
 import { ActionButton, RoundButton } from '../buttons/index.js';
 import { HandheldInput } from '../capture/index.js';
 import { Notice } from '../common/index.js';
-import { Sheet, useToast } from '../modals/index.js';
+import { Sheet, useCarefulClose, useToast } from '../modals/index.js';
 import { AmountFields } from './AmountFields.js';
 import { BarcodeField } from './BarcodeField.js';
 import { GuardedField } from './GuardedField.js';

@@ -5,7 +5,7 @@ import { useShift } from '../../contexts/ShiftContext.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { askForCode } from '../../services/account.js';
 import { ActionButton } from '../buttons/index.js';
-import { AddressField } from './AddressField.js';
+import { AddressField } from '../inputs/index.js';
 
 /** Asks for an address, has a code mailed to it and calls `onSent(email)`. */
 export function AddressForm({ email = '', onSent }) {

@@ -3,8 +3,7 @@ import { countryChoices, countryName, timeZoneChoices, timeZoneName } from '../.
 import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { Card } from '../cards/index.js';
-import { FormField } from '../inputs/index.js';
-import { ChoiceField } from './ChoiceField.js';
+import { ChoiceField, FormField } from '../inputs/index.js';
 
 /** A business's details. Its props are what `useBusinessForm` gives. */
 export function BusinessFields({ form: { control, setFocus }, submit, keepVatNumber, withTimeZone }) {

@@ -1,8 +1,5 @@
-export { ADDRESS_INPUT, AddressField } from './AddressField.js';
 export { AddressForm } from './AddressForm.js';
 export { BusinessFields } from './BusinessFields.js';
-export { ChoiceRow } from './ChoiceRow.js';
-export { CodeBoxes } from './CodeBoxes.js';
 export { EndedNotice } from './EndedNotice.js';
 export { FirstSteps } from './FirstSteps.js';
 export { InviteScanSheet } from './InviteScanSheet.js';

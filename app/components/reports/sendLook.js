@@ -2,8 +2,9 @@ import { formatMoment } from '../../utils/dates.js';
 
 /** How a ReportSend is shown: `{ label, icon, tone, note, canRetry }`. */
 export function sendLook({ status, error, isUnsent, sentAt }, isOnline) {
-    if (status === 'failed')
+    if (status === 'failed') {
         return { label: 'Failed', icon: 'alert-circle', tone: 'danger', note: error, canRetry: true };
+    }
     if (status === 'sent') {
         return error
             ? { label: 'Partly sent', icon: 'warning', tone: 'warning', note: error, canRetry: true }

@@ -5,7 +5,7 @@ import { useStore } from '../../hooks/useStore.js';
 import { formatDay } from '../../utils/dates.js';
 import { countOf, receiptName } from '../../utils/wording.js';
 import { IconRow, RowGroup } from '../cards/index.js';
-import { InvoiceDetailsSheet } from '../extraction/InvoiceDetailsSheet.js';
+import { InvoiceDetailsSheet } from '../extraction/index.js';
 import { ReceiptExportRow } from '../reports/index.js';
 
 /** The invoice behind a receipt: its details, which can be corrected until it is closed, and its pages. */

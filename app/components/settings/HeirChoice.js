@@ -1,7 +1,7 @@
 import { formatDay } from '../../utils/dates.js';
 import { breakable } from '../../utils/people.js';
 import { RowGroup } from '../cards/index.js';
-import { ChoiceRow } from '../onboarding/index.js';
+import { ChoiceRow } from '../inputs/index.js';
 
 /** Lets the last manager choose who takes over. `team` comes from `useTeam`. */
 export function HeirChoice({ team: { others, heir }, onChoose }) {

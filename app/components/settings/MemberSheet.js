@@ -7,8 +7,8 @@ import { breakable, ROLES } from '../../utils/people.js';
 import { ActionButton } from '../buttons/index.js';
 import { RowGroup } from '../cards/index.js';
 import { Notice } from '../common/index.js';
+import { ChoiceRow } from '../inputs/index.js';
 import { Sheet, useConfirm, useToast } from '../modals/index.js';
-import { ChoiceRow } from '../onboarding/index.js';
 
 const STEP_DOWN = {
     title: 'Become a receiver?',

@@ -1,10 +1,8 @@
 import { supplierSchema } from '@tallybay/rules';
 import { useStore } from '../../hooks/useStore.js';
 import { ActionButton } from '../buttons/index.js';
-import { FormField } from '../inputs/index.js';
-import { useConfirm, useToast } from '../modals/index.js';
-import { AddressField } from '../onboarding/index.js';
-import { FormSheet } from './FormSheet.js';
+import { AddressField, FormField } from '../inputs/index.js';
+import { FormSheet, useConfirm, useToast } from '../modals/index.js';
 
 /** Edits or removes a `supplier`, or adds it if it has no id. */
 export function SupplierSheet({ supplier: { id, name, vatNumber, email }, onClose }) {

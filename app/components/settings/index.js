@@ -1,6 +1,5 @@
 export { AccountRows } from './AccountRows.js';
 export { BusinessRows } from './BusinessRows.js';
-export { FormSheet } from './FormSheet.js';
 export { HeirChoice } from './HeirChoice.js';
 export { InvitePass } from './InvitePass.js';
 export { LeaveSheet } from './LeaveSheet.js';

@@ -3,13 +3,14 @@ import { changesIn } from './PreviewSummary.js';
 
 /** How a confirmed import stands. */
 export function ImportRun({ run: { status, progress, error }, counts }) {
-    if (status === 'done')
+    if (status === 'done') {
         return (
             <EmptyBay
                 title="Your list is in"
                 message={`Every phone in your team gets ${changesIn(counts)}.`}
             />
         );
+    }
     if (status === 'failed') {
         return (
             <EmptyBay

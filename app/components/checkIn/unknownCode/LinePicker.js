@@ -5,8 +5,8 @@ import { useScanGuard } from '../../capture/index.js';
 import { Card } from '../../cards/index.js';
 import { Badge, BayText, Notice } from '../../common/index.js';
 import { SearchField } from '../../inputs/index.js';
-import { fraction, references, unitName } from '../lineWords.js';
-import { useLineSearch } from '../useLineSearch.js';
+import { fraction, references, unitName } from '../../../utils/lineWords.js';
+import { useLineSearch } from '../../../hooks/useLineSearch.js';
 
 const lineOf = ({ line }) => line;
 

@@ -3,7 +3,7 @@ import { Sheet } from '../../modals/index.js';
 import { Choice } from './Choice.js';
 import { firstSteps } from './firstSteps.js';
 import { laterSteps } from './laterSteps.js';
-import { useTeaching } from './useTeaching.js';
+import { useTeaching } from '../../../hooks/useTeaching.js';
 
 const STEPS = { ...firstSteps, ...laterSteps };
 

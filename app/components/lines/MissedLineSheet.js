@@ -1,6 +1,6 @@
 import { useStore } from '../../hooks/useStore.js';
-import { LineFormSheet } from '../lines/index.js';
 import { useToast } from '../modals/index.js';
+import { LineFormSheet } from './LineFormSheet.js';
 
 /** Adds a line that is on the invoice but not on the receipt. */
 export function MissedLineSheet({ receiptId, onClose }) {

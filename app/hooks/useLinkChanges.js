@@ -1,7 +1,7 @@
 import { barcodeLookupKey } from '@tallybay/rules';
-import { useStore } from '../../hooks/useStore.js';
-import { useConfirm, useToast } from '../modals/index.js';
-import { nameOf } from './words.js';
+import { useStore } from './useStore.js';
+import { useConfirm, useToast } from '../components/modals/index.js';
+import { productName } from '../utils/productWords.js';
 
 /** The changes that the box link form can make, each with the question that it needs. They resolve to whether they were made. */
 export function useLinkChanges(link, setError) {
@@ -10,7 +10,7 @@ export function useLinkChanges(link, setError) {
     const toast = useToast();
     const { catalogue } = store;
     const contentOf = ({ piecesPerBox, productId }) =>
-        `${piecesPerBox} × ${nameOf(catalogue.product(productId))}`;
+        `${piecesPerBox} × ${productName(catalogue.product(productId))}`;
 
     async function add(fields) {
         // A scan is tried as a single item first, so such a link would never count.

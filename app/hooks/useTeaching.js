@@ -6,9 +6,9 @@ import {
     scaleLabelChoices,
 } from '@tallybay/rules';
 import { useRef, useState } from 'react';
-import { useFeedback } from '../../../hooks/useFeedback.js';
-import { useStore } from '../../../hooks/useStore.js';
-import { useConfirm, useToast } from '../../modals/index.js';
+import { useFeedback } from './useFeedback.js';
+import { useStore } from './useStore.js';
+import { useConfirm, useToast } from '../components/modals/index.js';
 
 /** What the receipt and the catalogue say of a code. Taken once, so that no row moves while it is chosen. */
 function cluesTo({ code, boxLink }, delivery, catalogue) {
@@ -59,8 +59,9 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
 
     function mayOverwrite(line, piecesPerBox) {
         const known = store.catalogue.boxLinkFor(question.code);
-        if (!known || (known.productId === line.productId && known.piecesPerBox === piecesPerBox))
+        if (!known || (known.productId === line.productId && known.piecesPerBox === piecesPerBox)) {
             return true;
+        }
         const before = store.catalogue.product(known.productId)?.description ?? 'another product';
         return confirm({
             title: 'Overwrite this box link?',

@@ -1,9 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
-import { useCarefulClose } from '../../hooks/useCarefulClose.js';
+import { ActionButton } from '../buttons/ActionButton.js';
+import { Sheet } from './Sheet.js';
+import { useCarefulClose } from './useCarefulClose.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
-import { ActionButton } from '../buttons/index.js';
-import { Sheet } from '../modals/index.js';
 
 /**
  * A short form in a sheet, which closes once `onSave(values)` has succeeded. `action` holds the button's props,

@@ -1,4 +1,4 @@
-import { FormField } from '../inputs/index.js';
+import { FormField } from './FormField.js';
 
 /** The look and keyboard of a field for an e-mail address. */
 export const ADDRESS_INPUT = {

@@ -3,7 +3,8 @@ import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { themed, useColors } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
-import { BayText, Notice } from '../common/index.js';
+import { BayText } from '../common/BayText.js';
+import { Notice } from '../common/Notice.js';
 
 /**
  * A code in one box per character, with its `problem` or a `busyLabel` underneath. The boxes are a picture:

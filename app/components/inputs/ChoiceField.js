@@ -4,11 +4,13 @@ import { useController } from 'react-hook-form';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { themed } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
-import { Touch } from '../buttons/index.js';
-import { BayText, EmptyBay, Icon } from '../common/index.js';
-import { SearchField } from '../inputs/index.js';
-import { Sheet } from '../modals/index.js';
+import { Touch } from '../buttons/Touch.js';
+import { BayText } from '../common/BayText.js';
+import { EmptyBay } from '../common/EmptyBay.js';
+import { Icon } from '../common/Icon.js';
+import { Sheet } from '../modals/Sheet.js';
 import { ChoiceRow } from './ChoiceRow.js';
+import { SearchField } from './SearchField.js';
 
 /** A form field whose value is picked from a long list. `choices()` gives `{ value, label, detail }`s. */
 export function ChoiceField({ control, name, label, icon, nameOf, choices }) {

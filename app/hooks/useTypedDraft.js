@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { useScanGuard } from '../capture/index.js';
-import { useToast } from '../modals/index.js';
+import { useScanGuard } from '../components/capture/index.js';
+import { useToast } from '../components/modals/index.js';
 
 /**
  * A field that shows the `stored` text and hands what is typed to `keep` on Enter, on losing the focus and on

@@ -1,7 +1,7 @@
 import { isPartOfDelivery, lineState } from '@tallybay/rules';
 import isEqual from 'fast-deep-equal';
 import { useEffect, useState } from 'react';
-import { useStore } from '../../hooks/useStore.js';
+import { useStore } from './useStore.js';
 
 const SETTLE_MS = 900;
 const GROUPS = { extra: 1, correct: 2 };

@@ -1,4 +1,4 @@
-import { useConfirm } from '../components/modals/index.js';
+import { useConfirm } from './Questions.js';
 
 const QUESTION = {
     title: 'Discard what you typed?',

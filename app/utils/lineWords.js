@@ -1,5 +1,5 @@
 import { casesSum, formatQuantity, lineState } from '@tallybay/rules';
-import { LINE_STATE_LOOK } from '../common/index.js';
+import { LINE_STATE_LOOK } from '../components/common/index.js';
 
 const NOT_STARTED = { tone: 'neutral', label: 'To count', icon: 'ellipse-outline' };
 

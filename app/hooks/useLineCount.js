@@ -1,12 +1,12 @@
 import { parseQuantity } from '@tallybay/rules';
 import { AccessibilityInfo } from 'react-native';
-import { useShift } from '../../contexts/ShiftContext.js';
-import { useDelivery } from '../../hooks/useDelivery.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
-import { isUndoable } from '../../store/actions/counting.js';
-import { Refusal } from '../../store/faults.js';
-import { spoken } from '../checkIn/index.js';
-import { useToast } from '../modals/index.js';
+import { useShift } from '../contexts/ShiftContext.js';
+import { spoken } from '../utils/lineWords.js';
+import { useDelivery } from './useDelivery.js';
+import { useFeedback } from './useFeedback.js';
+import { isUndoable } from '../store/actions/counting.js';
+import { Refusal } from '../store/faults.js';
+import { useToast } from '../components/modals/index.js';
 import { useTypedDraft } from './useTypedDraft.js';
 
 /** All that Line edit can do to a line's count and note. */

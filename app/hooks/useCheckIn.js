@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { addQuantities, LIMITS, lineState } from '@tallybay/rules';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useDevice } from '../../contexts/DeviceContext.js';
-import { useFeedback } from '../../hooks/useFeedback.js';
-import { useStore } from '../../hooks/useStore.js';
-import { ShownError } from '../../utils/ShownError.js';
-import { useCovered, useToast } from '../modals/index.js';
-import { signed, spoken } from './lineWords.js';
+import { useDevice } from '../contexts/DeviceContext.js';
+import { useFeedback } from './useFeedback.js';
+import { useStore } from './useStore.js';
+import { ShownError } from '../utils/ShownError.js';
+import { useCovered, useToast } from '../components/modals/index.js';
+import { signed, spoken } from '../utils/lineWords.js';
 
 const SIGNALS = { correct: 'complete', over: 'over' };
 const TAKEN_BACK = {

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { size, space } from '../../utils/tokens.js';
-import { Touch } from '../buttons/index.js';
-import { BayText, Icon } from '../common/index.js';
+import { Touch } from '../buttons/Touch.js';
+import { BayText } from '../common/BayText.js';
+import { Icon } from '../common/Icon.js';
 
 /** One of several rows of which one is chosen. */
 export function ChoiceRow({ label, detail, isChosen, disabled, onPress }) {

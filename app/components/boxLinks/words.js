@@ -1,5 +1,0 @@
-export const nameOf = (product) => product?.description ?? 'Product not on this phone yet';
-
-/** "A-204 · Olive Grove Foods" */
-export const originOf = (catalogue, product) =>
-    [product?.code, catalogue.supplier(product?.supplierId)?.name].filter(Boolean).join(' · ');
