@@ -27,6 +27,8 @@ export async function openStore({
     onProfileChange,
     reportCrash,
 }) {
+    // The user may have joined another business on another phone, and it must get none of this one's work.
+    api.defaults.headers.common['Business-Id'] = businessId;
     const { subscribe, announce } = new Watched();
     const locker = await Locker.open(storage, `${storePrefix(userId, businessId)}:`);
     const [mirror, outbox] = await Promise.all([Mirror.open(locker), Outbox.open(locker)]);

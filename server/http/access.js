@@ -18,7 +18,8 @@ export const authenticate = (access, services) => async (request, response, next
         const token = /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1];
         const caller = token && (await findSession(services, token));
         if (!caller) throw new ApiError(401, 'signed_out', 'Sign in to continue.');
-        checkRole(caller.member, access);
+        const meant = request.get('Business-Id');
+        checkRole(!meant || meant === caller.member?.businessId ? caller.member : null, access);
         response.locals.caller = caller;
     }
     next();
