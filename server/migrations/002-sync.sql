@@ -12,8 +12,9 @@ CREATE TABLE change_counters (
     mark integer NOT NULL
 );
 
+-- It hangs from the counter, since whoever holds that must never wait for the business's row.
 CREATE TABLE changes (
-    business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
+    business_id uuid NOT NULL REFERENCES change_counters ON DELETE CASCADE,
     seq bigint NOT NULL,
     mark integer NOT NULL,
     weight integer NOT NULL,

@@ -106,6 +106,21 @@ test('a change that began earlier but commits later is not missed', async () => 
     );
 });
 
+test('a scan upload does not wait for a new invite code, which would deadlock the two', async (t) => {
+    const [manager] = await staffShop(server, 1);
+    const receipt = await createReceipt(manager);
+    const blocker = new pg.Client(server.database.url);
+    await blocker.connect();
+    t.after(() => blocker.end());
+    await blocker.query(
+        `BEGIN; UPDATE businesses SET invite_code = 'REPLACED' WHERE id = '${manager.business.id}'`,
+    );
+
+    let answer;
+    sendScans(manager, receipt, [scanEvent(receipt.lines[0])]).then((body) => (answer = body));
+    assert.deepEqual(await eventually(() => answer), { stored: 1 });
+});
+
 test('a waiting pull answers with the next change of its own business', async () => {
     const [[manager], [stranger]] = [await staffShop(server, 1), await staffShop(server, 1)];
     const { cursor } = await pullAll(manager);
