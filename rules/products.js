@@ -1,6 +1,6 @@
 import { casesArePieces, pieceBarcodeOf } from './invoiceLines.js';
 import { LIMITS } from './limits.js';
-import { barcodeKey } from './scanning/index.js';
+import { barcodeKey, describeBarcode } from './scanning/index.js';
 import { foldText, searchWords } from './text.js';
 
 /** Equal for two lines with the same code and description. */
@@ -13,7 +13,7 @@ const byMisreading = (supplierId, line) => `read ${supplierId ?? ''} ${wordingOf
 export const barcodeLookupKey = (barcode) => `bar ${barcodeKey(barcode)}`;
 
 // Long enough for any real text, and short enough for a database index.
-const cut = (key) => [...key].slice(0, 600).join('');
+const cut = (key) => (key.length > 600 ? [...key].slice(0, 600).join('') : key);
 
 /** Every key under which a product is found, on the phone and on the server. */
 export function productKeys({ supplierId, code, description, barcodes, misreadings, isListed }) {
@@ -25,11 +25,15 @@ export function productKeys({ supplierId, code, description, barcodes, misreadin
         // An imported list may not name its supplier as the invoice does.
         ...(isListed ? [code ? byCode(null, code) : byName(null, description)] : []),
     ];
-    return [...new Set(keys.map((key) => (key.length > 600 ? cut(key) : key)))];
+    return [...new Set(keys.map(cut))];
 }
 
 export const hasBarcode = (product, barcode) =>
     product.barcodes.some((known) => barcodeKey(known) === barcodeKey(barcode));
+
+/** The barcode to fill in on a line. A taught scale label is a pattern, which a line cannot hold. */
+export const newestBarcode = (product) =>
+    product?.barcodes.filter((barcode) => describeBarcode(barcode) === barcode).at(-1) ?? null;
 
 export function shareAWord(a, b) {
     const words = searchWords(a).filter((word) => /\p{L}{3}/u.test(word));
@@ -144,6 +148,9 @@ export function learnFromEdit(product, before, after) {
 export const correctionOf = (product, line) =>
     product.misreadings.find((misreading) => wordingOf(misreading) === wordingOf(line))?.as;
 
+// A key that more products share tells them apart no better, and trying them all would be quadratic.
+export const PRODUCTS_TRIED_PER_KEY = 20;
+
 /** Products by id and by lookup key. */
 export class ProductIndex {
     #byId = new Map();
@@ -158,20 +165,20 @@ export class ProductIndex {
     /** The product that an id stands for now, which differs once it was merged into another. */
     current = (id) => this.get(this.get(id)?.mergedInto ?? id);
 
-    at = (key) => (this.#idsByKey.get(key) ?? []).map(this.get);
+    at = (key) => (this.#idsByKey.get(key) ?? []).slice(0, PRODUCTS_TRIED_PER_KEY).map(this.get);
 
     values = () => this.#byId.values();
 
     set(product) {
-        const before = this.#byId.get(product.id);
-        for (const key of before && !before.removed ? productKeys(before) : []) {
-            this.#idsByKey.set(
-                key,
-                this.#idsByKey.get(key).filter((id) => id !== product.id),
-            );
-        }
+        const [before, after] = [this.get(product.id), product].map((version) =>
+            version && !version.removed ? productKeys(version) : [],
+        );
         this.#byId.set(product.id, product);
-        for (const key of product.removed ? [] : productKeys(product)) {
+        for (const key of before.filter((old) => !after.includes(old))) {
+            const ids = this.#idsByKey.get(key);
+            ids.splice(ids.indexOf(product.id), 1);
+        }
+        for (const key of after.filter((fresh) => !before.includes(fresh))) {
             const ids = this.#idsByKey.get(key);
             if (ids) ids.push(product.id);
             else this.#idsByKey.set(key, [product.id]);

@@ -18,9 +18,9 @@ async function reachDatabase({ sequelize }) {
     }
 }
 
-async function serveApi(services, middleware) {
+async function serveApi(services) {
     const { port, host } = services.settings;
-    const server = buildApp(services, middleware).listen(port, host);
+    const server = buildApp(services).listen(port, host);
     // Longer than a proxy keeps an idle connection, so that it never reuses one that we have closed.
     server.keepAliveTimeout = 75_000;
     // Leaves time for the largest invoice on a slow link.
@@ -39,9 +39,9 @@ async function serveApi(services, middleware) {
 
 /**
  * Migrates the database and starts the API, the workers or both. The mailer, the clock and outbound
- * HTTP are handed in, and so is any `middleware` that should come first.
+ * HTTP are handed in.
  */
-export async function startServer({ settings, mailer, clock, fetch, log, middleware = [] }) {
+export async function startServer({ settings, mailer, clock, fetch, log }) {
     const database = connectDatabase(settings, log);
     const services = {
         settings,
@@ -68,7 +68,7 @@ export async function startServer({ settings, mailer, clock, fetch, log, middlew
         if (settings.role !== 'api') stopWorkers = await startWorkers(services);
         if (settings.role !== 'worker') {
             services.changeFeed = await openChangeFeed(services);
-            api = await serveApi(services, middleware);
+            api = await serveApi(services);
         }
     } catch (error) {
         await close();

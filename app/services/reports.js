@@ -1,6 +1,5 @@
 import { periodFileName, receiptFileName } from '@tallybay/rules';
 import { getLocales } from 'expo-localization';
-import { ShownError } from '../utils/ShownError.js';
 import { answerOf } from './apiClient.js';
 
 const FILE_TIMEOUT_MS = 5 * 60_000;
@@ -22,12 +21,7 @@ export const fetchReceiptCsv = (api, receipt) =>
     fetchCsv(api, `/receipts/${receipt.id}/export`, receiptFileName(receipt, 'csv'));
 
 export const fetchPeriodCsv = (api, overview) =>
-    fetchCsv(api, '/export', periodFileName(overview), { period: overview.period }).catch((failure) => {
-        // The answer was asked for as bytes, so the server's own words are not at hand.
-        throw failure.status === 413
-            ? new ShownError('That is too many lines for one file. Choose a shorter period.')
-            : failure;
-    });
+    fetchCsv(api, '/export', periodFileName(overview), { period: overview.period });
 
 export const fetchReportPdf = (api, receipt) =>
     fetchFile(api, `/receipts/${receipt.id}/report`, {

@@ -152,7 +152,7 @@ export class Catalogue {
     #effects = {
         saveReceipt: ({ body }) => {
             this.#nameSupplier(body);
-            for (const line of body.lines) this.#learn(line, body.supplierId);
+            for (const line of body.lines ?? []) this.#learn(line, body.supplierId);
         },
         editReceipt: ({ body }) => this.#nameSupplier(body),
         addLine: ({ body, supplierId }) => this.#learn(body.line, supplierId),

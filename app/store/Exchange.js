@@ -50,13 +50,19 @@ export class Exchange {
         return true;
     }
 
+    /** A discarded draft's invoice need not leave the phone, and one that was sent long ago no longer can. */
+    async #isNeedlessUpload({ files: refs, receiptId, isResent }) {
+        const { files, picture } = this.#parts;
+        if (!refs) return false;
+        return !picture.receipt(receiptId) || (isResent && !(await files.uriOf(refs[0])));
+    }
+
     /** Sends the next batch. False if nothing was waiting. */
     async push() {
         const { api, files, outbox, picture } = this.#parts;
         const batch = outbox.nextBatch(this.#batchLimit);
         if (!batch.length) return false;
-        // The invoice of a draft that was discarded meanwhile need not leave the phone.
-        if (batch[0].files && !picture.receipt(batch[0].receiptId)) {
+        if (await this.#isNeedlessUpload(batch[0])) {
             outbox.acknowledge(batch, START_OF_LOG);
             return true;
         }

@@ -16,7 +16,9 @@ function waitingStep({ id, isUnsent, progress }, isOnline) {
 export function readingState({ extractionStatus, reading }, isOnline) {
     const { failure, isLookup, isRefused } = reading;
     if (extractionStatus === 'pending') return { stage: 'waiting', step: waitingStep(reading, isOnline) };
-    if (extractionStatus !== 'failed') return { stage: 'settled', failure };
+    if (extractionStatus !== 'failed') {
+        return { stage: 'settled', failure, retry: Boolean(failure) && !isRefused && !isLookup && 'reading' };
+    }
     if (isRefused)
         return {
             stage: 'failed',

@@ -1,17 +1,12 @@
 import { inPieces } from '../invoiceLines.js';
 import { TRUSTED_CONFIDENCE } from '../limits.js';
-import { correctionOf, wordingOf } from '../products.js';
-import { describeBarcode } from '../scanning/index.js';
+import { correctionOf, newestBarcode, wordingOf } from '../products.js';
 import { expectedQtyProblem, lineEditSchema } from '../schemas/index.js';
 import { foldText } from '../text.js';
 
 const ABOUT_WORDING = /\b(code|description)\b/;
 const ABOUT_BARCODE = /\bbarcode\b/;
 const UNEXPLAINED = 'This line was hard to read.';
-
-/** A taught scale label is a pattern, not something that a barcode field can hold. */
-const newestBarcode = (product) =>
-    product?.barcodes.filter((barcode) => describeBarcode(barcode) === barcode).at(-1) ?? null;
 
 function readersDoubts({ confidence = 1, doubts }) {
     if (confidence >= TRUSTED_CONFIDENCE) return [];

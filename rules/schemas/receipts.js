@@ -34,6 +34,15 @@ export function expectedQtyProblem({ expectedQty, unit, isExtra }) {
     return fitsUnit(expectedQty, unit) ? null : 'Only kg and l take decimals';
 }
 
+/** Why a line that is being received cannot take these changed fields, or null. */
+export function lineEditProblem(line, fields, { isBoxCode }) {
+    if (isBoxCode) return 'That barcode is a box’s. Use the one on a single piece';
+    if (fields.unit && !fitsUnit(line.receivedQty, fields.unit)) {
+        return 'The count has decimals, which only kg and l take';
+    }
+    return expectedQtyProblem({ ...line, ...fields });
+}
+
 const line = z
     .object({
         ...lineFields,
@@ -84,7 +93,8 @@ export const receiptSchema = receiptEditSchema.extend({
         .max(LIMITS.linesPerReceipt, `A receipt holds at most ${LIMITS.linesPerReceipt} lines`)
         .pipe(z.array(line))
         .refine((lines) => new Set(lines.map(({ id }) => id)).size === lines.length, 'Two lines share an id')
-        .default([]),
+        .optional()
+        .describe('Left out, a draft’s own lines are confirmed'),
 });
 
 export const newLineSchema = z.object({ line, sawOpen });
@@ -128,6 +138,11 @@ export const invoiceQrSchema = z.object({
     receiptId: idField.optional().describe('A draft that takes the result as its reading'),
 });
 
+// PostgreSQL takes fewer years and offsets than ISO 8601 can write.
+const boundField = momentField
+    .refine((moment) => moment >= '1900' && moment < '4000', 'Not a valid date and time')
+    .transform((moment) => new Date(moment).toISOString());
+
 export const receiptSearchSchema = z
     .object({
         search: textField(LIMITS.nameLength),
@@ -136,8 +151,8 @@ export const receiptSearchSchema = z
         attention: z.enum(['unreported', 'failedSend', 'changedAfterClosing']),
         supplierId: idField.or(z.literal('none')),
         shortProductId: idField.describe('Only receipts on which this product is short'),
-        closedFrom: momentField,
-        closedBefore: momentField,
+        closedFrom: boundField,
+        closedBefore: boundField,
         after: idField.describe('The last receipt of the page before'),
     })
     .partial();

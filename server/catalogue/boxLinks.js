@@ -19,18 +19,35 @@ async function update(books, values, where) {
     return links[0];
 }
 
+/** The links that these barcodes have now. */
+export const findBoxLinks = (books, barcodes) =>
+    books.table('BoxLink').findAll({ boxKey: barcodes.map(barcodeKey), removed: false }, { raw: true });
+
+/** Stores links, each in place of any that its box code has. */
+export async function saveBoxLinks(books, links) {
+    const earlier = await findBoxLinks(
+        books,
+        links.map((link) => link.boxBarcode),
+    );
+    // By id: in an UPDATE's list of values, Sequelize would take a barcode's "$1" for a parameter.
+    if (earlier.length) await update(books, { removed: true }, { id: earlier.map(({ id }) => id) });
+    const saved = await books
+        .table('BoxLink')
+        .bulkCreate(links.map((link) => ({ ...link, boxKey: barcodeKey(link.boxBarcode) })));
+    books.changes.catalogue(
+        'boxLinks',
+        saved.map(({ id }) => id),
+    );
+    return saved;
+}
+
 /** The phone has asked before overwriting, so a link of the same box code gives way. */
 export async function linkBox({ books, body, user, now }) {
-    const links = books.table('BoxLink');
-    const repeated = body.id && (await links.findOne({ id: body.id }));
+    const repeated = body.id && (await books.table('BoxLink').findOne({ id: body.id }));
     if (repeated) return presentBoxLink(repeated);
 
     const { id: productId } = await getProduct(books, body.productId);
-    const boxKey = barcodeKey(body.boxBarcode);
-    const earlier = await links.findOne({ boxKey, removed: false });
-    if (earlier) await update(books, { removed: true }, { id: earlier.id });
-    const link = await links.create({ ...body, boxKey, productId, createdBy: user.id, createdAt: now });
-    books.changes.catalogue('boxLinks', [link.id]);
+    const [link] = await saveBoxLinks(books, [{ ...body, productId, createdBy: user.id, createdAt: now }]);
     return presentBoxLink(link);
 }
 

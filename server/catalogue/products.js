@@ -1,14 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import {
-    learnFromLine,
-    lineKeys,
-    matchProduct,
-    newProduct,
-    ProductIndex,
-    productKeys,
-    withBarcode,
-    withoutBarcode,
-} from '@tallybay/rules';
+import { ProductIndex, productKeys, withBarcode, withoutBarcode } from '@tallybay/rules';
 import { notFound } from '../http/errors.js';
 import { catalogueRecords, PRODUCT_FIELDS } from './records.js';
 
@@ -23,7 +13,7 @@ export async function findProducts(books, { ids = [], keys = [] }) {
         WHERE business_id = $businessId AND id = ANY($ids::uuid[]) AND merged_into IS NOT NULL`,
         { keys, ids },
     );
-    return new ProductIndex(await loadProducts(books, [...ids, ...found.map(({ id }) => id)]));
+    return new ProductIndex(await loadProducts(books, [...new Set([...ids, ...found.map(({ id }) => id)])]));
 }
 
 export async function getProduct(books, id) {
@@ -64,35 +54,6 @@ export async function saveProducts(books, products) {
         { products: JSON.stringify(keyed) },
     );
     books.changes.catalogue('products', ids);
-}
-
-/**
- * Gives each line its product. A phone proposes an id; if the business already has that product under
- * another, the proposed id is kept as a pointer to it, so that the phone's later requests still find it.
- */
-export async function linkToProducts(books, lines, supplierId) {
-    const index = await findProducts(books, {
-        ids: lines.flatMap((line) => line.productId ?? []),
-        keys: lines.flatMap((line) => lineKeys(line, supplierId)),
-    });
-    const changed = new Map();
-    function keep(product) {
-        if (index.get(product.id) === product) return;
-        index.set(product);
-        changed.set(product.id, product);
-    }
-
-    const linked = lines.map((line) => {
-        const proposed = newProduct(line.productId ?? randomUUID(), line, supplierId);
-        const known = index.current(proposed.id) ?? matchProduct(line, supplierId, index.at);
-        if (known && line.productId && !index.get(proposed.id))
-            keep({ ...proposed, removed: true, mergedInto: known.id });
-        const product = learnFromLine(known ?? proposed, line);
-        keep(product);
-        return { ...line, productId: product.id };
-    });
-    await saveProducts(books, [...changed.values()]);
-    return linked;
 }
 
 const changeBarcodes =

@@ -12,7 +12,7 @@ export const PRODUCT_FIELDS = [
     'isListed',
 ];
 
-export const presentProduct = (product) => ({
+const presentProduct = (product) => ({
     ...pick(product, PRODUCT_FIELDS),
     isListed: product.isListed || undefined,
     unitBarcode: product.barcodes[0] ?? null,

@@ -17,10 +17,10 @@ export async function findSupplier(books, named) {
     return matchSupplier(await books.table('Supplier').findAll(where, { order: ['id'] }), named);
 }
 
-async function getSupplier(books, id) {
-    const supplier = await books.table('Supplier').findOne({ id, removed: false });
-    if (!supplier) throw notFound('supplier');
-    return supplier;
+/** The supplier that an id stands for now, which differs once it was merged into another. */
+async function currentSupplier(books, id) {
+    const supplier = await books.table('Supplier').findOne({ id });
+    return supplier?.mergedInto ? currentSupplier(books, supplier.mergedInto) : supplier;
 }
 
 async function update(books, supplier, fields) {
@@ -29,22 +29,31 @@ async function update(books, supplier, fields) {
     return (await books.table('Supplier').update(values, { id: supplier.id }))[0];
 }
 
-/** The supplier of this name or VAT number, created if it is new. What it lacked is filled in. */
-export async function ensureSupplier(books, { id, name, vatNumber, email }) {
-    const known = await findSupplier(books, { supplierName: name, supplierVat: vatNumber });
+function fillIn(books, supplier, { vatNumber = null, email = null }) {
+    const filled = { vatNumber: supplier.vatNumber ?? vatNumber, email: supplier.email ?? email };
+    const isUnchanged = filled.vatNumber === supplier.vatNumber && filled.email === supplier.email;
+    return isUnchanged ? supplier : update(books, supplier, filled);
+}
+
+/**
+ * The supplier of this id, VAT number or name, created if it is new. What it lacked is filled in. A phone's
+ * own id for a supplier that the business has already is kept as a pointer to it.
+ */
+export async function ensureSupplier(books, { id, ...details }) {
+    const { name, vatNumber } = details;
+    const table = books.table('Supplier');
+    const named = id && (await currentSupplier(books, id));
+    const isFree = id && !named;
+    const known =
+        named && !named.removed
+            ? named
+            : await findSupplier(books, { supplierName: name, supplierVat: vatNumber });
     if (known) {
-        const filled = {
-            vatNumber: known.vatNumber ?? vatNumber ?? null,
-            email: known.email ?? email ?? null,
-        };
-        const unchanged = filled.vatNumber === known.vatNumber && filled.email === known.email;
-        return unchanged ? known : update(books, known, filled);
+        if (isFree) await table.create({ id, ...withKeys({ name }), removed: true, mergedInto: known.id });
+        return fillIn(books, known, details);
     }
     if (!name) return null;
-    const isFree = id && !(await books.table('Supplier').count({ id }));
-    const supplier = await books
-        .table('Supplier')
-        .create({ ...(isFree && { id }), ...withKeys({ name, vatNumber, email }) });
+    const supplier = await table.create({ ...(isFree && { id }), ...withKeys(details) });
     books.changes.catalogue('suppliers', [supplier.id]);
     return supplier;
 }
@@ -52,7 +61,8 @@ export async function ensureSupplier(books, { id, name, vatNumber, email }) {
 export const addSupplier = async ({ books, body }) => presentSupplier(await ensureSupplier(books, body));
 
 export async function editSupplier({ books, params, body }) {
-    const supplier = await getSupplier(books, params.id);
+    const supplier = await currentSupplier(books, params.id);
+    if (!supplier || supplier.removed) throw notFound('supplier');
     for (const named of [{ supplierName: body.name }, { supplierVat: body.vatNumber }]) {
         const other = await findSupplier(books, named);
         if (other && other.id !== supplier.id) {
@@ -64,7 +74,7 @@ export async function editSupplier({ books, params, body }) {
 
 /** Its receipts keep the name that they were made with. */
 export async function removeSupplier({ books, params }) {
-    const supplier = await books.table('Supplier').findOne({ id: params.id });
+    const supplier = await currentSupplier(books, params.id);
     if (!supplier) throw notFound('supplier');
     await update(books, supplier, { removed: true, email: null });
 }

@@ -25,16 +25,10 @@ function signAnswers(_request, response, next) {
     next();
 }
 
-export function buildApp(services, middleware) {
+export function buildApp(services) {
     const app = express();
     app.set('trust proxy', services.settings.trustedProxies).set('etag', false);
-    app.use(
-        ...middleware,
-        helmet(),
-        compression({ threshold: '4kb' }),
-        signAnswers,
-        logRequests(services.log),
-    );
+    app.use(helmet(), compression({ threshold: '4kb' }), signAnswers, logRequests(services.log));
     for (const definition of routes) serveRoute(app, definition, services);
     app.use(() => {
         throw notFound('address');

@@ -22,7 +22,7 @@ const isPassing = (error) =>
     PASSING_FAULT.test((error.parent ?? error).code) ||
     /Connection terminated|not queryable/.test(error.message);
 
-export function asApiError(error) {
+function asApiError(error) {
     if (error instanceof ApiError) return error;
     if (error.type === 'entity.too.large') return new ApiError(413, 'too_large', 'The request is too large.');
     if (error.type === 'entity.parse.failed') return invalid('The request is not valid JSON.');

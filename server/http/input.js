@@ -1,7 +1,7 @@
 import { idField } from '@tallybay/rules';
 import { invalid, notFound } from './errors.js';
 
-function parse(schema, input) {
+export function parse(schema, input) {
     if (!schema) return undefined;
     const { data, error } = schema.safeParse(input ?? {});
     if (!error) return data;

@@ -6,6 +6,7 @@ CREATE TABLE suppliers (
     vat_number text,
     vat_key text NOT NULL,
     email text,
+    merged_into uuid,
     removed boolean NOT NULL DEFAULT false,
     revision integer NOT NULL DEFAULT 1,
     PRIMARY KEY (business_id, id)

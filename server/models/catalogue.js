@@ -6,7 +6,15 @@ const { DATE, INTEGER, JSONB, TEXT, UUID } = DataTypes;
 const synced = () => ({ businessId: key(), id: ownId(), removed: flag(), revision: revision() });
 
 export const catalogueModels = () => ({
-    Supplier: { ...synced(), name: TEXT, nameKey: TEXT, vatNumber: TEXT, vatKey: TEXT, email: TEXT },
+    Supplier: {
+        ...synced(),
+        name: TEXT,
+        nameKey: TEXT,
+        vatNumber: TEXT,
+        vatKey: TEXT,
+        email: TEXT,
+        mergedInto: UUID,
+    },
     Product: {
         ...synced(),
         supplierId: UUID,

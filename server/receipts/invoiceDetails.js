@@ -17,6 +17,15 @@ async function firstWithKey(books, receipt, key) {
     );
 }
 
+function confirmedSupplier(books, receipt, fields, { supplierName, supplierVat }) {
+    // The supplier may have been renamed or removed since, so its old name must not be looked up again.
+    const isNamedAnew =
+        receipt.status === 'draft' || Object.keys(fields).some((name) => name.startsWith('supplier'));
+    return isNamedAnew
+        ? ensureSupplier(books, { id: fields.supplierId, name: supplierName, vatNumber: supplierVat })
+        : books.table('Supplier').findOne({ id: receipt.supplierId });
+}
+
 /**
  * A receipt's values once `fields` of its invoice are given: its supplier, its search text and the
  * receipt that it repeats. A draft only looks its supplier up, since a reading may be wrong.
@@ -29,11 +38,7 @@ export async function invoiceDetails({ books, business }, receipt, fields, { con
     };
     const named = withoutBuyer(given, business);
     const supplier = confirmed
-        ? await ensureSupplier(books, {
-              id: fields.supplierId,
-              name: named.supplierName,
-              vatNumber: named.supplierVat,
-          })
+        ? await confirmedSupplier(books, receipt, fields, named)
         : await findSupplier(books, named);
 
     const supplierId = supplier?.id ?? null;

@@ -65,8 +65,8 @@ export async function queueReading({ books, params, files, prepared: { refusal, 
         return refuse(refusal);
     }
 
-    const { guessed, isCreditNote } = receipt.reading;
-    const reading = { id: randomUUID(), guessed, isCreditNote };
+    const { guessed, isCreditNote, mayMissLines } = receipt.reading;
+    const reading = { id: randomUUID(), guessed, isCreditNote, mayMissLines };
     const sourceFileRefs = files.length
         ? await replaceFiles(books, receipt.id, files, contentTypes)
         : receipt.sourceFileRefs;

@@ -1,5 +1,5 @@
 import { LIMITS } from '@tallybay/rules';
-import { linkToProducts } from '../catalogue/products.js';
+import { linkToProducts } from '../catalogue/linking.js';
 import { conflict } from '../http/errors.js';
 import { COUNTED_COLUMNS } from './receiptRecords.js';
 
@@ -60,6 +60,31 @@ export async function appendLines(books, receipt, lines, { mergeInvoiceLines = f
     }
     await table.bulkCreate(rows);
     return rows.map(({ id }) => id);
+}
+
+/**
+ * A second phone has its own product ids for lines that the receipt has, and goes on to teach with them.
+ * Gives the ids of the lines that had no product, as the first phone had dropped them.
+ */
+export async function linkSharedLines(books, receipt, lines) {
+    const table = books.table('ReceiptLine');
+    const receiptId = receipt.id;
+    const stored = await table.findAll({ receiptId }, { attributes: ['id', 'productId'], raw: true });
+    const settled = new Map(stored.map(({ id, productId }) => [id, productId]));
+    const shared = lines.filter(({ id, productId }) => settled.has(id) && settled.get(id) !== productId);
+    const linked = await linkToProducts(books, shared, receipt.supplierId, settled);
+    const dropped = linked.filter(({ id }) => !settled.get(id));
+    await table.bulkCreate(
+        dropped.map((line, place) => ({
+            ...line,
+            receiptId,
+            position: stored.length + place,
+            leftOut: null,
+            removed: true,
+        })),
+        { updateOnDuplicate: SET_BY_A_PERSON },
+    );
+    return dropped.map(({ id }) => id);
 }
 
 /** The lines that these ids stand for, with merged ones followed to where they went. */

@@ -1,4 +1,5 @@
-import { expectedQtyProblem, fitsUnit, learnFromEdit } from '@tallybay/rules';
+import { learnFromEdit, lineEditProblem } from '@tallybay/rules';
+import { findBoxLinks } from '../catalogue/boxLinks.js';
 import { getProduct, saveProducts } from '../catalogue/products.js';
 import { conflict, invalid, notFound } from '../http/errors.js';
 import { appendLines, currentLines } from './lineRecords.js';
@@ -40,16 +41,15 @@ export async function editLine(call) {
     } = call;
     const receipt = await lockOpenReceipt(call);
     const line = await getLine(books, receipt.id, params.lineId);
-    const edited = { ...line, ...fields };
-    const problem = expectedQtyProblem(edited);
+    const isNewBarcode = fields.barcode && fields.barcode !== line.barcode;
+    const isBoxCode = isNewBarcode && (await findBoxLinks(books, [fields.barcode])).length > 0;
+    const problem = lineEditProblem(line, fields, { isBoxCode });
     if (problem) throw invalid(problem);
-    if (fields.unit && !fitsUnit(line.receivedQty, fields.unit))
-        throw invalid('The count has decimals, which only kg and l take');
 
     await updateLine(books, receipt, line, fields);
     if (line.productId) {
         const product = await getProduct(books, line.productId);
-        const learned = learnFromEdit(product, line, edited);
+        const learned = learnFromEdit(product, line, { ...line, ...fields });
         if (learned !== product) await saveProducts(books, [learned]);
     }
     return getLine(books, receipt.id, line.id);

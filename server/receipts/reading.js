@@ -1,7 +1,7 @@
-import { invoiceFields, lineToCount } from '@tallybay/rules';
+import { countLines, invoiceFields, lineToCount } from '@tallybay/rules';
 import { invoiceDetails } from './invoiceDetails.js';
 import { replaceDraftLines } from './lineRecords.js';
-import { noteChangedLines } from './receiptRecords.js';
+import { noteChangedLines, updateReceipt } from './receiptRecords.js';
 
 /** What an earlier reading of pages put there gives way; what was typed or came from a tax code stays. */
 function readFields(receipt, result) {
@@ -16,10 +16,22 @@ function readFields(receipt, result) {
     );
 }
 
+/** The pages that these lines were read from have been replaced, so they no longer point at a place. */
+async function keepEarlierLines(books, draft, reading) {
+    const kept = await books
+        .table('ReceiptLine')
+        .update({ region: null }, { receiptId: draft.id, removed: false });
+    const values = { extractionStatus: 'done', reading: { ...draft.reading, ...reading } };
+    return updateReceipt(books, draft, values, { lines: kept.map(({ id }) => id) });
+}
+
 /** Puts what the reader or a tax service gave on a draft. `reading` adds to what the receipt says of it. */
 export async function applyReading(context, draft, result, reading) {
     const { books } = context;
     const { lines, leftOut, failure, isCreditNote, mayMissLines = false } = result;
+    if (!lines.length && countLines(draft.tally))
+        return keepEarlierLines(books, draft, { ...reading, failure });
+
     const fields = readFields(draft, result);
     const lineIds = await replaceDraftLines(books, draft, [...lines, ...leftOut].map(lineToCount));
     return noteChangedLines(books, draft, lineIds, {

@@ -1,7 +1,8 @@
-import { EMPTY_TALLY } from '@tallybay/rules';
-import { linkToProducts } from '../catalogue/products.js';
+import { EMPTY_TALLY, receiptSchema } from '@tallybay/rules';
+import { linkToProducts } from '../catalogue/linking.js';
+import { parse } from '../http/input.js';
 import { invoiceDetails } from './invoiceDetails.js';
-import { appendLines, replaceDraftLines } from './lineRecords.js';
+import { appendLines, linkSharedLines, replaceDraftLines } from './lineRecords.js';
 import {
     lockReceipt,
     noteChangedLines,
@@ -29,7 +30,7 @@ async function lockOrCreate({ books, body, user, fromPhoneClock }) {
 
 async function fillDraft(call, receipt) {
     const { books, body } = call;
-    const lineIds = await replaceDraftLines(books, receipt, body.lines);
+    const lineIds = await replaceDraftLines(books, receipt, body.lines ?? []);
     return noteChangedLines(
         books,
         receipt,
@@ -38,22 +39,31 @@ async function fillDraft(call, receipt) {
     );
 }
 
+/** A draft's own lines, held to the same rules as posted ones. */
+async function linesAsRead({ books, body }, draft) {
+    const { lines } = await wholeReceipt(books, draft);
+    return parse(receiptSchema, { ...body, lines }).lines;
+}
+
 async function confirmDraft(call, receipt) {
     const { books, body } = call;
+    const lines = body.lines ?? (await linesAsRead(call, receipt));
     const details = await invoiceDetails(call, receipt, body, { confirmed: true });
     const lineIds = await replaceDraftLines(
         books,
         receipt,
-        await linkToProducts(books, body.lines, details.supplierId),
+        await linkToProducts(books, lines, details.supplierId),
     );
     const extractionStatus = receipt.extractionStatus === 'pending' ? 'skipped' : receipt.extractionStatus;
     return noteChangedLines(books, receipt, lineIds, { ...details, extractionStatus, status: 'receiving' });
 }
 
 /** A second phone confirmed the same draft. Its lines are kept too, since it may have counted on them. */
-async function confirmAgain({ books, body }, receipt) {
-    refuseIfClosed(receipt, body.sawOpen);
-    const lineIds = await appendLines(books, receipt, body.lines, { mergeInvoiceLines: true });
+async function confirmAgain({ books, body: { lines = [] } }, receipt) {
+    const lineIds = [
+        ...(await appendLines(books, receipt, lines, { mergeInvoiceLines: true })),
+        ...(await linkSharedLines(books, receipt, lines)),
+    ];
     return lineIds.length ? noteChangedLines(books, receipt, lineIds) : receipt;
 }
 

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { withBarcode } from '@tallybay/rules';
+import { saveBoxLinks } from '../catalogue/boxLinks.js';
 import { findProducts, saveProducts } from '../catalogue/products.js';
 import { ensureSupplier } from '../catalogue/suppliers.js';
 import { transact } from '../database/transact.js';
@@ -9,8 +9,6 @@ import { planList } from './productList/index.js';
 const SLICES_BEFORE_ANALYSIS = [10, 100];
 const ANALYSE = `ANALYZE (SKIP_LOCKED) products (business_id, id), product_keys, box_links (business_id, box_key)`;
 
-const idsOf = (records) => records.map(({ id }) => id);
-
 /** Staff go on working during an import, so each slice is laid over what is stored by then. */
 const STORE = {
     async suppliers({ books, supplierIds }, suppliers) {
@@ -19,7 +17,7 @@ const STORE = {
     },
 
     async products({ books, supplierIds }, changes) {
-        const stored = await findProducts(books, { ids: idsOf(changes) });
+        const stored = await findProducts(books, { ids: changes.map(({ id }) => id) });
         const products = changes.map(({ barcodes, supplierId, ...fields }) =>
             barcodes.reduce(withBarcode, {
                 barcodes: [],
@@ -31,16 +29,11 @@ const STORE = {
         await saveProducts(books, products);
     },
 
-    async boxLinks({ books, now }, planned) {
-        const table = books.table('BoxLink');
-        const links = planned.map((link) => ({ ...link, id: randomUUID(), createdAt: now }));
-        const replaced = await table.update(
-            { removed: true },
-            { boxKey: links.map(({ boxKey }) => boxKey), removed: false },
-        );
-        await table.bulkCreate(links);
-        books.changes.catalogue('boxLinks', idsOf([...replaced, ...links]));
-    },
+    boxLinks: ({ books, now }, links) =>
+        saveBoxLinks(
+            books,
+            links.map((link) => ({ ...link, createdAt: now })),
+        ),
 };
 
 const noteProgress = (books, id, status, progress) =>

@@ -78,7 +78,7 @@ function save({ shop, userId, now, body: { lines, status, sawOpen, ...fields } }
             createdAt: now,
             ...fields,
         });
-        setLines(shop, receipt, lines);
+        setLines(shop, receipt, lines ?? []);
     }
     if (status === 'receiving' && receipt.status === 'draft') {
         const supplierId = supplierIdOf(shop, { ...receipt, ...fields });
@@ -86,7 +86,10 @@ function save({ shop, userId, now, body: { lines, status, sawOpen, ...fields } }
         setLines(
             shop,
             receipt,
-            lines.map((line) => ({ ...line, productId: productIdOf(shop, line, supplierId) })),
+            (lines ?? linesOf(shop, receipt)).map((line) => ({
+                ...line,
+                productId: productIdOf(shop, line, supplierId),
+            })),
         );
         shop.change(receipt, { ...fields, status, supplierId, extractionStatus });
     }

@@ -125,6 +125,22 @@ test('a failed reading keeps its files, and trying again needs no upload', async
     assert.deepEqual([retried.reading.failure, retried.lines.length], [null, 3]);
 });
 
+test('replacement pages that cannot be read leave the earlier lines, which a bare confirmation takes', async () => {
+    const first = await read(await newDraft(), [teaPdf]);
+    alterNextReading(server, () => failedReading(cause('crashed')));
+    const kept = await read(first, [cheesePdf]);
+    assert.deepEqual(
+        [kept.extractionStatus, kept.reading.failure.code, kept.invoiceNumber, kept.lines[0].region],
+        ['done', 'crashed', 'A-7731', null],
+    );
+
+    const confirmed = await manager.post('/receipts', { id: first.id, source: 'pdf', status: 'receiving' });
+    assert.deepEqual(
+        [confirmed.status, codesOf(confirmed), confirmed.products.length],
+        ['receiving', codesOf(first), 3],
+    );
+});
+
 test('other files replace what was read, but not what was typed; refused ones replace nothing', async () => {
     const first = await read(await newDraft({ invoiceDate: '2026-01-02' }), [teaPdf]);
     const second = await read(first, [cheesePdf]);

@@ -187,3 +187,38 @@ test('every failure has the one error format', async () => {
     assert.equal(refusal(await manager.call('GET', '/receipts/7')), '404 not_found');
     assert.equal(refusal(await manager.call('GET', '/receipts?since=2026-01-01')), '400 invalid_input');
 });
+
+test('posted lines get the barcode that was learned, and never keep a box’s', async () => {
+    const manager = await newManager();
+    const [{ productId }] = (await createReceipt(manager)).lines;
+    await manager.post('/box-links', { boxBarcode: ean(90), productId, piecesPerBox: 12 });
+    const { id, lines, products } = await createReceipt(manager, [
+        { barcode: null },
+        { barcode: `0${ean(90)}` },
+    ]);
+    assert.deepEqual(
+        lines.map((line) => [line.productId, line.barcode]),
+        Array(2).fill([productId, ean(1)]),
+    );
+    assert.deepEqual(products[0].barcodes, [ean(1)]);
+
+    const edit = await manager.call('PATCH', `/receipts/${id}/lines/${lines[0].id}`, { barcode: ean(90) });
+    assert.match(edit.body.error.message, /is a box’s/);
+});
+
+test('a renamed supplier keeps its receipts, and those of a phone that knew its old name', async () => {
+    const manager = await newManager();
+    const { id, supplierId } = await createReceipt(manager);
+    await manager.patch(`/suppliers/${supplierId}`, { name: 'Grove Wholesale' });
+    const edited = await manager.patch(`/receipts/${id}`, { invoiceNumber: 'B-2' });
+    const late = await createReceipt(manager, [], { supplierId });
+    assert.deepEqual([edited.supplierId, late.supplierId], [supplierId, supplierId]);
+});
+
+test('a search takes any offset from UTC, and refuses an impossible year', async () => {
+    const manager = await newManager();
+    await closeReceipt(manager, await createReceipt(manager));
+    const since = (moment) => manager.call('GET', `/receipt-history?closedFrom=${moment}`);
+    assert.equal((await since('2020-01-01T00:00:00-23:59')).body.receipts.length, 1);
+    assert.equal(refusal(await since('0000-01-01T00:00:00Z')), '400 invalid_input');
+});

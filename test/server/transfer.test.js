@@ -126,3 +126,23 @@ test('a list and an export longer than one slice lose no row', async () => {
         codes.map((code, number) => [code, `="${ean(number)}"`]),
     );
 });
+
+test('an import that breaks off after its products goes on with the rest, each once', async () => {
+    const manager = await openShop(server);
+    // A sequence is not rolled back, so only the first box link is refused.
+    await server.sql(
+        `CREATE SEQUENCE tries; ALTER TABLE box_links ADD CHECK (nextval('tries') > 1) NOT VALID`,
+    );
+    await importList(
+        manager,
+        LIST.replace(ean(90), () => 'BX-$12'),
+    );
+
+    const [{ suppliers }, { products }, { boxLinks }] = await catalogueOf(manager);
+    assert.deepEqual(await server.sql('SELECT last_value::int FROM tries'), [{ last_value: 2 }]);
+    assert.deepEqual([suppliers.length, products.map(({ revision }) => revision)], [1, [1, 1]]);
+    assert.deepEqual(
+        boxLinks.map((link) => [link.boxBarcode, link.productId]),
+        [['BX-$12', products.find(({ code }) => code === 'F-1').id]],
+    );
+});

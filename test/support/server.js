@@ -27,7 +27,7 @@ export async function prepareSurroundings(overrides) {
 }
 
 /** The real server in this process. `logs` holds its log lines and `advanceClock(ms)` moves its clock. */
-export async function startTestServer({ environment, fetch = noNetwork, middleware } = {}) {
+export async function startTestServer({ environment, fetch = noNetwork } = {}) {
     const surroundings = await prepareSurroundings(environment);
     const settings = readSettings(surroundings.environment);
     const logs = [];
@@ -35,7 +35,6 @@ export async function startTestServer({ environment, fetch = noNetwork, middlewa
     const server = await startServer({
         settings,
         fetch,
-        middleware,
         mailer: createMailer(settings),
         clock: () => new Date(Date.now() + clockOffset),
         log: createLog(settings.logLevel, { write: (line) => logs.push(line) }),

@@ -16,14 +16,22 @@ const { name } = server.database;
 test('after a restore from a backup, phones resend what the server lost', async (t) => {
     const staff = await staffShop(server, 2);
     const storages = staff.map(() => memoryStorage());
+    let invoice = new Blob(['A picked file']);
+    const files = {
+        uriOf: () => invoice && 'file:',
+        formPart: () => invoice,
+        discard: () => (invoice = null),
+    };
     const openPhones = () =>
         Promise.all(
-            staff.map((client, place) => openPhoneStore(server, client, { storage: storages[place] })),
+            staff.map((client, place) => openPhoneStore(server, client, { storage: storages[place], files })),
         );
     const [first, second] = await openPhones();
     const early = (await receiveOnPhone(first, [{ expectedQty: 500 }])).receipt;
     await first.scan(early.id, ean(1));
+    await first.readInvoice(early.id, [{ id: 'invoice' }]);
     await syncFully(first);
+    await first.tidy();
     await whileDatabaseIsDown(server, () => administer(`CREATE DATABASE ${name}_backup TEMPLATE ${name}`));
     t.after(() => administer(`DROP DATABASE IF EXISTS ${name}_backup`));
 

@@ -120,3 +120,48 @@ test('a Wi-Fi login page that answers 200 counts as offline, never as sent', asy
     await assert.rejects(phone.exchange.push(), { code: 'offline' });
     assert.equal(phone.sync.status.waiting, 2);
 });
+
+test('two phones that both start receiving one draft keep what each teaches', async () => {
+    const { manager, phones, syncBoth } = await twoPhones();
+    const draft = await createReceipt(manager, [{ barcode: null }, { barcode: null }], { status: 'draft' });
+    const [first, second] = draft.lines;
+    await syncBoth();
+    for (const phone of phones) await phone.load(draft.id);
+    await phones[0].startReceiving(draft.id, { lines: [{ ...first, code: 'B-9', description: 'Feta' }] });
+    await phones[1].startReceiving(draft.id, { lines: draft.lines });
+    await phones[1].teach(draft.id, ean(7), { lineId: first.id });
+    await phones[1].teach(draft.id, 'BOX-1', { lineId: second.id, piecesPerBox: 2 });
+    await syncBoth();
+
+    assert.deepEqual(phones[1].refused(), []);
+    for (const code of [ean(7), 'BOX-1']) await phones[0].scan(draft.id, code);
+    assert.deepEqual(await countsOnPhone(phones[0], draft.id), [2, 4]);
+});
+
+test('an edit of a supplier that another phone made first reaches the one that is kept', async () => {
+    const { phones, syncBoth } = await twoPhones();
+    for (const phone of phones) await receiveOnPhone(phone);
+    await phones[0].editSupplier(phones[0].catalogue.suppliers[0].id, { email: 'orders@example.com' });
+    await syncFully(phones[1]);
+    await syncBoth();
+    for (const { catalogue } of phones) {
+        assert.deepEqual(
+            catalogue.suppliers.map(({ email }) => email),
+            ['orders@example.com'],
+        );
+    }
+});
+
+test('a phone that slept while its user changed business sends the new one nothing of the old', async () => {
+    const [, receiver] = await staffShop(server, 2);
+    const phone = await openPhoneStore(server, receiver);
+    await receiveOnPhone(phone);
+    await syncFully(phone);
+    await receiveOnPhone(phone);
+    await receiver.post('/business/leave');
+    await receiver.post('/businesses', { name: 'Corner Shop', vatNumber: 'EL123456783' });
+
+    const failure = await syncFully(phone).catch(({ code }) => code);
+    assert.deepEqual([(await receiver.get('/receipts')).receipts.length, failure], [0, 'no_business']);
+    assert.equal(phone.sync.status.waiting, 2);
+});

@@ -35,6 +35,11 @@ function checkCount(count, unit) {
 /** Stores a matched scan, after any changes that it depends on. Gives the match with its `scanId`. */
 export async function recordMatch(context, receiptId, match, ...earlier) {
     if (!match.adds.length) throw new Refusal('That would count nothing');
+    const { ledger } = await context.loadDelivery(receiptId);
+    // A larger count could not be typed back down, since no one event takes away that much.
+    if (match.adds.some(({ lineId, qty }) => ledger.count(lineId) + qty > LIMITS.quantity)) {
+        throw new Refusal(`That would take the count over ${formatQuantity(LIMITS.quantity)}`);
+    }
     const scanId = context.newId();
     const scannedCode = scanField.parse((match.code ?? '').slice(0, LIMITS.scanLength));
     const events = match.adds.map(({ lineId, qty }) => ({
@@ -44,8 +49,6 @@ export async function recordMatch(context, receiptId, match, ...earlier) {
         qtyAdded: qty,
         kind: match.outcome,
     }));
-    if (events.some(({ qtyAdded }) => qtyAdded > LIMITS.quantity))
-        throw new Refusal('That label’s quantity is too large');
     await context.commit(...earlier, ...scanChanges(context, receiptId, events));
     return { ...match, scanId };
 }

@@ -1,11 +1,4 @@
-import {
-    expectedQtyProblem,
-    fitsUnit,
-    LIMITS,
-    lineEditSchema,
-    newLineSchema,
-    withoutBoxCode,
-} from '@tallybay/rules';
+import { LIMITS, lineEditProblem, lineEditSchema, newLineSchema, withoutBoxCode } from '@tallybay/rules';
 import { checked, Refusal } from '../faults.js';
 
 /** Those of `fields` whose value is not the record's already. */
@@ -29,13 +22,12 @@ export function addLineChange(context, { receipt, outline }, fields) {
 }
 
 /** Null if the fields change nothing. */
-export function editLineChange(receiptId, line, fields) {
+export function editLineChange({ catalogue }, receiptId, line, fields) {
     const changed = differingFields(line, checked(lineEditSchema, fields));
     if (!Object.keys(changed).length) return null;
-    const problem = expectedQtyProblem({ ...line, ...changed });
+    const isBoxCode = changed.barcode && catalogue.boxLinkFor(changed.barcode);
+    const problem = lineEditProblem(line, changed, { isBoxCode });
     if (problem) throw new Refusal(problem);
-    if (changed.unit && !fitsUnit(line.receivedQty, changed.unit))
-        throw new Refusal('The count has decimals, which only kg and l take');
     const { productId, code, barcode, description, unit, expectedQty, packSize, billedCases } = line;
     return {
         type: 'editLine',
@@ -56,10 +48,7 @@ export const lineActions = {
 
     async editLine(context, receiptId, lineId, fields) {
         const line = context.lineOf(await context.openDelivery(receiptId), lineId);
-        const change = editLineChange(receiptId, line, fields);
-        if (change?.body.barcode && context.catalogue.boxLinkFor(change.body.barcode)) {
-            throw new Refusal('That barcode is a box’s. Use the one on a single piece');
-        }
+        const change = editLineChange(context, receiptId, line, fields);
         if (change) await context.commit(change);
     },
 

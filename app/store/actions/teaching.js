@@ -51,7 +51,7 @@ function countInPieces(context, receiptId, line, { billedIn, piecesPerBox }) {
     return {
         line: { ...line, ...fields, receivedQty: line.receivedQty + qtyAdded },
         changes: [
-            editLineChange(receiptId, line, fields),
+            editLineChange(context, receiptId, line, fields),
             ...scanChanges(context, receiptId, qtyAdded ? [recount] : []),
         ],
         lesson: { lineBefore: { unit, expectedQty, billedCases, packSize }, recountId: recount.id },
@@ -131,8 +131,10 @@ export const teachingActions = {
             ...scanChanges(context, receiptId, reversals),
             forgetting,
             replacedLink && linkBoxChange(context, replacedLink),
-            line.isExtra && line.barcode === barcode && editLineChange(receiptId, line, { barcode: null }),
-            lineBefore && editLineChange(receiptId, line, lineBefore),
+            line.isExtra &&
+                line.barcode === barcode &&
+                editLineChange(context, receiptId, line, { barcode: null }),
+            lineBefore && editLineChange(context, receiptId, line, lineBefore),
             line.isExtra &&
                 !countAfter(line, reversals) && { type: 'removeLine', receiptId, targetId: line.id },
         ];

@@ -8,6 +8,7 @@ import {
     matchProduct,
     newProduct,
     ProductIndex,
+    PRODUCTS_TRIED_PER_KEY,
     shareAWord,
     withBarcode,
 } from '@tallybay/rules';
@@ -59,8 +60,8 @@ export class Plan {
         const { code, barcodes } = keysOf(supplierId, product);
         for (const key of [code, ...barcodes].filter(Boolean)) {
             const ids = this.#idsByKey.get(key) ?? [];
-            // A few are enough to choose from, and a barcode on every row must not make the work quadratic.
-            if (ids.length < 20 && !ids.includes(id)) this.#idsByKey.set(key, [...ids, id]);
+            if (ids.length < PRODUCTS_TRIED_PER_KEY && !ids.includes(id))
+                this.#idsByKey.set(key, [...ids, id]);
         }
     }
 
@@ -135,7 +136,6 @@ export class Plan {
         };
         this.boxLinks.set(boxKey, {
             boxBarcode,
-            boxKey,
             productId: product.id,
             piecesPerBox: pieces,
             replaces,
