@@ -5,6 +5,8 @@ import { loadNetwork } from './network.js';
 import { onDemand } from './onDemand.js';
 import { THREADS } from './threads.js';
 
+/** The detector needs about 200 MB for each million pixels. */
+export const MAX_DETECTOR_PIXELS = 2_200_000;
 /** The detector takes sides that are multiples of this. */
 const SIDE_STEP = 32;
 const TEXT_CHANCE = 0.3;

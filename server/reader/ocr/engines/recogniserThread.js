@@ -10,10 +10,10 @@ const network = await loadNetwork(modelFiles.recognitionPath, 1);
 
 function optionsAt(chances) {
     const options = {};
-    for (const { sign, outputs } of ALPHABET) {
+    for (const { sign, boost, outputs } of ALPHABET) {
         let chance = 0;
         for (const output of outputs) chance += chances[output];
-        if (chance > MIN_CHANCE) options[sign] = chance;
+        if (chance > MIN_CHANCE) options[sign] = Math.min(1, boost * chance);
     }
     return options;
 }

@@ -14,11 +14,13 @@ export function toSharp({ width, height, data }) {
     return sharp(data, { raw: { width, height, channels: 1 } }).toColourspace('b-w');
 }
 
+export const zoomToFit = ({ width, height }, pixels) => Math.sqrt(pixels / (width * height));
+
 /** Decodes a picture the way a viewer shows it, shrunk to `maxPixels` if it has more. */
 export async function decodeRaster(bytes, maxPixels) {
     const picture = sharp(bytes, { autoOrient: true, failOn: 'error' });
     const { width, height } = (await picture.metadata()).autoOrient;
-    const scale = Math.min(1, Math.sqrt(maxPixels / (width * height)));
+    const scale = Math.min(1, zoomToFit({ width, height }, maxPixels));
     return fromSharp(picture.flatten({ background: 'white' }).resize(Math.ceil(width * scale)));
 }
 
@@ -34,6 +36,8 @@ export function transpose({ width, height, data }) {
     }
     return swapped;
 }
+
+export const wholeOf = ({ width, height }) => ({ left: 0, top: 0, right: width, bottom: height });
 
 /** The whole pixels of a box that lie on the raster. */
 export function clip({ width, height }, { left, top, right, bottom }) {

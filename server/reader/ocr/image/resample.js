@@ -12,8 +12,9 @@ const WEIGHTS = Float32Array.from({ length: PHASES * 4 }, (_, i) => {
         : -0.5 * distance ** 3 + 2.5 * distance ** 2 - 4 * distance + 2;
 });
 
-function shadeAt(data, width, height, x, y) {
+function shadeAt({ width, height, data }, x, y, outside) {
     if (!(x >= 1 && y >= 1 && x < width - 2 && y < height - 2)) {
+        if (outside !== undefined) return outside;
         const nearest = (value, size) => Math.min(size - 1, Math.max(0, Math.round(value)));
         return data[nearest(y, height) * width + nearest(x, width)];
     }
@@ -34,8 +35,9 @@ function shadeAt(data, width, height, x, y) {
 /**
  * Draws a view of a raster. A view is `{ width, height, toSource }`, where `toSource(x, y)` gives the point
  * of the raster that shows at x, y. Bicubic, since anything softer costs small print its decimal marks.
+ * Beyond the raster lies the shade `outside`, or else that of its nearest pixel.
  */
-export function resample(source, { width, height, toSource }) {
+export function resample(source, { width, height, toSource }, outside) {
     const target = blankRaster(width, height);
     for (let y = 0; y < height; y++) {
         let from = toSource(0.5, y + 0.5);
@@ -45,11 +47,10 @@ export function resample(source, { width, height, toSource }) {
             const stepY = (to.y - from.y) / SPAN;
             for (let i = 0, count = Math.min(SPAN, width - start); i < count; i++) {
                 target.data[y * width + start + i] = shadeAt(
-                    source.data,
-                    source.width,
-                    source.height,
+                    source,
                     from.x + i * stepX - 0.5,
                     from.y + i * stepY - 0.5,
+                    outside,
                 );
             }
             from = to;

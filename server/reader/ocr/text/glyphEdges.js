@@ -16,8 +16,8 @@ const TYPICAL_WIDTHS = [0.65, 0.65];
 const WIDEST = { wide: 2.2, other: 1.6 };
 
 /**
- * Adds to each glyph of a cell the box of its ink, cutting neighbours apart where it is palest. One that comes
- * out too wide `hidesInk`: the recogniser has passed over something beside it.
+ * Adds to each glyph of a cell the box of its ink, cutting neighbours apart where it is palest. Its `bulk` is its
+ * width against the usual one. One that is far too wide `hidesInk`: the recogniser has passed over something beside it.
  */
 export function withEdges(ink, cell, glyphs) {
     const height = heightOf(cell);
@@ -44,8 +44,8 @@ export function withEdges(ink, cell, glyphs) {
         ...edged.filter(({ sign }) => ORDINARY_WIDTH.test(sign)).map(widthOf),
         ...TYPICAL_WIDTHS.map((width) => width * height),
     ]);
-    return edged.map((glyph) => ({
-        ...glyph,
-        hidesInk: widthOf(glyph) > (WIDE.test(glyph.sign) ? WIDEST.wide : WIDEST.other) * usualWidth,
-    }));
+    return edged.map((glyph) => {
+        const bulk = widthOf(glyph) / usualWidth;
+        return { ...glyph, bulk, hidesInk: bulk > (WIDE.test(glyph.sign) ? WIDEST.wide : WIDEST.other) };
+    });
 }

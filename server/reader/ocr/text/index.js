@@ -1,6 +1,7 @@
 import { mean, min, sum } from 'd3-array';
 import { heightOf } from '../cells/boxes.js';
 import { hintsAtGreek, withGreek } from '../greek/index.js';
+import { settleCommas } from './commas.js';
 import { restoreDecimalMarks } from './decimalMarks.js';
 import { certaintyOf, textOf } from './glyphs.js';
 import { readGlyphs } from './looks.js';
@@ -51,10 +52,8 @@ export async function readCells({ ink, cells }) {
         ink,
         spelt.flatMap(({ words }) => words),
     );
-    const latin = spelt.map((run) => ({
-        ...run,
-        words: run.words.map((word) => toWord(mendSpelling(typeface.settle(word)))),
-    }));
+    const finish = (word) => toWord(settleCommas(ink, mendSpelling(typeface.settle(word))));
+    const latin = spelt.map((run) => ({ ...run, words: run.words.map(finish) }));
     const runs = hintsAtGreek(latin.flatMap(({ glyphs }) => glyphs)) ? await withGreek(ink, latin) : latin;
     const words = runs
         .filter(isText)

@@ -1,4 +1,4 @@
-import { groups, sort, zip } from 'd3-array';
+import { groups, pairs, sort, zip } from 'd3-array';
 import { heightOf, widthOf } from '../cells/boxes.js';
 import { recognise } from '../engines/recogniser.js';
 import { withEdges } from './glyphEdges.js';
@@ -10,6 +10,7 @@ import { setOnStrips } from './strips.js';
 const FIRST_LOOK = { fill: 0.62, stretch: 1, gap: 28, length: 440 };
 const SECOND_LOOK = { fill: 0.56, stretch: 1.3, gap: 36, length: 240 };
 const SURE = 0.8;
+const SUSPECT_BULK = 1.22;
 /** Each glyph earns a bonus, or a reading that drops a hard one would be surer for the wrong reason. */
 const GLYPH_BONUS = 1.6;
 /** In letter heights: how much text of a page is read again at most, and how much of it in one piece. */
@@ -50,12 +51,17 @@ function passagesOf({ cell, glyphs }) {
         });
 }
 
+/** Set tightly, "7777" is read as "777", and with full confidence. */
+const mayHideRepeat = (glyphs) =>
+    pairs(glyphs).some(
+        ([a, b]) => a.sign === b.sign && /\d/.test(a.sign) && Math.max(a.bulk, b.bulk) > SUSPECT_BULK,
+    );
+
 /** A slip in a plain word is not worth the time, unless letters have gone missing from it. */
-function needsSecondLook(passage) {
-    const { glyphs } = passage;
+function needsSecondLook({ left, right, glyphs }) {
     const matters =
         glyphs.length <= 2 || /\d/.test(textOf(glyphs)) || glyphs.some(({ hidesInk }) => hidesInk);
-    return matters && widthOf(passage) > 0 && certainty(glyphs) < SURE;
+    return matters && right > left && (certainty(glyphs) < SURE || mayHideRepeat(glyphs));
 }
 
 /** Reads cells into runs, `{ cell, glyphs }`. Doubtful passages are read again, wider and beside their column. */

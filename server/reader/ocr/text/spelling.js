@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { textOf } from './glyphs.js';
 
 /** Each pattern matches one sign that cannot be right where it stands. `becomes` gives the one that was meant. */
@@ -10,6 +11,7 @@ const SLIPS = [
     },
     { pattern: /(?<=^\D*\p{L}0?)0(?=0?[a-wyz][^1-9]*$)/gu, becomes: () => 'o' },
     { pattern: /(?<=^\D*\p{Ll}{2}1?)1(?=1?\p{Ll}\D*$)/gu, becomes: () => 'l' },
+    { pattern: /(?<=^\D*\p{L}\p{Ll})6(?=[a-wyz]\D*$)/gu, becomes: () => 'ó' },
     // Letters inside a number.
     {
         pattern:
@@ -36,9 +38,19 @@ const SLIPS = [
     { pattern: /(?<=\p{L}[aeiouäöü])B(?=[et]|\P{L}*$)/gu, becomes: () => 'ß' },
 ];
 
+/** The recogniser has seen few accents, so even a slight chance of one means that it is there. */
+const ACCENT_CHANCE = 0.004;
+
+function withAccent(glyph) {
+    const isAccented = (sign) =>
+        sign !== glyph.sign && sign.normalize('NFD')[0] === glyph.sign && glyph.options[sign] > ACCENT_CHANCE;
+    const accented = greatest(Object.keys(glyph.options).filter(isAccented), (sign) => glyph.options[sign]);
+    return { ...glyph, sign: accented ?? glyph.sign };
+}
+
 /** Corrects the look-alikes that a word's other signs rule out, as in "T0MATO" and "1O,50". */
 export function mendSpelling(word) {
-    const mended = [...word];
+    const mended = word.map(withAccent);
     for (const { pattern, becomes } of SLIPS) {
         for (const { index } of textOf(mended).matchAll(pattern)) {
             const glyph = mended[index];
