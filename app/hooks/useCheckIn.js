@@ -2,10 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { addQuantities, LIMITS, lineState } from '@tallybay/rules';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { useDevice } from '../contexts/DeviceContext.js';
+import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
 import { useStore } from './useStore.js';
-import { ShownError } from '../utils/ShownError.js';
 import { useCovered, useToast } from '../components/modals/index.js';
 import { signed, spoken } from '../utils/lineWords.js';
 
@@ -37,7 +36,7 @@ const whyUnreadable = (text) =>
  */
 export function useCheckIn(receiptId) {
     const store = useStore();
-    const { crashReporter } = useDevice();
+    const explain = useFailureWords();
     const signal = useFeedback();
     const toast = useToast();
     const covered = useCovered();
@@ -48,8 +47,7 @@ export function useCheckIn(receiptId) {
     useFocusEffect(useCallback(() => () => setLatest(null), []));
 
     const refuse = useCallback(
-        ({ message }) => {
-            signal('error');
+        (message) => { signal('error');
             setLatest({ tone: 'danger', icon: 'alert', title: 'Not counted', message });
             AccessibilityInfo.announceForAccessibility(`Not counted. ${message}`);
         },
@@ -74,7 +72,7 @@ export function useCheckIn(receiptId) {
     async function count(text) {
         const result = await store.scan(receiptId, text);
         if (result.adds.length) return confirm(result);
-        if (result.code === null) return refuse({ message: whyUnreadable(text) });
+        if (result.code === null) return refuse(whyUnreadable(text));
         signal('error');
         setLatest({
             tone: 'warning',
@@ -85,12 +83,8 @@ export function useCheckIn(receiptId) {
         return setQuestion((waiting) => waiting ?? { ...result, text });
     }
 
-    const enter = (text) =>
-        count(text).catch((error) => {
-            if (error instanceof ShownError) return refuse(error);
-            crashReporter.report(error);
-            return refuse({ message: 'That did not work. Scan it again.' });
-        });
+    const fail = useCallback((error) => refuse(explain(error)), [refuse, explain]);
+const enter = (text) => count(text).catch(fail);
 
     function scan(text) {
         if (!covered) return enter(text);
@@ -103,13 +97,12 @@ export function useCheckIn(receiptId) {
         const undone = lesson ? store.takeBackMatch(receiptId, lesson) : store.undoScan(receiptId, scanId);
         return undone.then(
             (result) => confirm({ ...result, forgotMatch: Boolean(lesson) && !lesson.keepsLink }),
-            ({ message }) => toast(message, { tone: 'danger' }),
+            (error) => toast(explain(error), { tone: 'danger' }),
         );
     }
 
     const markArrived = useCallback(
-        (line) => store.setCount(receiptId, line.id, line.expectedQty).then(confirm, refuse),
-        [store, receiptId, confirm, refuse],
+        (line) => store.setCount(receiptId, line.id, line.expectedQty).then(confirm, fail), [store, receiptId, confirm, fail],
     );
 
     return {

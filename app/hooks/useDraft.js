@@ -2,25 +2,25 @@ import { createDraftTable, draftDetails, findRepeated, NO_EDITS, readingState } 
 import { useCallback, useMemo, useRef, useState } from 'react';
 import { useToast } from '../components/modals/index.js';
 import { useDelivery } from './useDelivery.js';
+import { useFailureWords } from './useFailureWords.js';
 import { useCatalogue, useIsOnline, useStore, useStored } from './useStore.js';
 
-/** Gives the edits and `edit(step, ...input)`, which applies one of `draftEdits` and stores the result. */
+/** The edits, and `edit(step, ...input)`, which applies one of `draftEdits` and resolves to whether it is stored. */
 function useEdits(receiptId, stored) {
     const { paperwork } = useStore();
     const toast = useToast();
+const explain = useFailureWords();
     const [edits, setEdits] = useState(stored ?? NO_EDITS);
     // A toast's Undo may come after further edits.
     const latest = useRef(edits);
 
     const edit = useCallback(
-        (step, ...input) => {
+        async (step, ...input) => {
             latest.current = step(latest.current, ...input);
             setEdits(latest.current);
-            return paperwork
-                .saveEdits(receiptId, latest.current)
-                .catch(({ message }) => toast(message, { tone: 'danger' }));
+            try { await paperwork.saveEdits(receiptId, latest.current); return true; } catch (error) { toast(explain(error), { tone: 'danger' }); return false; }
         },
-        [paperwork, receiptId, toast],
+        [paperwork, receiptId, toast, explain],
     );
     return [edits, edit];
 }

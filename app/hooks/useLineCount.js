@@ -3,6 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import { useShift } from '../contexts/ShiftContext.js';
 import { spoken } from '../utils/lineWords.js';
 import { useDelivery } from './useDelivery.js';
+import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
 import { isUndoable } from '../store/actions/counting.js';
 import { Refusal } from '../store/faults.js';
@@ -14,6 +15,7 @@ export function useLineCount(receiptId, line) {
     const { store, profile } = useShift();
     const signal = useFeedback();
     const toast = useToast();
+const explain = useFailureWords();
     const history = useDelivery(receiptId, ({ ledger }) => ledger.history(line.id));
 
     const quantity = useTypedDraft(String(line.receivedQty), async (text) => {
@@ -23,23 +25,24 @@ export function useLineCount(receiptId, line) {
     });
     const note = useTypedDraft(line.note ?? '', (text) => store.editLine(receiptId, line.id, { note: text }));
 
-    function refuse({ message }) {
+    function refuse(message) {
         signal('error');
         toast(message, { tone: 'danger' });
     }
 
-    const announce = () =>
+    const fail = (error) => refuse(explain(error));
+const announce = () =>
         AccessibilityInfo.announceForAccessibility(spoken(store.delivery(receiptId).line(line.id)));
 
     function setCount(count) {
         quantity.discard();
-        return store.setCount(receiptId, line.id, count).then(announce, refuse);
+        return store.setCount(receiptId, line.id, count).then(announce, fail);
     }
 
     /** A button acts on the typed count, if that is valid. */
     async function afterTyping(act) {
         if (!(await quantity.save())) quantity.discard();
-        await act().then(announce, refuse);
+        await act().then(announce, fail);
     }
 
     return {
@@ -51,6 +54,6 @@ export function useLineCount(receiptId, line) {
         step: (change) => afterTyping(() => store.adjustCount(receiptId, line.id, change)),
         undo: () => afterTyping(() => store.undoLast(receiptId, line.id)),
         saveTyped: async () => (await Promise.all([quantity.save(), note.save()])).every(Boolean),
-        refuseScan: () => refuse({ message: 'That barcode was not counted. Tap Done, then scan it again.' }),
+        refuseScan: () => refuse('That barcode was not counted. Tap Done, then scan it again.'),
     };
 }

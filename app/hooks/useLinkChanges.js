@@ -1,16 +1,16 @@
 import { barcodeLookupKey } from '@tallybay/rules';
+import { differingFields } from '../store/actions/lines.js';
 import { useStore } from './useStore.js';
 import { useConfirm, useToast } from '../components/modals/index.js';
-import { productName } from '../utils/productWords.js';
+import { boxContent, overwriteQuestion } from '../utils/productWords.js';
 
-/** The changes that the box link form can make, each with the question that it needs. They resolve to whether they were made. */
+/** The box link form's changes, each with the question that it needs. They resolve to whether they were made. */
 export function useLinkChanges(link, setError) {
     const store = useStore();
     const confirm = useConfirm();
     const toast = useToast();
     const { catalogue } = store;
-    const contentOf = ({ piecesPerBox, productId }) =>
-        `${piecesPerBox} × ${productName(catalogue.product(productId))}`;
+    const contentOf = (box) => boxContent(catalogue, box);
 
     async function add(fields) {
         // A scan is tried as a single item first, so such a link would never count.
@@ -22,20 +22,16 @@ export function useLinkChanges(link, setError) {
             return false;
         }
         const known = catalogue.boxLinkFor(fields.boxBarcode);
-        const question = known && {
-            title: 'Overwrite this box link?',
-            message: `This code stands for ${contentOf(known)}. It will stand for ${contentOf(fields)}.`,
-            confirmLabel: 'Overwrite',
-            icon: 'cube',
-        };
-        if (question && !(await confirm(question))) return false;
+        if (known && !(await confirm(overwriteQuestion(contentOf(known), contentOf(fields))))) return false;
         await store.linkBox(fields);
         toast('Box linked');
         return true;
     }
 
     async function edit(fields) {
-        await store.editBoxLink(link.id, fields);
+        // Another phone may have deleted or replaced the link while this form was open.
+if (!catalogue.boxLink(link.id)) return add(fields);
+await store.editBoxLink(link.id, differingFields(link, fields));
         toast('Box link saved');
         return true;
     }

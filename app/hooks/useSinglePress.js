@@ -1,14 +1,13 @@
 import { useRef, useState } from 'react';
-import { useDevice } from '../contexts/DeviceContext.js';
 import { useToast } from '../contexts/ToastContext.js';
-import { ShownError } from '../utils/ShownError.js';
+import { useFailureWords } from './useFailureWords.js';
 
 /**
  * Wraps a press handler so that further presses are ignored until its promise settles.
- * A failure is shown, and reported unless it was expected, so a tap never ends in silence.
+ * A failure is shown, so a tap never ends in silence.
  */
 export function useSinglePress(onPress) {
-    const device = useDevice();
+    const explain = useFailureWords();
     const toast = useToast();
     // The ref stops a second tap that arrives before React has drawn the busy state.
     const underWay = useRef(false);
@@ -23,9 +22,7 @@ export function useSinglePress(onPress) {
         try {
             await outcome;
         } catch (error) {
-            const isExpected = error instanceof ShownError;
-            toast(isExpected ? error.message : 'That did not work. Please try again.', { tone: 'danger' });
-            if (!isExpected) device.crashReporter.report(error);
+            toast(explain(error), { tone: 'danger' });
         } finally {
             underWay.current = false;
             setRunning(false);

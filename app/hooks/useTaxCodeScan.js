@@ -2,6 +2,7 @@ import { readTaxCode } from '@tallybay/rules';
 import { useRef, useState } from 'react';
 import { useShift } from '../contexts/ShiftContext.js';
 import { useAnnouncement } from './useAnnouncement.js';
+import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
 import { useIntake } from './useIntake.js';
 
@@ -14,6 +15,7 @@ const NOT_AN_INVOICE = {
 export function useTaxCodeScan() {
     const { profile } = useShift();
     const signal = useFeedback();
+const explain = useFailureWords();
     const { startFromTaxCode } = useIntake();
     const [refusal, setRefusal] = useState(null);
     // The camera and a handheld may both see the code, and it must make only one draft.
@@ -34,8 +36,8 @@ export function useTaxCodeScan() {
         isTaken.current = true;
         try {
             await startFromTaxCode(code);
-        } catch ({ message }) {
-            return refuse({ title: 'Could not start the receipt', message });
+        } catch (error) {
+            return refuse({ title: 'Could not start the receipt', message: explain(error) });
         }
         signal('counted');
         return true;

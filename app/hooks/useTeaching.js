@@ -1,11 +1,7 @@
-import {
-    allowsDecimals,
-    barcodeLookupKey,
-    isPartOfDelivery,
-    likelyLines,
-    scaleLabelChoices,
-} from '@tallybay/rules';
+import { allowsDecimals, barcodeLookupKey, isPartOfDelivery, likelyLines, scaleLabelChoices } from '@tallybay/rules';
 import { useRef, useState } from 'react';
+import { boxContent, overwriteQuestion } from '../utils/productWords.js';
+import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
 import { useStore } from './useStore.js';
 import { useConfirm, useToast } from '../components/modals/index.js';
@@ -28,6 +24,7 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
     const confirm = useConfirm();
     const toast = useToast();
     const signal = useFeedback();
+const explain = useFailureWords();
     const [clues] = useState(() => cluesTo(question, store.delivery(receiptId), store.catalogue));
     const [trail, setTrail] = useState([{ name: clues.firstStep }]);
     const isAnswered = useRef(false);
@@ -44,10 +41,10 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
                 await store.teach(receiptId, question.text, { barcode: question.code, ...target, ...lesson }),
             );
             onClose();
-        } catch ({ message }) {
+        } catch (error) {
             isAnswered.current = false;
             signal('error');
-            toast(message, { tone: 'danger' });
+            toast(explain(error), { tone: 'danger' });
         }
     }
 
@@ -62,13 +59,7 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
         if (!known || (known.productId === line.productId && known.piecesPerBox === piecesPerBox)) {
             return true;
         }
-        const before = store.catalogue.product(known.productId)?.description ?? 'another product';
-        return confirm({
-            title: 'Overwrite this box link?',
-            message: `This code stands for ${known.piecesPerBox} × ${before}. It will stand for ${piecesPerBox} × ${line.description} on every phone.`,
-            confirmLabel: 'Overwrite',
-            icon: 'cube',
-        });
+        return confirm(overwriteQuestion(boxContent(store.catalogue, known), `${piecesPerBox} × ${line.description}`));
     }
 
     async function linkBox(line, piecesPerBox) {

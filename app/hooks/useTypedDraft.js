@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useScanGuard } from '../components/capture/index.js';
 import { useToast } from '../components/modals/index.js';
+import { useFailureWords } from './useFailureWords.js';
 
 /**
  * A field that shows the `stored` text and hands what is typed to `keep` on Enter, on losing the focus and on
@@ -8,6 +9,7 @@ import { useToast } from '../components/modals/index.js';
  */
 export function useTypedDraft(stored, keep) {
     const toast = useToast();
+const explain = useFailureWords();
     const unsaved = useRef(null);
     const saving = useRef(true);
     const [typed, setTyped] = useState(null);
@@ -26,9 +28,9 @@ export function useTypedDraft(stored, keep) {
             await keep(text);
             setTyped(unsaved.current);
             return true;
-        } catch ({ message }) {
+        } catch (failure) {
             unsaved.current ??= text;
-            onError(message);
+            onError(explain(failure));
             return false;
         }
     }

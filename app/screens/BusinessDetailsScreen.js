@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActionButton } from '../components/buttons/index.js';
 import { Notice, Page, SlimHeader } from '../components/common/index.js';
 import { useToast } from '../components/modals/index.js';
@@ -10,22 +10,18 @@ import { useCarefulBack } from '../hooks/useCarefulBack.js';
 import { editBusiness } from '../services/business.js';
 import { differingFields } from '../store/actions/lines.js';
 
-export function BusinessDetailsScreen({ navigation }) {
+export function BusinessDetailsScreen() {
     const { name, vatNumber, country, timeZone } = useShift().profile.business;
     const [asOpened] = useState({ name, vatNumber, country, timeZone });
-    const [isSaved, setIsSaved] = useState(false);
     const edit = useAccountChange(editBusiness);
     const toast = useToast();
 
     const details = useBusinessForm(asOpened, async (fields) => {
         await edit(differingFields(asOpened, fields));
         toast('Business details saved');
-        setIsSaved(true);
+        leave();
     });
-    useCarefulBack(details.form.formState.isDirty && !isSaved);
-    useEffect(() => {
-        if (isSaved) navigation.goBack();
-    }, [isSaved, navigation]);
+    const { leave } = useCarefulBack(details.form.formState.isDirty);
 
     return (
         <Page

@@ -27,9 +27,7 @@ const CLOSED = {
     title: 'This receipt is closed',
     message: 'A manager can reopen it in Review.',
 };
-const UNFINISHED = {
-    message: 'That code did not end with Enter. Set your scanner to send it after each code.',
-};
+const UNFINISHED = 'That code did not end with Enter. Set your scanner to send it after each code.';
 
 /** The Scan screen: goods are counted in with the camera or a handheld. */
 export function CheckInScreen({ route: { params } }) {

@@ -9,14 +9,12 @@ import { FormSheet } from '../components/modals/index.js';
 import { InvitePass } from '../components/settings/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
 import { useInviting } from '../hooks/useInviting.js';
-import { useSinglePress } from '../hooks/useSinglePress.js';
 import { space } from '../utils/tokens.js';
 import { countOf } from '../utils/wording.js';
 
 export function InviteScreen() {
     const { business, members } = useShift().profile;
     const inviting = useInviting();
-    const [replaceCode] = useSinglePress(inviting.replaceCode);
     const [isMailing, setIsMailing] = useState(false);
 
     const footer = (
@@ -43,7 +41,7 @@ export function InviteScreen() {
         >
             <InvitePass business={business} onCopy={inviting.copyCode} />
             <RowGroup note="Anyone with this code can join as a receiver and see your receipts.">
-                <IconRow icon="refresh" tone="neutral" label="Replace the code" onPress={replaceCode} />
+                <IconRow icon="refresh" tone="neutral" label="Replace the code" onPress={inviting.replaceCode} />
             </RowGroup>
             {isMailing && (
                 <FormSheet

@@ -4,6 +4,7 @@ import { Notice, Page, SlimHeader } from '../components/common/index.js';
 import { BusinessFields } from '../components/onboarding/index.js';
 import { useAccountChange } from '../hooks/useAccountChange.js';
 import { useBusinessForm } from '../hooks/useBusinessForm.js';
+import { useCarefulBack } from '../hooks/useCarefulBack.js';
 import { useResumePoint } from '../hooks/useResume.js';
 import { foundBusiness } from '../services/business.js';
 import { placeOfPhone } from '../utils/places.js';
@@ -12,6 +13,7 @@ export function NewBusinessScreen({ route }) {
     const found = useAccountChange(foundBusiness);
     const details = useBusinessForm({ name: '', vatNumber: '', ...placeOfPhone(), ...route.params }, found);
     useResumePoint(useWatch({ control: details.form.control }));
+useCarefulBack(details.form.formState.isDirty);
 
     return (
         <Page

@@ -1,5 +1,5 @@
 import { describeReport, receiptFileName } from '@tallybay/rules';
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useMemo, useRef, useState } from 'react';
 import { ActionButton } from '../components/buttons/index.js';
 import { IconRow, RowGroup } from '../components/cards/index.js';
 import { Notice, Page, SlimHeader } from '../components/common/index.js';
@@ -15,7 +15,7 @@ import { useReportDraft } from '../hooks/useReportDraft.js';
 import { useIsOnline } from '../hooks/useStore.js';
 import { receiptName } from '../utils/wording.js';
 
-function SendReport({ receiptId, navigation }) {
+function SendReport({ receiptId }) {
     const { business } = useShift().profile;
     const receipt = useDelivery(receiptId, (delivery) => delivery.receipt);
     const lines = useDelivery(receiptId, (delivery) => delivery.lines);
@@ -25,12 +25,8 @@ function SendReport({ receiptId, navigation }) {
     const toast = useToast();
     const scroll = useRef(null);
     const [showsPdf, setShowsPdf] = useState(false);
-    const [isQueued, setIsQueued] = useState(false);
 
-    useCarefulBack(draft.recipients.hasAdditions && !isQueued);
-    useEffect(() => {
-        if (isQueued) navigation.goBack();
-    }, [isQueued, navigation]);
+    const { leave, isLeaving } = useCarefulBack(draft.recipients.hasAdditions);
 
     async function send() {
         if (!(await draft.send())) return scroll.current.scrollTo({ y: 0 });
@@ -38,7 +34,7 @@ function SendReport({ receiptId, navigation }) {
             tone: 'neutral',
             icon: 'paper-plane',
         });
-        return setIsQueued(true);
+        return leave();
     }
 
     const lacksAddress = draft.supplier && !draft.supplier.email && !draft.addressToKeep;
@@ -46,7 +42,7 @@ function SendReport({ receiptId, navigation }) {
         <Page
             scrollRef={scroll}
             header={<SlimHeader title="Send report" subtitle={receiptName(receipt)} right={<SyncMark />} />}
-            footer={<ActionButton label="Send" icon="paper-plane" busy={isQueued} onPress={send} />}
+            footer={<ActionButton label="Send" icon="paper-plane" busy={isLeaving} onPress={send} />}
         >
             {report.isProvisional && (
                 <Notice
@@ -78,10 +74,10 @@ function SendReport({ receiptId, navigation }) {
     );
 }
 
-export function SendReportScreen({ route, navigation }) {
+export function SendReportScreen({ route }) {
     return (
         <DeliveryGate receiptId={route.params.receiptId} title="Send report">
-            <SendReport receiptId={route.params.receiptId} navigation={navigation} />
+            <SendReport receiptId={route.params.receiptId}  />
         </DeliveryGate>
     );
 }

@@ -1,27 +1,30 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { boxLinkFormSchema } from '@tallybay/rules';
 import { useForm } from 'react-hook-form';
+import { useBarcodeEntry } from '../../hooks/useBarcodeEntry.js';
+import { HandheldInput } from '../capture/index.js';
 import { BarcodeField, GuardedField } from '../lines/index.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { ActionButton } from '../buttons/index.js';
-import { Sheet, useCarefulClose } from '../modals/index.js';
+import { Sheet } from '../modals/index.js';
 import { ProductChoice } from './ProductChoice.js';
 import { useLinkChanges } from '../../hooks/useLinkChanges.js';
 
 /** Edits a `link`, or makes one from whichever of its fields are known if it has no id. */
 export function BoxLinkSheet({ link, onClose }) {
     const { boxBarcode = '', productId = '', piecesPerBox = '' } = link;
-    const { control, handleSubmit, setError, formState } = useForm({
+    const { control, handleSubmit, setError, setValue, formState } = useForm({
         defaultValues: { boxBarcode, productId, piecesPerBox: String(piecesPerBox) },
         resolver: zodResolver(boxLinkFormSchema),
     });
-    const close = useCarefulClose(formState.isDirty, onClose);
+    const takeBarcode = useBarcodeEntry(setValue, 'boxBarcode');
     const changes = useLinkChanges(link, setError);
     const closeIf = async (agreed) => (await agreed) && onClose();
     const [save, isSaving] = useSinglePress(handleSubmit((fields) => closeIf(changes.save(fields))));
 
     const footer = (
         <>
+            {!boxBarcode && <HandheldInput onScan={takeBarcode} />}
             <ActionButton label={link.id ? 'Save' : 'Link this box'} busy={isSaving} onPress={save} />
             {link.id && (
                 <ActionButton
@@ -39,9 +42,12 @@ export function BoxLinkSheet({ link, onClose }) {
             title={link.id ? 'Box link' : 'New box link'}
             subtitle={link.id && boxBarcode}
             footer={footer}
-            onClose={close}
+            isDirty={formState.isDirty}
+            onClose={onClose}
         >
-            {!link.id && <BarcodeField control={control} name="boxBarcode" label="Box barcode" />}
+            {!link.id && (
+                <BarcodeField control={control} name="boxBarcode" label="Box barcode" onScan={takeBarcode} />
+            )}
             <ProductChoice control={control} name="productId" />
             <GuardedField
                 control={control}

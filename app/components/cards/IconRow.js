@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/Touch.js';
 import { BayText } from '../common/BayText.js';
@@ -10,7 +11,8 @@ import { IconDisc } from '../common/IconDisc.js';
  * With `onPress` it is a button. A control in `right` sits beside that button, not inside it.
  */
 export function IconRow({ icon, tone = 'brand', label, detail, value, right, onPress, ...touchProps }) {
-    const danger = tone === 'danger';
+    const [press] = useSinglePress(onPress);
+const danger = tone === 'danger';
     const content = (
         <>
             {icon && <IconDisc icon={icon} tone={tone} size={size.discSmall} solid={danger} />}
@@ -35,7 +37,7 @@ export function IconRow({ icon, tone = 'brand', label, detail, value, right, onP
     return (
         <View style={styles.row}>
             {onPress ? (
-                <Touch onPress={() => onPress()} style={[styles.row, styles.main]} {...touchProps}>
+                <Touch onPress={press} style={[styles.row, styles.main]} {...touchProps}>
                     {content}
                 </Touch>
             ) : (

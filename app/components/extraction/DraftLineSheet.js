@@ -9,8 +9,7 @@ function NewLine({ draft: { edit }, task: { besideReading }, onNext }) {
     const toast = useToast();
 
     async function add(fields) {
-        toast('Line added');
-        await edit(draftEdits.addLine, fields, besideReading);
+        if (await edit(draftEdits.addLine, fields, besideReading)) toast('Line added');
     }
 
     return (

@@ -4,12 +4,13 @@ import { useRef } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useShift } from '../../contexts/ShiftContext.js';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { useCatalogue } from '../../hooks/useStore.js';
 import { formatDay } from '../../utils/dates.js';
 import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { Chip, FormField } from '../inputs/index.js';
-import { Sheet, useCarefulClose } from '../modals/index.js';
+import { Sheet } from '../modals/index.js';
 
 const AS_TYPED = { shouldDirty: true, shouldValidate: true };
 const CODE_KEYS = { autoCapitalize: 'characters', autoCorrect: false };
@@ -30,8 +31,7 @@ export function InvoiceDetailsSheet({ details, onSave, onClose }) {
         },
     });
     const [name, typedDate] = useWatch({ control, name: ['supplierName', 'invoiceDate'] });
-    const close = useCarefulClose(formState.isDirty, onClose);
-    const save = handleSubmit((fields) => onSave(fields));
+    const [save, isSaving] = useSinglePress(handleSubmit((fields) => onSave(fields)));
     const day = parseTypedDay(typedDate);
 
     function choose(supplier) {
@@ -47,7 +47,7 @@ export function InvoiceDetailsSheet({ details, onSave, onClose }) {
     }
 
     return (
-        <Sheet title="Invoice details" onClose={close} footer={<ActionButton label="Save" onPress={save} />}>
+        <Sheet title="Invoice details" isDirty={formState.isDirty} onClose={onClose} footer={<ActionButton label="Save" busy={isSaving} onPress={save} />}>
             <View>
                 <FormField
                     control={control}

@@ -1,13 +1,11 @@
 import { useIntake } from '../../hooks/useIntake.js';
 import { useUploads } from '../../hooks/usePaperwork.js';
-import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { useIsOnline } from '../../hooks/useStore.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 
 /** Gives the same draft photos or a PDF, in place of any that it has. */
 export function OtherWays({ draft: { receipt, state, isReadingInUse } }) {
     const intake = useIntake(receipt.id);
-    const [uploadPdf] = useSinglePress(intake.uploadPdf);
     const uploads = useUploads(receipt.id) ?? [];
     const hasPhotos = uploads.some(({ isPhoto }) => isPhoto);
     const hasFiles = uploads.length > 0 || receipt.sourceFileRefs.length > 0;
@@ -24,7 +22,7 @@ export function OtherWays({ draft: { receipt, state, isReadingInUse } }) {
                 label={hasPhotos ? 'Retake or add photos' : 'Take photo'}
                 onPress={intake.takePhotos}
             />
-            <IconRow icon="document-text" tone="extra" label="Upload PDF" onPress={uploadPdf} />
+            <IconRow icon="document-text" tone="extra" label="Upload PDF" onPress={intake.uploadPdf} />
         </RowGroup>
     );
 }

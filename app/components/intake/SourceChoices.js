@@ -37,7 +37,6 @@ function SourceTile({ art, tone, label, detail, onPress, isMain }) {
 
 /** The four ways to start a receipt. The drawings take whatever height the phone has to spare. */
 export function SourceChoices({ intake }) {
-    const [startByHand] = useSinglePress(intake.startByHand);
     return (
         <View style={styles.choices}>
             <SourceTile
@@ -71,7 +70,7 @@ export function SourceChoices({ intake }) {
                     label="Manual"
                     aria-label="Manual"
                     detail="Type the lines yourself"
-                    onPress={startByHand}
+                    onPress={intake.startByHand}
                 />
             </RowGroup>
         </View>

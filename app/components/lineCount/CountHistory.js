@@ -18,13 +18,16 @@ const KINDS = {
     undo: { icon: 'arrow-undo', label: 'Undo', tone: 'neutral' },
 };
 
+const BALANCING = { icon: 'git-compare', label: 'Kept at 0', tone: 'neutral' };
+
 /** A line's events, newest first, with who and when. */
 export function CountHistory({ events, unit }) {
     const nameOf = useColleagueName();
     const [shown, setShown] = useState(FIRST_SHOWN);
 
-    function rowOf({ id, kind, typedQty, qtyAdded, userId, at, isUndone }) {
-        const { icon, label, tone } = KINDS[kind];
+    function rowOf({ id, kind, typedQty, qtyAdded, userId, at, isUndone, isBalancing }) {
+        const { icon, label, tone } = isBalancing ? BALANCING : KINDS[kind];
+const who = isBalancing ? 'Two phones took away the same goods' : nameOf(userId);
         const act = typedQty == null ? label : `Set to ${formatAmount(typedQty, unit)}`;
         return (
             <IconRow
@@ -32,7 +35,7 @@ export function CountHistory({ events, unit }) {
                 icon={icon}
                 tone={isUndone ? 'neutral' : tone}
                 label={isUndone ? `${act}, undone` : act}
-                detail={`${nameOf(userId)} · ${formatMoment(at)}`}
+                detail={`${who} · ${formatMoment(at)}`}
                 right={
                     <BayText
                         variant="subheading"

@@ -1,13 +1,15 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { extraLineFormSchema, lineFormSchema, lineFormValues, scannedBarcode } from '@tallybay/rules';
+import { extraLineFormSchema, lineFormSchema, lineFormValues } from '@tallybay/rules';
 import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { useBarcodeEntry } from '../../hooks/useBarcodeEntry.js';
+import { useFailureWords } from '../../hooks/useFailureWords.js';
 import { size, space } from '../../utils/tokens.js';
 import { ActionButton, RoundButton } from '../buttons/index.js';
 import { HandheldInput } from '../capture/index.js';
 import { Notice } from '../common/index.js';
-import { Sheet, useCarefulClose, useToast } from '../modals/index.js';
+import { Sheet } from '../modals/index.js';
 import { AmountFields } from './AmountFields.js';
 import { BarcodeField } from './BarcodeField.js';
 import { GuardedField } from './GuardedField.js';
@@ -29,7 +31,7 @@ export function LineFormSheet({
     children,
     ...sheetProps
 }) {
-    const toast = useToast();
+    const explain = useFailureWords();
     const description = useRef(null);
     const quantity = useRef(null);
     const { control, handleSubmit, reset, setError, setValue, formState } = useForm({
@@ -37,12 +39,12 @@ export function LineFormSheet({
         resolver: zodResolver(line?.isExtra ? extraLineFormSchema : lineFormSchema),
     });
     const { isDirty, isSubmitting, errors } = formState;
-    const close = useCarefulClose(isDirty, onClose);
+const takeBarcode = useBarcodeEntry(setValue, 'barcode');
 
     const submitTo = (keep) =>
         isSubmitting
             ? undefined
-            : handleSubmit((fields) => keep(fields))().catch(({ message }) => setError('root', { message }));
+            : handleSubmit((fields) => keep(fields))().catch((error) => setError('root', { message: explain(error) }));
     const save = () => submitTo(onSave);
     const saveAnother = () =>
         submitTo(async (fields) => {
@@ -51,12 +53,6 @@ export function LineFormSheet({
             description.current?.focus();
         });
 
-    function takeBarcode(scan) {
-        const barcode = scannedBarcode(scan);
-        if (!barcode) return toast('That scan could not be read. Try again.', { tone: 'warning' });
-        setValue('barcode', barcode, { shouldDirty: true, shouldValidate: true });
-        return toast('Barcode filled in', { tone: 'neutral', icon: 'barcode' });
-    }
 
     // The handheld's hidden field takes the focus, which among the fields would scroll the sheet to it.
     const footer = (
@@ -88,7 +84,7 @@ export function LineFormSheet({
     );
 
     return (
-        <Sheet onClose={close} footer={footer} {...sheetProps}>
+        <Sheet isDirty={isDirty} onClose={onClose} footer={footer} {...sheetProps}>
             {children}
             <GuardedField
                 ref={description}

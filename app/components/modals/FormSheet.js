@@ -2,7 +2,6 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { ActionButton } from '../buttons/ActionButton.js';
 import { Sheet } from './Sheet.js';
-import { useCarefulClose } from './useCarefulClose.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 
 /**
@@ -14,14 +13,13 @@ export function FormSheet({ schema, values, action, onSave, onClose, children, .
         defaultValues: values,
         resolver: zodResolver(schema),
     });
-    const close = useCarefulClose(formState.isDirty, onClose);
     const [submit, isSaving] = useSinglePress(
         handleSubmit((checked) => onSave(checked).then(() => onClose())),
     );
 
     return (
         <Sheet
-            onClose={close}
+            isDirty={formState.isDirty} onClose={onClose}
             footer={<ActionButton {...action} busy={isSaving} onPress={submit} />}
             {...sheetProps}
         >

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { createContext, useContext, useEffect, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance.js';
@@ -11,21 +12,41 @@ import { BayText } from '../common/BayText.js';
 import { pageColumn } from '../common/Page.js';
 import { Cover } from './Cover.js';
 import { Layer } from './Layers.js';
+import { useCarefulClose } from './useCarefulClose.js';
 
 const RISE = 320;
+
+const NoteTypingContext = createContext(null);
 
 /**
  * A sheet from the bottom, shown while `visible` and its screen is in front. Its content scrolls
  * and its `footer` stays above the keyboard. Pass `scroll={false}` when the child is a list.
+ * While its form `isDirty`, it asks before it closes.
  */
 export function Sheet({ visible = true, ...panelProps }) {
     const inFront = useIsFocused();
     if (!visible || !inFront) return null;
     return (
         <Layer>
-            <SheetPanel {...panelProps} />
+            <CarefulPanel {...panelProps} />
         </Layer>
     );
+}
+
+/** For a form inside a sheet that keeps its own state: makes the sheet ask before typed text is lost. */
+export function useSheetTyping(isDirty) {
+    const noteTyping = useContext(NoteTypingContext);
+    useEffect(() => {
+        noteTyping(isDirty);
+        return () => noteTyping(false);
+    }, [noteTyping, isDirty]);
+}
+
+function CarefulPanel({ isDirty, onClose, ...panelProps }) {
+    const [holdsTyping, setHoldsTyping] = useState(false);
+    const close = useCarefulClose(isDirty || holdsTyping, onClose);
+
+    return (<NoteTypingContext value={setHoldsTyping}><SheetPanel onClose={close} {...panelProps} /></NoteTypingContext>);
 }
 
 function SheetPanel({ title, subtitle, onClose, footer, scroll = true, children }) {

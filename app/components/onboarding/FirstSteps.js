@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useShift } from '../../contexts/ShiftContext.js';
 import { useFirstSteps } from '../../hooks/useFirstSteps.js';
-import { useStored } from '../../hooks/useStore.js';
+import { useStoredInFront } from '../../hooks/useStore.js';
 import { size, space } from '../../utils/tokens.js';
 import { RoundButton, Touch } from '../buttons/index.js';
 import { Card } from '../cards/index.js';
@@ -12,8 +12,8 @@ import { BayText, Icon, ProgressBar } from '../common/index.js';
 export function FirstSteps() {
     const { profile, isManager } = useShift();
     const [{ isHidden, hasInvited }, mark] = useFirstSteps();
-    const isKnown = useStored((store) => store.sync.status.hasReceipts);
-    const hasReceipt = useStored((store) => store.receipts().length > 0);
+    const isKnown = useStoredInFront((store) => store.sync.status.hasReceipts);
+    const hasReceipt = useStoredInFront((store) => store.receipts().length > 0);
 
     const steps = [
         {

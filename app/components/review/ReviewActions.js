@@ -46,7 +46,7 @@ export function ReviewActions({ receipt, recountCount }) {
     async function close() {
         if (!(await confirm(closingQuestion(receipt.tally, recountCount)))) return;
         await store.closeReceipt(receiptId);
-        toast('Receipt closed', { tone: 'success' });
+        toast('Receipt closed');
         // There is nothing left to scan, so Back leads to the list.
         const state = navigation.getState();
         const routes = state.routes.filter(
@@ -65,7 +65,7 @@ export function ReviewActions({ receipt, recountCount }) {
         if (!(await confirm(question))) return;
         await store.reopenReceipt(receiptId);
         toast('Receipt reopened', {
-            action: { label: 'Scan', onPress: () => navigation.popTo('CheckIn', { receiptId }) },
+            action: { label: 'Scan', onPress: () => navigation.navigate('CheckIn', { receiptId }, { pop: true }) },
         });
     }
 

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { usePageCount } from '../../hooks/useInvoicePages.js';
 import { useStore } from '../../hooks/useStore.js';
+import { differingFields } from '../../store/actions/lines.js';
 import { formatDay } from '../../utils/dates.js';
 import { countOf, receiptName } from '../../utils/wording.js';
 import { IconRow, RowGroup } from '../cards/index.js';
@@ -13,11 +14,12 @@ export function ReviewPaperwork({ receipt }) {
     const navigation = useNavigation();
     const store = useStore();
     const pageCount = usePageCount(receipt);
-    const [isEditing, setIsEditing] = useState(false);
+    // Only what was typed is saved, since a colleague may change the rest while the form is open.
+const [opened, setOpened] = useState(null);
 
     async function save(fields) {
-        await store.editReceipt(receipt.id, fields);
-        setIsEditing(false);
+        await store.editReceipt(receipt.id, differingFields(opened, fields));
+setOpened(null);
     }
 
     return (
@@ -29,7 +31,7 @@ export function ReviewPaperwork({ receipt }) {
                     detail={
                         receipt.invoiceDate ? `Dated ${formatDay(receipt.invoiceDate)}` : 'No invoice date'
                     }
-                    onPress={receipt.status === 'closed' ? undefined : () => setIsEditing(true)}
+                    onPress={receipt.status === 'closed' ? undefined : () => setOpened(receipt)}
                 />
                 {pageCount > 0 && (
                     <IconRow
@@ -41,8 +43,8 @@ export function ReviewPaperwork({ receipt }) {
                 )}
                 <ReceiptExportRow receipt={receipt} />
             </RowGroup>
-            {isEditing && (
-                <InvoiceDetailsSheet details={receipt} onSave={save} onClose={() => setIsEditing(false)} />
+            {opened && (
+                <InvoiceDetailsSheet details={opened} onSave={save} onClose={() => setOpened(null)} />
             )}
         </>
     );

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import Constants from 'expo-constants';
 import { useShift } from '../../contexts/ShiftContext.js';
 import { useSignOut } from '../../hooks/useSignOut.js';
-import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { revokeOtherSessions } from '../../services/account.js';
 import { countOf } from '../../utils/wording.js';
 import { IconRow, RowGroup } from '../cards/index.js';
@@ -21,12 +20,12 @@ export function AccountRows() {
     const navigation = useNavigation();
     const confirm = useConfirm();
     const toast = useToast();
-    const [signOut] = useSinglePress(useSignOut());
-    const [signOutElsewhere] = useSinglePress(async () => {
+    const signOut = useSignOut();
+
+    async function signOutElsewhere() {
         if (!(await confirm(SIGN_OUT_ELSEWHERE))) return;
         const { closed } = await revokeOtherSessions(api);
-        toast(closed ? `${countOf(closed, 'other phone')} signed out` : 'No other phone was signed in');
-    });
+        toast(closed ? `${countOf(closed, 'other phone')} signed out` : 'No other phone was signed in'); }
 
     return (
         <>

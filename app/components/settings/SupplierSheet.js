@@ -1,17 +1,21 @@
 import { supplierSchema } from '@tallybay/rules';
 import { useStore } from '../../hooks/useStore.js';
+import { differingFields } from '../../store/actions/lines.js';
 import { ActionButton } from '../buttons/index.js';
 import { AddressField, FormField } from '../inputs/index.js';
 import { FormSheet, useConfirm, useToast } from '../modals/index.js';
 
 /** Edits or removes a `supplier`, or adds it if it has no id. */
-export function SupplierSheet({ supplier: { id, name, vatNumber, email }, onClose }) {
+export function SupplierSheet({ supplier, onClose }) {
+const { id, name, vatNumber, email } = supplier;
     const store = useStore();
     const confirm = useConfirm();
     const toast = useToast();
 
     async function save(fields) {
-        await (id ? store.editSupplier(id, fields) : store.addSupplier(fields));
+        // Another phone may have changed or removed the supplier while this form was open.
+if (store.catalogue.supplier(id)) await store.editSupplier(id, differingFields(supplier, fields));
+else await store.addSupplier(fields);
         toast(`${fields.name} saved`);
     }
 
