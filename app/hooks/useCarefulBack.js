@@ -9,11 +9,16 @@ import { useCarefulClose } from '../components/modals/index.js';
 export function useCarefulBack(isDirty) {
     const navigation = useNavigation();
     const [isLeaving, setIsLeaving] = useState(false);
-const wayOut = useRef(null);
-const askToLeave = useCarefulClose(isDirty, () => navigation.dispatch(wayOut.current));
+    const wayOut = useRef(null);
+    const askToLeave = useCarefulClose(isDirty, () => navigation.dispatch(wayOut.current));
 
-usePreventRemove(isDirty && !isLeaving, ({ data }) => { wayOut.current = data.action; askToLeave(); });
-useEffect(() => { if (isLeaving) navigation.goBack(); }, [isLeaving, navigation]);
+    usePreventRemove(isDirty && !isLeaving, ({ data }) => {
+        wayOut.current = data.action;
+        askToLeave();
+    });
+    useEffect(() => {
+        if (isLeaving) navigation.goBack();
+    }, [isLeaving, navigation]);
 
-return { isLeaving, leave: () => setIsLeaving(true) };
+    return { isLeaving, leave: () => setIsLeaving(true) };
 }

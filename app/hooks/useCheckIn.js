@@ -47,7 +47,8 @@ export function useCheckIn(receiptId) {
     useFocusEffect(useCallback(() => () => setLatest(null), []));
 
     const refuse = useCallback(
-        (message) => { signal('error');
+        (message) => {
+            signal('error');
             setLatest({ tone: 'danger', icon: 'alert', title: 'Not counted', message });
             AccessibilityInfo.announceForAccessibility(`Not counted. ${message}`);
         },
@@ -84,7 +85,7 @@ export function useCheckIn(receiptId) {
     }
 
     const fail = useCallback((error) => refuse(explain(error)), [refuse, explain]);
-const enter = (text) => count(text).catch(fail);
+    const enter = (text) => count(text).catch(fail);
 
     function scan(text) {
         if (!covered) return enter(text);
@@ -102,7 +103,8 @@ const enter = (text) => count(text).catch(fail);
     }
 
     const markArrived = useCallback(
-        (line) => store.setCount(receiptId, line.id, line.expectedQty).then(confirm, fail), [store, receiptId, confirm, fail],
+        (line) => store.setCount(receiptId, line.id, line.expectedQty).then(confirm, fail),
+        [store, receiptId, confirm, fail],
     );
 
     return {

@@ -9,7 +9,7 @@ import { useCatalogue, useIsOnline, useStore, useStored } from './useStore.js';
 function useEdits(receiptId, stored) {
     const { paperwork } = useStore();
     const toast = useToast();
-const explain = useFailureWords();
+    const explain = useFailureWords();
     const [edits, setEdits] = useState(stored ?? NO_EDITS);
     // A toast's Undo may come after further edits.
     const latest = useRef(edits);
@@ -18,7 +18,13 @@ const explain = useFailureWords();
         async (step, ...input) => {
             latest.current = step(latest.current, ...input);
             setEdits(latest.current);
-            try { await paperwork.saveEdits(receiptId, latest.current); return true; } catch (error) { toast(explain(error), { tone: 'danger' }); return false; }
+            try {
+                await paperwork.saveEdits(receiptId, latest.current);
+                return true;
+            } catch (error) {
+                toast(explain(error), { tone: 'danger' });
+                return false;
+            }
         },
         [paperwork, receiptId, toast, explain],
     );

@@ -6,9 +6,12 @@ import { ShownError } from '../utils/ShownError.js';
 export function useFailureWords() {
     const device = useDevice();
 
-    return useCallback((error) => {
-        if (error instanceof ShownError) return error.message;
-        device.crashReporter.report(error);
-        return 'That did not work. Please try again.';
-    }, [device]);
+    return useCallback(
+        (error) => {
+            if (error instanceof ShownError) return error.message;
+            device.crashReporter.report(error);
+            return 'That did not work. Please try again.';
+        },
+        [device],
+    );
 }

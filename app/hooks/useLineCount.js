@@ -15,7 +15,7 @@ export function useLineCount(receiptId, line) {
     const { store, profile } = useShift();
     const signal = useFeedback();
     const toast = useToast();
-const explain = useFailureWords();
+    const explain = useFailureWords();
     const history = useDelivery(receiptId, ({ ledger }) => ledger.history(line.id));
 
     const quantity = useTypedDraft(String(line.receivedQty), async (text) => {
@@ -31,7 +31,7 @@ const explain = useFailureWords();
     }
 
     const fail = (error) => refuse(explain(error));
-const announce = () =>
+    const announce = () =>
         AccessibilityInfo.announceForAccessibility(spoken(store.delivery(receiptId).line(line.id)));
 
     function setCount(count) {

@@ -30,8 +30,8 @@ export function useLinkChanges(link, setError) {
 
     async function edit(fields) {
         // Another phone may have deleted or replaced the link while this form was open.
-if (!catalogue.boxLink(link.id)) return add(fields);
-await store.editBoxLink(link.id, differingFields(link, fields));
+        if (!catalogue.boxLink(link.id)) return add(fields);
+        await store.editBoxLink(link.id, differingFields(link, fields));
         toast('Box link saved');
         return true;
     }

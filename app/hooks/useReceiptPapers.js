@@ -11,8 +11,13 @@ function untilSent(store, receiptId) {
             const { isOnline, fault } = store.sync.status;
             if (isWaiting && isOnline && !fault) return;
             stop();
-            if (isWaiting) reject(new ShownError('Your counts have not reached the server yet.'));
-            else resolve();
+            if (isWaiting) {
+                reject(
+                    Object.assign(new ShownError('Your counts have not reached the server yet.'), {
+                        isOffline: !isOnline,
+                    }),
+                );
+            } else resolve();
         }
         check();
     });

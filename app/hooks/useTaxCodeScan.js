@@ -15,7 +15,7 @@ const NOT_AN_INVOICE = {
 export function useTaxCodeScan() {
     const { profile } = useShift();
     const signal = useFeedback();
-const explain = useFailureWords();
+    const explain = useFailureWords();
     const { startFromTaxCode } = useIntake();
     const [refusal, setRefusal] = useState(null);
     // The camera and a handheld may both see the code, and it must make only one draft.

@@ -1,4 +1,10 @@
-import { allowsDecimals, barcodeLookupKey, isPartOfDelivery, likelyLines, scaleLabelChoices } from '@tallybay/rules';
+import {
+    allowsDecimals,
+    barcodeLookupKey,
+    isPartOfDelivery,
+    likelyLines,
+    scaleLabelChoices,
+} from '@tallybay/rules';
 import { useRef, useState } from 'react';
 import { boxContent, overwriteQuestion } from '../utils/productWords.js';
 import { useFailureWords } from './useFailureWords.js';
@@ -24,7 +30,7 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
     const confirm = useConfirm();
     const toast = useToast();
     const signal = useFeedback();
-const explain = useFailureWords();
+    const explain = useFailureWords();
     const [clues] = useState(() => cluesTo(question, store.delivery(receiptId), store.catalogue));
     const [trail, setTrail] = useState([{ name: clues.firstStep }]);
     const isAnswered = useRef(false);
@@ -59,7 +65,9 @@ const explain = useFailureWords();
         if (!known || (known.productId === line.productId && known.piecesPerBox === piecesPerBox)) {
             return true;
         }
-        return confirm(overwriteQuestion(boxContent(store.catalogue, known), `${piecesPerBox} × ${line.description}`));
+        return confirm(
+            overwriteQuestion(boxContent(store.catalogue, known), `${piecesPerBox} × ${line.description}`),
+        );
     }
 
     async function linkBox(line, piecesPerBox) {

@@ -9,7 +9,7 @@ import { useFailureWords } from './useFailureWords.js';
  */
 export function useTypedDraft(stored, keep) {
     const toast = useToast();
-const explain = useFailureWords();
+    const explain = useFailureWords();
     const unsaved = useRef(null);
     const saving = useRef(true);
     const [typed, setTyped] = useState(null);

@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
-import { EmptyBay, GhostCards, Page, SlimHeader } from '../components/common/index.js';
+import { EmptyBay, GhostCards, LoadFailure, Page, SlimHeader } from '../components/common/index.js';
 import { DeliveryList } from '../components/delivery/index.js';
 import { useReceiptHistory } from '../hooks/useReceiptHistory.js';
 
@@ -12,14 +12,7 @@ function NoReceipts({ older: { isLoading, error, retry } }) {
             <EmptyBay picture="search" title="No receipts here" message="Go back for the other figures." />
         );
     }
-    return (
-        <EmptyBay
-            picture={error.isOffline ? 'offline' : 'trouble'}
-            title="These receipts cannot be listed"
-            message={error.message}
-            action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
-        />
-    );
+    return <LoadFailure title="These receipts cannot be listed" error={error} onRetry={retry} />;
 }
 
 /** The receipts behind one of the Overview's figures. */

@@ -41,7 +41,12 @@ export function InviteScreen() {
         >
             <InvitePass business={business} onCopy={inviting.copyCode} />
             <RowGroup note="Anyone with this code can join as a receiver and see your receipts.">
-                <IconRow icon="refresh" tone="neutral" label="Replace the code" onPress={inviting.replaceCode} />
+                <IconRow
+                    icon="refresh"
+                    tone="neutral"
+                    label="Replace the code"
+                    onPress={inviting.replaceCode}
+                />
             </RowGroup>
             {isMailing && (
                 <FormSheet

@@ -13,7 +13,7 @@ export function NewBusinessScreen({ route }) {
     const found = useAccountChange(foundBusiness);
     const details = useBusinessForm({ name: '', vatNumber: '', ...placeOfPhone(), ...route.params }, found);
     useResumePoint(useWatch({ control: details.form.control }));
-useCarefulBack(details.form.formState.isDirty);
+    useCarefulBack(details.form.formState.isDirty);
 
     return (
         <Page

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { RefreshControl } from 'react-native';
-import { EmptyBay, GhostCards, Notice, Page, TallHeader } from '../components/common/index.js';
+import { GhostCards, LoadFailure, Notice, Page, TallHeader } from '../components/common/index.js';
 import { formatSpan, OverviewBody, periodName, PeriodPicker } from '../components/overview/index.js';
 import { SyncMark } from '../components/sync/index.js';
 import { useOverview } from '../hooks/useOverview.js';
@@ -34,12 +34,7 @@ export function OverviewScreen() {
             {overview && <OverviewBody key={period} overview={overview} />}
             {!overview && !error && <GhostCards count={4} />}
             {!overview && error && (
-                <EmptyBay
-                    picture={error.isOffline ? 'offline' : 'trouble'}
-                    title="No figures for this period yet"
-                    message={error.message}
-                    action={{ label: 'Try again', icon: 'refresh', onPress: refetch }}
-                />
+                <LoadFailure title="No figures for this period yet" error={error} onRetry={refetch} />
             )}
         </Page>
     );

@@ -77,7 +77,7 @@ function SendReport({ receiptId }) {
 export function SendReportScreen({ route }) {
     return (
         <DeliveryGate receiptId={route.params.receiptId} title="Send report">
-            <SendReport receiptId={route.params.receiptId}  />
+            <SendReport receiptId={route.params.receiptId} />
         </DeliveryGate>
     );
 }

@@ -1,4 +1,4 @@
-import { casesSum, formatQuantity, lineState } from '@tallybay/rules';
+import { casesSum, formatQuantity, lineState, subtractQuantities } from '@tallybay/rules';
 import { LINE_STATE_LOOK } from '../components/common/index.js';
 
 const NOT_STARTED = { tone: 'neutral', label: 'To count', icon: 'ellipse-outline' };
@@ -9,7 +9,11 @@ export function lookOf(line) {
     return state === 'missing' ? NOT_STARTED : { tone: state, ...LINE_STATE_LOOK[state] };
 }
 
+export const UNIT_LABELS = { pcs: 'Pieces', case: 'Cases', kg: 'Kilos', l: 'Litres' };
+
 export const unitName = (unit, quantity) => (unit === 'case' && quantity !== 1 ? 'cases' : unit);
+
+export const differenceOf = (line) => subtractQuantities(line.receivedQty, line.expectedQty);
 
 /** "+12" or "−1" */
 export const signed = (quantity) => `${quantity < 0 ? '−' : '+'}${formatQuantity(Math.abs(quantity))}`;

@@ -5,7 +5,8 @@ export const productOrigin = (catalogue, product) =>
     [product?.code, catalogue.supplier(product?.supplierId)?.name].filter(Boolean).join(' · ');
 
 /** "12 × Thyme honey" */
-export const boxContent = (catalogue, { piecesPerBox, productId }) => `${piecesPerBox} × ${productName(catalogue.product(productId))}`;
+export const boxContent = (catalogue, { piecesPerBox, productId }) =>
+    `${piecesPerBox} × ${productName(catalogue.product(productId))}`;
 
 export const overwriteQuestion = (before, after) => ({
     title: 'Overwrite this box link?',

@@ -11,11 +11,15 @@ export const size = {
     iconSmall: 16,
     icon: 22,
     iconLarge: 28,
+    rule: 1,
     border: 1.5,
     /** Content stops growing here, so a tablet shows a readable column. */
     column: 680,
     dialog: 400,
 };
+
+/** The ring around a field that has the focus or an error. */
+export const halo = (colour) => `0 0 0 3px ${colour}`;
 
 export const font = {
     regular: 'Inter_400Regular',

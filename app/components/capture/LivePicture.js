@@ -3,10 +3,10 @@ import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { themed } from '../../utils/themed.js';
 import { space } from '../../utils/tokens.js';
-import { RoundButton } from '../buttons/index.js';
 import { AimMarks } from './AimMarks.js';
 import { CameraMessage } from './CameraMessage.js';
 import { isHandheldTyping } from './handheldListeners.js';
+import { TorchButton } from './TorchButton.js';
 import { useFrameClock } from './useFrameClock.js';
 
 /** The running camera of a `Viewfinder`, with its marks and torch. */
@@ -55,16 +55,7 @@ export function LivePicture({ sightings, barcodeTypes, hint, paused, isTrusted, 
                 style={StyleSheet.absoluteFill}
             />
             <AimMarks hint={hint} successes={successes} />
-            <RoundButton
-                icon={torch ? 'flashlight' : 'flashlight-outline'}
-                label="Torch"
-                role="switch"
-                aria-checked={torch}
-                kind="solid"
-                tone="warning"
-                onPress={() => onTorch(!torch)}
-                style={[styles.torch, !torch && styles.unlit]}
-            />
+            <TorchButton isOn={torch} onChange={onTorch} style={[styles.torch, !torch && styles.unlit]} />
         </>
     );
 }

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { themed, useColors } from '../../utils/themed.js';
-import { radius } from '../../utils/tokens.js';
+import { radius, size } from '../../utils/tokens.js';
 
 /** One slice of the card that a long list's rows form together, tinted if it has a `tone`. */
 export function CardSlice({ isFirst, isLast, tone, style, children }) {
@@ -23,9 +23,14 @@ export function CardSlice({ isFirst, isLast, tone, style, children }) {
 
 const useStyles = themed((colors) =>
     StyleSheet.create({
-        slice: { borderWidth: 1, borderTopWidth: 0, borderColor: colors.line, backgroundColor: colors.card },
+        slice: {
+            borderWidth: size.rule,
+            borderTopWidth: 0,
+            borderColor: colors.line,
+            backgroundColor: colors.card,
+        },
         tinted: { borderBottomColor: colors.card },
-        first: { borderTopWidth: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
+        first: { borderTopWidth: size.rule, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
         last: { borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
     }),
 );

@@ -5,9 +5,9 @@ import { IconDisc } from '../common/IconDisc.js';
 import { Card } from './Card.js';
 
 /** One figure with its caption. Several in a row share the width equally. */
-export function FigureCard({ icon, tone, value, caption, onPress, style }) {
+export function FigureCard({ icon, tone, value, caption, onPress }) {
     return (
-        <Card onPress={onPress} label={`${caption}: ${value}`} style={[styles.card, style]}>
+        <Card onPress={onPress} label={`${caption}: ${value}`} style={styles.card}>
             <IconDisc icon={icon} tone={tone} style={styles.disc} />
             <BayText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
                 {value}

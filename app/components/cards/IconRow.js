@@ -12,7 +12,7 @@ import { IconDisc } from '../common/IconDisc.js';
  */
 export function IconRow({ icon, tone = 'brand', label, detail, value, right, onPress, ...touchProps }) {
     const [press] = useSinglePress(onPress);
-const danger = tone === 'danger';
+    const danger = tone === 'danger';
     const content = (
         <>
             {icon && <IconDisc icon={icon} tone={tone} size={size.discSmall} solid={danger} />}

@@ -11,13 +11,14 @@ import { useSheetTyping } from '../modals/index.js';
 /** One large field and its button, for a sheet. If `onEnter(text)` throws, the message shows under the field. */
 export function EntryForm({ initial = '', action, onEnter, keepsPastes, ...fieldProps }) {
     const explain = useFailureWords();
-const [text, setText] = useState(initial);
+    const [text, setText] = useState(initial);
     const [error, setError] = useState(null);
-useSheetTyping(text !== initial);
+    useSheetTyping(text !== initial);
     const [submit, busy] = useSinglePress(async () => {
         try {
             await onEnter(text);
-        } catch (failure) { setError(explain(failure));
+        } catch (failure) {
+            setError(explain(failure));
         }
     });
 

@@ -27,8 +27,8 @@ export function Badge({ label, icon, tone = 'neutral', style }) {
 }
 
 /** The badge of a line state: `correct`, `partial`, `missing`, `over` or `extra`. */
-export function StateBadge({ state, style }) {
-    return <Badge tone={state} style={style} {...LINE_STATE_LOOK[state]} />;
+export function StateBadge({ state }) {
+    return <Badge tone={state} {...LINE_STATE_LOOK[state]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
+import { useSwing } from '../../hooks/useSwing.js';
 import { themed } from '../../utils/themed.js';
 import { motion, radius, size, space } from '../../utils/tokens.js';
 import { Card } from '../cards/Card.js';
@@ -7,20 +7,7 @@ import { Card } from '../cards/Card.js';
 /** Pulsing outlines that stand where cards will be once they have loaded. */
 export function GhostCards({ count = 3, label = 'Loading' }) {
     const styles = useStyles();
-    const [opacity] = useState(() => new Animated.Value(1));
-
-    useEffect(() => {
-        const fadeTo = (toValue) =>
-            Animated.timing(opacity, {
-                toValue,
-                duration: motion.pulse,
-                useNativeDriver: true,
-                isInteraction: false,
-            });
-        const pulse = Animated.loop(Animated.sequence([fadeTo(0.45), fadeTo(1)]));
-        pulse.start();
-        return () => pulse.stop();
-    }, [opacity]);
+    const opacity = useSwing(1, 0.45, motion.pulse);
 
     return (
         <View accessible role="progressbar" aria-label={label} aria-busy style={styles.stack}>

@@ -2,14 +2,14 @@ import { useId } from 'react';
 import { View } from 'react-native';
 import Svg, { G, Mask, Path, Rect } from 'react-native-svg';
 import { LOGO } from '../../utils/logoShape.js';
-import { inkOf, useColors } from '../../utils/themed.js';
+import { useColors } from '../../utils/themed.js';
 import { size as sizes } from '../../utils/tokens.js';
 
 const STRIKE = { d: LOGO.strike, fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' };
 
-/** Tallybay's mark in one colour: white for the gradient, or `tone="brand"` on a page. */
-export function Logo({ size = sizes.target, tone = 'onBrand' }) {
-    const ink = inkOf(useColors(), tone);
+/** Tallybay's mark in white, for the gradient. */
+export function Logo({ size = sizes.target }) {
+    const ink = useColors().onBrand;
     const gap = useId();
     return (
         <View accessible role="img" aria-label="Tallybay">

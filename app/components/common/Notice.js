@@ -11,14 +11,14 @@ const TONE_ICONS = { success: 'checkmark-circle', warning: 'warning', danger: 'a
 const iconOfTone = (tone) => TONE_ICONS[tone] ?? 'information-circle';
 
 /** A tinted message inside a page, with an optional `action` of `{ label, onPress }`. */
-export function Notice({ tone = 'brand', icon = iconOfTone(tone), title, message, action, style, children }) {
+export function Notice({ tone = 'brand', icon = iconOfTone(tone), title, message, action }) {
     const backgroundColor = useColors().tones[tone].tint;
     const [press, running] = useSinglePress(action?.onPress);
     return (
         <View
             role={tone === 'danger' ? 'alert' : undefined}
             aria-live="polite"
-            style={[styles.notice, { backgroundColor }, style]}
+            style={[styles.notice, { backgroundColor }]}
         >
             <Icon name={icon} tone={tone} />
             <View style={styles.words}>
@@ -32,7 +32,6 @@ export function Notice({ tone = 'brand', icon = iconOfTone(tone), title, message
                         {message}
                     </BayText>
                 )}
-                {children}
                 {action && (
                     <Touch label={action.label} onPress={press} disabled={running} style={styles.action}>
                         <BayText variant="label" tone={tone} style={styles.actionLabel}>

@@ -22,7 +22,7 @@ export const pageContent = {
  * The frame of every screen: a `header`, scrolling content, and a `footer` that holds the main
  * action above the home bar and the keyboard. Pass `scroll={false}` when the child is a list.
  */
-export function Page({ header, footer, scroll = true, scrollRef, refreshControl, contentStyle, children }) {
+export function Page({ header, footer, scroll = true, scrollRef, refreshControl, children }) {
     const styles = useStyles();
     const insets = useSafeAreaInsets();
     const aboveTabs = useContext(BottomTabBarHeightContext) !== undefined;
@@ -35,14 +35,14 @@ export function Page({ header, footer, scroll = true, scrollRef, refreshControl,
                 <ScrollView
                     ref={scrollRef}
                     style={styles.body}
-                    contentContainerStyle={[styles.content, contentStyle]}
+                    contentContainerStyle={styles.content}
                     keyboardShouldPersistTaps="handled"
                     refreshControl={refreshControl}
                 >
                     {children}
                 </ScrollView>
             ) : (
-                <View style={[styles.body, contentStyle]}>{children}</View>
+                <View style={styles.body}>{children}</View>
             )}
             <View style={[footer && styles.footer, { paddingBottom: homeBar }]}>
                 {footer && (

@@ -1,5 +1,4 @@
-import { NavigationContext } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { radius, size, space } from '../../utils/tokens.js';
@@ -10,22 +9,15 @@ import { pageColumn } from './Page.js';
 
 /**
  * The one-row header of a working screen, with Back and a slot on the `right`.
- * `onBack` replaces going back, and `null` hides the button. `square` suits a camera right below.
+ * `square` suits a camera right below.
  */
-export function SlimHeader({ title, subtitle, right, onBack, square }) {
-    const navigation = useContext(NavigationContext);
+export function SlimHeader({ title, subtitle, right, square }) {
+    const navigation = useNavigation();
     const { top } = useSafeAreaInsets();
     return (
         <BrandWash style={[!square && styles.rounded, { paddingTop: top }]}>
             <View style={styles.row}>
-                {onBack !== null && (
-                    <RoundButton
-                        icon="chevron-back"
-                        label="Back"
-                        kind="glass"
-                        onPress={onBack ?? (() => navigation.goBack())}
-                    />
-                )}
+                <RoundButton icon="chevron-back" label="Back" kind="glass" onPress={navigation.goBack} />
                 <View style={styles.words}>
                     <BayText
                         variant="subheading"

@@ -11,9 +11,9 @@ const WATERMARK_BARS = [4, 14, 4, 8, 22, 4, 12, 6];
 
 /**
  * The gradient header of a tab. The circle holds an `icon`, or an `emblem` such as the logo.
- * `right` is a slot for a control, and children sit under the title.
+ * `right` is a slot for a control.
  */
-export function TallHeader({ title, subtitle, icon, emblem, right, children }) {
+export function TallHeader({ title, subtitle, icon, emblem, right }) {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
     const mark = emblem ?? (icon && <Icon name={icon} size={size.iconLarge} tone="onBrand" />);
@@ -39,7 +39,6 @@ export function TallHeader({ title, subtitle, icon, emblem, right, children }) {
                     </View>
                     {right}
                 </View>
-                {children}
             </View>
         </BrandWash>
     );

@@ -1,12 +1,12 @@
 export { AboveKeyboard } from './AboveKeyboard.js';
 export { Badge, LINE_STATE_LOOK, StateBadge } from './Badge.js';
-export { BayPicture } from './BayPicture.js';
 export { BayText } from './BayText.js';
 export { BrandWash } from './BrandWash.js';
 export { EmptyBay } from './EmptyBay.js';
 export { GhostCards } from './GhostCards.js';
 export { Icon } from './Icon.js';
 export { IconDisc } from './IconDisc.js';
+export { LoadFailure } from './LoadFailure.js';
 export { Logo } from './Logo.js';
 export { Notice } from './Notice.js';
 export { Page, pageColumn, pageContent } from './Page.js';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useDeliveryLoad } from '../../hooks/useDelivery.js';
-import { EmptyBay, GhostCards, Page, SlimHeader } from '../common/index.js';
+import { EmptyBay, GhostCards, LoadFailure, Page, SlimHeader } from '../common/index.js';
 
 /** Shows its children once a receipt is whole on the phone, and until then a page under `title` that says why not. */
 export function DeliveryGate({ receiptId, title, children }) {
@@ -23,12 +23,7 @@ export function DeliveryGate({ receiptId, title, children }) {
                 />
             )}
             {state === 'unreachable' && (
-                <EmptyBay
-                    picture={error.isOffline ? 'offline' : 'trouble'}
-                    title="This receipt is not on your phone yet"
-                    message={error.message}
-                    action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
-                />
+                <LoadFailure title="This receipt is not on your phone yet" error={error} onRetry={retry} />
             )}
         </Page>
     );

@@ -1,5 +1,5 @@
 export { DeliveryGate } from './DeliveryGate.js';
 export { DeliveryList } from './DeliveryList.js';
-export { DeliveryRow, routeOf } from './DeliveryRow.js';
+export { routeOf } from './DeliveryRow.js';
 export { NoDeliveries } from './NoDeliveries.js';
-export { UnitProgress } from './UnitProgress.js';
+export { RepeatNotice } from './RepeatNotice.js';

@@ -1,27 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useReadingRetry } from '../../hooks/useReadingRetry.js';
-import { useStored } from '../../hooks/useStore.js';
-import { formatMoment } from '../../utils/dates.js';
 import { Notice } from '../common/index.js';
+import { RepeatNotice } from '../delivery/index.js';
 import { LateReading } from './LateReading.js';
 import { failureWords, waitingWords } from './draftWords.js';
-
-function Repeat({ receiptId }) {
-    const navigation = useNavigation();
-    const startedAt = useStored((store) => store.receipt(receiptId)?.createdAt);
-    return (
-        <Notice
-            tone="warning"
-            icon="copy"
-            title="This invoice was received before"
-            message={`A receipt has the same supplier and number${startedAt ? ` (${formatMoment(startedAt)})` : ''}.`}
-            action={{
-                label: 'Open the first receipt',
-                onPress: () => navigation.push('Review', { receiptId }),
-            }}
-        />
-    );
-}
 
 /** How the reading stands, once lines have taken its place on the screen. */
 function ReadingAside({ receipt, state }) {
@@ -55,7 +37,7 @@ export function DraftNotices({ draft }) {
     const openPages = () => navigation.navigate('InvoicePages', { receiptId: receipt.id });
     return (
         <>
-            {Boolean(repeatedId) && <Repeat receiptId={repeatedId} />}
+            {Boolean(repeatedId) && <RepeatNotice firstId={repeatedId} />}
             {isCreditNote && (
                 <Notice
                     tone="warning"

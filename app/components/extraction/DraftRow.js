@@ -74,6 +74,6 @@ const styles = StyleSheet.create({
     codes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
     amount: { maxWidth: '45%', alignItems: 'flex-end' },
     note: { maxWidth: '100%', flexDirection: 'row', gap: space.xs },
-    sign: { marginTop: 1 },
+    sign: { marginTop: size.rule },
     noteWords: { flexShrink: 1 },
 });

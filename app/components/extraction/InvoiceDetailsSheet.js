@@ -47,7 +47,12 @@ export function InvoiceDetailsSheet({ details, onSave, onClose }) {
     }
 
     return (
-        <Sheet title="Invoice details" isDirty={formState.isDirty} onClose={onClose} footer={<ActionButton label="Save" busy={isSaving} onPress={save} />}>
+        <Sheet
+            title="Invoice details"
+            isDirty={formState.isDirty}
+            onClose={onClose}
+            footer={<ActionButton label="Save" busy={isSaving} onPress={save} />}
+        >
             <View>
                 <FormField
                     control={control}

@@ -1,7 +1,7 @@
-import { useEffect, useState } from 'react';
 import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { usePageCount } from '../../hooks/useInvoicePages.js';
 import { useUploads } from '../../hooks/usePaperwork.js';
+import { useSwing } from '../../hooks/useSwing.js';
 import { themed } from '../../utils/themed.js';
 import { motion, radius, size, space } from '../../utils/tokens.js';
 import { BayText, Icon, IconDisc } from '../common/index.js';
@@ -12,19 +12,7 @@ const SWEEP = WIDTH * Math.SQRT2 - space.xs;
 
 function Beam() {
     const styles = useStyles();
-    const [drop] = useState(() => new Animated.Value(0));
-    useEffect(() => {
-        const to = (toValue) =>
-            Animated.timing(drop, {
-                toValue,
-                duration: 2 * motion.pulse,
-                useNativeDriver: true,
-                isInteraction: false,
-            });
-        const sweep = Animated.loop(Animated.sequence([to(SWEEP), to(0)]));
-        sweep.start();
-        return () => sweep.stop();
-    }, [drop]);
+    const drop = useSwing(0, SWEEP, 2 * motion.pulse);
     return <Animated.View style={[styles.beam, { transform: [{ translateY: drop }] }]} />;
 }
 

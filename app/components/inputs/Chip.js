@@ -9,9 +9,9 @@ import { Icon } from '../common/Icon.js';
  * A small pill. With `onPress` it is a button, or one of a set of choices when `selected` is given.
  * With `onRemove` it ends in a cross.
  */
-export function Chip({ label, icon, tone = 'brand', selected, onPress, onRemove, style }) {
-    const { tint, solid } = useColors().tones[tone];
-    const ink = selected ? 'onBrand' : tone;
+export function Chip({ label, icon, selected, onPress, onRemove, style }) {
+    const { tint, solid } = useColors().tones.brand;
+    const ink = selected ? 'onBrand' : 'brand';
     const face = [styles.face, onRemove && styles.beforeCross];
     const choice = selected === undefined ? {} : { role: 'radio', 'aria-checked': selected };
     const content = (

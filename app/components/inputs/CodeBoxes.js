@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { themed, useColors } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { halo, radius, size, space } from '../../utils/tokens.js';
 import { BayText } from '../common/BayText.js';
 import { Notice } from '../common/Notice.js';
 
@@ -85,7 +85,7 @@ const useStyles = themed((colors) =>
         },
         secondHalf: { marginLeft: space.sm },
         filled: { backgroundColor: colors.tones.brand.tint, borderColor: colors.tones.brand.tint },
-        next: { borderColor: colors.brand, boxShadow: `0 0 0 3px ${colors.tones.brand.tint}` },
+        next: { borderColor: colors.brand, boxShadow: halo(colors.tones.brand.tint) },
         wrong: { borderColor: colors.tones.danger.ink, backgroundColor: colors.card },
         caret: { width: space.hair, height: space.xxl, backgroundColor: colors.brand },
         // iOS gives no touches, and so no Paste menu, to a view that is wholly transparent.

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { themed, useColors } from '../../utils/themed.js';
-import { font, radius, size, space, typeScale } from '../../utils/tokens.js';
+import { font, halo, radius, size, space, typeScale } from '../../utils/tokens.js';
 import { BayText } from '../common/BayText.js';
 import { Icon } from '../common/Icon.js';
 
@@ -20,7 +20,6 @@ export function Field({
     style,
     boxStyle,
     inputStyle,
-    onFocus,
     onBlur,
     ...inputProps
 }) {
@@ -51,10 +50,7 @@ export function Field({
                     cursorColor={colors.brand}
                     maxFontSizeMultiplier={2}
                     style={[styles.input, inputProps.multiline && styles.tall, inputStyle]}
-                    onFocus={(event) => {
-                        setFocused(true);
-                        onFocus?.(event);
-                    }}
+                    onFocus={() => setFocused(true)}
                     onBlur={(event) => {
                         setFocused(false);
                         onBlur?.(event);
@@ -89,8 +85,8 @@ const useStyles = themed((colors) =>
             borderColor: colors.outline,
             backgroundColor: colors.card,
         },
-        focused: { borderColor: colors.brand, boxShadow: `0 0 0 3px ${colors.tones.brand.tint}` },
-        wrong: { borderColor: colors.tones.danger.ink, boxShadow: `0 0 0 3px ${colors.tones.danger.tint}` },
+        focused: { borderColor: colors.brand, boxShadow: halo(colors.tones.brand.tint) },
+        wrong: { borderColor: colors.tones.danger.ink, boxShadow: halo(colors.tones.danger.tint) },
         icon: { paddingLeft: space.md },
         iconAtTop: { alignSelf: 'flex-start', paddingTop: space.md },
         input: {

@@ -3,6 +3,7 @@ import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { themed, useColors } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { RoundButton, Touch } from '../buttons/index.js';
+import { TorchButton } from '../capture/index.js';
 
 /** The gallery, the shutter and the torch. */
 export function ShutterBar({ hasCamera, hasRoom, isBusy, torch, onTorch, onShoot, onGallery }) {
@@ -32,16 +33,7 @@ export function ShutterBar({ hasCamera, hasRoom, isBusy, torch, onTorch, onShoot
                     {isBusy && <ActivityIndicator color={camera.ground} />}
                 </View>
             </Touch>
-            <RoundButton
-                icon={torch ? 'flashlight' : 'flashlight-outline'}
-                kind={torch ? 'solid' : 'glass'}
-                tone="warning"
-                label="Torch"
-                role="switch"
-                aria-checked={torch}
-                disabled={!hasCamera}
-                onPress={() => onTorch(!torch)}
-            />
+            <TorchButton isOn={torch} onChange={onTorch} />
         </View>
     );
 }

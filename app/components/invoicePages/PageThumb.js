@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Image, StyleSheet, View } from 'react-native';
 import { usePagePicture } from '../../hooks/useInvoicePages.js';
 import { themed } from '../../utils/themed.js';
-import { radius } from '../../utils/tokens.js';
+import { radius, size } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { Icon } from '../common/index.js';
 
@@ -39,7 +39,7 @@ const useStyles = themed((colors) =>
             alignItems: 'center',
             justifyContent: 'center',
             overflow: 'hidden',
-            borderWidth: 1,
+            borderWidth: size.rule,
             borderColor: colors.outline,
             borderRadius: radius.sm,
             backgroundColor: colors.card,

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { usePagePicture } from '../../hooks/useInvoicePages.js';
 import { themed, useColors } from '../../utils/themed.js';
-import { EmptyBay } from '../common/index.js';
+import { LoadFailure } from '../common/index.js';
 import { fitInside } from './geometry.js';
 import { MarkedPage } from './MarkedPage.js';
 import { Zoomable } from './Zoomable.js';
@@ -27,14 +27,7 @@ export function PageView({ receipt, number, region }) {
     }).data;
 
     if (error) {
-        return (
-            <EmptyBay
-                picture={error.isOffline ? 'offline' : 'trouble'}
-                title="This page is not on your phone yet"
-                message={error.message}
-                action={{ label: 'Try again', icon: 'refresh', onPress: retry }}
-            />
-        );
+        return <LoadFailure title="This page is not on your phone yet" error={error} onRetry={retry} />;
     }
     const size = picture && frame && fitInside(picture, frame);
     return (

@@ -2,19 +2,19 @@ import { useMemo } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { themed } from '../../utils/themed.js';
-import { motion, space } from '../../utils/tokens.js';
+import { motion, size, space } from '../../utils/tokens.js';
 import { RoundButton } from '../buttons/index.js';
 import { keepInFrame, zoomAround } from './geometry.js';
 
 const STEP = 2.5;
 
-function createZoom(size, frame) {
+function createZoom(picture, frame) {
     let view = { scale: 1, x: 0, y: 0 };
     const shown = { scale: new Animated.Value(1), x: new Animated.Value(0), y: new Animated.Value(0) };
     const fromCentre = (x, y) => ({ x: x - frame.width / 2, y: y - frame.height / 2 });
 
     function show(next, duration) {
-        view = keepInFrame(next, size, frame);
+        view = keepInFrame(next, picture, frame);
         for (const [name, toValue] of Object.entries(view)) {
             if (duration) Animated.timing(shown[name], { toValue, duration, useNativeDriver: true }).start();
             else shown[name].setValue(toValue);
@@ -81,6 +81,6 @@ const useStyles = themed(({ camera, glass }) =>
     StyleSheet.create({
         frame: { flex: 1, alignItems: 'center', justifyContent: 'center' },
         buttons: { position: 'absolute', right: space.md, bottom: space.md, gap: space.sm },
-        button: { borderWidth: 1, borderColor: glass, backgroundColor: camera.ground },
+        button: { borderWidth: size.rule, borderColor: glass, backgroundColor: camera.ground },
     }),
 );

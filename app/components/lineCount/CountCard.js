@@ -1,6 +1,6 @@
-import { formatAmount, lineState, subtractQuantities } from '@tallybay/rules';
+import { formatAmount, lineState } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
-import { references, signed } from '../../utils/lineWords.js';
+import { differenceOf, references, signed } from '../../utils/lineWords.js';
 import { themed } from '../../utils/themed.js';
 import { radius, space } from '../../utils/tokens.js';
 import { Card } from '../cards/index.js';
@@ -11,7 +11,7 @@ import { CountControls } from './CountControls.js';
 export function CountCard({ line, counting }) {
     const styles = useStyles();
     const state = lineState(line);
-    const difference = subtractQuantities(line.receivedQty, line.expectedQty);
+    const difference = differenceOf(line);
     const facts = [references(line), line.barcode].filter(Boolean).join(' · ');
     return (
         <Card style={styles.card}>

@@ -27,7 +27,7 @@ export function CountHistory({ events, unit }) {
 
     function rowOf({ id, kind, typedQty, qtyAdded, userId, at, isUndone, isBalancing }) {
         const { icon, label, tone } = isBalancing ? BALANCING : KINDS[kind];
-const who = isBalancing ? 'Two phones took away the same goods' : nameOf(userId);
+        const who = isBalancing ? 'Two phones took away the same goods' : nameOf(userId);
         const act = typedQty == null ? label : `Set to ${formatAmount(typedQty, unit)}`;
         return (
             <IconRow

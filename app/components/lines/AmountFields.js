@@ -2,12 +2,11 @@ import { casesSum, readAmount, UNITS } from '@tallybay/rules';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
+import { UNIT_LABELS } from '../../utils/lineWords.js';
 import { space } from '../../utils/tokens.js';
 import { Badge } from '../common/index.js';
 import { Segments } from '../inputs/index.js';
 import { GuardedField } from './GuardedField.js';
-
-const UNIT_NAMES = { pcs: 'Pieces', case: 'Cases', kg: 'Kilos', l: 'Litres' };
 
 /** A line's quantity, its unit and, for cases, the pieces in each. An extra line has only the unit. */
 export function AmountFields({ control, isExtra, quantityRef, onSubmit }) {
@@ -49,7 +48,7 @@ export function AmountFields({ control, isExtra, quantityRef, onSubmit }) {
                 label="Unit"
                 options={units.map((value) => ({
                     value,
-                    label: UNITS.includes(value) ? UNIT_NAMES[value] : value,
+                    label: UNITS.includes(value) ? UNIT_LABELS[value] : value,
                 }))}
                 value={unit.value}
                 onChange={unit.onChange}

@@ -39,12 +39,14 @@ export function LineFormSheet({
         resolver: zodResolver(line?.isExtra ? extraLineFormSchema : lineFormSchema),
     });
     const { isDirty, isSubmitting, errors } = formState;
-const takeBarcode = useBarcodeEntry(setValue, 'barcode');
+    const takeBarcode = useBarcodeEntry(setValue, 'barcode');
 
     const submitTo = (keep) =>
         isSubmitting
             ? undefined
-            : handleSubmit((fields) => keep(fields))().catch((error) => setError('root', { message: explain(error) }));
+            : handleSubmit((fields) => keep(fields))().catch((error) =>
+                  setError('root', { message: explain(error) }),
+              );
     const save = () => submitTo(onSave);
     const saveAnother = () =>
         submitTo(async (fields) => {
@@ -52,7 +54,6 @@ const takeBarcode = useBarcodeEntry(setValue, 'barcode');
             reset();
             description.current?.focus();
         });
-
 
     // The handheld's hidden field takes the focus, which among the fields would scroll the sheet to it.
     const footer = (

@@ -19,7 +19,8 @@ export function FormSheet({ schema, values, action, onSave, onClose, children, .
 
     return (
         <Sheet
-            isDirty={formState.isDirty} onClose={onClose}
+            isDirty={formState.isDirty}
+            onClose={onClose}
             footer={<ActionButton {...action} busy={isSaving} onPress={submit} />}
             {...sheetProps}
         >

@@ -9,15 +9,14 @@ import { BayText } from '../common/BayText.js';
 import { IconDisc } from '../common/IconDisc.js';
 import { Cover } from './Cover.js';
 
-/** A yes-or-no dialog. `details` is a slot under the message, and `cancelLabel: null` leaves one button. */
+/** A yes-or-no dialog. */
 export function QuestionCard({
     title,
     message,
-    details,
     danger,
     tone = danger ? 'danger' : 'brand',
     icon = tone === 'brand' ? 'help' : 'warning',
-    confirmLabel = 'OK',
+    confirmLabel,
     cancelLabel = 'Cancel',
     onAnswer,
 }) {
@@ -39,7 +38,6 @@ export function QuestionCard({
                                 {message}
                             </BayText>
                         )}
-                        {details}
                     </ScrollView>
                     <View style={styles.answers}>
                         <ActionButton
@@ -47,14 +45,12 @@ export function QuestionCard({
                             kind={danger ? 'danger' : 'main'}
                             onPress={() => onAnswer(true)}
                         />
-                        {cancelLabel && (
-                            <ActionButton
-                                label={cancelLabel}
-                                kind="quiet"
-                                tone="neutral"
-                                onPress={() => onAnswer(false)}
-                            />
-                        )}
+                        <ActionButton
+                            label={cancelLabel}
+                            kind="quiet"
+                            tone="neutral"
+                            onPress={() => onAnswer(false)}
+                        />
                     </View>
                 </Animated.View>
             </View>

@@ -46,7 +46,11 @@ function CarefulPanel({ isDirty, onClose, ...panelProps }) {
     const [holdsTyping, setHoldsTyping] = useState(false);
     const close = useCarefulClose(isDirty || holdsTyping, onClose);
 
-    return (<NoteTypingContext value={setHoldsTyping}><SheetPanel onClose={close} {...panelProps} /></NoteTypingContext>);
+    return (
+        <NoteTypingContext value={setHoldsTyping}>
+            <SheetPanel onClose={close} {...panelProps} />
+        </NoteTypingContext>
+    );
 }
 
 function SheetPanel({ title, subtitle, onClose, footer, scroll = true, children }) {

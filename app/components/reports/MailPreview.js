@@ -5,6 +5,7 @@ import { RowGroup } from '../cards/index.js';
 import { Badge, BayText, LINE_STATE_LOOK } from '../common/index.js';
 
 const LINES_SHOWN = 5;
+const NARROWEST_WORDS = 150;
 
 function Discrepancy({ line }) {
     const { state, verdict, counts } = describeReportLine(line);
@@ -62,6 +63,6 @@ const styles = StyleSheet.create({
     subject: { gap: space.hair, paddingVertical: space.md },
     body: { gap: space.md, paddingTop: space.lg, paddingBottom: space.md },
     line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
-    words: { flexGrow: 1, flexBasis: 150 },
+    words: { flexGrow: 1, flexBasis: NARROWEST_WORDS },
     badge: { alignSelf: 'center' },
 });

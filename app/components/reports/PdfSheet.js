@@ -2,10 +2,10 @@ import { useQuery } from '@tanstack/react-query';
 import { Image, StyleSheet } from 'react-native';
 import { useReceiptPapers } from '../../hooks/useReceiptPapers.js';
 import { themed } from '../../utils/themed.js';
-import { radius } from '../../utils/tokens.js';
+import { radius, size } from '../../utils/tokens.js';
 import { countOf } from '../../utils/wording.js';
 import { ActionButton } from '../buttons/index.js';
-import { BayText, EmptyBay, GhostCards } from '../common/index.js';
+import { BayText, GhostCards, LoadFailure } from '../common/index.js';
 import { Sheet } from '../modals/index.js';
 
 /** The first pages of a receipt's report, with the whole file a tap away. */
@@ -37,11 +37,11 @@ export function PdfSheet({ receipt, onClose }) {
         >
             {isPending && <GhostCards count={4} />}
             {error && (
-                <EmptyBay
-                    picture={error.status ? 'trouble' : 'offline'}
+                <LoadFailure
                     title="The PDF cannot be shown yet"
+                    error={error}
                     message={`${error.message} You can send the report anyway.`}
-                    action={{ label: 'Try again', icon: 'refresh', kind: 'secondary', onPress: refetch }}
+                    onRetry={refetch}
                 />
             )}
             {data?.pages.map((uri, place) => (
@@ -68,7 +68,7 @@ const useStyles = themed((colors) =>
             width: '100%',
             aspectRatio: Math.SQRT1_2,
             borderRadius: radius.sm,
-            borderWidth: 1,
+            borderWidth: size.rule,
             borderColor: colors.line,
             backgroundColor: colors.paper,
         },

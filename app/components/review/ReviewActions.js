@@ -65,7 +65,10 @@ export function ReviewActions({ receipt, recountCount }) {
         if (!(await confirm(question))) return;
         await store.reopenReceipt(receiptId);
         toast('Receipt reopened', {
-            action: { label: 'Scan', onPress: () => navigation.navigate('CheckIn', { receiptId }, { pop: true }) },
+            action: {
+                label: 'Scan',
+                onPress: () => navigation.navigate('CheckIn', { receiptId }, { pop: true }),
+            },
         });
     }
 

@@ -1,15 +1,14 @@
 import { formatAmount, formatQuantity } from '@tallybay/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { themed } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { differenceOf, signed } from '../../utils/lineWords.js';
+import { size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
+import { CardSlice } from '../cards/index.js';
 import { Badge, BayText, Icon, LINE_STATE_LOOK } from '../common/index.js';
-import { differenceOf } from './reviewWords.js';
 
-/** One line of a group with its difference from the invoice. The first and last round the group's card. */
-export const ReviewLine = memo(function ReviewLine({ line, state, isFirst, isLast, onOpen }) {
-    const styles = useStyles();
+/** One line of a group with its difference from the invoice. */
+export const ReviewLine = memo(function ReviewLine({ line, state, onOpen, ...place }) {
     const difference = differenceOf(line);
     const count = line.isExtra
         ? formatAmount(line.receivedQty, line.unit)
@@ -23,11 +22,11 @@ export const ReviewLine = memo(function ReviewLine({ line, state, isFirst, isLas
     ];
 
     return (
-        <View style={[styles.slab, isFirst && styles.first, isLast && styles.last]}>
+        <CardSlice {...place}>
             <Touch
                 label={spoken.filter(Boolean).join(', ')}
                 onPress={() => onOpen(line.id)}
-                style={[styles.row, !isFirst && styles.ruled]}
+                style={styles.row}
             >
                 <View style={styles.words}>
                     <BayText variant="strong" numberOfLines={3}>
@@ -41,30 +40,24 @@ export const ReviewLine = memo(function ReviewLine({ line, state, isFirst, isLas
                 </View>
                 {difference ? (
                     <BayText variant="heading" tone={state}>
-                        {`${difference < 0 ? '−' : '+'}${formatQuantity(Math.abs(difference))}`}
+                        {signed(difference)}
                     </BayText>
                 ) : (
                     <Icon name="checkmark" tone="correct" />
                 )}
                 <Icon name="chevron-forward" size={size.iconSmall} tone="muted" />
             </Touch>
-        </View>
+        </CardSlice>
     );
 });
 
-const useStyles = themed((colors) =>
-    StyleSheet.create({
-        slab: {
-            paddingHorizontal: space.lg,
-            backgroundColor: colors.card,
-            borderColor: colors.line,
-            borderLeftWidth: 1,
-            borderRightWidth: 1,
-        },
-        first: { borderTopWidth: 1, borderTopLeftRadius: radius.xl, borderTopRightRadius: radius.xl },
-        last: { borderBottomWidth: 1, borderBottomLeftRadius: radius.xl, borderBottomRightRadius: radius.xl },
-        row: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingVertical: space.md },
-        ruled: { borderTopWidth: StyleSheet.hairlineWidth, borderColor: colors.line },
-        words: { flex: 1, gap: space.hair },
-    }),
-);
+const styles = StyleSheet.create({
+    row: {
+        flexDirection: 'row',
+        alignItems: 'center',
+        gap: space.sm,
+        paddingHorizontal: space.lg,
+        paddingVertical: space.md,
+    },
+    words: { flex: 1, gap: space.hair },
+});

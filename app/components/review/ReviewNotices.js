@@ -1,13 +1,12 @@
-import { useNavigation } from '@react-navigation/native';
 import { useShift } from '../../contexts/ShiftContext.js';
 import { useColleagueName } from '../../hooks/useColleagueName.js';
 import { formatMoment } from '../../utils/dates.js';
 import { countOf } from '../../utils/wording.js';
 import { Notice } from '../common/index.js';
+import { RepeatNotice } from '../delivery/index.js';
 
 /** Whatever a person should know of a receipt before trusting its figures. */
 export function ReviewNotices({ receipt, recounts, onOpenLine }) {
-    const navigation = useNavigation();
     const { store, isManager } = useShift();
     const nameOf = useColleagueName();
 
@@ -31,17 +30,7 @@ export function ReviewNotices({ receipt, recounts, onOpenLine }) {
                     action={isManager && { label: 'Mark as seen', onPress: () => store.markSeen(receipt.id) }}
                 />
             )}
-            {Boolean(receipt.duplicateOf) && (
-                <Notice
-                    tone="warning"
-                    icon="copy"
-                    title="This invoice was received before"
-                    action={{
-                        label: 'Open the first receipt',
-                        onPress: () => navigation.push('Review', { receiptId: receipt.duplicateOf }),
-                    }}
-                />
-            )}
+            {Boolean(receipt.duplicateOf) && <RepeatNotice firstId={receipt.duplicateOf} />}
             {receipt.status === 'closed' && (
                 <Notice
                     tone="neutral"

@@ -15,11 +15,11 @@ export function ReviewPaperwork({ receipt }) {
     const store = useStore();
     const pageCount = usePageCount(receipt);
     // Only what was typed is saved, since a colleague may change the rest while the form is open.
-const [opened, setOpened] = useState(null);
+    const [opened, setOpened] = useState(null);
 
     async function save(fields) {
         await store.editReceipt(receipt.id, differingFields(opened, fields));
-setOpened(null);
+        setOpened(null);
     }
 
     return (
@@ -43,9 +43,7 @@ setOpened(null);
                 )}
                 <ReceiptExportRow receipt={receipt} />
             </RowGroup>
-            {opened && (
-                <InvoiceDetailsSheet details={opened} onSave={save} onClose={() => setOpened(null)} />
-            )}
+            {opened && <InvoiceDetailsSheet details={opened} onSave={save} onClose={() => setOpened(null)} />}
         </>
     );
 }

@@ -1,14 +1,6 @@
-import {
-    countDiscrepancies,
-    countLines,
-    formatAmounts,
-    LINE_STATES,
-    subtractQuantities,
-    totalsByUnit,
-} from '@tallybay/rules';
+import { countDiscrepancies, countLines, formatAmounts, LINE_STATES, totalsByUnit } from '@tallybay/rules';
+import { differenceOf } from '../../utils/lineWords.js';
 import { countOf, listOf } from '../../utils/wording.js';
-
-export const differenceOf = (line) => subtractQuantities(line.receivedQty, line.expectedQty);
 
 const AFTER_AMOUNT = {
     missing: 'short',

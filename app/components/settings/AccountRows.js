@@ -25,7 +25,8 @@ export function AccountRows() {
     async function signOutElsewhere() {
         if (!(await confirm(SIGN_OUT_ELSEWHERE))) return;
         const { closed } = await revokeOtherSessions(api);
-        toast(closed ? `${countOf(closed, 'other phone')} signed out` : 'No other phone was signed in'); }
+        toast(closed ? `${countOf(closed, 'other phone')} signed out` : 'No other phone was signed in');
+    }
 
     return (
         <>

@@ -7,15 +7,15 @@ import { FormSheet, useConfirm, useToast } from '../modals/index.js';
 
 /** Edits or removes a `supplier`, or adds it if it has no id. */
 export function SupplierSheet({ supplier, onClose }) {
-const { id, name, vatNumber, email } = supplier;
+    const { id, name, vatNumber, email } = supplier;
     const store = useStore();
     const confirm = useConfirm();
     const toast = useToast();
 
     async function save(fields) {
         // Another phone may have changed or removed the supplier while this form was open.
-if (store.catalogue.supplier(id)) await store.editSupplier(id, differingFields(supplier, fields));
-else await store.addSupplier(fields);
+        if (store.catalogue.supplier(id)) await store.editSupplier(id, differingFields(supplier, fields));
+        else await store.addSupplier(fields);
         toast(`${fields.name} saved`);
     }
 

@@ -8,4 +8,4 @@ export { MemberSheet } from './MemberSheet.js';
 export { ScanningRows } from './ScanningRows.js';
 export { SupplierCard } from './SupplierCard.js';
 export { SupplierSheet } from './SupplierSheet.js';
-export { judgeScan, TrialScan } from './TrialScan.js';
+export { TrialScan } from './TrialScan.js';

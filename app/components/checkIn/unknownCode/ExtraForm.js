@@ -1,13 +1,10 @@
 import { LIMITS } from '@tallybay/rules';
 import { useState } from 'react';
+import { UNIT_LABELS } from '../../../utils/lineWords.js';
 import { Segments } from '../../inputs/index.js';
 import { EntryForm } from '../EntryForm.js';
 
-const UNITS = [
-    { value: 'pcs', label: 'Pieces' },
-    { value: 'kg', label: 'Kilos' },
-    { value: 'l', label: 'Litres' },
-];
+const UNITS = ['pcs', 'kg', 'l'].map((value) => ({ value, label: UNIT_LABELS[value] }));
 
 /** Names an item that is not on the invoice. Left blank, it is named after its code. */
 export function ExtraForm({ code, onAdd }) {
