@@ -8,8 +8,9 @@ const YEAR = 365 * 24 * 60 * MINUTE;
 export function phoneClock(sentAt, now) {
     const drift = now - new Date(sentAt);
     const shift = Math.abs(drift) > 2 * MINUTE ? drift : 0;
+    const latest = now.getTime();
     return (moment) => {
-        const time = new Date(moment).getTime() + shift;
-        return time <= now.getTime() && time > now - 10 * YEAR ? new Date(time) : now;
+        const time = Date.parse(moment) + shift;
+        return time <= latest && time > latest - 10 * YEAR ? new Date(time) : now;
     };
 }

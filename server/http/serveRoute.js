@@ -16,8 +16,11 @@ async function enterBusiness(work, { member, user }, { access, lock, concurrent 
     const books = work.booksOf(member.businessId);
     const business = lock ? await books.business({ lock }) : undefined;
     // A write that skips the business's lock holds its member, so that an erasure waits for it.
-    const hold = concurrent && work.transaction.LOCK.KEY_SHARE;
-    const current = await books.table('Member').findOne({ userId: user.id }, { raw: true, lock: hold });
+    const [current] = await books.sql(
+        `SELECT business_id AS "businessId", id, user_id AS "userId", email, role FROM members
+        WHERE business_id = $businessId AND user_id = $userId ${concurrent ? 'FOR KEY SHARE' : ''}`,
+        { userId: user.id },
+    );
     checkRole(current, access);
     return { books, business, member: current };
 }

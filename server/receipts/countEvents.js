@@ -11,44 +11,44 @@ function checkUndo(undo, target) {
     }
 }
 
+const balancing = ({ lineId, at }, qtyAdded) => ({
+    id: randomUUID(),
+    lineId,
+    kind: 'manual',
+    qtyAdded,
+    isBalancing: true,
+    at,
+});
+
 /**
- * Works out what a batch does to a receipt: the `events` to store, numbered and with any balancing
- * events among them, the `lines` whose count changed, and the new `tally`.
+ * Works out what a batch does to a receipt: the `events` to store, completed in place and with any
+ * balancing events among them, the `lines` whose count changed, and the new `tally`.
  */
 export function countEvents(receipt, batch, { lines, related, userId, fromPhoneClock }) {
     const known = new Map(related.map((event) => [event.id, event]));
     const undone = new Set(related.map((event) => event.undoes));
     const counts = new Map();
     const events = [];
-    function store(event) {
-        event.ordinal = receipt.eventCount + events.push(event);
-        known.set(event.id, event);
-    }
 
-    for (const sent of batch) {
-        if (known.has(sent.id) || (sent.undoes && undone.has(sent.undoes))) continue;
-        const line = lines.get(sent.lineId);
-        if (sent.lineId && !line) throw notFound('line');
-        const event = { ...sent, lineId: line?.id ?? null, userId, at: fromPhoneClock(sent.at).getTime() };
+    for (const event of batch) {
+        if (known.has(event.id) || (event.undoes && undone.has(event.undoes))) continue;
+        const line = lines.get(event.lineId);
+        if (event.lineId && !line) throw notFound('line');
+        event.lineId = line?.id ?? null;
+        event.userId = userId;
+        event.at = fromPhoneClock(event.at).getTime();
         if (event.undoes) {
             checkUndo(event, known.get(event.undoes));
             undone.add(event.undoes);
         }
-        store(event);
+        events.push(event);
+        known.set(event.id, event);
         if (!line) continue;
 
         if (!fitsUnit(event.qtyAdded, line.unit)) throw invalid('Only kg and l take decimals');
         const { count, balance } = countEvent(counts.get(line) ?? line.receivedQty, event);
         counts.set(line, count);
-        if (balance)
-            store({
-                id: randomUUID(),
-                lineId: line.id,
-                kind: 'manual',
-                qtyAdded: balance,
-                isBalancing: true,
-                at: event.at,
-            });
+        if (balance) events.push(balancing(event, balance));
     }
 
     const changed = [...counts]

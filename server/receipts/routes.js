@@ -102,7 +102,7 @@ export const receiptRoutes = [
         route: 'POST /receipts/:id/scan-events',
         summary: 'Stores ScanEvents, each once however often it is sent.',
         access: 'member',
-        body: scanEventsSchema,
+        body: z.compile(scanEventsSchema),
         bodyLimit: '2mb',
         concurrent: true,
         handle: recordScanEvents,
