@@ -186,8 +186,9 @@ test('other encodings, an envelope and the first ZUGFeRD’s early root are read
         facturX(cheese).replace('UTF-8', 'utf-16'),
         `${ubl(cheese).replace('?>', '?><StandardBusinessDocument><StandardBusinessDocumentHeader/>')}</StandardBusinessDocument>`,
         zugferd1(cheese).replaceAll('CrossIndustryDocument', 'Invoice'),
-    ])
+    ]) {
         assert.deepEqual(summary(read(xml).table.lines, 'quantity'), [['Bergkäse', 2]]);
+    }
 });
 
 test('XML that is pinned to the page is found', async () => {

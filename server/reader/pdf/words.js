@@ -9,7 +9,10 @@ const LEAST_SPACE = 0.05;
 const MOST_OVERLAP = 0.3;
 const MOST_TRACKING = 0.7;
 const SAME_BASELINE = 0.2;
+
+// A multiple of the page's usual font size.
 const WATERMARK_SIZE = 3.5;
+const MOST_WATERMARKS = 30;
 
 const gapBetween = (before, after) => (after.x - before.x - before.width) / Math.max(before.size, after.size);
 const shareBaseline = (a, b) => Math.abs(a.y - b.y) <= SAME_BASELINE * Math.min(a.size, b.size);
@@ -140,7 +143,11 @@ function withoutWatermarks(words) {
             word.bottom < mark.bottom - inset
         );
     };
-    return words.filter((mark) => !isHuge(mark) || !words.some((word) => covers(mark, word)));
+    const marks = words
+        .filter(isHuge)
+        .slice(0, MOST_WATERMARKS)
+        .filter((mark) => words.some((word) => covers(mark, word)));
+    return words.filter((word) => !marks.includes(word));
 }
 
 /** Upright glyphs as words with their boxes, from top to bottom and left to right. */
