@@ -76,6 +76,24 @@ test('the last page fills what the first lacks', () => {
     assert.deepEqual([invoiceNumber, supplierName, supplierVat], ['12', 'Fenwick Dairies Ltd', '999123417']);
 });
 
+test('a registration line in the margin names the sender where the letterhead is a picture', () => {
+    const sidewaysWords = typedPage(
+        'Conservas Cabo Alto S.L. Inscrita en el Registro Mercantil, CIF B99123457',
+    ).words;
+    const supplierOf = (typed) => {
+        const { supplierName, supplierVat } = readHeader([{ ...typedPage(typed), sidewaysWords }]);
+        return [supplierName, supplierVat];
+    };
+    assert.deepEqual(supplierOf('El Muelle S.A.\nCalle Mayor 9\nA98765431'), [
+        'Conservas Cabo Alto S.L.',
+        'B99123457',
+    ]);
+    assert.deepEqual(supplierOf('Proveedor:\nEl Muelle S.A.\nCIF A98765431'), [
+        'El Muelle S.A.',
+        'A98765431',
+    ]);
+});
+
 test('any day is read back however these languages spell it', () => {
     const day = fc.date({ min: new Date('2001-01-01'), max: new Date('2060-12-31'), noInvalidDate: true });
     const locale = fc.constantFrom('en-GB', 'en-US', 'el', 'de', 'fr', 'es', 'pt', 'it', 'nl', 'pl');
@@ -98,8 +116,9 @@ test('any day is read back however these languages spell it', () => {
 });
 
 test('days that do not exist and parts of codes are not dates', () => {
-    for (const text of ['31/02/2026', 'INV/2026/03/08', '01.53.09.15.27', '12 jars 24', '75.118.006'])
+    for (const text of ['31/02/2026', 'INV/2026/03/08', '01.53.09.15.27', '12 jars 24', '75.118.006']) {
         assert.deepEqual(findDates(text), [], text);
+    }
 });
 
 test('any jumble of words gives fields within the limits', () => {

@@ -7,6 +7,12 @@ import { relevanceOf } from './title.js';
 const SENTENCE_WORDS = 15;
 const PLACE_DOUBT = { inline: 0, beside: 0.3, below: 0.8 };
 
+/** After a label, "20260209" and "09 02 2026" are dates too. */
+const withMarks = (text) =>
+    text
+        .replace(/^[ .:]*(20\d\d)(\d\d)(\d\d)$/, '$1-$2-$3')
+        .replace(/^[ .:]*(\d\d?) (\d\d?) (20\d\d|\d\d)$/, '$1/$2/$3');
+
 /** A label's worth; below 0 if it names another date, such as the day that payment is due. */
 function scoreLabel(label, sheet, title) {
     const { of, phrase, end } = label;
@@ -33,7 +39,7 @@ function scoreLabel(label, sheet, title) {
 
 /** The day the invoice was issued, as YYYY-MM-DD, or null. */
 export function findDate(sheet, { title, number, isMonthFirst }) {
-    const datesIn = (text) => findDates(text, isMonthFirst);
+    const datesIn = (text) => findDates(withMarks(text), isMonthFirst);
     const labelled = sheet.labels
         .filter(({ field }) => field === 'date' || field === 'other')
         .flatMap((label) => {
@@ -57,14 +63,24 @@ export function findDate(sheet, { title, number, isMonthFirst }) {
         const text = isNumbered
             ? phrase.text.slice(phrase.text.indexOf(number.value) + number.value.length)
             : phrase.text;
-        return datesIn(text)
+        return findDates(text, isMonthFirst)
             .filter(({ date }) => !labelled.some((one) => one.phrase === phrase && one.value === date))
             .map(({ date, start }) => {
                 const followsNumber =
                     number &&
                     (isNumbered || phrase === sheet.rightOf(number.phrase)) &&
                     linksToDate(text.slice(0, start));
-                return { value: date, phrase, score: followsNumber ? 8 : 4 };
+                // "Delivery note 81 of 3 May" dates another paper.
+                const isCited =
+                    !isNumbered &&
+                    phrase.labels.some(
+                        (label) =>
+                            label.end <= start &&
+                            ['title', 'number'].includes(label.field) &&
+                            label.of &&
+                            relevanceOf(label, title) < 0.7,
+                    );
+                return { value: date, phrase, score: (followsNumber ? 8 : 4) - (isCited ? 1.5 : 0) };
             });
     });
 

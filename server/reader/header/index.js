@@ -7,6 +7,10 @@ import { findSupplier } from './supplier.js';
 import { findTitle } from './title.js';
 import { findVat } from './vat.js';
 
+// Scores of a supplier's name. A customer's address at the top of a page, with no heading, stays under the second.
+const LIKELY = 6;
+const SURE = 10.5;
+
 function readSheet(sheet, { buyer, isFirst }) {
     const title = findTitle(sheet);
     const number = findNumber(sheet, title);
@@ -14,8 +18,9 @@ function readSheet(sheet, { buyer, isFirst }) {
     const supplier = findSupplier(sheet, parties, buyer);
     const isMonthFirst = writesMonthFirst(sheet.phrases.map(({ text }) => text).join('\n'));
     return {
+        supplier,
         // Later pages often open with the table, whose first words would pass for a letterhead.
-        supplierName: isFirst || supplier.isSure ? supplier.name : null,
+        supplierName: isFirst || supplier.score >= LIKELY ? supplier.name : null,
         supplierVat: findVat(sheet, { parties, supplier, buyer }),
         invoiceNumber: number && fullNumber(number, sheet),
         invoiceDate: findDate(sheet, { title, number, isMonthFirst }),
@@ -46,7 +51,13 @@ export function readHeader(pages, buyer) {
         .filter((page) => page.sidewaysWords?.length)
         .map((page) => ({ ...page, width: page.height, height: page.width, words: page.sidewaysWords }));
     const chosen = new Set([...written.slice(0, 2), ...written.slice(-1), ...margins]);
-    return mergeHeaders(
-        [...chosen].map((page, index) => readSheet(new Sheet(page), { buyer, isFirst: index === 0 })),
+    const headers = [...chosen].map((page, index) =>
+        readSheet(new Sheet(page), { buyer, isFirst: index === 0 }),
     );
+    // Where the letterhead is a picture, only the small print names the sender.
+    const { supplierName, supplierVat } =
+        headers.find(
+            ({ supplier }, index) => supplier.isClaimed || (index === 0 && supplier.score >= SURE),
+        ) ?? {};
+    return mergeHeaders([{ supplierName, supplierVat }, ...headers]);
 }

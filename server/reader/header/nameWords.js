@@ -14,11 +14,13 @@ const wholeWord = (pattern, flags) =>
     new RegExp(String.raw`(?<![\p{L}\d@.])(?:${pattern})(?![\p{L}\d@])`, flags);
 
 const SPELLED_FORMS = alternatives(String.raw`
+    Ges\.? ?m\.? ?b\.? ?H, e\. ?U, oHG, s\.c, Soc\.? Coop(?:\.? Agr)?, S\.? ?(?:A|de R\.? ?L)\.? de C\.? ?V,
+    Spółka (?:z ograniczoną odpowiedzialnością|z o\. ?o|jawna|akcyjna|cywilna|komandytowa), Αν[ωώ]νυμ(?:η|ος) Εταιρε?[ιί]α,
     g?GmbH(?: ?(?:&|und|\+) ?Co\.?(?: ?KG)?)?, mbH, e\. ?K, Ltda?, Limited, Limitada, Lda, Inc, Incorporated, Corp, Corporation,
     Company, & ?Co, Co\., LLC, LLP, PLC, Pty, Pvt, Sdn\.? ?Bhd, Eireli, Unipessoal, S\.? ?Coop, Oy, ApS, Kft, d\.o\.o, s\.r\.o,
     Sp\.? ?z ?o\.? ?o, Sp\. ?[jk], S\.?r\.?l\.?s?, S\.p\.A, S\.?n\.?c, S\.a\.s, S\.?[aà]\.?r\.?l`);
 const INITIAL_FORMS = dotted(
-    'SASU SAS SAU SAC SLU SLL SCP SpA SPA SA SL CB CA EURL AG KG OHG GbR UG BVBA BV NV VOF AB ΑΕΒΕ ΑΒΕΕ ΜΕΠΕ ΕΠΕ ΙΚΕ ΑΕ ΟΕ ΕΕ ABEE AEBE IKE AE OE',
+    'SASU SAS SAU SAC SLU SLL SCP SpA SPA SA SL CB CA EIRL EURL EARL GAEC SCEA SPRL AG KG OHG GbR UG BVBA BV NV VOF AB ΑΕΒΕ ΑΒΕΕ ΜΕΠΕ ΕΠΕ ΙΚΕ ΑΕ ΟΕ ΕΕ ABEE AEBE IKE AE OE',
 );
 
 /** The legal forms in a text, such as "GmbH" and "S.L.", in order. Initials count only in capitals. */
@@ -28,7 +30,10 @@ export const legalFormsIn = (text) =>
         .sort((a, b) => a.start - b.start);
 
 const KILOGRAM = '(?<=(?:AU|AL|DE|EN|PER|POR|PRO|PESO) )KG';
-const LEGAL_FORMS = [wholeWord(SPELLED_FORMS, 'giu'), wholeWord(`(?!${KILOGRAM})(?:${INITIAL_FORMS})`, 'gu')];
+const LEGAL_FORMS = [
+    wholeWord(SPELLED_FORMS, 'giu'),
+    wholeWord(`(?!${KILOGRAM})(?<!/ ?)(?:${INITIAL_FORMS}|S/A|A/S|eG)`, 'gu'),
+];
 
 export const TRADE_WORD = wholeWord(
     alternatives(String.raw`
@@ -39,7 +44,7 @@ export const TRADE_WORD = wholeWord(
 
 export const STREET = wholeWord(
     alternatives(String.raw`
-    street, st, road, rd, avenue, ave?, avda, avenida, lane, drive, way, blvd, boulevard, bd, suite, p\.? ?o\.? box, jalan, rue, chemin,
+    street, st, road, rd, avenue, ave?, avda, avenida, lane, drive, way, blvd, boulevard, bd, suite, unit, estate, highway, hwy, parkway, pkwy, rodovia, estrada, paseo, p\.? ?o\.? box, jalan, rue, chemin,
     route, allée, quai, impasse, place, square, z\.?[ai]\.?c?, calle, c/\p{L}*, carrer, ctra, carretera, autov[ií]a, camino, plaza, pol, polígono, rua, via, viale, piazza, corso, ul, al,
     οδός, λεωφ\p{L}*, χλμ, postfach, postbus, \p{L}*(?:stra(?:ss|ß)e|str|weg|allee|platz|gasse|straat|laan|plein|kade)`),
     'iu',
@@ -60,11 +65,32 @@ export const OWN_DETAILS = new RegExp(
     'iu',
 );
 
+export const REGISTRATION = wholeWord(
+    alternatives(String.raw`
+    registered (?:in|office), company (?:no|number|reg\p{L}*), r\.?c\.?s, au capital, hr[ab], amtsgericht, inscrita, reg(?:istro|\.) merc\p{L}*,
+    cap(?:itale?|\.) ?soc\p{L}*, reg(?:istro|\.) imp\p{L}*, kapitał, krs`),
+    'iu',
+);
+
+/** What a firm writes just before its own name in a note. */
+export const NAMES_ITSELF = wholeWord(
+    alternatives(String.raw`
+    trading (?:name|style|division) of, (?:che(?:que|ck)s?|payments?)(?: should| to)?(?: be made)? payable to, account holder, kontoinhaber(?:in)?, à l.ordre de,
+    responsable del tratamiento(?: es)?, titolare del trattamento(?: è)?, t\.n\.v, ten name van, δικαιο[υύ]χος`),
+    'iu',
+);
+
+export const ADDRESSED_PERSON =
+    /^(?:(?:mrs?|ms|mme|monsieur|madame|herrn?|frau|dhr|mevr|attn|attention|fao|t\.a\.v|z\. ?hd?|à l.attention)(?!\p{L})|M\. |firma$)/iu;
+
+export const UNFINISHED_NAME =
+    /\p{Lu}\S* (?:&|[Aa]nd|AND|[Uu]nd|UND|d[aeo]s?|D[AEO]S?|DEL|[yeYE]|et|ET|ΚΑΙ)$/u;
+
 /** Phrases that open with these are stamps, greetings and notes, never names. */
 export const NOT_A_NAME = new RegExp(
     String.raw`^(?:${alternatives(String.raw`
     original\p{L}*, oryginał, copy, copia, cópia, copie, kopi[ae], dupli[ck]\p{L}+, πρωτ[οό]τυπο, αντ[ιί]γραφο, draft, paid, sample, specimen,
     thank\p{L}*, please, dear, welcome, terms, total\p{L}*, subtotal, balance, amount, description, notes?, powered by, generated, merci, gracias, vielen dank, sehr geehrte,
-    add?ress?e?, anschrift, indirizzo, direcci[oó]n, domicilio, morada, endereço, διε[υύ]θυνση, e-?mail, web, contact\p{L}*, firma$`)})(?!\p{L})`,
+    add?ress?e?, anschrift, indirizzo, direcci[oó]n, domicilio, morada, endereço, διε[υύ]θυνση, e-?mail, web, contact\p{L}*, firma$, for$`)})(?!\p{L})`,
     'iu',
 );

@@ -1,64 +1,13 @@
-import { LIMITS } from '@tallybay/rules';
 import { findDates } from './calendar.js';
-import { findLabels, linksToDate, opensCode } from './labels.js';
+import { findLabels, opensCode } from './labels.js';
+import { STREET } from './nameWords.js';
+import { leadingNumber, startsWithDate, withoutAside } from './numberText.js';
 import { bestOf, labelBefore, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
 import { parseTaxNumber } from './taxNumbers.js';
 import { relevanceOf } from './title.js';
 
-const LEAD_IN = /^[\s.:;,#°º№*_=–—-]+/;
-const SERIES = /^\p{Lu}{1,5}[-/.]?$|^\p{Lu}+([-/]\p{Lu}+)+[-/]?$/u;
 const LONE_CODE = /^(?=.*\d{3})(?=.*[\p{Lu}/])[\p{Lu}\d/-]{5,24}$/u;
-const JOINER = /^[-–/]$/;
-const AMOUNT = /^(?!20\d\d\.)[\d.,]*\d[.,]\d\d$|[%€$£@]|^\d\d?:\d\d/;
-
-const startsWithDate = (text) => findDates(text)[0]?.start === 0;
-const isLabel = (token) =>
-    findLabels(token).some(
-        ({ field, start, end }) => field !== 'title' && end - start >= Math.max(2, token.length - 1),
-    );
-
-/** The document number that a text starts with: "FT 2026/14" from ": FT 2026/14 of 3 May". */
-function leadingNumber(text) {
-    const tokens = text
-        .replace(/\p{No}/gu, ' ')
-        .replace(LEAD_IN, '')
-        .trim()
-        .split(/\s+/)
-        .slice(0, 8);
-    const first = tokens.findIndex((token) => /\d/.test(token));
-    const series = tokens.slice(0, Math.max(0, first));
-    if (first < 0 || series.filter((token) => !JOINER.test(token)).length > 2 || AMOUNT.test(tokens[first]))
-        return null;
-    if (
-        !series.every(
-            (token) => JOINER.test(token) || (SERIES.test(token) && !isLabel(token) && !linksToDate(token)),
-        )
-    )
-        return null;
-
-    const goesOn = (at) =>
-        /^[\p{Lu}\d/-]+$/u.test(tokens[at] ?? '') && !startsWithDate(tokens.slice(at).join(' '));
-    let end = first + 1;
-    while (!/[,;]$/.test(tokens[end - 1])) {
-        if (JOINER.test(tokens[end]) && goesOn(end + 1) && /\d|^.{1,3}$/.test(tokens[end + 1])) end += 2;
-        else if (goesOn(end) && /\d|^\/./.test(tokens[end])) end += 1;
-        else break;
-    }
-    const number = tokens
-        .slice(0, end)
-        .join(' ')
-        .replace(/[.,;:*/-]+$/, '')
-        .replace(/^([^(]*)\)$/, '$1');
-    return number.length <= LIMITS.invoiceNumberLength && !/:|^\(/.test(number) ? number : null;
-}
-
-/** What a label's own line says before the value: a remark in brackets, or the label in another language. */
-const withoutAside = (text) =>
-    text.replace(
-        /^[\s.]*(\([^)]*\)|([/|&]|(and|e|y|et|und|en|i|και) )[^\d:]*:|[/|]\s*\p{L}+\p{Ll}[\p{Ll} .]*(?=\s|$))/u,
-        '',
-    );
 
 function isNear(phrase, title, sheet) {
     if (!title) return false;
@@ -80,9 +29,11 @@ function scoreLabel(label, sheet, title) {
     const strayWords = wordsBefore({ phrase, start: (paper ?? label).start }).length;
     const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);
     if (!paper) {
+        if (STREET.test(phrase.text.replace(/\S*\d\S*|\b\p{Lu}{2}\b/gu, ''))) return 0;
+        const isBeforeDate = sheet.rightOf(phrase)?.labels.some((next) => next.field === 'date' && !next.of);
         return (
             (label.isVague ? 3.8 : 6) +
-            (isNear(phrase, title, sheet) ? 1.5 : 0) +
+            (isNear(phrase, title, sheet) || isBeforeDate ? 1.5 : 0) +
             standing -
             (strayWords ? 4 : 0)
         );
@@ -94,12 +45,7 @@ function scoreLabel(label, sheet, title) {
 
 /** Whether a phrase is a line of a block, such as an address, that merely runs past the label. */
 function isInOtherBlock(phrase, label, sheet) {
-    const above = sheet.phrases.findLast(
-        (other) =>
-            other.top < phrase.top &&
-            other.bottom > phrase.top - phrase.size &&
-            Math.abs(other.left - phrase.left) < phrase.size,
-    );
+    const above = sheet.lineAbove(phrase);
     return Boolean(above) && !(sheet.leftOf(above)?.right > label.phrase.left) && !sheet.captionOf(phrase);
 }
 
@@ -109,18 +55,26 @@ function candidateAt({ place, phrase, text }, label, sheet) {
     const inline = opensCode(label, phrase.text)
         ? phrase.text.slice(phrase.text.lastIndexOf(' ', label.start) + 1)
         : rest;
-    const value = leadingNumber(place === 'inline' ? inline : text);
+    // "Invoice no./Customer no.: 412 / 10442"
+    const isFirstOfTwo = label.phrase.labels.some(
+        ({ of, start }) => of === 'other' && /^[. ]*\/ ?$/.test(label.phrase.text.slice(label.end, start)),
+    );
+    const printed = leadingNumber(place === 'inline' ? inline : text);
+    const value = isFirstOfTwo ? printed?.replace(/ ?\/[^/]*$/, '') : printed;
     if (!value) return [];
 
-    let doubt = 0;
-    if (startsWithDate(value) || startsWithDate(text.replace(LEAD_IN, '')))
+    // Among other words, "RG100" is more likely part of an article's name.
+    let doubt = opensCode(label, label.phrase.text) && phrase.words.length > 2 ? 3 : 0;
+    if (startsWithDate(value) || startsWithDate(text)) {
         doubt += place === 'inline' && /\//.test(value) ? 2 : 6;
+    }
     if (place !== 'inline') {
         const after = text.slice(text.indexOf(value) + value.length);
         // A number with more words after it is rather an address or a row of the table.
         if (/^[\s,]*\p{L}{3}/u.test(after) && !findDates(after).length) doubt += 4;
-        if (/\p{L}{3}/u.test(rest) && !findLabels(rest).some(({ of }) => of !== 'other'))
+        if (/\p{L}{3}/u.test(rest) && !findLabels(rest).some(({ of }) => of !== 'other')) {
             doubt += label.of && !isTitle ? 2 : 5;
+        }
         if (isTitle) doubt += /^\d\d? ?\/ ?\d\d?$/.test(value) ? 6 : 1.5;
     }
     if (place === 'beside') {
@@ -172,6 +126,12 @@ function unlabelledCandidates(sheet, title) {
         }));
 }
 
+/** The number within a Brazilian invoice's access key, which tells it from those of the instalments. */
+const keyedNumberOn = (sheet) =>
+    sheet.phrases
+        .map(({ text }) => /(?<!\d)\d{20}[56]5\d{3}(\d{9})\d{10}(?!\d)/.exec(text.replace(/[ .]/g, ''))?.[1])
+        .find(Boolean);
+
 /** The invoice's or delivery note's own number: `{value, phrase, score}`, or null. */
 export function findNumber(sheet, title) {
     const candidates = sheet.labels
@@ -186,8 +146,13 @@ export function findNumber(sheet, title) {
         .concat(unlabelledCandidates(sheet, title));
     const isRepeated = ({ value, phrase }) =>
         candidates.some((other) => other.value === value && other.phrase !== phrase);
+    const keyed = Number(keyedNumberOn(sheet));
+    const isKeyed = ({ value }) => Number(spelling(value)) === keyed;
     return bestOf(
-        candidates.map((one) => ({ ...one, score: one.score + (isRepeated(one) ? 0.5 : 0) })),
+        candidates.map((one) => ({
+            ...one,
+            score: one.score + (isRepeated(one) ? 0.5 : 0) + (isKeyed(one) ? 8 : 0),
+        })),
         3,
     );
 }

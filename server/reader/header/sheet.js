@@ -1,66 +1,11 @@
-import { tidyText } from '@tallybay/rules';
-import { findLabels } from './labels.js';
+import { heightOf, overlapOf, phrasesOf, shareRow } from './phrases.js';
 
-// No real header comes near these; they keep a hostile page from taking quadratic time.
-const MOST_WORDS = 4000;
-const LONGEST_WORD = 200;
-
-const heightOf = (box) => box.bottom - box.top;
 const middleOf = (box) => (box.top + box.bottom) / 2;
-const overlapOf = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
-const shareRow = (a, b) =>
-    Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 0.5 * Math.min(heightOf(a), heightOf(b));
-
-function continues(last, word) {
-    const [small, large] = [heightOf(last), heightOf(word)].sort((a, b) => a - b);
-    const gap = word.left - last.right;
-    // On a typewriter or a till, one space is as wide as a letter.
-    const letter = Math.min(
-        small,
-        (last.right - last.left + word.right - word.left) / (last.text.length + word.text.length),
-    );
-    return (
-        gap < Math.max(0.9 * small, 1.5 * letter) &&
-        gap > -small &&
-        large < 2.2 * small &&
-        shareRow(last, word)
-    );
-}
-
-function toPhrase(words, isOcr) {
-    let start = 0;
-    const text = words.map((word) => word.text).join(' ');
-    return {
-        text,
-        words: words.map((word) => ({ ...word, start, end: (start += word.text.length + 1) - 1 })),
-        labels: findLabels(text, isOcr),
-        left: words[0].left,
-        right: words.at(-1).right,
-        top: words[0].top,
-        bottom: words[0].bottom,
-        size: words.reduce((sum, word) => sum + heightOf(word), 0) / words.length,
-        confidence: Math.min(...words.map((word) => word.confidence)),
-    };
-}
-
-/** Words are chained to their left neighbours, so a phrase may slope as it does in a photo. */
-function phrasesOf(words, isOcr) {
-    const tidied = words
-        .slice(0, MOST_WORDS)
-        .map((word) => ({ ...word, text: tidyText(word.text.slice(0, LONGEST_WORD)) }));
-    const chains = [];
-    for (const word of tidied.filter(({ text }) => text).sort((a, b) => a.left - b.left)) {
-        const chain = chains.findLast(
-            (open) => word.left - open.at(-1).right < 1.5 * heightOf(word) && continues(open.at(-1), word),
-        );
-        if (chain) chain.push(word);
-        else chains.push([word]);
-    }
-    return chains
-        .map((chain) => toPhrase(chain, isOcr))
-        .filter(({ text }) => /[\p{L}\d#]/u.test(text))
-        .sort((a, b) => a.top - b.top);
+/** Whether the line under a label changes what it means, as "Customer" does under "Number". */
+function headsOtherValue({ text, labels: [label] }, field) {
+    if (label?.start !== 0 || /\d/.test(text)) return false;
+    return label.of === 'other' || label.field === 'party' || (label.field === 'date' && field !== 'date');
 }
 
 /** A page as phrases (words that stand close together on a row), with what lies beside and below each. */
@@ -128,6 +73,16 @@ export class Sheet {
         );
     }
 
+    /** The line before this one in a block that is aligned on the left. */
+    lineAbove(phrase) {
+        return this.phrases.findLast(
+            (other) =>
+                other.top < phrase.top &&
+                other.bottom > phrase.top - phrase.size &&
+                Math.abs(other.left - phrase.left) < phrase.size,
+        );
+    }
+
     /** The phrases that follow each other under this one, as the lines of an address do. */
     blockUnder(phrase, most = 7) {
         const next = most > 0 && this.below(phrase, 1.6);
@@ -144,33 +99,44 @@ export class Sheet {
         if (/\d/.test(rest)) return places;
         const beside = this.rightOf(phrase);
         if (beside) places.push({ place: 'beside', phrase: beside, text: beside.text });
-        if (beside && !beside.labels.length && /^\S*\d/.test(beside.text) && this.captionOf(beside))
+        if (beside && !beside.labels.length && /^\S*\d/.test(beside.text) && this.captionOf(beside)) {
             return places;
+        }
         const below = this.#valueBelow(label, beside);
         return below ? [...places, { place: 'below', ...below }] : places;
     }
 
-    #valueBelow({ phrase, start, end }, beside) {
+    #valueBelow({ phrase, field, start, end }, beside) {
         const words = phrase.words.filter((word) => word.end > start && word.start < end);
         const box = { ...words[0], right: words.at(-1).right };
         // In a ruled box, the value may be centred or set to the right under a label on the left.
         const cell = {
             ...box,
+            left: phrase.labels.length === 1 ? phrase.left : box.left,
             right: Math.min(phrase.right + 6 * phrase.size, (beside?.left ?? Infinity) - 2 * phrase.size),
         };
         let under = this.below(box) ?? this.below(cell);
+        if (under && headsOtherValue(under, field)) return null;
         // The label may run on to a second line, or be repeated there in another language.
         if (
             under &&
             !/\d/.test(under.text) &&
             under.words.length <= 2 &&
             under.top < box.bottom + phrase.size
-        )
+        ) {
             under = this.below({ ...under, left: box.left, right: box.right }, 1.5);
+        }
         if (!under) return null;
-        const isShared = phrase.labels.length > 1 || under.left < box.left - 8 * phrase.size;
+        // Values run together too, so each heading takes only the words in its own column.
+        const isShared =
+            phrase.labels.length > 1 ||
+            under.left < box.left - 8 * phrase.size ||
+            under.left < this.leftOf(phrase)?.right;
         const first = (isShared && under.words.find((word) => word.right > box.left)) || under.words[0];
-        return { phrase: under, text: under.text.slice(first.start) };
+        const next = under.words.find(
+            (word) => word.start > first.start && word.left > beside?.left - phrase.size / 2,
+        );
+        return { phrase: under, text: under.text.slice(first.start, next?.start).trimEnd() };
     }
 }
 

@@ -1,28 +1,20 @@
-import { LIMITS, tidyText } from '@tallybay/rules';
-import { findDates } from './calendar.js';
-import { findLabels } from './labels.js';
-import { legalFormsIn, NOT_A_NAME, OWN_DETAILS, POSTCODE, STREET, TRADE_WORD } from './nameWords.js';
-import { bestOf, wordsBefore } from './sheet.js';
+import { findMentions } from './mentions.js';
+import { areAlike, coreOf, isAddress, trailingForm } from './names.js';
+import {
+    ADDRESSED_PERSON,
+    legalFormsIn,
+    OWN_DETAILS,
+    POSTCODE,
+    REGISTRATION,
+    TRADE_WORD,
+} from './nameWords.js';
+import { bestOf } from './sheet.js';
 import { spelling } from './spelling.js';
 
-const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+/;
+const MOST_SENDER_LINES = 3;
 const DOMAIN = /(?:@|www\.|https?:\/\/(?!www))([\p{L}\d-]{4,})\./giu;
 const WEBSITE = /^(?:web\S* )?www\.([\p{L}\d-]{4,}(?:\.\p{L}+)+)$/iu;
 const BANK = /(bank|banc[ao]|banque|sparkasse|τρ[αά]πεζα)(?!\p{L})/iu;
-
-const isAddress = (text) => (STREET.test(text) && /\d|s\/n/i.test(text)) || POSTCODE.test(text);
-const trailingForm = (text) =>
-    legalFormsIn(text).find(({ start }) =>
-        /\p{L}.*[^\d\s]\s*$|\p{L}{4} \d{1,4} $/u.test(text.slice(0, start)),
-    );
-
-/** A name without its legal form, for telling whether two mentions are of one firm. */
-const coreOf = (name) => spelling(name.slice(0, trailingForm(name)?.start).replace(/^the /i, ''));
-
-function areAlike(a, b) {
-    const [short, long] = [a, b].sort((x, y) => x.length - y.length);
-    return short.length >= 4 && long.includes(short);
-}
 
 function namesDomain(name, core, domain) {
     const firstWord = spelling(name.match(/\S{4,}/)?.[0]);
@@ -32,69 +24,19 @@ function namesDomain(name, core, domain) {
     );
 }
 
-/** The name that a text starts with, up to its legal form or to where an address or a label begins. */
-function leadingName(text) {
-    let [name] = text.replace(/^[^\p{L}\d"“«]+/u, '').split(SEPARATOR);
-    const form = trailingForm(name);
-    if (form) {
-        // Forms come in pairs too: "Pty Ltd".
-        const end = legalFormsIn(name).reduce(
-            (at, next) => (next.start <= at + 3 ? Math.max(at, next.end) : at),
-            form.end,
-        );
-        name = name.slice(0, name[end] === '.' ? end + 1 : end);
-    } else {
-        name = name.replace(/,[^,]*\d.*$|\s*\([^)]*\d.*$| au capital.*/i, '');
-        name = name.slice(
-            0,
-            findLabels(name).find(({ field, start }) => field === 'vat' && start > 0)?.start,
-        );
-        if (isAddress(name) || /\d{4}/.test(name) || name.split(' ').length > 7) return null;
-        const labels = findLabels(name);
-        if (
-            labels.some(
-                ({ field, key, start }) =>
-                    (start === 0 && (key.length > 3 || key === spelling(name) || /\d/.test(name))) ||
-                    (field === 'title' && key.length > 5),
-            )
+/** Whether a name opens a letter's address: next to a person's title, or under the sender's one-line address. */
+function isAddressed({ phrase, heading }, block, { sheet, senderLines }) {
+    if (heading) return false;
+    return (
+        [sheet.lineAbove(phrase), block[0]].some((line) => line && ADDRESSED_PERSON.test(line.text)) ||
+        senderLines.some(
+            (line) => Math.abs(line.left - phrase.left) < phrase.size && sheet.below(line, 3) === phrase,
         )
-            return null;
-    }
-    name = name.replace(/[\s,;-]+$/, '');
-    const isName =
-        /\p{L}{2}/u.test(name) &&
-        spelling(name).length >= 3 &&
-        !/[:@]|www\.|https?/i.test(name) &&
-        name.split(' ').length <= 11;
-    return isName && (form || !NOT_A_NAME.test(name)) && !findDates(name).length
-        ? tidyText(name.slice(0, LIMITS.nameLength))
-        : null;
-}
-
-function mentionIn(phrase, sheet, parties) {
-    const opening =
-        parties.headings.find((heading) => heading.phrase === phrase) ??
-        phrase.labels.find(({ field, end }) => field === 'name' && /^[\s.]*:/.test(phrase.text.slice(end)));
-    // "Bank name" and "State name" are not the firm's.
-    if (opening && wordsBefore({ phrase, start: opening.start }).length) return [];
-    const text = opening ? phrase.text.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '') : phrase.text;
-    const name = leadingName(text);
-    if (!name) return [];
-    const caption = sheet.captionOf(phrase);
-    const isNamed = Boolean(opening) || ['name', 'party'].includes(caption?.labels[0]?.field);
-    return {
-        name,
-        core: coreOf(name),
-        phrase,
-        rest: text.slice(text.indexOf(name) + name.length),
-        isNamed,
-        isOtherValue: Boolean(caption) && !isNamed && caption.labels[0]?.field !== 'title',
-        heading: parties.headingOver((isNamed && caption) || phrase),
-    };
+    );
 }
 
 /** The evidence, at this one place on the page, that a mention is the supplier's name. */
-function scoreMention(mention, { sheet, mentions, domains }) {
+function scoreMention(mention, { sheet, mentions, domains, senderLines }) {
     const { name, core, phrase, rest, heading } = mention;
     const block = sheet.blockUnder(phrase);
     const under = block.map(({ text }) => text);
@@ -106,22 +48,37 @@ function scoreMention(mention, { sheet, mentions, domains }) {
         (mention.isNamed ||
             mentions.find((other) => other.heading?.phrase === heading.phrase && !other.isOtherValue) ===
                 mention);
+    const isAtFoot = sheet.isAtFoot(phrase);
+    // Only the sender says where it is registered.
+    const isClaimed =
+        mention.isClaimed ||
+        ((hasForm || isAddress(rest)) &&
+            [rest, ...(isAtFoot ? under.slice(0, 1) : [])].some((text) => REGISTRATION.test(text)));
+    const isNamedAsSeller =
+        mention.isNamed &&
+        (heading
+            ? heading.of === 'seller'
+            : mentions.some(
+                  (other) => other.isNamed && other.heading?.of === 'buyer' && other.phrase.top > phrase.top,
+              ));
     const evidence = [
-        [4, hasForm],
+        [4, hasForm || isClaimed],
+        [mention.isClaimed ? 4.5 : 1, isClaimed],
         [2, !hasForm && TRADE_WORD.test(name)],
         [4, domains.some((domain) => namesDomain(name, core, domain))],
         [3, Math.max(0, 1 - depth / 0.15)],
         [3, depth < 0.3 && sheet.prominenceOf(phrase)],
-        [1.5, hasForm && sheet.isAtFoot(phrase)],
+        [1.5, (hasForm || isClaimed) && isAtFoot],
         [2, isAddress(rest)],
         [1, isAddress(under[0] ?? '')],
         [1, hasAddress],
         [2, [rest, ...under].some((text) => OWN_DETAILS.test(text))],
         [1, [phrase, ...block].some(({ labels }) => labels.some(({ field }) => field === 'vat'))],
-        // A firm labels its customer's name, and its own only under a heading.
-        [heading?.of === 'seller' ? 1.5 : -1.5, mention.isNamed],
+        // A firm labels its customer's name, and its own only where headings tell the two apart.
+        [isNamedAsSeller ? 1.5 : -1.5, mention.isNamed],
         [-2.5, !hasForm && !hasAddress && sheet.isInTableRow(phrase)],
-        [-2.5, !hasAddress && !heading && depth > 0.25 && !sheet.isAtFoot(phrase)],
+        [-2.5, !hasAddress && !heading && !isClaimed && depth > 0.25 && !isAtFoot],
+        [-4, hasAddress && isAddressed(mention, block, { sheet, senderLines })],
         [leadsBlock ? 8 : 1, heading?.of === 'seller' && heading.score],
         [-8, heading && heading.of !== 'seller' && heading.score],
         [-4, mention.isOtherValue],
@@ -133,20 +90,27 @@ function scoreMention(mention, { sheet, mentions, domains }) {
     return {
         ...mention,
         leadsBlock,
+        isClaimed,
         score: evidence.reduce((sum, [weight, share]) => sum + weight * (share || 0), 0),
     };
 }
 
 /** The supplier's name and the phrases that mention it, and those that name other firms; never the buyer. */
 export function findSupplier(sheet, parties, buyer) {
-    const mentions = sheet.phrases.flatMap((phrase) => mentionIn(phrase, sheet, parties));
+    const mentions = findMentions(sheet, parties);
+    const senderLines = mentions
+        .filter(({ rest, phrase }) => POSTCODE.test(rest) && sheet.depthOf(phrase) < 0.3)
+        .map(({ phrase }) => phrase)
+        .slice(0, MOST_SENDER_LINES);
     const domains = sheet.phrases
         .flatMap((phrase) =>
             [...phrase.text.matchAll(DOMAIN)].map((match) => ({ phrase, name: spelling(match[1]) })),
         )
         .filter(({ phrase }) => parties.leaningOf(phrase) > -0.3)
         .map(({ name }) => name);
-    const scored = mentions.map((mention) => scoreMention(mention, { sheet, mentions, domains }));
+    const scored = mentions.map((mention) =>
+        scoreMention(mention, { sheet, mentions, domains, senderLines }),
+    );
 
     const buyerCore = coreOf(buyer?.name ?? '');
     const isBuyer = ({ core }) =>
@@ -170,7 +134,8 @@ export function findSupplier(sheet, parties, buyer) {
         // A name that is only in a logo is often spelled out by the web address.
         name:
             supplier?.name ?? sheet.phrases.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean) ?? null,
-        isSure: supplier?.score >= 6,
+        score: supplier?.score ?? 0,
+        isClaimed: Boolean(supplier?.isClaimed),
         ownPhrases: phrasesWhere(isSupplier),
         otherPhrases: phrasesWhere(
             (mention) =>

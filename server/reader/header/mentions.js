@@ -1,0 +1,63 @@
+import { coreOf, leadingName, trailingForm } from './names.js';
+import { legalFormsIn, NAMES_ITSELF, UNFINISHED_NAME } from './nameWords.js';
+import { wordsBefore } from './sheet.js';
+
+/** The second line of a name that wraps: after "Sons &", as a legal form alone, or in the same large type. */
+function wrapOf(phrase, sheet) {
+    if (/\d/.test(phrase.text) || trailingForm(phrase.text)) return null;
+    const next = sheet.below(phrase, 0.7);
+    if (!next || Math.abs(next.size - phrase.size) > 0.1 * phrase.size || /[\d:]/.test(next.text)) {
+        return null;
+    }
+    const whole = `${phrase.text} ${next.text}`;
+    const form = legalFormsIn(whole).at(-1);
+    const endsInForm = form?.end >= whole.length - 1;
+    const isOneName =
+        UNFINISHED_NAME.test(phrase.text) ||
+        (endsInForm &&
+            (trailingForm(whole)?.start <= phrase.text.length + 1 || sheet.prominenceOf(phrase) > 0.2));
+    return isOneName && leadingName(phrase.text) && leadingName(whole) ? next : null;
+}
+
+/** A name that the sender says is its own, as in "Cheques payable to…". */
+function mentionInSentence(phrase) {
+    const lead = NAMES_ITSELF.exec(phrase.text);
+    const name = lead && leadingName(phrase.text.slice(lead.index + lead[0].length));
+    return name && /^\p{Lu}/u.test(name)
+        ? { name, core: coreOf(name), phrase, rest: '', isClaimed: true }
+        : null;
+}
+
+function mentionIn(phrase, wrap, sheet, parties) {
+    const opening =
+        parties.headings.find((heading) => heading.phrase === phrase) ??
+        phrase.labels.find(({ field, end }) => field === 'name' && /^[\s.]*:/.test(phrase.text.slice(end)));
+    // "Bank name" and "State name" are not the firm's.
+    if (opening && wordsBefore({ phrase, start: opening.start }).length) return [];
+    const whole = wrap ? `${phrase.text} ${wrap.text}` : phrase.text;
+    const text = opening ? whole.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '') : whole;
+    const name = leadingName(text);
+    if (!name || sheet.rightOf(phrase)?.text.startsWith(':')) return [];
+    const caption = sheet.captionOf(phrase);
+    const isNamed = Boolean(opening) || ['name', 'party'].includes(caption?.labels[0]?.field);
+    return {
+        name,
+        core: coreOf(name),
+        phrase,
+        rest: text.slice(text.indexOf(name) + name.length),
+        isNamed,
+        isOtherValue: Boolean(caption) && !isNamed && caption.labels[0]?.field !== 'title',
+        heading: parties.headingOver((isNamed && caption) || phrase),
+    };
+}
+
+/** Every place on a page that may be a firm's name. */
+export function findMentions(sheet, parties) {
+    const wraps = new Set();
+    return sheet.phrases.flatMap((phrase) => {
+        if (wraps.has(phrase)) return [];
+        const wrap = wrapOf(phrase, sheet);
+        wraps.add(wrap);
+        return mentionInSentence(phrase) ?? mentionIn(phrase, wrap, sheet, parties);
+    });
+}
