@@ -32,7 +32,7 @@ const SPELLINGS = {
         el: 'κιβ κβ κιβώτιο κιβώτια κούτα κούτες κουτί κουτιά χαρτοκιβώτιο τελάρο τελάρα',
         de: 'karton kartons kart krt kt ktn kiste kisten kasten kästen kst gebinde geb kolli steige',
         fr: 'colis col caisse caisses crt cart cagette plateau fardeau',
-        es: 'caja cajas caj cja cj cjs bulto bultos cartones bandeja fardo fardos',
+        es: 'caja cajas caj cja cj cjs cjn bulto bultos cartones bandeja fardo fardos',
         pt: 'caixa caixas cx cxa cxs fd grade engradado',
         it: 'cartone cartoni collo colli cassa casse scatola scatole',
         nl: 'doos dozen krat kratten omdoos',

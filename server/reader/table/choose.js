@@ -94,7 +94,8 @@ function withoutSideTables(tables) {
     const fullness = ({ heading }) => Math.min(heading?.topics.size ?? Infinity, TOPICS_OF_A_FULL_HEADING);
     const listsGoods = (table) =>
         mostOf(table.items, isNamed) &&
-        (table.items.some(isProven) || (table.isCountHeaded && fullness(table) >= fullness(main)));
+        (countOf(table.items, isProven) > (table.heading && !table.isCountHeaded ? 1 : 0) ||
+            (table.isCountHeaded && fullness(table) >= fullness(main)));
     return tables.filter((table) => table === main || listsGoods(table));
 }
 

@@ -71,6 +71,11 @@ const CHECKS = [
             item.barcode ? 'One digit of the barcode was unclear.' : 'The barcode could not be read.',
     },
     {
+        applies: ({ code, rivalCode }) => code && rivalCode && rivalCode !== code,
+        confidence: 0.75,
+        doubt: (item) => `The code could also be ${item.rivalCode}.`,
+    },
+    {
         applies: (item) => item.codeConfidence < LEAST_SCORE.code,
         confidence: 0.7,
         doubt: () => 'The code was hard to read.',

@@ -1,3 +1,4 @@
+import { reasonToLeaveOut } from './items/notGoods.js';
 import { sum, takeWhile } from './lists.js';
 
 const MOST_PARTS_TRIED = 40;
@@ -32,7 +33,12 @@ export function checkTotal(tables, rows) {
         .slice(0, MOST_SLIPS_TRIED)
         .map((item) => item.mendedAmount - item.amount);
     const amountOf = (some) => sum(some, (item) => item.amount ?? 0);
-    const sums = [priced, [...priced, ...extras], priced.filter((item) => item.amount > 0 && !item.reason)]
+    const sums = [
+        priced,
+        [...priced, ...extras],
+        priced.filter((item) => item.amount > 0 && !item.reason),
+        priced.filter((item) => !reasonToLeaveOut(item)),
+    ]
         .map(amountOf)
         .flatMap((total) => slips.reduce((all, slip) => [...all, ...all.map((one) => one + slip)], [total]))
         .map(toCents);

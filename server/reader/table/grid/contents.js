@@ -5,6 +5,7 @@ import { isTimesSign } from '../items/times.js';
 import { mostOf, shareOf } from '../lists.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
 
+const STACKABLE = ['description', 'barcode'];
 const POSITION_STEPS = [1, 10, 100];
 const LEAST_SHARE_IN_STEP = 0.7;
 const HIGHEST_FIRST_POSITION = 99;
@@ -45,8 +46,9 @@ export function settledRole(column, cells, columns) {
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
     if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';
     if (role === 'unit') return cells.some(hasCents) ? undefined : 'pieces';
-    if (role === 'description' && !cells.every(([token]) => looksLikeCode(token.text))) {
-        return roleOf(meanings.filter((meaning) => !['description', 'item'].includes(meaning)));
+    // Where headings are stacked as an item's rows are, figures belong to the other heading of the stack.
+    if (STACKABLE.includes(role) && !cells.every(([token]) => looksLikeCode(token.text))) {
+        return roleOf(meanings.filter((meaning) => ![...STACKABLE, 'item'].includes(meaning)));
     }
     return role;
 }

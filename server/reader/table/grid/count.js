@@ -5,7 +5,7 @@ import { overlap } from '../page/geometry.js';
 import { signed } from '../page/numbers.js';
 import { textOf } from '../page/tokens.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
-import { countsIn, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
+import { countsIn, explainRow, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
 
 const MEASURE_BY_MEANING = { cases: 'case', pieces: 'pcs', weight: 'kg' };
 
@@ -23,13 +23,13 @@ function printedUnit({ row, cells }, count, layout) {
     return cells.get(column)?.findLast((token) => token.kind === 'unit' || token.kind === 'word')?.text;
 }
 
-function measureAndPack(entry, { count, pack }, layout) {
+function measureAndPack(entry, { count, pack, evidence }, layout) {
     const unit = printedUnit(entry, count, layout);
     const others = new Map([...entry.numbers].filter(([column]) => column !== count.column));
     const valueOf = (...roles) => numberWithRole(others, ...roles)?.value;
     const multiplier = pack
         ? pack.role !== 'weight' && pack.value
-        : !count.isProven && layout.forms.has('packed') && valueOf('pack');
+        : evidence !== 'proven' && layout.forms.has('packed') && valueOf('pack');
     if (isPackSize(multiplier)) return { unit, measure: 'case', packSize: multiplier };
 
     const measure =
@@ -71,14 +71,24 @@ function standIn({ row, numbers }, other) {
     return { count: other.role === 'ordered' ? { ...other, value: 0 } : other, evidence: 'printed' };
 }
 
+/** A pen tick after "10.00" reads as one more digit, too small for the arithmetic to notice. */
+function withoutStrayDigit(count, numbers, layout) {
+    const whole = Math.floor(count.value);
+    return count.value - whole < 0.01 && explainRow(numbers, { ...count, value: whole }, layout)
+        ? whole
+        : count.value;
+}
+
 function chooseCount(entry, layout) {
     const { row, numbers, otherRows = [] } = entry;
     const amount = numbers.get(layout.amount);
     const proven = provenCount(numbers, layout);
     // A decimal mark that OCR lost looks just like a price per hundred.
     const isSlip = row.isOcr && proven?.form === 'based' && !layout.forms.has('based');
-    if (proven && !isSlip)
-        return { count: { ...proven.count, isProven: true }, pack: proven.pack, evidence: 'proven' };
+    if (proven && !isSlip) {
+        const value = row.isOcr ? withoutStrayDigit(proven.count, numbers, layout) : proven.count.value;
+        return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
+    }
     const times = [row, ...otherRows]
         .map(({ tokens }) => findTimes(tokens))
         .find((one) => countMaking(one, amount));

@@ -1,6 +1,6 @@
 import { COUNT_ROLES } from '../headings/roles.js';
 import { entriesOf, findBlocks } from '../items/blocks.js';
-import { readIdentities } from '../items/identity.js';
+import { readIdentities, withoutPositions } from '../items/identity.js';
 import { isWord, textOf } from '../page/tokens.js';
 import { readCount } from './count.js';
 import { readEntries } from './entries.js';
@@ -36,11 +36,13 @@ export function readGrid(section) {
     if (!layout) return null;
     const entries = section.stretches.flatMap((rows) => readEntries(rows, layout, Boolean(section.heading)));
     const blocks = findBlocks(entries);
-    const identities = readIdentities(blocks.map((block) => partsOf(entriesOf(block), layout)));
+    const read = readIdentities(blocks.map((block) => partsOf(entriesOf(block), layout)));
+    const identities = layout.lacksPositions ? withoutPositions(read) : read;
     const items = blocks.map((block, at) => ({
         row: block.item.row,
         rows: entriesOf(block).map((entry) => entry.row),
         reason: section.reason ?? block.item.reason,
+        rivalCode: textOf(block.item.cells.get(layout.rivalCode) ?? []),
         ...identities[at],
         ...readCount(withStrayFigures(block, layout), layout),
     }));

@@ -69,6 +69,8 @@ export function learnLayout(section) {
         ...naming,
         ...habitsOf(seedNumbers, { columns, ...figures }),
         hasIdentifiers: [naming.code, naming.barcode, naming.position].some((one) => usual.includes(one)),
+        lacksPositions:
+            !usual.includes(naming.position) && columns.some(({ meanings }) => meanings.includes('position')),
         hasMoney: usual.includes(figures.price) || usual.includes(figures.amount),
         isNamedInRow: shareOf(rows, (row) => hasText(row.tokens)) >= USUAL_SHARE,
     };

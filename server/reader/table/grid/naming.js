@@ -10,7 +10,7 @@ const MOST_WORDS_IN_A_CODE = 3;
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
 const NEVER_NAMES = [...FIGURE_ROLES, 'unit', 'aside'];
 
-// How readily a column of each role is taken for the supplier's codes, and what being filled adds to that.
+// How readily a column of each role is taken for the supplier's codes, and what its fill and place add.
 const CODE_PREFERENCE = {
     supplierCode: 6,
     code: 5,
@@ -22,7 +22,7 @@ const CODE_PREFERENCE = {
     position: 1,
     buyerCode: 0.5,
 };
-const PREFERENCE_FOR_FILL = 3.5;
+const PREFERENCE = { filled: 3.5, late: -2, clearLead: 0.75 };
 
 const isVaried = ({ cells }) => new Set(cells.map(textOf)).size > cells.length / 3;
 
@@ -60,13 +60,22 @@ function holdsCodes(option, name) {
     );
 }
 
-function chooseCode(options, name) {
-    const coded = options.filter(
-        (option) =>
-            option.column !== name && option.column.role in CODE_PREFERENCE && holdsCodes(option, name),
-    );
-    return best(coded, ({ column, fill }) => CODE_PREFERENCE[column.role] + PREFERENCE_FOR_FILL * fill)
-        ?.column;
+/** The columns that may hold the supplier's codes, the likeliest first, with how much speaks for each. */
+function rankCodes(options, name, { quantity }) {
+    const isLate = ({ left }) => left > quantity?.left && left > name?.left;
+    return options
+        .filter(
+            (option) =>
+                option.column !== name && option.column.role in CODE_PREFERENCE && holdsCodes(option, name),
+        )
+        .map(({ column, fill }) => ({
+            column,
+            score:
+                CODE_PREFERENCE[column.role] +
+                PREFERENCE.filled * fill +
+                (isLate(column) ? PREFERENCE.late : 0),
+        }))
+        .sort((a, b) => b.score - a.score);
 }
 
 /** The name's column with those beside it that are only more of its words, lined up by chance. */
@@ -102,11 +111,13 @@ export function chooseNameColumns(columns, seeds, figures) {
             };
         });
     const name = chooseName(options);
-    const code = chooseCode(options, name);
+    const [first, second] = rankCodes(options, name, figures);
+    const code = first?.column;
     const others = columns.filter((column) => column !== code);
     return {
         names: name ? widenName(name, others, options) : [],
         code,
+        rivalCode: first?.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
         barcode: others.find(({ role }) => role === 'barcode'),
         position: others.find((column) => column.role === 'position' && column !== figures.quantity),
     };

@@ -1,7 +1,7 @@
 import { best, countOf, mostOf, shareOf, splitRuns } from '../lists.js';
 import { boxAround } from '../page/geometry.js';
 import { phrasesOf } from '../page/tokens.js';
-import { meaningsIn, termsOf } from './roles.js';
+import { meaningsIn, readLoosely, termsOf } from './roles.js';
 
 const MOST_ROWS_EITHER_SIDE = 2;
 const MOST_TERMS_IN_A_CELL = 4;
@@ -68,8 +68,11 @@ function toHeading(run) {
         meaningsIn(main.phrases.flat()).filter((meaning) => !ALSO_IN_ITEMS.includes(meaning)),
     );
     if (!isInCells(main) || termCount(main) < 2 || !telling.size) return [];
+    const hasLabels = ({ row }) => row.tokens.some(({ text }) => text.endsWith(':'));
     const completes = (line) =>
-        isInCells(line) && (line.phrases.length > 1 || line.phrases[0].length <= MOST_TERMS_IN_A_CELL);
+        isInCells(line) &&
+        (hasLabels(main) || !hasLabels(line)) &&
+        (line.phrases.length > 1 || line.phrases[0].length <= MOST_TERMS_IN_A_CELL);
     const at = run.indexOf(main);
     const lines = run.filter(
         (line, index) => line === main || (Math.abs(index - at) <= MOST_ROWS_EITHER_SIDE && completes(line)),
@@ -82,7 +85,9 @@ function toHeading(run) {
         : hasMoney && topics.has('count') && topics.size > 2;
     return {
         rows: lines.map((line) => line.row),
-        lines: lines.map((line) => line.phrases),
+        lines: lines.map(({ row, phrases }) =>
+            row.isOcr ? phrases.map((terms) => terms.map(readLoosely)) : phrases,
+        ),
         topics,
         opensItems,
         isCertain:

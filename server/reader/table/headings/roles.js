@@ -1,5 +1,5 @@
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { MOST_WORDS_IN_A_TERM, spell } from '../vocabulary/lexicon.js';
+import { MOST_WORDS_IN_A_TERM, SHORTEST_MISREAD_TERM, spell } from '../vocabulary/lexicon.js';
 
 /** The roles of columns that say how much arrived, the most telling first. */
 export const COUNT_ROLES = ['shipped', 'quantity', 'pieces', 'cases', 'ordered', 'weight'];
@@ -83,3 +83,12 @@ export function termsOf(tokens) {
 }
 
 export const meaningsIn = (terms) => terms.flatMap((term) => term.meanings);
+
+/** Gives even a short misread word a meaning, which is safe only once its row is known to be a heading. */
+export const readLoosely = (term) =>
+    term.meanings.length
+        ? term
+        : {
+              ...term,
+              meanings: [HEADING_WORDS.misread(term.tokens[0].spelling, SHORTEST_MISREAD_TERM) ?? []].flat(),
+          };

@@ -1,4 +1,5 @@
-import { best, countOf, takeWhile } from '../lists.js';
+import { best, countOf, sum, takeWhile } from '../lists.js';
+import { phrasesOf, textOf } from '../page/tokens.js';
 
 // Distances between rows, in text heights.
 const WIDEST_PITCH = 2.3;
@@ -45,6 +46,28 @@ function findGaps(entries) {
         const up = lower ? chainFrom(lower, between.toReversed()).reverse() : [];
         return { upper, lower, between, down, up, isShared: down.length + up.length > between.length };
     });
+}
+
+/**
+ * Where names have rows of their own, text both above the first item and below the last leaves it open whose
+ * name is whose. This finds the one of those two rows that is less like the names between the items.
+ */
+function oddEdgeRows(gaps) {
+    const inner = gaps.slice(1, -1).flatMap(({ between }) => between.filter((entry) => entry.hasName));
+    const edges = [gaps[0].up.at(-1), gaps.at(-1).down[0]];
+    if (!inner.length || !edges.every((entry) => entry?.hasName) || gaps.some(({ lower }) => lower?.hasName))
+        return [];
+    const traitsOf = ({ row, name }) => [
+        name[0].kind,
+        /\p{Ll}/u.test(textOf(name)),
+        textOf(row.tokens).includes(':'),
+        phrasesOf(row.tokens).length,
+    ];
+    const likeness = (a, b) =>
+        countOf(traitsOf(a), (trait, at) => trait === traitsOf(b)[at]) +
+        Number(Math.abs(a.row.left - b.row.left) < a.row.characterWidth);
+    const [first, last] = edges.map((edge) => sum(inner, (entry) => likeness(edge, entry)) / inner.length);
+    return Math.abs(first - last) < 0.5 ? [] : [edges[first < last ? 0 : 1]];
 }
 
 /** How many rows of a gap the lower item has if the widest space parts the two; undefined if spaces are even. */
@@ -157,6 +180,7 @@ function meritOf(gaps, { counts, bias, breaks = () => false }) {
  */
 export function findBlocks(entries) {
     const gaps = findGaps(entries);
+    for (const entry of oddEdgeRows(gaps)) Object.assign(entry, { hasName: false, isNote: true });
     const options = ARRANGEMENTS.map((option) => ({ ...option, counts: option.above(gaps) }));
     const { counts } = best(options, (option) => meritOf(gaps, option));
     const isNameless = (block) => !entriesOf(block).some((entry) => entry.hasName);

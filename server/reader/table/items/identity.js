@@ -6,6 +6,7 @@ import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { codeWithin, gtinIn, labelledValues, withoutPunctuation } from './codes.js';
 
 const LEAST_SHARE_WITH_CODES = 0.6;
+const LEAST_SHARE_NUMBERED = 0.75;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
 
 const asOne = (tokens) => ({
@@ -102,4 +103,15 @@ export function readIdentities(items) {
             nameTokens,
         };
     });
+}
+
+/** Takes off the running numbers 1, 2, 3 where they touch each item's code, or else its description. */
+export function withoutPositions(identities) {
+    const rest = (text, at) => new RegExp(`^0*${at + 1}[.)]? ?(.+)`).exec(text)?.[1];
+    const field = ['code', 'description'].find(
+        (name) => shareOf(identities, (one, at) => rest(one[name], at)) >= LEAST_SHARE_NUMBERED,
+    );
+    return identities.map((one, at) =>
+        field ? { ...one, [field]: rest(one[field], at) ?? one[field] } : one,
+    );
 }

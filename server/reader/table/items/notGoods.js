@@ -15,7 +15,7 @@ export function chargeNamed(description) {
         .split(/[\s/,:()]+/)
         .map(spell)
         .filter((word) => word && !/\d/.test(word));
-    const opening = CHARGE_OPENINGS.opening(words);
+    const opening = CHARGE_OPENINGS.opening(words.slice(INCLUSIONS.has(words[0]) ? 1 : 0));
     if (opening) return opening;
     const telling = words.filter((word) => !CHARGE_FILLERS.has(word));
     const name = CHARGE_NAMES.meaningOf(

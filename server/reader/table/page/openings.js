@@ -6,7 +6,7 @@ const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
 const BANNER = /^[-*=#]{2}.*[-*=#]{2}$/;
 const LABELLED_SUM = /: -?[\d.,]+[.,]\d\d( \p{Sc})?$/u;
-const LABELLED_REFERENCE = /^\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
+const LABELLED_REFERENCE = /^(\S{1,4} ){0,2}\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
 
 /** What the first words of a phrase announce: one of the meanings of `ROW_WORDS`, or undefined. */
 export function openingOf(tokens) {

@@ -43,4 +43,6 @@ export const CHARGE_FILLERS = new Set(
 );
 
 /** Words that make a charge part of a product's price, as in "Cola incl. deposit". */
-export const INCLUSIONS = new Set(spellAll('incl including excl excluding plus with without no after'));
+export const INCLUSIONS = new Set(
+    spellAll('incl including excl excluding plus with without no after inkl zzgl abzgl dont'),
+);

@@ -26,7 +26,7 @@ export const HEADING_WORDS = new Lexicon({
         cond cdt uc uxc formato embalagem emb confezione conf imballo inhoud verpakking opakowanie opak`,
     weight: `weight wt wgt kg kgs kilos kilo lbs βάρος κιλά gewicht poids peso waga masa litres litros`,
     unit: `unit uom um measure μμ μονάδα μονάδας μονάδος μον μέτρησης μετρ einheit einh me eh unité uv unidad unid
-        und ud un uni udm medida unidade unità misura eenheid eenh jm miara miary jednostka`,
+        und ud un uni udm umb medida unidade unità misura eenheid eenh jm miara miary jednostka`,
     each: `each ea per unitary ανά einzel je pro unitaire par unitario unitaria unitário unitari por stuk jedn
         jednostkowa za`,
     price: `price prices rate cost up mrp rrp rsp sprice uprice τιμή preis epreis ep ek vk prix pu puht puttc tarif

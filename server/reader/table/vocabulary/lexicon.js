@@ -5,6 +5,7 @@ const LOOKALIKES = Object.fromEntries(
     [...'αβεζηικμνορτυχ'].map((letter, at) => [letter, 'abezhikmnoptyx'[at]]),
 );
 const LEAST_LETTERS_FOR_A_SLIP = 6;
+export const SHORTEST_MISREAD_TERM = 4;
 const LEAST_LETTERS_CUT_SHORT = 5;
 const LEAST_LETTERS_IN_COMPOUND = 3;
 const MOST_LETTERS = 32;
@@ -27,16 +28,17 @@ const withOneLetterLess = (word) => [...word].map((_, at) => word.slice(0, at) +
 export class Lexicon {
     #exact = new Map();
     #near = new Map();
+    #cutShort = new Map();
 
     constructor(termsByMeaning) {
         const add = (map, key, meaning) => map.has(key) || map.set(key, meaning);
         for (const [meaning, terms] of Object.entries(termsByMeaning)) {
             for (const term of spellAll(terms)) {
                 add(this.#exact, term, meaning);
-                if (term.length < LEAST_LETTERS_FOR_A_SLIP) continue;
-                for (const variant of [term, ...withOneLetterLess(term)]) add(this.#near, variant, meaning);
+                if (term.length < SHORTEST_MISREAD_TERM) continue;
+                for (const variant of [term, ...withOneLetterLess(term)]) add(this.#near, variant, term);
                 for (let end = LEAST_LETTERS_CUT_SHORT; end < term.length; end += 1) {
-                    add(this.#near, `${term.slice(0, end)}.`, meaning);
+                    add(this.#cutShort, term.slice(0, end), meaning);
                 }
             }
         }
@@ -60,17 +62,16 @@ export class Lexicon {
         if (spelling.length > MOST_LETTERS) return [];
         const parts = this.#split(spelling);
         if (parts) return parts;
-        const meaning = this.#near.get(`${spelling}.`) ?? this.misread(spelling);
+        const meaning = this.#cutShort.get(spelling) ?? this.misread(spelling);
         return meaning ? [meaning] : [];
     }
 
     /** The meaning of a longer word in which one letter is wrong, missing or added. */
-    misread(spelling) {
-        if (spelling.length < LEAST_LETTERS_FOR_A_SLIP - 1 || spelling.length > MOST_LETTERS)
+    misread(spelling, shortest = LEAST_LETTERS_FOR_A_SLIP) {
+        if (spelling.length < Math.max(shortest - 1, SHORTEST_MISREAD_TERM) || spelling.length > MOST_LETTERS)
             return undefined;
-        return [spelling, ...withOneLetterLess(spelling)]
-            .map((variant) => this.#near.get(variant))
-            .find(Boolean);
+        const terms = [spelling, ...withOneLetterLess(spelling)].map((variant) => this.#near.get(variant));
+        return this.#exact.get(terms.find((term) => term?.length >= shortest));
     }
 
     #split(spelling) {
