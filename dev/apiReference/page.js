@@ -13,7 +13,7 @@ const INTRODUCTION = `# API reference
 | \`Idempotency-Key\` | A UUID on any write within a business. A repeat changes nothing and answers \`{repeated: true}\`. |
 | \`Business-Id\` | The business that a request is meant for. If the caller now belongs to another, the answer is 403. |
 | \`Sent-At\` | The caller's clock, so that the times in the body can be corrected. |
-| \`Change-Position\` (answer) | Where a write stands in the business's change log. |
+| \`Change-Position\` (answer) | A position in the business's change log that includes this write. |
 | \`Tallybay-Api\` (answer) | On every answer, so that a phone can tell the server from a Wi-Fi login page. |
 
 A failure is \`{"error": {"code", "message"}}\`, and the message is fit to show.

@@ -2,6 +2,13 @@ import { QueryTypes, Transaction } from 'sequelize';
 import { publishChanges } from '../sync/changeLog.js';
 import { Books } from './Books.js';
 
+const sqlRunner = (sequelize, transaction) => (text, bind) =>
+    sequelize.query(text, { bind, transaction, type: QueryTypes.SELECT });
+
+/** A business's books for a single statement of SQL, which needs no transaction. */
+export const glanceAt = ({ database }, businessId) =>
+    new Books({ sql: sqlRunner(database.sequelize) }, businessId);
+
 /**
  * Runs `task(work)` in one transaction, for a request or a job. `work` holds the services, `now`,
  * `models` with `transaction`, `sql`, `booksOf(businessId)` and `enqueue(job, payload, options)`.
@@ -18,7 +25,7 @@ export function transact(services, task, { snapshot = false } = {}) {
             now: services.clock(),
             models: sequelize.models,
             transaction,
-            sql: (text, bind) => sequelize.query(text, { bind, transaction, type: QueryTypes.SELECT }),
+            sql: sqlRunner(sequelize, transaction),
             booksOf(businessId) {
                 if (!opened.has(businessId)) opened.set(businessId, new Books(work, businessId));
                 return opened.get(businessId);
@@ -31,7 +38,7 @@ export function transact(services, task, { snapshot = false } = {}) {
                 ),
         };
         const result = await task(work);
-        // In a fixed order, since each holds its business's counter until the commit.
+        // In a fixed order, since the commit takes each business's counter in turn.
         for (const businessId of [...opened.keys()].sort()) await publishChanges(opened.get(businessId));
         return result;
     });

@@ -1,5 +1,5 @@
 import express from 'express';
-import { transact } from '../database/transact.js';
+import { glanceAt, transact } from '../database/transact.js';
 import { claimAct } from '../sync/acts.js';
 import { latestPosition } from '../sync/changeLog.js';
 import { writeCursor } from '../sync/cursor.js';
@@ -43,14 +43,10 @@ export function serveRoute(app, definition, services) {
     const lock = !readOnly && !definition.concurrent;
 
     async function doWork(work, call) {
-        if (!needsBusiness(access)) return { result: await handle({ ...work, ...call }) };
+        if (!needsBusiness(access)) return handle({ ...work, ...call });
         const inBusiness = await enterBusiness(work, call, { ...definition, lock });
-        const { books } = inBusiness;
-        const isRepeat = !readOnly && call.actId && !(await claimAct(books, call.actId));
-        const result = isRepeat ? REPEATED : await handle({ ...work, ...call, ...inBusiness });
-        if (!readOnly && !books.changes.entries().length)
-            books.changes.position = await latestPosition(books);
-        return { result, changes: books.changes };
+        const isRepeat = !readOnly && call.actId && !(await claimAct(inBusiness.books, call.actId));
+        return isRepeat ? REPEATED : handle({ ...work, ...call, ...inBusiness });
     }
 
     async function answer(request, response) {
@@ -66,10 +62,13 @@ export function serveRoute(app, definition, services) {
         };
         call.prepared = await prepare?.(call);
 
-        const { result, changes } = await transact(services, (work) => doWork(work, call), {
+        const result = await transact(services, (work) => doWork(work, call), {
             snapshot: readOnly,
         });
-        if (changes?.position) response.set('Change-Position', writeCursor(changes.position));
+        if (needsBusiness(access) && !readOnly) {
+            const position = await latestPosition(glanceAt(services, call.member.businessId));
+            response.set('Change-Position', writeCursor(position));
+        }
         if (result instanceof ApiError) throw result;
 
         const reply = finish && result !== REPEATED ? await finish(result, call) : result;

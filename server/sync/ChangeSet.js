@@ -6,9 +6,6 @@ export class ChangeSet {
     #receipts = new Map();
     #profile = false;
 
-    /** Where these changes stand in the business's log, once they are published. */
-    position = null;
-
     /** @param {'suppliers' | 'products' | 'boxLinks'} kind */
     catalogue(kind, ids) {
         if (!this.#catalogue.has(kind)) this.#catalogue.set(kind, new Set());

@@ -1,6 +1,5 @@
 import { EventEmitter } from 'node:events';
 import { keepRunning } from '../database/keepRunning.js';
-import { CHANGE_CHANNEL } from './changeLog.js';
 
 /** Wakes waiting pulls when any server process commits a change to their business. */
 export async function openChangeFeed(services) {
@@ -10,7 +9,7 @@ export async function openChangeFeed(services) {
 
     const stop = await keepRunning(services, async (client) => {
         client.on('notification', ({ payload }) => waiting.emit(payload));
-        await client.query(`LISTEN ${CHANGE_CHANNEL}`);
+        await client.query('LISTEN tallybay_changes');
         // Whatever was committed while nobody listened.
         wakeAll();
     });

@@ -1,7 +1,5 @@
 import { randomInt } from 'node:crypto';
 
-export const CHANGE_CHANNEL = 'tallybay_changes';
-
 const RECORDS_PER_PAGE = 1000;
 const ENTRIES_PER_PAGE = 300;
 
@@ -17,22 +15,14 @@ export async function latestPosition(books) {
     return row ?? { seq: 0, mark: 0 };
 }
 
-/** Numbers a transaction's changes. It is the last statement, so the counter is held only briefly. */
+/** Adds a transaction's changes to the log. The database numbers and announces them at the commit. */
 export async function publishChanges(books) {
     const entries = books.changes.entries();
     if (!entries.length) return;
-    [books.changes.position] = await books.sql(
-        `WITH counter AS (
-            INSERT INTO change_counters AS old VALUES ($businessId::uuid, $count::int, $mark::int)
-            ON CONFLICT (business_id) DO UPDATE SET seq = old.seq + excluded.seq, mark = excluded.mark
-            RETURNING seq, mark
-        ), logged AS (
-            INSERT INTO changes (business_id, seq, mark, weight, touched)
-            SELECT $businessId, seq - $count + place, mark, (entry->>'weight')::int, entry->'touched'
-            FROM counter, jsonb_array_elements($entries::jsonb) WITH ORDINALITY AS listed (entry, place)
-        )
-        SELECT seq::float8, mark FROM counter, pg_notify('${CHANGE_CHANNEL}', $businessId::uuid::text)`,
-        { count: entries.length, mark: randomInt(2 ** 31), entries: JSON.stringify(entries) },
+    await books.sql(
+        `INSERT INTO changes (business_id, mark, weight, touched) SELECT $businessId::uuid, $mark::int, weight, touched
+        FROM jsonb_to_recordset($entries::jsonb) AS entry (weight int, touched jsonb)`,
+        { mark: randomInt(2 ** 31), entries: JSON.stringify(entries) },
     );
 }
 
