@@ -11,10 +11,20 @@ CREATE TABLE change_counters (
     mark integer NOT NULL
 );
 
--- It hangs from the counter, since whoever holds that must never wait for the business's row.
+CREATE FUNCTION start_counter() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+    INSERT INTO change_counters VALUES (NEW.id, 0, 0);
+    RETURN NULL;
+END $$;
+
+CREATE TRIGGER start_counter AFTER INSERT ON businesses FOR EACH ROW EXECUTE FUNCTION start_counter();
+
+CREATE SEQUENCE unnumbered_changes INCREMENT -1;
+
+-- It hangs from the counter, so that an upload of scans never waits for the business's row.
 CREATE TABLE changes (
     business_id uuid NOT NULL REFERENCES change_counters ON DELETE CASCADE,
-    seq bigint NOT NULL,
+    seq bigint NOT NULL DEFAULT nextval('unnumbered_changes'),
     mark integer NOT NULL,
     weight integer NOT NULL,
     touched jsonb NOT NULL,
@@ -26,9 +36,7 @@ CREATE TABLE changes (
 CREATE FUNCTION number_change() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
     WITH counted AS (
-        INSERT INTO change_counters AS counter VALUES (NEW.business_id, 1, NEW.mark)
-        ON CONFLICT (business_id) DO UPDATE SET seq = counter.seq + 1, mark = excluded.mark
-        RETURNING seq
+        UPDATE change_counters SET seq = seq + 1, mark = NEW.mark WHERE business_id = NEW.business_id RETURNING seq
     )
     UPDATE changes SET seq = counted.seq FROM counted WHERE business_id = NEW.business_id AND changes.seq = NEW.seq;
     PERFORM pg_notify('tallybay_changes', NEW.business_id::text);

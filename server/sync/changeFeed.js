@@ -1,5 +1,6 @@
 import { EventEmitter } from 'node:events';
 import { keepRunning } from '../database/keepRunning.js';
+import { CHANGE_CHANNEL } from './changeLog.js';
 
 /** Wakes waiting pulls when any server process commits a change to their business. */
 export async function openChangeFeed(services) {
@@ -9,7 +10,7 @@ export async function openChangeFeed(services) {
 
     const stop = await keepRunning(services, async (client) => {
         client.on('notification', ({ payload }) => waiting.emit(payload));
-        await client.query('LISTEN tallybay_changes');
+        await client.query(`LISTEN ${CHANGE_CHANNEL}`);
         // Whatever was committed while nobody listened.
         wakeAll();
     });

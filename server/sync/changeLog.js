@@ -1,5 +1,8 @@
 import { randomInt } from 'node:crypto';
 
+/** Where the database announces that a business has changes. */
+export const CHANGE_CHANNEL = 'tallybay_changes';
+
 const RECORDS_PER_PAGE = 1000;
 const ENTRIES_PER_PAGE = 300;
 
