@@ -92,9 +92,11 @@ function rereadPages(rows, tables) {
 function withoutSideTables(tables) {
     const main = best(tables, worthOf);
     const fullness = ({ heading }) => Math.min(heading?.topics.size ?? Infinity, TOPICS_OF_A_FULL_HEADING);
+    const isOddlyHeaded = ({ heading, isCountHeaded }) =>
+        heading && !(isCountHeaded && heading.topics.has('name'));
     const listsGoods = (table) =>
         mostOf(table.items, isNamed) &&
-        (countOf(table.items, isProven) > (table.heading && !table.isCountHeaded ? 1 : 0) ||
+        (countOf(table.items, isProven) > (isOddlyHeaded(table) ? 1 : 0) ||
             (table.isCountHeaded && fullness(table) >= fullness(main)));
     return tables.filter((table) => table === main || listsGoods(table));
 }

@@ -40,6 +40,7 @@ export function checkTotal(tables, rows) {
         priced.filter((item) => !reasonToLeaveOut(item)),
     ]
         .map(amountOf)
+        .concat(sum(priced, (item) => item.lastAmount ?? item.amount))
         .flatMap((total) => slips.reduce((all, slip) => [...all, ...all.map((one) => one + slip)], [total]))
         .map(toCents);
     const figures = figuresOutside(items, rows);

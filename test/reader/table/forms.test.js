@@ -186,3 +186,33 @@ B22       Nut bar                3     A-07`,
     ],
     ['B10 | Oat bar | 24 pcs', 'B22 | Nut bar | 3 pcs'],
 );
+
+reads(
+    'a document that gives each item as labelled rows',
+    `
+Nr. linea: 1
+Codice articolo: OL-05
+Descrizione bene/servizio: OLIO DI SEMI 5 L
+Quantità: 8.00
+Unità di misura: PZ
+Valore unitario: 9.50
+Valore totale: 76.00
+Nr. linea: 2
+Descrizione bene/servizio: SALE MARINO
+Quantità: 25.00
+Unità di misura: KG`,
+    ['OL-05 | OLIO DI SEMI 5 L | 8 pcs', 'SALE MARINO | 25 kg'],
+);
+
+reads(
+    'a roll with counts beside the names and money on the row below',
+    `
+ITEM#  QTY DESCRIPTION
+     UPC          PRICE    DISC      EXT
+51020    6 COLD BREW CAN
+   9520000000011  20.00    1.00   114.00
+51188   12 LEMON SODA
+   9520000000028  15.50    0.00   186.00
+Cases: 18   Litres: 142.50`,
+    ['51020 | 9520000000011 | COLD BREW CAN | 6 pcs', '51188 | 9520000000028 | LEMON SODA | 12 pcs'],
+);

@@ -1,6 +1,6 @@
 import { isDate } from '../items/codes.js';
 import { countOf, shareOf } from '../lists.js';
-import { openingOf } from '../page/openings.js';
+import { isNote, openingOf } from '../page/openings.js';
 import { hasText, isWord, lettersIn, textOf } from '../page/tokens.js';
 import { countsIn, provenCount } from './proof.js';
 
@@ -60,7 +60,7 @@ function hasItemShape(entry, layout, isOpen) {
     const traits = traitsOf(entry, layout);
     const { fill, overrun, flush, isCounted, hasMoney } = traits;
     const isLot = !hasMoney && !row.tokens.some(isWord) && row.tokens.some(({ text }) => isDate(text));
-    if (!identified && (isLot || row.sumKind || openingOf(row.tokens) === 'note')) return false;
+    if (!identified && (isLot || row.sumKind || isNote(row.tokens))) return false;
     if (!isOpen || row.sumKind) {
         return (
             isCounted && fill >= LEAST_FILL.closed && !overrun && (layout.hasIdentifiers ? identified : flush)

@@ -75,7 +75,9 @@ export function decimalsOf(column, seeds, isOcr) {
 export function numbersOf(cells, isOcr) {
     const numbers = new Map();
     for (const [column, cell] of cells) {
-        const token = (column.holdsFigures || column.isEmpty) && figureIn(cell, isOcr && column.holdsFigures);
+        const isRate = cell.length === 1 && cell[0].number?.percent;
+        const token =
+            (column.holdsFigures || column.isEmpty || isRate) && figureIn(cell, isOcr && column.holdsFigures);
         if (!token) continue;
         const number =
             readingsOf(token.number).find(({ decimals }) => decimals === column.decimals) ?? token.number;

@@ -23,6 +23,8 @@ export function countsUp(cells, { isHeaded }) {
 }
 
 const isMeasure = ([token, more]) => !more && !token.number && likelyMeasureOf(token.text);
+const isContent = ([first, next]) =>
+    ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
 const hasCents = ([{ number }]) =>
     number?.money || (number?.decimals === 2 && !Number.isInteger(number.value));
 
@@ -45,6 +47,8 @@ export function settledRole(column, cells, columns) {
     const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
     if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';
+    // "Size" may head how many a case holds, or how big each is.
+    if (role === 'pack' && mostOf(cells, isContent)) return 'aside';
     if (role === 'unit') return cells.some(hasCents) ? undefined : 'pieces';
     // Where headings are stacked as an item's rows are, figures belong to the other heading of the stack.
     if (STACKABLE.includes(role) && !cells.every(([token]) => looksLikeCode(token.text))) {

@@ -34,7 +34,8 @@ function measureAndPack(entry, { count, pack, evidence }, layout) {
 
     const measure =
         (unit && likelyMeasureOf(unit)) ??
-        count.column?.meanings.map((meaning) => MEASURE_BY_MEANING[meaning]).find(Boolean);
+        count.column?.meanings.map((meaning) => MEASURE_BY_MEANING[meaning]).find(Boolean) ??
+        (layout.countsPacks && isPackSize(valueOf('pack')) ? 'case' : undefined);
     const ratio =
         measure === 'case' ? valueOf('pieces', 'quantity') / count.value : count.value / valueOf('cases');
     const packText = textOf(entry.cells.get(layout.columns.find(({ role }) => role === 'pack')) ?? []);
@@ -122,6 +123,10 @@ export function readCount(entry, layout) {
         ordered: numberWithRole(entry.numbers, 'ordered', 'outstanding')?.value,
         amount,
         mendedAmount,
+        lastAmount: [...entry.numbers.values()]
+            .filter(({ role }) => role === 'amount')
+            .map(signed)
+            .at(-1),
         count,
         evidence,
         ...measured,

@@ -1,5 +1,5 @@
 import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
-import { countOf, sample, shareOf } from '../lists.js';
+import { countOf, mostOf, sample, shareOf } from '../lists.js';
 import { hasText, textOf } from '../page/tokens.js';
 import { cellsOf, decimalsOf, filledCells, numbersOf } from './cells.js';
 import { findColumns } from './columns.js';
@@ -7,7 +7,7 @@ import { settledRole } from './contents.js';
 import { chooseFigureColumns } from './figures.js';
 import { labelColumns } from './labels.js';
 import { chooseNameColumns } from './naming.js';
-import { provenCount } from './proof.js';
+import { numberWithRole, provenCount } from './proof.js';
 import { findSeeds } from './seeds.js';
 
 const MOST_SEEDS = 120;
@@ -18,12 +18,17 @@ const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$/;
 function habitsOf(seedNumbers, figures) {
     const forms = seedNumbers.flatMap((numbers) => provenCount(numbers, figures)?.form ?? []);
     const isBased = countOf(forms, (form) => form === 'based') >= Math.min(2, seedNumbers.length);
+    const packs = seedNumbers
+        .filter((numbers) => numberWithRole(numbers, 'pack')?.value > 1)
+        .map((numbers) => numbers.get(figures.quantity)?.value / numberWithRole(numbers, 'pack').value);
     const counts = seedNumbers.flatMap((numbers) => numbers.get(figures.quantity) ?? []);
     return {
         forms: new Set([
             'plain',
             ...forms.filter((form) => form !== 'twiceAdjusted' && (form !== 'based' || isBased)),
         ]),
+        // Pieces come in whole packs, so quantities that mostly do not are counting the packs.
+        countsPacks: mostOf(packs, (share) => !Number.isInteger(share)),
         isProven: forms.length >= seedNumbers.length / 2,
         countDecimals: Math.max(
             0,

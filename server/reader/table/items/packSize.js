@@ -1,8 +1,9 @@
 import { LIMITS } from '@tallybay/rules';
 
 const CONTENT = String.raw`\d+(?:[.,]\d+)?\s?(?:[mck]?[gl]|grs?|lt|ltr|oz|lbs?|γρ|λτ)`;
-const PIECES = 'u|un|ud|uds|unid|pcs?|pk|ct|pz|st|stk|szt|τεμ|τμχ';
+const PIECES = 'u|un|ud|uds|unid|unidades|pcs?|pk|ct|pz|st|stk|szt|τεμ|τμχ';
 const PATTERNS = [
+    String.raw`(?<!\p{L})(?:c/|(?:[mc]l|gr|kg|lt) ?[\d.,]+ ?x) ?(\d+)(?![\d.,\p{L}])`,
     String.raw`(?<![\d.,x×])(\d+)\s?[x×*/]\s?${CONTENT}(?!\p{L})`,
     String.raw`${CONTENT}\s?[x×*]\s?(\d+)(?![\d.,])`,
     String.raw`(?<![\d.,x×])(\d+)\s?(?:${PIECES})(?!\p{L})`,

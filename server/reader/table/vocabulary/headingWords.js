@@ -35,7 +35,7 @@ export const HEADING_WORDS = new Lexicon({
         valeur importe import imp monto valor vlr vl vr importo valore imponibile bedrag waarde wartość kwota`,
     total: `total totals tot subtotal sum σύνολο συνολική συνολικό συν gesamt ges summe totale totaal subtotaal
         razem suma`,
-    discount: `discount disc dis allowance έκπτωση έκπτωσης έκπτ rabatt rab nachlass remise rem rse descuento dto dtos
+    discount: `discount disc dis allowance έκπτωση έκπτωσης έκπτ rabatt rab nachlass remise rem rse réduction réduc descuento dto dtos
         dcto dscto dte bonif desconto sconto sconti sc korting kort rabat upust`,
     tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu`,

@@ -1,0 +1,98 @@
+import { reads } from './typedPage.js';
+
+reads(
+    'codes without the positions that touch them',
+    `
+Pos Art.Nr.   Bezeichnung        Menge    Preis    Betrag
+   1HM20      Hammer                 2     8,00     16,00
+   2ZG145     Zange                  5     6,00     30,00`,
+    ['HM20 | Hammer | 2 pcs', 'ZG145 | Zange | 5 pcs'],
+);
+
+reads(
+    'the code before the name rather than a reference after the figures',
+    `
+Observaciones :      Entrega :     Ref. :
+Producto    Descripción        Bultos     Ref. Loto
+PX10442     Guisante fino           2     55120
+PX20871     Espinaca hoja           1     55377`,
+    ['PX10442 | Guisante fino | 2 case', 'PX20871 | Espinaca hoja | 1 case'],
+    'ocr',
+);
+
+reads(
+    'the first of two like columns of codes, doubted',
+    `
+Code      Reference    Description        Qty
+40112     TX-9         Hand towel          10
+40377     40377        Bath mat             4`,
+    ['40112 | Hand towel | 10 pcs?', '40377 | Bath mat | 4 pcs'],
+);
+
+reads(
+    'what is delivered now, not what came before',
+    `
+                                      Previously     Now
+Code     Description       Ordered    delivered      delivered
+H-10     Door hinge            100           40             60
+H-22     Door stop              20            0             15`,
+    ['H-10 | Door hinge | 60 pcs', 'H-22 | Door stop | 15 pcs'],
+);
+
+reads(
+    'the total of a grid of sizes that has no prices',
+    `
+Style    Description      S    M    L   XL    Total
+JP-4     Wool jumper      2    3    6    1       12
+SK-9     Pleated skirt    1    2    2    4        9`,
+    ['JP-4 | Wool jumper | 12 pcs', 'SK-9 | Pleated skirt | 9 pcs'],
+);
+
+reads(
+    'quantities as cases when they are no multiples of the pack',
+    `
+Code     Description       Pack   Size     Qty    Price    Value
+3301     Ginger beer         24   330ml      3    11.00    33.00
+3410     Ready salted        32   25g        2     9.50    19.00`,
+    ['3301 | Ginger beer | 3 case of 24', '3410 | Ready salted | 2 case of 32'],
+);
+
+reads(
+    'quantities as pieces when they fill whole packs',
+    `
+Code     Désignation        PCB    Qté     P.U.    Montant
+3301     Jus de poire         6     18     2,00      36,00
+3410     Galettes            12     24     1,50      36,00`,
+    ['3301 | Jus de poire | 18 pcs of 6', '3410 | Galettes | 24 pcs of 12'],
+);
+
+reads(
+    'a size as no pack',
+    `
+Code     Description       Size     Qty    Price    Value
+W100     Dry sherry        75cl       4     7.00    28.00
+W230     Ruby port         50cl       3     9.00    27.00`,
+    ['W100 | Dry sherry | 4 pcs', 'W230 | Ruby port | 3 pcs'],
+);
+
+reads(
+    'thousands beside a column that says what the price is for',
+    `
+Artikel   Omschrijving      Aantal     Prijs   Per       Bedrag
+Z-26      Papieren zak       2.500     40,00   /1000     100,00
+D-23      Gebaksdoos           300     20,00   /100       60,00`,
+    ['Z-26 | Papieren zak | 2500 pcs', 'D-23 | Gebaksdoos | 300 pcs'],
+);
+
+reads(
+    'names under their figures although a remark stands above the first',
+    `
+Item           Qty     Price    Amount
+     Sent by van on Monday
+6205-RS         10      8.00     80.00
+BALL BEARING
+B54              4     12.00     48.00
+V-BELT
+Total                           128.00`,
+    ['6205-RS | BALL BEARING | 10 pcs', 'B54 | V-BELT | 4 pcs'],
+);
