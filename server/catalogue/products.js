@@ -7,6 +7,7 @@ const loadProducts = (books, ids) =>
 
 /** The products with any of these ids or lookup keys, and those that they were merged into. */
 export async function findProducts(books, { ids = [], keys = [] }) {
+    if (!ids.length && !keys.length) return new ProductIndex();
     const found = await books.sql(
         `SELECT product_id AS id FROM product_keys WHERE business_id = $businessId AND key = ANY($keys::text[])
         UNION SELECT merged_into FROM products
@@ -27,8 +28,8 @@ export async function saveProducts(books, products) {
     if (!products.length) return;
     const ids = products.map(({ id }) => id);
     const keyed = products.map((product) => ({
-        ...product,
         keys: product.removed ? [] : productKeys(product),
+        ...product,
     }));
     await books.sql(
         'DELETE FROM product_keys WHERE business_id = $businessId AND product_id = ANY($ids::uuid[])',

@@ -1,5 +1,6 @@
 import { membershipOf, pastMembershipsOf } from '../accounts/users.js';
 import { pick, Reply } from '../http/replies.js';
+import { inSlices } from '../transfer/inSlices.js';
 import { businessesListing } from './removeAddress.js';
 import { findRequest, presentRequest } from './requests.js';
 
@@ -18,12 +19,29 @@ const OWN_WORK = {
         FROM scan_events WHERE business_id = $businessId AND user_id = $userId`,
 };
 
-async function withOwnWork({ booksOf, user }, { businessId, ...membership }) {
+/**
+ * The JSON of `fields` and of `lists`, whose items are JSON already, as pieces of text. Years of scans
+ * turned into JSON at one go would keep every other request waiting.
+ */
+function jsonInPieces(fields, lists) {
+    const listed = Object.entries(lists).map(([name, items]) => [
+        `,\n\t"${name}": [`,
+        items.map((item, place) => [place ? ',\n' : '\n', item]),
+        '\n\t]',
+    ]);
+    return [JSON.stringify(fields, null, '\t').replace(/\n}$/, ''), listed, '\n}'].flat(Infinity);
+}
+
+async function withOwnWork({ booksOf, sql, user }, { businessId, ...membership }) {
+    const source = { books: booksOf(businessId), sql };
     const work = {};
     for (const [name, query] of Object.entries(OWN_WORK)) {
-        work[name] = await booksOf(businessId).sql(`${query} ORDER BY at`, { userId: user.id });
+        work[name] = [];
+        for await (const rows of inSlices(source, `${query} ORDER BY at`, { userId: user.id })) {
+            if (rows.length) work[name].push(rows.map((row) => `\t\t${JSON.stringify(row)}`).join(',\n'));
+        }
     }
-    return { ...membership, ...work };
+    return jsonInPieces(membership, work);
 }
 
 async function listMemberships(call) {
@@ -49,14 +67,14 @@ export async function exportData(call) {
         }),
         deletionRequest: request && presentRequest(request),
         businessesSendingYouReports: (await businessesListing(call, user.email)).length,
-        memberships: [],
     };
+    const memberships = [];
     for (const membership of await listMemberships(call)) {
-        data.memberships.push(await withOwnWork(call, membership));
+        memberships.push(await withOwnWork(call, membership));
     }
     return new Reply({
         type: 'json',
         fileName: 'my-tallybay-data.json',
-        body: JSON.stringify(data, null, '\t'),
+        body: Buffer.concat(jsonInPieces(data, { memberships }).map((piece) => Buffer.from(piece))),
     });
 }

@@ -4,10 +4,9 @@ import { Reply } from '../http/replies.js';
 import { CLOSED_IN_PERIOD, resolvePeriod } from '../overview/period.js';
 import { getReceipt, refuseIfDraft } from '../receipts/receiptRecords.js';
 import { linesIn } from '../receipts/search.js';
+import { inSlices } from './inSlices.js';
 
 const MOST_ROWS = 200_000;
-// Few enough that other requests are served between one slice and the next.
-const ROWS_PER_SLICE = 500;
 const SPREADSHEET = new URL('./spreadsheet.js', import.meta.url);
 
 const linesOf = (receipts) => `
@@ -21,7 +20,9 @@ const linesOf = (receipts) => `
     WHERE NOT line.removed AND left_out IS NULL AND (received_qty > 0 OR NOT is_extra)
     ORDER BY closed_at, receipt.id, position`;
 
-async function exportLines({ books, sql, threads, query: { decimalMark } }, { where, bind, fileName }) {
+async function exportLines(call, { where, bind, fileName }) {
+    const { books, threads } = call;
+    const { decimalMark } = call.query;
     const receipts = `receipts WHERE business_id = $businessId AND NOT removed AND ${where}`;
     const [{ count }] = await books.sql(
         `SELECT sum(${linesIn(...LINE_STATES)})::float8 AS count FROM ${receipts}`,
@@ -32,17 +33,12 @@ async function exportLines({ books, sql, threads, query: { decimalMark } }, { wh
         throw new ApiError(413, 'too_large', message);
     }
 
-    await books.sql(
-        `DECLARE exported NO SCROLL CURSOR FOR SELECT to_json(line)::text AS json FROM (${linesOf(receipts)}) AS line`,
-        bind,
-    );
+    const query = `SELECT to_json(line)::text AS json FROM (${linesOf(receipts)}) AS line`;
     const slices = [];
-    let lines;
-    do {
-        lines = await sql(`FETCH ${ROWS_PER_SLICE} FROM exported`);
+    for await (const lines of inSlices(call, query, bind)) {
         const text = await threads.run(SPREADSHEET, { lines, decimalMark, isFirst: !slices.length });
         slices.push(Buffer.from(text));
-    } while (lines.length === ROWS_PER_SLICE);
+    }
     return new Reply({ type: 'text/csv; charset=utf-8', body: Buffer.concat(slices), fileName });
 }
 

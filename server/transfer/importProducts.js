@@ -17,15 +17,18 @@ const STORE = {
     },
 
     async products({ books, supplierIds }, changes) {
-        const stored = await findProducts(books, { ids: changes.map(({ id }) => id) });
-        const products = changes.map(({ barcodes, supplierId, ...fields }) =>
-            barcodes.reduce(withBarcode, {
-                barcodes: [],
-                ...stored.get(fields.id),
-                ...fields,
-                supplierId: supplierIds.get(supplierId) ?? supplierId,
-            }),
-        );
+        const ids = changes.filter(({ isStored }) => isStored).map(({ id }) => id);
+        const stored = await findProducts(books, { ids });
+        const products = changes.map((change) => {
+            const product = {
+                ...change,
+                supplierId: supplierIds.get(change.supplierId) ?? change.supplierId,
+            };
+            const before = stored.get(change.id);
+            return before
+                ? change.barcodes.reduce(withBarcode, { ...before, ...product, barcodes: before.barcodes })
+                : product;
+        });
         await saveProducts(books, products);
     },
 

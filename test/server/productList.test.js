@@ -135,7 +135,7 @@ function imported(catalogue, file) {
     };
     return {
         suppliers: merged('suppliers', 'id'),
-        boxLinks: merged('boxLinks', 'boxKey'),
+        boxLinks: merged('boxLinks', 'boxBarcode'),
         products: merged('products', 'id', (change, known) =>
             change.barcodes.reduce(withBarcode, { ...change, barcodes: known?.barcodes ?? [] }),
         ),

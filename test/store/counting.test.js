@@ -123,3 +123,11 @@ test('an edit sends only the fields that changed', async () => {
     await store.editLine(receipt.id, lines[0].id, { description: ' Product 1 ', expectedQty: 7 });
     assert.deepEqual(store.unsent().at(-1).body, { expectedQty: 7, sawOpen: true });
 });
+
+test('a scan cannot take a count past the most that could be typed back down', async () => {
+    const store = await openLoneStore();
+    const { receipt, lines } = await receiveOnPhone(store);
+    await store.setCount(receipt.id, lines[0].id, 999_999);
+    await assert.rejects(store.scan(receipt.id, ean(1)), /count over/);
+    assert.equal(store.delivery(receipt.id).lines[0].receivedQty, 999_999);
+});

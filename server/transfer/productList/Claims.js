@@ -1,46 +1,69 @@
 import { barcodeKey, foldText } from '@tallybay/rules';
 import { BadRow, quoted } from './faults.js';
+import { SupplierMaps } from './SupplierMaps.js';
 
-/** What each code stands for so far, so that a row which says otherwise is refused rather than guessed at. */
+const STORED = {};
+
+export const sameName = (a, b) =>
+    a.description === b.description || foldText(a.description) === foldText(b.description);
+
+const clash = (text, meaning, { row }) =>
+    new BadRow(`${quoted(text)} is ${meaning} ${row ? `on row ${row}` : 'in Box links'}.`);
+
+const keepFirst = (map, key, row) => map.has(key) || map.set(key, row);
+
+/** The first row to use each code, so that a row which says otherwise is refused rather than guessed at. */
 export class Claims {
-    #claims = new Map();
+    #products = new SupplierMaps();
+    #units = new Map();
+    #boxes = new Map();
+    #storedBoxes;
 
     constructor({ products, boxLinks }) {
-        for (const { boxBarcode } of boxLinks)
-            this.#claims.set(`scan ${barcodeKey(boxBarcode)}`, { meaning: 'box' });
-        for (const barcode of products.flatMap(({ barcodes }) => barcodes))
-            this.#claims.set(`scan ${barcodeKey(barcode)}`, { meaning: 'unit' });
+        for (const barcode of products.flatMap(({ barcodes }) => barcodes)) {
+            this.#units.set(barcodeKey(barcode), STORED);
+        }
+        const boxKeys = boxLinks.map(({ boxBarcode }) => barcodeKey(boxBarcode));
+        this.#storedBoxes = new Set(boxKeys.filter((key) => !this.#units.has(key)));
     }
 
-    stake({ row, code, description, barcodes, boxBarcode, pieces }, supplierId) {
-        const name = foldText(description);
-        const [unitKey, boxKey] = [barcodes[0], boxBarcode].map((barcode) => barcode && barcodeKey(barcode));
-        const claims = [
-            code && [`code ${supplierId} ${foldText(code)}`, name, code, 'the code of another product'],
-            ...barcodes.flatMap((barcode) => [
-                [`scan ${barcodeKey(barcode)}`, 'unit', barcode, 'the barcode of a box'],
-                [
-                    `unit ${supplierId} ${barcodeKey(barcode)}`,
-                    name,
-                    barcode,
-                    'the barcode of another product',
-                ],
-            ]),
-            boxKey && [`scan ${boxKey}`, 'box', boxBarcode, 'the barcode of a single item'],
-            boxKey && [`pieces ${boxKey}`, pieces, boxBarcode, 'a box of another size'],
-            boxKey && [`box ${boxKey}`, name, boxBarcode, 'the box of another product', unitKey],
-        ].filter(Boolean);
-
-        for (const [key, meaning, text, otherwise, alias] of claims) {
-            const first = this.#claims.get(key);
-            // Two suppliers word one product differently, but its barcode tells that the box is the same.
-            if (!first || first.meaning === meaning || (alias && first.alias === alias)) continue;
-            throw new BadRow(
-                `${quoted(text)} is ${otherwise} ${first.row ? `on row ${first.row}` : 'in Box links'}.`,
-            );
+    #checkProduct(row, { byCode, byBarcode }) {
+        const first = byCode.get(foldText(row.code));
+        if (first && !sameName(first, row)) throw clash(row.code, 'the code of another product', first);
+        for (const barcode of row.barcodes) {
+            const key = barcodeKey(barcode);
+            const box = this.#storedBoxes.has(key) ? STORED : this.#boxes.get(key);
+            if (box) throw clash(barcode, 'the barcode of a box', box);
+            const owner = byBarcode.get(key);
+            if (owner && !sameName(owner, row)) throw clash(barcode, 'the barcode of another product', owner);
         }
-        for (const [key, meaning, , , alias] of claims) {
-            if (!this.#claims.has(key)) this.#claims.set(key, { row, meaning, alias });
+    }
+
+    #checkBox(row) {
+        const { boxBarcode } = row;
+        const key = barcodeKey(boxBarcode);
+        if (this.#units.has(key))
+            throw clash(boxBarcode, 'the barcode of a single item', this.#units.get(key));
+        const first = this.#boxes.get(key);
+        if (!first) return;
+        if (first.pieces !== row.pieces) throw clash(boxBarcode, 'a box of another size', first);
+        // Two suppliers word one product differently, but its barcode tells that the box is the same.
+        const [ours, theirs] = [row, first].map(({ barcodes: [barcode] }) => barcode && barcodeKey(barcode));
+        const isSameProduct = sameName(first, row) || (ours && ours === theirs);
+        if (!isSameProduct) throw clash(boxBarcode, 'the box of another product', first);
+    }
+
+    stake(row, supplierId) {
+        const own = this.#products.of(supplierId);
+        this.#checkProduct(row, own);
+        if (row.boxBarcode) {
+            this.#checkBox(row);
+            keepFirst(this.#boxes, barcodeKey(row.boxBarcode), row);
+        }
+        if (row.code) keepFirst(own.byCode, foldText(row.code), row);
+        for (const key of row.barcodes.map(barcodeKey)) {
+            keepFirst(this.#units, key, row);
+            keepFirst(own.byBarcode, key, row);
         }
     }
 }

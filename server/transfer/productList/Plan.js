@@ -12,19 +12,31 @@ import {
     shareAWord,
     withBarcode,
 } from '@tallybay/rules';
-import { Claims } from './Claims.js';
+import { Claims, sameName } from './Claims.js';
 import { BadFile, BadRow } from './faults.js';
+import { SupplierMaps } from './SupplierMaps.js';
 
 const MOST_NEW_SUPPLIERS = 2000;
 
 const shareABarcode = (product, { barcodes }) => barcodes.some((barcode) => hasBarcode(product, barcode));
 
-const sameName = (a, b) => foldText(a.description) === foldText(b.description);
+function fileUnder(map, key, id) {
+    const ids = map.get(key);
+    if (!ids) map.set(key, [id]);
+    else if (ids.length < PRODUCTS_TRIED_PER_KEY && !ids.includes(id)) ids.push(id);
+}
 
-const keysOf = (supplierId, { code, barcodes }) => ({
-    code: code && `code ${supplierId} ${foldText(code)}`,
-    barcodes: barcodes.map((barcode) => `bar ${supplierId} ${barcodeKey(barcode)}`),
-});
+function refuseTooManyBarcodes(barcodes) {
+    const most = LIMITS.barcodesPerProduct;
+    if (barcodes.length > most && new Set(barcodes.map(barcodeKey)).size > most) {
+        throw new BadRow(`A product has at most ${most} barcodes.`);
+    }
+}
+
+const listedProduct = ({ code, description }, supplierId) =>
+    Object.assign(newProduct(randomUUID(), { code, description, unit: 'pcs' }, supplierId), {
+        isListed: true,
+    });
 
 /** Works out what a list's rows would add to a catalogue. It only ever adds, so a second run finds nothing. */
 export class Plan {
@@ -32,7 +44,9 @@ export class Plan {
     #stored;
     #storedLinks;
     #supplierIds;
-    #idsByKey = new Map();
+    #filed = new SupplierMaps();
+    #companyKeys = new Map();
+    /** For each of the list's products: up to two of its box sizes, since only a sole one is its pack size. */
     #boxSizes = new Map();
     #boxesSeen = new Set();
 
@@ -54,15 +68,10 @@ export class Plan {
 
     #product = (id) => this.products.get(id) ?? this.stored(id);
 
-    #at = (key) => (this.#idsByKey.get(key) ?? []).map(this.#product);
-
-    #file({ id, supplierId, ...product }) {
-        const { code, barcodes } = keysOf(supplierId, product);
-        for (const key of [code, ...barcodes].filter(Boolean)) {
-            const ids = this.#idsByKey.get(key) ?? [];
-            if (ids.length < PRODUCTS_TRIED_PER_KEY && !ids.includes(id))
-                this.#idsByKey.set(key, [...ids, id]);
-        }
+    #file({ id, supplierId, code, barcodes }) {
+        const { byCode, byBarcode } = this.#filed.of(supplierId);
+        if (code) fileUnder(byCode, foldText(code), id);
+        for (const barcode of barcodes) fileUnder(byBarcode, barcodeKey(barcode), id);
     }
 
     #keep(product) {
@@ -72,9 +81,12 @@ export class Plan {
     }
 
     #productOf(row, supplierId) {
-        const keys = keysOf(supplierId, row);
-        const sameCode = this.#at(keys.code);
-        const sameBarcode = keys.barcodes.flatMap(this.#at).filter(({ code }) => !code || !row.code);
+        const { byCode, byBarcode } = this.#filed.of(supplierId);
+        const sameCode = (byCode.get(foldText(row.code)) ?? []).map(this.#product);
+        const sameBarcode = row.barcodes
+            .flatMap((barcode) => byBarcode.get(barcodeKey(barcode)) ?? [])
+            .map(this.#product)
+            .filter(({ code }) => !code || !row.code);
         return (
             sameCode.find((product) => sameName(product, row)) ??
             sameCode.find((product) => shareABarcode(product, row)) ??
@@ -85,14 +97,12 @@ export class Plan {
     }
 
     add(row) {
-        const supplierKey = companyKey(row.supplier);
+        if (!this.#companyKeys.has(row.supplier))
+            this.#companyKeys.set(row.supplier, companyKey(row.supplier));
+        const supplierKey = this.#companyKeys.get(row.supplier);
         const supplierId = supplierKey ? (this.#supplierIds.get(supplierKey) ?? randomUUID()) : null;
-        const known = this.#productOf(row, supplierId) ?? {
-            ...newProduct(randomUUID(), { ...row, unit: 'pcs' }, supplierId),
-            isListed: true,
-        };
-        if (new Set([...known.barcodes, ...row.barcodes].map(barcodeKey)).size > LIMITS.barcodesPerProduct)
-            throw new BadRow(`A product has at most ${LIMITS.barcodesPerProduct} barcodes.`);
+        const known = this.#productOf(row, supplierId) ?? listedProduct(row, supplierId);
+        refuseTooManyBarcodes([...known.barcodes, ...row.barcodes]);
         this.#claims.stake(row, supplierId);
 
         if (supplierKey && !this.#supplierIds.has(supplierKey))
@@ -107,8 +117,9 @@ export class Plan {
         );
         this.#keep(product);
 
-        const sizes = this.#boxSizes.get(product.id) ?? new Set();
-        this.#boxSizes.set(product.id, row.pieces && row.code ? sizes.add(row.pieces) : sizes);
+        const sizes = this.#boxSizes.get(product.id) ?? [];
+        const isNewSize = row.pieces && row.code && !sizes.includes(row.pieces);
+        this.#boxSizes.set(product.id, isNewSize ? [...sizes, row.pieces].slice(0, 2) : sizes);
         if (row.boxBarcode) this.#link(row, product);
     }
 

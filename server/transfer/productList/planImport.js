@@ -9,10 +9,12 @@ const RECORDS_PER_SLICE = { suppliers: 20, products: 200, boxLinks: 100 };
 
 /** The changes as JSON texts, which cross to the main thread at no cost, in the order to store them. */
 function slicesOf(plan) {
-    const withNewBarcodes = (product) => ({
-        ...product,
-        barcodes: product.barcodes.slice(plan.stored(product.id)?.barcodes.length),
-    });
+    function withNewBarcodes(product) {
+        const stored = plan.stored(product.id);
+        return stored
+            ? { ...product, isStored: true, barcodes: product.barcodes.slice(stored.barcodes.length) }
+            : product;
+    }
     const changes = {
         suppliers: plan.newSuppliers,
         products: [...plan.products.values()].map(withNewBarcodes),

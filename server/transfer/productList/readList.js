@@ -75,8 +75,11 @@ export function readList(bytes, take) {
     const text = decode(bytes);
     const headings = findHeadings(text);
     const places = Object.entries(headings.columns);
-    const byField = (cells) =>
-        Object.fromEntries(places.map(([field, place]) => [field, tidyText(cells[place])]));
+    function byField(cells) {
+        const fields = {};
+        for (const [field, place] of places) fields[field] = tidyText(cells[place]);
+        return fields;
+    }
     const columns = byField(headings.cells);
 
     const records = recordsBelow(text, headings);
