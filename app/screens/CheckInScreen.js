@@ -60,8 +60,7 @@ function CheckIn({ receiptId }) {
             }
         >
             <Viewfinder
-                // The line form has a camera of its own, and Android runs only one at a time.
-                folded={cameraFolded || isClosed || search !== null || sheet === 'line'}
+                folded={cameraFolded || isClosed || search !== null}
                 paused={checkIn.covered}
                 isTrusted={checkIn.isKnown}
                 onScan={checkIn.scan}

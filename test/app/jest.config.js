@@ -19,4 +19,4 @@ const project = (platform) => ({
     },
 });
 
-export default { projects: ['android', 'ios'].map(project), testTimeout: 240_000 };
+export default { projects: ['android', 'ios'].map(project), testTimeout: 240_000, maxWorkers: 2 };
