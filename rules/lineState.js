@@ -56,7 +56,8 @@ export const countLines = (tally) => tally.correct + countDiscrepancies(tally);
 /** Sums `quantityOf(line)` for each unit apart, since pieces and kilograms do not add up. */
 export function totalsByUnit(lines, quantityOf) {
     const totals = new Map();
-    for (const line of lines)
+    for (const line of lines) {
         totals.set(line.unit, addQuantities(totals.get(line.unit) ?? 0, quantityOf(line)));
+    }
     return [...totals].map(([unit, quantity]) => ({ unit, quantity }));
 }

@@ -103,8 +103,9 @@ export class Catalogue {
         for (const [kind, record] of pairs) {
             if (kind === 'supplier') keepLatest(stored.suppliers, record);
             else if (kind === 'boxLink' && keepLatest(stored.links, record)) putLink(stored, record);
-            else if (kind === 'product' && !(stored.products.get(record.id)?.revision >= record.revision))
+            else if (kind === 'product' && !(stored.products.get(record.id)?.revision >= record.revision)) {
                 stored.products.set(record);
+            }
         }
     }
 

@@ -54,8 +54,9 @@ export class Delivery {
         let isRearranged = false;
         for (const [kind, record] of pairs) {
             if (kind === 'event') events.push(record);
-            else if (keepLatest(kind === 'line' ? this.#storedLines : this.#storedReports, record))
+            else if (keepLatest(kind === 'line' ? this.#storedLines : this.#storedReports, record)) {
                 isRearranged = true;
+            }
         }
         if (isRearranged) this.#followMerges();
         const touched = this.ledger.addStored(events);

@@ -74,10 +74,11 @@ export class Exchange {
         await this.#whenAnswered(sending, async (answer) => {
             // A refusal with a position was recorded on the receipt, and shows there.
             if (answer.position) outbox.acknowledge(batch, answer.position);
-            else if (batch.length === 1)
+            else if (batch.length === 1) {
                 await outbox
                     .refuse(batch[0], answer)
                     .finally(() => outbox.isRefused(batch[0]) && picture.drop(batch));
+            }
             // Halving a refused batch finds the one scan at fault, and the rest go on.
             this.#batchLimit = answer.position ? Infinity : Math.ceil(batch.length / 2);
         });

@@ -83,8 +83,12 @@ export class Outbox {
             const { change } = this.#queue[at];
             if (change.type !== 'scan') return batch.length ? batch : [change];
             events += change.body.events.length;
-            if (batch.length && (events > LIMITS.eventsPerUpload || change.receiptId !== batch[0].receiptId))
+            if (
+                batch.length &&
+                (events > LIMITS.eventsPerUpload || change.receiptId !== batch[0].receiptId)
+            ) {
                 break;
+            }
             batch.push(change);
         }
         return batch;

@@ -80,8 +80,9 @@ export class Shelf {
             const latest = await this.#readLatest(this.#parts, onPairs);
             const stored = this.#parts.reduce((sum, { size }) => sum + size, 0);
             // Tidying is a saving, so a full disk must not make the reading fail.
-            if (stored > 2 * latest.length + RECORDS_PER_PART)
+            if (stored > 2 * latest.length + RECORDS_PER_PART) {
                 await this.#replace(this.#parts, latest).catch(() => {});
+            }
         });
 
     keepOnly = (test) =>

@@ -64,8 +64,9 @@ export class Shift extends Watched {
             token,
             onFailure: ({ status }) => {
                 if (!token || api !== this.state.api) return;
-                if (status === 401)
+                if (status === 401) {
                     this.#inTurn(() => api === this.state.api && this.#leave({ isLost: true }));
+                }
                 // The role or the membership has changed. If this call fails too, the next refusal asks again.
                 if (status === 403) this.refreshProfile().catch(() => {});
             },
@@ -97,8 +98,9 @@ export class Shift extends Watched {
     /** Someone who left unsent work here may since have been erased, with no session left to say so. */
     async #wipeErasedUsers() {
         for (const userId of await usersWithCopies(this.#device)) {
-            if (userId === this.state.profile?.user.id || !(await wasErased(this.#client(), userId)))
+            if (userId === this.state.profile?.user.id || !(await wasErased(this.#client(), userId))) {
                 continue;
+            }
             await this.#inTurn(() => wipeCopies(this.#device, userId));
         }
     }

@@ -48,11 +48,12 @@ export class Sync {
             const isExpected = error instanceof ShownError;
             if (!isExpected && times === 1) this.#parts.reportCrash(error);
             if (error.isOffline) this.#faults.delete(step);
-            else
+            else {
                 this.#faults.set(step, {
                     times,
                     message: isExpected ? error.message : 'Something went wrong while syncing.',
                 });
+            }
             this.#setOnline(!error.isOffline);
         });
     }

@@ -16,12 +16,13 @@ const typedDayField = z
 export const invoiceFormSchema = (business) =>
     z.object({ ...invoiceFields, invoiceDate: typedDayField }).superRefine((fields, context) => {
         for (const [name, kept] of Object.entries(withoutBuyer(fields, business))) {
-            if (fields[name] && !kept)
+            if (fields[name] && !kept) {
                 context.addIssue({
                     code: 'custom',
                     path: [name],
                     message: 'That is your own. Enter the supplier’s',
                 });
+            }
         }
     });
 

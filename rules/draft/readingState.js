@@ -19,17 +19,19 @@ export function readingState({ extractionStatus, reading }, isOnline) {
     if (extractionStatus !== 'failed') {
         return { stage: 'settled', failure, retry: Boolean(failure) && !isRefused && !isLookup && 'reading' };
     }
-    if (isRefused)
+    if (isRefused) {
         return {
             stage: 'failed',
             failure,
             retry: REFUSALS_WORTH_RETRYING.includes(failure.code) && 'upload',
         };
-    if (isLookup)
+    }
+    if (isLookup) {
         return {
             stage: 'header-only',
             failure,
             retry: LOOKUPS_WORTH_RETRYING.includes(failure?.code) && 'lookup',
         };
+    }
     return { stage: 'failed', failure, retry: 'reading' };
 }

@@ -13,8 +13,9 @@ export function readTaxCode(scan, { isKeyed, ...options }) {
     const cases = isCapsLocked(scan) ? [undoCapsLock(scan), scan] : [scan, undoCapsLock(scan)];
     for (const text of isKeyed ? [...cases, ...layoutRepairs(scan)].map(withoutSymbology) : [scan]) {
         const code = describeInvoiceQr(text, options);
-        if (code.isInvoice)
+        if (code.isInvoice) {
             return { ...code, text, mayGiveLines: code.canFetchLines || code.lines.length > 0 };
+        }
     }
     return null;
 }

@@ -29,8 +29,9 @@ export async function openRequest(work, userId) {
         { transaction },
     );
     // With no time to cancel, the erasure sends the confirmation itself, while it still has the address.
-    if (dueAt > now)
+    if (dueAt > now) {
         await work.enqueue('confirmDeletion', { requestId: request.id }, { maxAttempts: MAIL_ATTEMPTS });
+    }
     await queueErasure(work, request);
     return request;
 }

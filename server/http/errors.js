@@ -29,8 +29,9 @@ function asApiError(error) {
     if (error.status >= 400 && error.status < 500) {
         return new ApiError(error.status, 'invalid_input', 'The request could not be read.');
     }
-    if (isPassing(error))
+    if (isPassing(error)) {
         return new ApiError(503, 'unavailable', 'The server is busy. Try again in a moment.');
+    }
     return new ApiError(500, 'server_fault', 'Something went wrong on the server.');
 }
 

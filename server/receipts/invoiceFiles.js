@@ -50,8 +50,9 @@ async function replaceFiles(books, receiptId, files, contentTypes) {
 export async function queueReading({ books, params, files, prepared: { refusal, contentTypes }, enqueue }) {
     const receipt = await lockReceipt(books, params.id);
     refuseIfClosed(receipt);
-    if (!files.length && !receipt.sourceFileRefs.length)
+    if (!files.length && !receipt.sourceFileRefs.length) {
         throw invalid('Attach a PDF or photos of the invoice.');
+    }
     const isDraft = receipt.status === 'draft';
 
     if (refusal) {

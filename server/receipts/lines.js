@@ -59,7 +59,8 @@ export async function removeLine(call) {
     const { books, params } = call;
     const receipt = await lockOpenReceipt(call);
     const line = await getLine(books, receipt.id, params.lineId);
-    if (line.receivedQty > 0)
+    if (line.receivedQty > 0) {
         throw conflict('line_counted', 'Goods have been counted on this line, so it stays.');
+    }
     await updateLine(books, receipt, line, { removed: true });
 }

@@ -29,8 +29,9 @@ async function keepEarlierLines(books, draft, reading) {
 export async function applyReading(context, draft, result, reading) {
     const { books } = context;
     const { lines, leftOut, failure, isCreditNote, mayMissLines = false } = result;
-    if (!lines.length && countLines(draft.tally))
+    if (!lines.length && countLines(draft.tally)) {
         return keepEarlierLines(books, draft, { ...reading, failure });
+    }
 
     const fields = readFields(draft, result);
     const lineIds = await replaceDraftLines(books, draft, [...lines, ...leftOut].map(lineToCount));

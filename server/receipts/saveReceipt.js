@@ -13,8 +13,9 @@ import {
 
 async function lockOrCreate({ books, body, user, fromPhoneClock }) {
     const { id, source, createdAt } = body;
-    if (await books.table('Receipt').count({ id }))
+    if (await books.table('Receipt').count({ id })) {
         return { receipt: await lockReceipt(books, id, { evenDiscarded: true }) };
+    }
     books.changes.receipt(id, { created: true });
     const receipt = await books.table('Receipt').create({
         id,

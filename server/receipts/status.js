@@ -41,10 +41,12 @@ export async function markLateChangesSeen({ books, params, body }) {
 export async function discardReceipt({ books, params }) {
     const receipt = await lockReceipt(books, params.id, { evenDiscarded: true });
     refuseIfClosed(receipt);
-    if (!canDiscard(receipt))
+    if (!canDiscard(receipt)) {
         throw conflict('receipt_counted', 'Goods have been scanned on this receipt, so it stays.');
-    for (const table of ['InvoiceFile', 'InvoicePage'])
+    }
+    for (const table of ['InvoiceFile', 'InvoicePage']) {
         await books.table(table).destroy({ receiptId: receipt.id });
+    }
     await updateReceipt(books, receipt, { removed: true, sourceFileRefs: [], reading: {} });
 
     if (!receipt.invoiceKey) return;

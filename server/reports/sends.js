@@ -40,8 +40,9 @@ export async function requestSend(call) {
     refuseIfDraft(receipt);
 
     await queueMail(call, body.id);
-    if (body.supplierEmail && receipt.supplierId)
+    if (body.supplierEmail && receipt.supplierId) {
         await rememberAddress(books, receipt.supplierId, body.supplierEmail);
+    }
     books.changes.receipt(receipt.id, { reports: [body.id] });
     return presentReport(
         await sends.create({

@@ -12,8 +12,9 @@ const ANALYSE = `ANALYZE (SKIP_LOCKED) products (business_id, id), product_keys,
 /** Staff go on working during an import, so each slice is laid over what is stored by then. */
 const STORE = {
     async suppliers({ books, supplierIds }, suppliers) {
-        for (const supplier of suppliers)
+        for (const supplier of suppliers) {
             supplierIds.set(supplier.id, (await ensureSupplier(books, supplier)).id);
+        }
     },
 
     async products({ books, supplierIds }, changes) {

@@ -22,8 +22,9 @@ export async function previewList({ services, member, body }) {
 
 /** The file waits for its confirmation in place of any earlier one. */
 export async function holdList({ books, body, prepared, enqueue, now }) {
-    if (await currentImport(books, { status: 'importing' }))
+    if (await currentImport(books, { status: 'importing' })) {
         throw conflict('import_under_way', 'Another list is being imported. Try again in a minute.');
+    }
     const { businessId } = books;
     const held = { id: randomUUID(), status: 'previewed', progress: 0 };
     await books.table('ProductImport').destroy();

@@ -8,8 +8,9 @@ export const differingFields = (record, fields) =>
     );
 
 export function addLineChange(context, { receipt, outline }, fields) {
-    if (outline.length >= LIMITS.linesPerReceipt)
+    if (outline.length >= LIMITS.linesPerReceipt) {
         throw new Refusal(`A receipt holds at most ${LIMITS.linesPerReceipt} lines`);
+    }
     const body = checked(newLineSchema, {
         line: withoutBoxCode({ id: context.newId(), ...fields }, (code) =>
             context.catalogue.boxLinkFor(code),
@@ -54,8 +55,9 @@ export const lineActions = {
 
     async removeLine(context, receiptId, lineId) {
         const line = context.lineOf(await context.openDelivery(receiptId), lineId);
-        if (line.receivedQty > 0)
+        if (line.receivedQty > 0) {
             throw new Refusal('Goods have been counted on this line. Set its count to 0 first');
+        }
         await context.commit({ type: 'removeLine', receiptId, targetId: line.id });
     },
 };

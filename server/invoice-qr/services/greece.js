@@ -10,8 +10,9 @@ function xmlPaths({ provider, path, query, token }) {
     if (provider === 'megasoft') {
         return [`/invoiceinspect/qr?QrCode=${encodeURIComponent(token.replaceAll(' ', '+'))}/myDATA`];
     }
-    if (provider === 'impact' && /^\/p\//i.test(path))
+    if (provider === 'impact' && /^\/p\//i.test(path)) {
         return [`/p/${path.slice(3).toUpperCase()}/myDATA${query}`];
+    }
 
     const usual = `${path}/myDATA${query}`;
     if (provider !== 'epsilon') return [usual];

@@ -42,8 +42,9 @@ export class Claims {
     #checkBox(row) {
         const { boxBarcode } = row;
         const key = barcodeKey(boxBarcode);
-        if (this.#units.has(key))
+        if (this.#units.has(key)) {
             throw clash(boxBarcode, 'the barcode of a single item', this.#units.get(key));
+        }
         const first = this.#boxes.get(key);
         if (!first) return;
         if (first.pieces !== row.pieces) throw clash(boxBarcode, 'a box of another size', first);

@@ -97,16 +97,18 @@ export class Plan {
     }
 
     add(row) {
-        if (!this.#companyKeys.has(row.supplier))
+        if (!this.#companyKeys.has(row.supplier)) {
             this.#companyKeys.set(row.supplier, companyKey(row.supplier));
+        }
         const supplierKey = this.#companyKeys.get(row.supplier);
         const supplierId = supplierKey ? (this.#supplierIds.get(supplierKey) ?? randomUUID()) : null;
         const known = this.#productOf(row, supplierId) ?? listedProduct(row, supplierId);
         refuseTooManyBarcodes([...known.barcodes, ...row.barcodes]);
         this.#claims.stake(row, supplierId);
 
-        if (supplierKey && !this.#supplierIds.has(supplierKey))
+        if (supplierKey && !this.#supplierIds.has(supplierKey)) {
             this.#addSupplier(supplierKey, { id: supplierId, name: row.supplier });
+        }
         // A product that came from an invoice keeps the wording by which the next invoice finds it.
         const { description } = known.isListed && row.code && !sameName(known, row) ? row : known;
         const code = known.code || row.code;
@@ -124,10 +126,11 @@ export class Plan {
     }
 
     #addSupplier(key, supplier) {
-        if (this.newSuppliers.push(supplier) > MOST_NEW_SUPPLIERS)
+        if (this.newSuppliers.push(supplier) > MOST_NEW_SUPPLIERS) {
             throw new BadFile(
                 `The list names over ${MOST_NEW_SUPPLIERS} new suppliers. Check its supplier column.`,
             );
+        }
         this.#supplierIds.set(key, supplier.id);
     }
 
@@ -176,12 +179,13 @@ export class Plan {
         const index = new ProductIndex(listed.map((product) => ({ ...product, misreadings: [] })));
         for (const product of untaught) {
             const twin = matchProduct(product, product.supplierId, index.at);
-            if (twin)
+            if (twin) {
                 this.#keep({
                     ...product,
                     barcodes: twin.barcodes,
                     packSize: product.packSize ?? twin.packSize,
                 });
+            }
         }
     }
 }

@@ -56,10 +56,11 @@ function recordsBelow(text, { delimiter, place }) {
     const records = [];
     function keep(cells, { records: row }) {
         if (row > place + 1 && cells.some(tidyText)) records.push({ row, cells });
-        if (records.length > LIMITS.productListRows || row > MOST_RECORDS)
+        if (records.length > LIMITS.productListRows || row > MOST_RECORDS) {
             throw new BadFile(
                 `A list holds at most ${formatQuantity(LIMITS.productListRows)} rows. Split it in two.`,
             );
+        }
     }
     try {
         recordsIn(text, { delimiter, on_record: keep });
@@ -94,10 +95,11 @@ export function readList(bytes, take) {
         const fields = byField(cells);
         if (places.every(([field]) => fields[field] === columns[field])) continue;
         try {
-            if (isShifted(cells))
+            if (isShifted(cells)) {
                 throw new BadRow(
                     'It has more cells than there are headings. Put text that holds a separator in quotation marks.',
                 );
+            }
             take({ row, ...readRow(fields) });
         } catch (fault) {
             if (!(fault instanceof BadRow)) throw fault;

@@ -74,7 +74,8 @@ export function readRow({
         pieces: readPieces(pieces, boxText),
     };
     if (!row.code && !row.barcodes.length) throw new BadRow('It has neither a code nor a barcode.');
-    if (boxText && row.barcodes.map(barcodeKey).includes(barcodeKey(row.boxBarcode)))
+    if (boxText && row.barcodes.map(barcodeKey).includes(barcodeKey(row.boxBarcode))) {
         throw new BadRow('The box has the same barcode as a single item.');
+    }
     return row;
 }
