@@ -40,6 +40,9 @@ export const typeScale = {
     micro: { fontFamily: font.semibold, fontSize: 11, lineHeight: 14 },
 };
 
+/** How far text follows the phone's text size. Bars and controls stop early, to leave room for what is read. */
+export const growth = { tight: 1.2, bar: 1.3, control: 1.5, reading: 2 };
+
 export const motion = { settle: 220, pulse: 800 };
 
 /** The system's launch screen, which the app repeats while it opens the phone's store. */

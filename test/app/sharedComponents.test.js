@@ -67,6 +67,13 @@ test('a button ignores taps until its work is done', async () => {
     expect(save).toHaveBeenCalledTimes(2);
 });
 
+test('a button does not spin while its question waits for an answer', async () => {
+    await show(<SheetThatAsks />);
+    await tap('Link');
+
+    expect(screen.getByRole('button', { name: 'Link', includeHiddenElements: true })).not.toBeBusy();
+});
+
 test('a button whose work fails says so and reports it', async () => {
     const failure = new Error('Disk full');
     const { report } = await show(<ActionButton label="Save" onPress={() => Promise.reject(failure)} />);

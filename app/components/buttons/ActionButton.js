@@ -1,7 +1,8 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { useQuestionOpen } from '../../contexts/QuestionContext.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { inkOf, themed, useColors } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { BayText } from '../common/BayText.js';
 import { BrandWash } from '../common/BrandWash.js';
 import { Icon } from '../common/Icon.js';
@@ -10,7 +11,7 @@ import { Touch } from './Touch.js';
 /**
  * A labelled button. `kind` is `main` (the gradient, once per screen), `secondary`, `quiet` or
  * `danger`; `tone` recolours a secondary or quiet one. While an async `onPress` runs, or `busy`
- * is set, it shows a spinner and ignores taps.
+ * is set, it ignores taps and shows a spinner, unless it is only waiting for an answer to a question.
  */
 export function ActionButton({
     label,
@@ -27,7 +28,8 @@ export function ActionButton({
     const styles = useStyles();
     const colors = useColors();
     const [press, running] = useSinglePress(onPress);
-    const working = Boolean(busy) || running;
+    const isAsking = useQuestionOpen();
+    const working = (Boolean(busy) || running) && !isAsking;
     const ink = kind === 'main' || kind === 'danger' ? 'onBrand' : tone;
     const ground = kind === 'secondary' ? { backgroundColor: colors.tones[tone].tint } : styles[kind];
 
@@ -42,7 +44,7 @@ export function ActionButton({
         >
             {kind === 'main' && <BrandWash style={styles.wash} />}
             {(working || icon) && (
-                <View aria-hidden style={styles.sign}>
+                <View aria-hidden style={icon ? styles.sign : styles.overLabel}>
                     {working ? (
                         <ActivityIndicator color={inkOf(colors, ink)} />
                     ) : (
@@ -50,7 +52,13 @@ export function ActionButton({
                     )}
                 </View>
             )}
-            <BayText variant={compact ? 'label' : 'strong'} tone={ink} centred style={styles.label}>
+            <BayText
+                variant={compact ? 'label' : 'strong'}
+                tone={ink}
+                centred
+                maxFontSizeMultiplier={growth.control}
+                style={[styles.label, working && !icon && styles.unseen]}
+            >
                 {label}
             </BayText>
         </Touch>
@@ -75,6 +83,9 @@ const useStyles = themed((colors) =>
         danger: { backgroundColor: colors.tones.danger.solid },
         wash: { position: 'absolute', inset: 0, borderRadius: radius.lg },
         sign: { width: size.icon, alignItems: 'center' },
+        // With no icon to replace, the spinner takes the label's place, so the button keeps its size.
+        overLabel: { position: 'absolute', inset: 0, justifyContent: 'center' },
         label: { flexShrink: 1 },
+        unseen: { opacity: 0 },
     }),
 );

@@ -1,8 +1,8 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
 import { createContext, useContext, useId, useLayoutEffect, useState } from 'react';
+import { useQuestionOpen } from '../../contexts/QuestionContext.js';
 import { putKeyboardAway } from '../../utils/keyboard.js';
 import { Beneath } from './Cover.js';
-import { useQuestionOpen } from './Questions.js';
 
 const SetLayersContext = createContext(null);
 const LayerOpenContext = createContext(false);

@@ -1,10 +1,10 @@
 import { createContext, useCallback, useContext, useRef, useState } from 'react';
+import { QuestionOpenContext } from '../../contexts/QuestionContext.js';
 import { putKeyboardAway } from '../../utils/keyboard.js';
 import { Beneath } from './Cover.js';
 import { QuestionCard } from './QuestionCard.js';
 
 const AskContext = createContext(null);
-const QuestionOpenContext = createContext(false);
 
 /** Shows the questions asked through `useConfirm`, one at a time, above screens and sheets. */
 export function QuestionProvider({ children }) {
@@ -35,5 +35,3 @@ export function QuestionProvider({ children }) {
 
 /** Gives `confirm(question)`, which takes a `QuestionCard`'s props and resolves to whether the user agreed. */
 export const useConfirm = () => useContext(AskContext);
-
-export const useQuestionOpen = () => useContext(QuestionOpenContext);
