@@ -1,4 +1,5 @@
 import { useShift } from '../contexts/ShiftContext.js';
+import { breakable } from '../utils/people.js';
 
 /** Gives a function from a user's id to what the app calls them. */
 export function useColleagueName() {
@@ -6,5 +7,5 @@ export function useColleagueName() {
     return (userId) =>
         userId === user.id
             ? 'You'
-            : (members.find((member) => member.userId === userId)?.email ?? 'Former member');
+            : breakable(members.find((member) => member.userId === userId)?.email ?? 'Former member');
 }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { Touch } from '../components/buttons/index.js';
 import { BayText, BrandWash, Icon, pageColumn } from '../components/common/index.js';
 import { themed } from '../utils/themed.js';
-import { radius, size, space } from '../utils/tokens.js';
+import { growth, radius, size, space } from '../utils/tokens.js';
 
 const RAISED_SIDE = size.button + 2 * space.xs;
 
@@ -57,7 +57,7 @@ function DockTab({ title, icon, raised, active, onPress }) {
                 variant="micro"
                 tone={tone}
                 numberOfLines={1}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={growth.tight}
                 adjustsFontSizeToFit
             >
                 {title}
@@ -74,8 +74,14 @@ const useStyles = themed((colors) =>
             borderColor: colors.line,
         },
         tabs: { ...pageColumn, flexDirection: 'row' },
-        tab: { flex: 1, alignItems: 'center', gap: space.hair, paddingVertical: space.sm },
-        wideTab: { flex: 1.2 },
+        tab: {
+            flex: 1,
+            alignItems: 'center',
+            gap: space.hair,
+            paddingVertical: space.sm,
+            paddingHorizontal: space.hair,
+        },
+        wideTab: { flex: 1.3 },
         berth: {
             width: size.target + space.xs,
             height: space.xxxl,

@@ -8,16 +8,18 @@ import { EmptyBay, Page, pageContent, TallHeader } from '../components/common/in
 import { SearchField, Segments } from '../components/inputs/index.js';
 import { SyncMark } from '../components/sync/index.js';
 import { useCatalogueSearch } from '../hooks/useCatalogueSearch.js';
-import { size, space } from '../utils/tokens.js';
+import { space } from '../utils/tokens.js';
 
 const KINDS = {
     boxLinks: {
         label: 'Boxes',
+        adding: 'Add a box',
         title: 'No box links yet',
         message: 'Link a box once, and one scan counts all that is in it.',
     },
     products: {
         label: 'Products',
+        adding: 'Import',
         title: 'No products yet',
         message:
             'Products come from your invoices. Or import your list now, and the first delivery already scans.',
@@ -42,14 +44,13 @@ export function BoxLinksScreen({ navigation }) {
     }));
 
     const actions = {
-        boxLinks: { label: 'Add a box', icon: 'scan', onPress: () => setOpen({ isAiming: true }) },
+        boxLinks: { label: KINDS.boxLinks.adding, icon: 'scan', onPress: () => setOpen({ isAiming: true }) },
         products: {
             label: 'Import products',
             icon: 'document-text',
             onPress: () => navigation.navigate('ProductImport'),
         },
     };
-    const isBare = hasNone(results[kind]);
     // A box cannot be linked before there is a product to put in it.
     const lacking = hasNone(results.products) ? 'products' : kind;
     const { title, message } = KINDS[lacking];
@@ -77,7 +78,7 @@ export function BoxLinksScreen({ navigation }) {
                 result={results[kind]}
                 renderRow={renderRow}
                 whenNone={<EmptyBay title={title} message={message} action={actions[lacking]} />}
-                contentContainerStyle={[pageContent, !isBare && styles.clearOfButton]}
+                contentContainerStyle={pageContent}
                 ListHeaderComponent={
                     hasNone(results.products) ? null : (
                         <View style={styles.tools}>
@@ -88,20 +89,19 @@ export function BoxLinksScreen({ navigation }) {
                                     style={styles.search}
                                     {...guard}
                                 />
-                                <ActionButton
-                                    label="Import"
-                                    aria-label="Import a product list"
-                                    kind="secondary"
-                                    compact
-                                    onPress={actions.products.onPress}
-                                />
+                                {!hasNone(results[kind]) && (
+                                    <ActionButton
+                                        label={KINDS[kind].adding}
+                                        compact
+                                        onPress={actions[kind].onPress}
+                                    />
+                                )}
                             </View>
                             <Segments label="Show" options={options} value={kind} onChange={setKind} />
                         </View>
                     )
                 }
             />
-            {!isBare && <ActionButton style={styles.floating} {...actions.boxLinks} />}
             <BoxLinkSheets open={open} setOpen={setOpen} />
         </Page>
     );
@@ -111,11 +111,4 @@ const styles = StyleSheet.create({
     tools: { gap: space.md },
     searchRow: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     search: { flex: 1 },
-    floating: {
-        position: 'absolute',
-        right: space.lg,
-        bottom: space.xxxl,
-        paddingHorizontal: space.xl,
-    },
-    clearOfButton: { paddingBottom: space.xxxl + size.button + space.md },
 });

@@ -45,6 +45,7 @@ export function DeliveriesScreen() {
                             <>
                                 <SearchField
                                     label="Search supplier or invoice"
+                                    placeholder="Supplier or invoice"
                                     value={search}
                                     onChangeText={setSearch}
                                     maxLength={LIMITS.nameLength}

@@ -1,5 +1,5 @@
 import { groupByState } from '@tallybay/rules';
-import { useCallback, useMemo } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { Page, SlimHeader } from '../components/common/index.js';
 import { DeliveryGate } from '../components/delivery/index.js';
 import { ReportSends } from '../components/reports/index.js';
@@ -18,6 +18,9 @@ function Review({ receiptId, navigation }) {
     const receipt = useDelivery(receiptId, (delivery) => delivery.receipt);
     const lines = useDelivery(receiptId, (delivery) => delivery.lines);
     const groups = useMemo(() => groupByState(lines), [lines]);
+    const [asked, setAsked] = useState(null);
+    const chosen = groups[asked]?.length ? asked : null;
+    if (asked !== chosen) setAsked(null);
     const recounts = lines.filter((line) => line.needsRecount);
     const openLine = useCallback(
         (lineId) => navigation.navigate('LineCount', { receiptId, lineId }),
@@ -32,10 +35,11 @@ function Review({ receiptId, navigation }) {
         >
             <ReviewList
                 groups={groups}
+                chosen={chosen}
                 onOpenLine={openLine}
                 above={
                     <>
-                        <Verdict tally={receipt.tally} groups={groups} />
+                        <Verdict tally={receipt.tally} groups={groups} chosen={chosen} onChoose={setAsked} />
                         <ReviewNotices receipt={receipt} recounts={recounts} onOpenLine={openLine} />
                         <ReportSends receiptId={receiptId} />
                     </>

@@ -13,5 +13,5 @@ export const ROLES = {
     },
 };
 
-/** An address for showing, which breaks before its @ or a dot in the name when it is too long for the line. */
-export const breakable = (email) => email.replace(/@|\.(?=.*@)/g, '\u200b$&');
+/** An address for showing, which may break before its @, a dot in the name, or a dot after a long domain. */
+export const breakable = (email) => email.replace(/@|\.(?=.*@)|(?<=\w{10})\./g, '\u200b$&');

@@ -36,7 +36,8 @@ test('after an import, the first delivery already scans', async ({ openPhone, ma
     await tap('Import');
     await tap('Done');
     await expect(button(/^Crème fraîche .* 12 per box$/)).toBeVisible();
-    await tap('Import a product list');
+    await tab('Products');
+    await tap('Import');
     await chooseList('utf8');
     await expect(text('Nothing to import')).toBeVisible();
     await tap('Back');

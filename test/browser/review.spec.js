@@ -38,6 +38,24 @@ test('acceptance 7: review groups', async ({ openPhone, manager }) => {
     await expect(groups(page)).toHaveText([/Partial1 line/, /Correct2 lines/]);
 });
 
+test('Review folds a long Correct group, and shows one group alone until it is empty', async ({
+    openPhone,
+    manager,
+}) => {
+    const receipt = await countedReceipt(manager, [{ counted: 4 }, ...Array(12).fill({ counted: 5 })]);
+    const { page, tap } = await openCheckIn(await openPhone({ as: manager, permissions: [] }), receipt);
+    await tap('Review');
+    await tap('Show 2 more');
+    await expect(button(page, /, Correct, /)).toHaveCount(12);
+
+    await page.getByRole('checkbox', { name: 'Partial: 1' }).click();
+    await expect(groups(page)).toHaveText([/Partial1 line/]);
+    await tap('Product 1, Partial');
+    await tap('All arrived');
+    await tap('Back');
+    await expect(groups(page)).toHaveText([/Correct13 lines/]);
+});
+
 test('Review keeps pieces and kilograms apart, and closing warns with counts', async ({
     openPhone,
     manager,

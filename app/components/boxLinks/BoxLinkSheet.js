@@ -25,16 +25,12 @@ export function BoxLinkSheet({ link, onClose }) {
     const footer = (
         <>
             {!boxBarcode && <HandheldInput onScan={takeBarcode} />}
-            <ActionButton label={link.id ? 'Save' : 'Link this box'} busy={isSaving} onPress={save} />
-            {link.id && (
-                <ActionButton
-                    label="Delete link"
-                    icon="trash-outline"
-                    kind="quiet"
-                    tone="danger"
-                    onPress={() => closeIf(changes.remove())}
-                />
-            )}
+            <ActionButton
+                label={link.id ? 'Save' : 'Link this box'}
+                icon="checkmark"
+                busy={isSaving}
+                onPress={save}
+            />
         </>
     );
     return (
@@ -62,6 +58,15 @@ export function BoxLinkSheet({ link, onClose }) {
                 selectTextOnFocus
                 onSubmit={save}
             />
+            {link.id && (
+                <ActionButton
+                    label="Delete link"
+                    icon="trash"
+                    kind="quiet"
+                    tone="danger"
+                    onPress={() => closeIf(changes.remove())}
+                />
+            )}
         </Sheet>
     );
 }

@@ -2,7 +2,7 @@ import { barcodeLookupKey, scannedBarcode } from '@tallybay/rules';
 import { StyleSheet } from 'react-native';
 import { useFeedback } from '../../hooks/useFeedback.js';
 import { useStore } from '../../hooks/useStore.js';
-import { radius } from '../../utils/tokens.js';
+import { radius, size } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { HandheldInput, Viewfinder } from '../capture/index.js';
 import { Sheet, useToast } from '../modals/index.js';
@@ -68,4 +68,6 @@ export function BoxLinkSheets({ open, setOpen }) {
     );
 }
 
-const styles = StyleSheet.create({ camera: { aspectRatio: 1.2, borderRadius: radius.xl } });
+const styles = StyleSheet.create({
+    camera: { width: '100%', maxHeight: size.dialog, aspectRatio: 1.2, borderRadius: radius.xl },
+});

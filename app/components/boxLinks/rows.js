@@ -1,7 +1,7 @@
 import { describeBarcode } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useStore.js';
-import { size, space } from '../../utils/tokens.js';
+import { growth, size, space } from '../../utils/tokens.js';
 import { Card } from '../cards/index.js';
 import { BayText, Icon, IconDisc } from '../common/index.js';
 import { productName, productOrigin } from '../../utils/productWords.js';
@@ -12,14 +12,19 @@ function CatalogueRow({ icon, tone, product, barcode, onPress, children }) {
         <Card onPress={onPress} style={styles.row}>
             <IconDisc icon={icon} tone={tone} />
             <View style={styles.words}>
-                <BayText variant="strong" numberOfLines={2}>
+                <BayText variant="strong" numberOfLines={3} maxFontSizeMultiplier={growth.control}>
                     {productName(product)}
                 </BayText>
-                <BayText variant="caption" numberOfLines={2}>
+                <BayText variant="caption" numberOfLines={2} maxFontSizeMultiplier={growth.control}>
                     {barcode}
                 </BayText>
                 {Boolean(origin) && (
-                    <BayText variant="caption" tone="muted" numberOfLines={1}>
+                    <BayText
+                        variant="caption"
+                        tone="muted"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={growth.control}
+                    >
                         {origin}
                     </BayText>
                 )}
@@ -38,7 +43,7 @@ export function BoxRow({ link, onPress }) {
                 <BayText variant="heading" tone="brand">
                     {link.piecesPerBox}
                 </BayText>
-                <BayText variant="micro" tone="muted">
+                <BayText variant="micro" tone="muted" maxFontSizeMultiplier={growth.bar}>
                     per box
                 </BayText>
             </View>

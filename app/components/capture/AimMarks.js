@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { Animated, StyleSheet, View } from 'react-native';
 import { themed } from '../../utils/themed.js';
-import { motion, radius, size, space } from '../../utils/tokens.js';
+import { growth, motion, radius, size, space } from '../../utils/tokens.js';
 import { BayText, IconDisc } from '../common/index.js';
 
 const CORNERS = [
@@ -42,7 +42,7 @@ export function AimMarks({ hint, successes }) {
                 </Animated.View>
             </View>
             <View style={styles.pill}>
-                <BayText variant="caption" tone="onBrand" centred>
+                <BayText variant="caption" tone="onBrand" centred maxFontSizeMultiplier={growth.bar}>
                     {hint}
                 </BayText>
             </View>

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '../../utils/tokens.js';
+import { growth, size, space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { BayText, IconDisc } from '../common/index.js';
 
@@ -10,10 +10,10 @@ export function CameraMessage({ icon, title, message, action, otherAction }) {
             <View style={styles.row}>
                 <IconDisc icon={icon} tone="neutral" solid />
                 <View style={styles.words}>
-                    <BayText variant="strong" tone="onBrand">
+                    <BayText variant="strong" tone="onBrand" maxFontSizeMultiplier={growth.tight}>
                         {title}
                     </BayText>
-                    <BayText variant="caption" tone="onBrandMuted">
+                    <BayText variant="caption" tone="onBrandMuted" maxFontSizeMultiplier={growth.tight}>
                         {message}
                     </BayText>
                 </View>
@@ -41,10 +41,10 @@ const styles = StyleSheet.create({
         width: '100%',
         maxWidth: size.dialog,
         gap: space.md,
-        padding: space.lg,
+        padding: space.md,
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     words: { flex: 1 },
-    actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    action: { flexGrow: 1 },
+    actions: { flexDirection: 'row', gap: space.sm },
+    action: { flexGrow: 1, flexShrink: 1 },
 });

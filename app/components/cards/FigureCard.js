@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { space } from '../../utils/tokens.js';
+import { growth, space } from '../../utils/tokens.js';
 import { BayText } from '../common/BayText.js';
 import { IconDisc } from '../common/IconDisc.js';
 import { Card } from './Card.js';
@@ -12,7 +12,13 @@ export function FigureCard({ icon, tone, value, caption, onPress }) {
             <BayText variant="heading" numberOfLines={1} adjustsFontSizeToFit>
                 {value}
             </BayText>
-            <BayText variant="caption" tone="muted" centred style={styles.caption}>
+            <BayText
+                variant="caption"
+                tone="muted"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={growth.bar}
+            >
                 {caption}
             </BayText>
         </Card>
@@ -22,5 +28,4 @@ export function FigureCard({ icon, tone, value, caption, onPress }) {
 const styles = StyleSheet.create({
     card: { flex: 1, alignItems: 'center', paddingHorizontal: space.xs, paddingVertical: space.md },
     disc: { marginBottom: space.sm },
-    caption: { maxWidth: '100%' },
 });

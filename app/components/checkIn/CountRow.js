@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { themed } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { BayText, Icon } from '../common/index.js';
 import { lookOf, references, spoken, unitName } from '../../utils/lineWords.js';
@@ -27,20 +27,20 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onAr
                 <BayText
                     variant="strong"
                     tone={ink}
-                    numberOfLines={2}
+                    numberOfLines={3}
                     style={isCountedByEye && !isShort && styles.sameWidth}
                 >
                     {line.description}
                 </BayText>
                 <View style={styles.facts}>
                     <Icon name={icon} tone={tone} size={size.iconSmall + space.hair} />
-                    <BayText variant="caption" tone="muted" numberOfLines={1} style={styles.references}>
-                        <BayText variant="label" tone={tone}>
-                            {label}
-                        </BayText>
-                        {references(line) && ` · ${references(line)}`}
+                    <BayText variant="label" tone={tone}>
+                        {label}
                     </BayText>
-                    <BayText variant="label" tone="muted">
+                    <BayText variant="caption" tone="muted" numberOfLines={1} style={styles.references}>
+                        {references(line) && `· ${references(line)}`}
+                    </BayText>
+                    <BayText variant="label" tone="muted" style={styles.count}>
                         <BayText variant="heading" tone={ink}>
                             {formatQuantity(line.receivedQty)}
                         </BayText>
@@ -56,7 +56,7 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onAr
                     style={styles.arrived}
                 >
                     <Icon name="checkmark-done" tone="brand" />
-                    <BayText variant="micro" tone="brand" centred maxFontSizeMultiplier={1.2}>
+                    <BayText variant="micro" tone="brand" centred maxFontSizeMultiplier={growth.tight}>
                         All arrived
                     </BayText>
                 </Touch>
@@ -79,8 +79,9 @@ const useStyles = themed((colors) =>
         },
         // The name wraps as it did beside its button, so the rows below stay put.
         sameWidth: { marginRight: size.button },
-        facts: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+        facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
         references: { flex: 1 },
+        count: { marginLeft: 'auto' },
         arrived: {
             width: size.button,
             alignItems: 'center',

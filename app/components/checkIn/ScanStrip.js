@@ -2,19 +2,19 @@ import { allowsDecimals, lineState } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { themed, useColors } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { BayText, Icon, IconDisc, pageColumn } from '../common/index.js';
 import { fraction, lookOf, signed, unitName } from '../../utils/lineWords.js';
 
 // One height for all that it shows, so that the rows below stay where they are.
-const HEIGHT = 96;
+const HEIGHT = 104;
 const ROOM_FOR_FIGURES = 11;
 
 const READY = {
     icon: 'barcode-outline',
     title: 'Ready to scan',
-    message: 'Each beep is a count that is saved.',
+    message: 'A beep means counted and saved.',
 };
 
 /** The last scan, large enough for arm's length: the product, what was added, the count, and Undo. */
@@ -48,10 +48,20 @@ function Message({ tone, icon, title, message }) {
         <>
             <IconDisc icon={icon} tone={tone} style={styles.disc} />
             <View style={styles.words}>
-                <BayText variant="heading" tone={tone && 'onBrand'} numberOfLines={1}>
+                <BayText
+                    variant="heading"
+                    tone={tone && 'onBrand'}
+                    numberOfLines={1}
+                    maxFontSizeMultiplier={growth.tight}
+                >
                     {title}
                 </BayText>
-                <BayText variant="caption" tone={tone ? 'onBrand' : 'muted'} numberOfLines={3}>
+                <BayText
+                    variant="caption"
+                    tone={tone ? 'onBrand' : 'muted'}
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={growth.bar}
+                >
                     {message}
                 </BayText>
             </View>
@@ -66,47 +76,51 @@ function Counted({ line, added, result, onUndo, onAmend }) {
     const undone = result.forgotMatch ? 'Match forgotten' : 'Undone';
     const amendLabel = line.unit === 'kg' ? 'Weight' : 'Amount';
     return (
-        <>
-            <View style={styles.words}>
-                <BayText variant="subheading" tone="onBrand" numberOfLines={1} maxFontSizeMultiplier={1.2}>
-                    {line.description}
+        <View style={styles.words}>
+            <BayText
+                variant="subheading"
+                tone="onBrand"
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                maxFontSizeMultiplier={growth.tight}
+            >
+                {line.description}
+            </BayText>
+            <View style={styles.figures}>
+                <BayText variant={isTight ? 'title' : 'display'} tone="onBrand">
+                    {change}
                 </BayText>
-                <View style={styles.figures}>
-                    <BayText variant={isTight ? 'title' : 'display'} tone="onBrand">
-                        {change}
+                <View style={styles.standing}>
+                    <BayText
+                        variant={isTight ? 'subheading' : 'title'}
+                        tone="onBrand"
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                        maxFontSizeMultiplier={growth.tight}
+                    >
+                        {count}
                     </BayText>
-                    <View style={styles.standing}>
-                        <BayText
-                            variant={isTight ? 'subheading' : 'title'}
-                            tone="onBrand"
-                            numberOfLines={1}
-                            adjustsFontSizeToFit
-                            maxFontSizeMultiplier={1.1}
-                        >
-                            {count}
-                        </BayText>
-                        <BayText
-                            variant="caption"
-                            tone="onBrand"
-                            numberOfLines={1}
-                            maxFontSizeMultiplier={1.1}
-                        >
-                            {result.scanId
-                                ? `${unitName(line.unit, line.expectedQty)} · ${lookOf(line).label}`
-                                : undone}
-                        </BayText>
-                    </View>
+                    <BayText
+                        variant="caption"
+                        tone="onBrand"
+                        numberOfLines={1}
+                        maxFontSizeMultiplier={growth.tight}
+                    >
+                        {result.scanId
+                            ? `${unitName(line.unit, line.expectedQty)} · ${lookOf(line).label}`
+                            : undone}
+                    </BayText>
                 </View>
+                {result.asksQuantity && (
+                    <StripButton
+                        icon={allowsDecimals(line.unit) ? 'scale' : 'create'}
+                        label={amendLabel}
+                        onPress={onAmend}
+                    />
+                )}
+                {result.scanId && <StripButton icon="arrow-undo" label="Undo" onPress={onUndo} />}
             </View>
-            {result.asksQuantity && (
-                <StripButton
-                    icon={allowsDecimals(line.unit) ? 'scale' : 'create'}
-                    label={amendLabel}
-                    onPress={onAmend}
-                />
-            )}
-            {result.scanId && <StripButton icon="arrow-undo" label="Undo" onPress={onUndo} />}
-        </>
+        </View>
     );
 }
 
@@ -116,7 +130,7 @@ function StripButton({ icon, label, onPress }) {
     return (
         <Touch label={label} onPress={press} style={styles.button}>
             <Icon name={icon} tone="onBrand" />
-            <BayText variant="micro" tone="onBrand" maxFontSizeMultiplier={1.2}>
+            <BayText variant="micro" tone="onBrand" maxFontSizeMultiplier={growth.tight}>
                 {label}
             </BayText>
         </Touch>
@@ -141,8 +155,8 @@ const useStyles = themed((colors) =>
         },
         disc: { marginRight: space.xs },
         words: { flex: 1, gap: space.hair },
-        figures: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-        standing: { flex: 1, paddingLeft: space.md, borderLeftWidth: size.border, borderColor: colors.glass },
+        figures: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+        standing: { flex: 1, paddingLeft: space.sm, borderLeftWidth: size.border, borderColor: colors.glass },
         button: {
             minWidth: size.button,
             minHeight: size.button,

@@ -92,12 +92,12 @@ const SCENES = {
 };
 
 /** A drawing: `pallet`, `invoice`, `trouble`, `search`, `offline`, `chart` or `camera`. */
-export function BayPicture({ name }) {
+export function BayPicture({ name, scale }) {
     const { tones, card, outline, onBrand } = useColors();
     const paint = { ...tones.brand, face: card, faint: outline, white: onBrand, alarm: tones.danger.solid };
     return (
         <View aria-hidden>
-            <Svg width={200} height={160} viewBox="0 0 200 160">
+            <Svg width={200 * scale} height={160 * scale} viewBox="0 0 200 160">
                 <G fill={paint.tint}>
                     <Circle cx={100} cy={82} r={76} />
                     <Circle cx={16} cy={112} r={7} />

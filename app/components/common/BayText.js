@@ -1,10 +1,10 @@
 import { Children } from 'react';
 import { StyleSheet, Text } from 'react-native';
 import { inkOf, useColors } from '../../utils/themed.js';
-import { typeScale } from '../../utils/tokens.js';
+import { growth, typeScale } from '../../utils/tokens.js';
 
 // Big type is already legible, and doubling it would push the work off the screen.
-const MOST_GROWTH = { display: 1.3, title: 1.4, heading: 1.6 };
+const MOST_GROWTH = { display: growth.bar, title: growth.bar, heading: growth.control };
 
 // Inter's tabular set widens hyphens too, so it suits counts but not "e-mail" or "INV-204".
 const holdsHyphen = (children) =>
@@ -19,7 +19,7 @@ export function BayText({ variant = 'body', tone = 'text', centred, style, child
     const figures = !holdsHyphen(children) && styles.tabular;
     return (
         <Text
-            maxFontSizeMultiplier={MOST_GROWTH[variant] ?? 2}
+            maxFontSizeMultiplier={MOST_GROWTH[variant] ?? growth.reading}
             style={[styles[variant], figures, centred && styles.centred, { color }, style]}
             {...textProps}
         >

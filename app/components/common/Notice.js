@@ -52,6 +52,7 @@ const styles = StyleSheet.create({
         flexDirection: 'row',
         alignItems: 'center',
         gap: space.xs,
+        paddingVertical: space.md,
         marginTop: -space.xs,
         marginBottom: -space.md,
     },

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { RoundButton } from '../buttons/RoundButton.js';
 import { BayText } from './BayText.js';
 import { BrandWash } from './BrandWash.js';
@@ -24,11 +24,18 @@ export function SlimHeader({ title, subtitle, right, square }) {
                         tone="onBrand"
                         role="heading"
                         numberOfLines={subtitle ? 1 : 2}
+                        maxFontSizeMultiplier={growth.bar}
                     >
                         {title}
                     </BayText>
                     {Boolean(subtitle) && (
-                        <BayText variant="caption" tone="onBrandMuted" numberOfLines={1}>
+                        <BayText
+                            variant="caption"
+                            tone="onBrandMuted"
+                            numberOfLines={1}
+                            ellipsizeMode="middle"
+                            maxFontSizeMultiplier={growth.bar}
+                        >
                             {subtitle}
                         </BayText>
                     )}

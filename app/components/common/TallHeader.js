@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { themed } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { BayText } from './BayText.js';
 import { BrandWash } from './BrandWash.js';
 import { Icon } from './Icon.js';
@@ -16,29 +17,41 @@ const WATERMARK_BARS = [4, 14, 4, 8, 22, 4, 12, 6];
 export function TallHeader({ title, subtitle, icon, emblem, right }) {
     const styles = useStyles();
     const { top } = useSafeAreaInsets();
+    const paddingBottom = useIsShortScreen() ? space.md : space.xxl;
     const mark = emblem ?? (icon && <Icon name={icon} size={size.iconLarge} tone="onBrand" />);
     return (
-        <BrandWash style={[styles.header, { paddingTop: Math.max(top + space.md, space.xxl) }]}>
+        <BrandWash
+            style={[styles.header, { paddingTop: Math.max(top + space.md, paddingBottom), paddingBottom }]}
+        >
             <View style={styles.watermark}>
                 {WATERMARK_BARS.map((width, place) => (
                     <View key={place} style={[styles.bar, { width }]} />
                 ))}
             </View>
-            <View style={styles.column}>
-                <View style={styles.row}>
-                    {mark && <View style={styles.circle}>{mark}</View>}
-                    <View style={styles.words}>
-                        <BayText variant="title" tone="onBrand" role="heading" numberOfLines={2}>
-                            {title}
+            <View style={styles.row}>
+                {mark && <View style={styles.circle}>{mark}</View>}
+                <View style={styles.words}>
+                    <BayText
+                        variant="title"
+                        tone="onBrand"
+                        role="heading"
+                        numberOfLines={1}
+                        adjustsFontSizeToFit
+                    >
+                        {title}
+                    </BayText>
+                    {Boolean(subtitle) && (
+                        <BayText
+                            variant="caption"
+                            tone="onBrandMuted"
+                            numberOfLines={1}
+                            maxFontSizeMultiplier={growth.bar}
+                        >
+                            {subtitle}
                         </BayText>
-                        {Boolean(subtitle) && (
-                            <BayText variant="caption" tone="onBrandMuted" numberOfLines={2}>
-                                {subtitle}
-                            </BayText>
-                        )}
-                    </View>
-                    {right}
+                    )}
                 </View>
+                {right}
             </View>
         </BrandWash>
     );
@@ -47,7 +60,6 @@ export function TallHeader({ title, subtitle, icon, emblem, right }) {
 const useStyles = themed((colors) =>
     StyleSheet.create({
         header: {
-            paddingBottom: space.xxl,
             borderBottomLeftRadius: radius.header,
             borderBottomRightRadius: radius.header,
             overflow: 'hidden',
@@ -62,8 +74,13 @@ const useStyles = themed((colors) =>
             transform: [{ rotate: '14deg' }, { scaleY: 2 }],
         },
         bar: { backgroundColor: colors.sheen },
-        column: { ...pageColumn, gap: space.lg, paddingHorizontal: space.lg },
-        row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+        row: {
+            ...pageColumn,
+            flexDirection: 'row',
+            alignItems: 'center',
+            gap: space.md,
+            paddingHorizontal: space.lg,
+        },
         circle: {
             width: size.button,
             height: size.button,

@@ -10,9 +10,8 @@ import { size, space } from '../../utils/tokens.js';
 import { receiptName, supplierOf } from '../../utils/wording.js';
 import { RoundButton } from '../buttons/index.js';
 import { Card } from '../cards/index.js';
-import { Badge, BayText, IconDisc } from '../common/index.js';
-import { deliveryLook, deliveryMarks } from './deliveryLook.js';
-import { UnitProgress, unitsText } from './UnitProgress.js';
+import { Badge, BayText, IconDisc, ProgressBar } from '../common/index.js';
+import { deliveryLook, deliveryMarks, unitsText } from './deliveryLook.js';
 
 /** The screen on which work on a receipt goes on. */
 export const routeOf = ({ status }) =>
@@ -24,13 +23,14 @@ export const DeliveryRow = memo(function DeliveryRow({ receipt }) {
     const discard = useDiscard();
     const [pressDiscard] = useSinglePress(() => discard(receipt));
     const { icon, tone, chip, note } = deliveryLook(receipt, useIsOnline());
+    const { tally } = receipt;
     const marks = deliveryMarks(receipt);
     const day = formatRecentDay(receipt.createdAt);
     const spoken = [
         receiptName(receipt),
         day,
         chip.label,
-        note ?? unitsText(receipt.tally),
+        note ?? unitsText(tally),
         ...marks.map(({ label }) => label),
     ];
     const besideBin = canDiscard(receipt) && styles.besideBin;
@@ -42,7 +42,7 @@ export const DeliveryRow = memo(function DeliveryRow({ receipt }) {
                 onPress={() => navigation.navigate(routeOf(receipt), { receiptId: receipt.id })}
                 style={styles.card}
             >
-                <View style={styles.top}>
+                <View style={[styles.top, besideBin]}>
                     <IconDisc icon={icon} tone={tone} />
                     <View style={styles.words}>
                         <BayText variant="strong" numberOfLines={2}>
@@ -52,22 +52,22 @@ export const DeliveryRow = memo(function DeliveryRow({ receipt }) {
                             {[receipt.invoiceNumber, day].filter(Boolean).join(' · ')}
                         </BayText>
                     </View>
-                    <Badge {...chip} />
                 </View>
-                {note ? (
-                    <BayText variant="caption" tone={tone === 'danger' ? tone : 'muted'} style={besideBin}>
-                        {note}
+                {!note && (
+                    <ProgressBar value={tally.received / tally.expected} tone={tone} label="Units received" />
+                )}
+                <View style={styles.standing}>
+                    {[chip, ...marks].map((mark) => (
+                        <Badge key={mark.label} {...mark} />
+                    ))}
+                    <BayText
+                        variant="caption"
+                        tone={tone === 'danger' ? tone : 'muted'}
+                        style={!note && styles.units}
+                    >
+                        {note ?? unitsText(tally)}
                     </BayText>
-                ) : (
-                    <UnitProgress tally={receipt.tally} tone={tone} style={besideBin} />
-                )}
-                {marks.length > 0 && (
-                    <View style={styles.marks}>
-                        {marks.map((mark) => (
-                            <Badge key={mark.label} {...mark} />
-                        ))}
-                    </View>
-                )}
+                </View>
             </Card>
             {besideBin && (
                 <RoundButton
@@ -82,10 +82,11 @@ export const DeliveryRow = memo(function DeliveryRow({ receipt }) {
 });
 
 const styles = StyleSheet.create({
-    card: { gap: space.md },
+    card: { gap: space.sm + space.hair, paddingVertical: space.md + space.hair },
     top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     words: { flex: 1 },
-    marks: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+    standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+    units: { marginLeft: 'auto' },
     besideBin: { marginRight: size.target - space.sm },
-    bin: { position: 'absolute', right: space.xs, bottom: space.hair },
+    bin: { position: 'absolute', right: space.xs, top: space.md },
 });

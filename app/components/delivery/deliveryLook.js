@@ -1,10 +1,10 @@
-import { countDiscrepancies, LINE_STATES } from '@tallybay/rules';
+import { countDiscrepancies, formatQuantity, LINE_STATES } from '@tallybay/rules';
 import { LINE_STATE_LOOK } from '../common/index.js';
 
 const DRAFT_NOTES = {
     pending: { icon: 'hourglass', tone: 'brand', note: 'Reading the invoice…' },
     waiting: { icon: 'cloud-offline', tone: 'neutral', note: 'Will process when online' },
-    done: { icon: 'document-text', tone: 'brand', note: 'Read. Check the lines and start receiving' },
+    done: { icon: 'document-text', tone: 'brand', note: 'Check the lines, then start' },
     failed: { icon: 'alert-circle', tone: 'danger', note: 'Could not read invoice' },
     skipped: { icon: 'create', tone: 'neutral', note: 'Add the lines to start receiving' },
 };
@@ -28,6 +28,10 @@ export function deliveryLook(receipt, isOnline) {
         : { icon: 'checkmark-done', tone: 'success' };
     return { ...look, chip: { label: 'Closed' } };
 }
+
+/** "24 / 36 units". It says so when kilograms or litres are among them. */
+export const unitsText = ({ received, expected, measured }) =>
+    `${formatQuantity(received)} / ${formatQuantity(expected)} ${measured ? 'mixed units' : 'units'}`;
 
 /** Badges for what is wrong. While goods are still being scanned, a short line is only not done yet. */
 export function deliveryMarks({ status, tally, changedAfterClosing }) {

@@ -36,7 +36,7 @@ function WithLines({ draft, toCheck, onCheck, onStart }) {
                     tone="warning"
                     icon="eye"
                     onPress={() => onCheck(toCheck[0])}
-                    style={styles.narrow}
+                    style={styles.wide}
                 />
             )}
             <ActionButton
@@ -60,6 +60,5 @@ export function DraftActions(props) {
 
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-    narrow: { paddingHorizontal: space.md },
     wide: { flexGrow: 1, paddingHorizontal: space.md },
 });

@@ -36,16 +36,9 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
                 style={styles.row}
             >
                 <View style={styles.columns}>
-                    <View style={styles.words}>
-                        <BayText variant="strong" numberOfLines={3}>
-                            {description}
-                        </BayText>
-                        <View style={styles.codes}>
-                            {Boolean(code) && code !== barcode && <Note>{code}</Note>}
-                            {Boolean(barcode) && <Note icon="barcode-outline">{barcode}</Note>}
-                            {Boolean(boxBarcode) && <Note icon="cube-outline">{boxBarcode}</Note>}
-                        </View>
-                    </View>
+                    <BayText variant="strong" style={styles.name}>
+                        {description}
+                    </BayText>
                     <View style={styles.amount}>
                         <BayText variant="heading">
                             {quantity}
@@ -55,6 +48,11 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
                         </BayText>
                         {Boolean(sum) && <Note tone="brand">{sum}</Note>}
                     </View>
+                </View>
+                <View style={styles.codes}>
+                    {Boolean(code) && code !== barcode && <Note>{code}</Note>}
+                    {Boolean(barcode) && <Note icon="barcode-outline">{barcode}</Note>}
+                    {Boolean(boxBarcode) && <Note icon="cube-outline">{boxBarcode}</Note>}
                 </View>
                 {row.isCorrectedAsBefore && <Note icon="sparkles">Corrected as last time</Note>}
                 {Boolean(warning) && (
@@ -68,9 +66,9 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
 });
 
 const styles = StyleSheet.create({
-    row: { gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.md },
+    row: { gap: space.hair, paddingHorizontal: space.lg, paddingVertical: space.md },
     columns: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-    words: { flex: 1, gap: space.hair },
+    name: { flex: 1 },
     codes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
     amount: { maxWidth: '45%', alignItems: 'flex-end' },
     note: { maxWidth: '100%', flexDirection: 'row', gap: space.xs },

@@ -22,7 +22,7 @@ function wordsFor({ supplierName, supplierVat, invoiceNumber, invoiceDate }) {
     const lacking = invoiceNumber ? [] : [known.length ? 'Add the number' : 'Invoice number and date'];
     return {
         name: supplierName || 'Add the supplier',
-        rest: [...lacking, ...known].map(unbroken).join(' · '),
+        rest: [...lacking, ...known.map(unbroken)].join(' · '),
     };
 }
 

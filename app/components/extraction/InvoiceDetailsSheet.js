@@ -51,7 +51,7 @@ export function InvoiceDetailsSheet({ details, onSave, onClose }) {
             title="Invoice details"
             isDirty={formState.isDirty}
             onClose={onClose}
-            footer={<ActionButton label="Save" busy={isSaving} onPress={save} />}
+            footer={<ActionButton label="Save" icon="checkmark" busy={isSaving} onPress={save} />}
         >
             <View>
                 <FormField

@@ -3,7 +3,7 @@ import { usePageCount } from '../../hooks/useInvoicePages.js';
 import { useUploads } from '../../hooks/usePaperwork.js';
 import { useSwing } from '../../hooks/useSwing.js';
 import { themed } from '../../utils/themed.js';
-import { motion, radius, size, space } from '../../utils/tokens.js';
+import { growth, motion, radius, size, space } from '../../utils/tokens.js';
 import { BayText, Icon, IconDisc } from '../common/index.js';
 import { PageThumb, PaperTile } from '../invoicePages/index.js';
 
@@ -41,7 +41,14 @@ export function PageShelf({ receipt, isReading }) {
                 <PaperTile width={WIDTH}>
                     <View style={styles.file}>
                         <Icon name="document-text" size={size.disc} tone="extra" />
-                        <BayText variant="micro" tone="muted" centred numberOfLines={3} style={styles.name}>
+                        <BayText
+                            variant="micro"
+                            tone="muted"
+                            centred
+                            numberOfLines={3}
+                            maxFontSizeMultiplier={growth.tight}
+                            style={styles.name}
+                        >
                             {pdf.ref.name}
                         </BayText>
                     </View>

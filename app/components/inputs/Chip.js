@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useColors } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/Touch.js';
 import { BayText } from '../common/BayText.js';
 import { Icon } from '../common/Icon.js';
@@ -9,7 +9,7 @@ import { Icon } from '../common/Icon.js';
  * A small pill. With `onPress` it is a button, or one of a set of choices when `selected` is given.
  * With `onRemove` it ends in a cross.
  */
-export function Chip({ label, icon, selected, onPress, onRemove, style }) {
+export function Chip({ label, icon, selected, disabled, onPress, onRemove, style }) {
     const { tint, solid } = useColors().tones.brand;
     const ink = selected ? 'onBrand' : 'brand';
     const face = [styles.face, onRemove && styles.beforeCross];
@@ -17,16 +17,16 @@ export function Chip({ label, icon, selected, onPress, onRemove, style }) {
     const content = (
         <>
             {icon && <Icon name={icon} size={size.iconSmall} tone={ink} />}
-            <BayText variant="label" tone={ink} numberOfLines={1} style={styles.label}>
+            <BayText variant="label" tone={ink} maxFontSizeMultiplier={growth.control} style={styles.label}>
                 {label}
             </BayText>
         </>
     );
     return (
         <View style={[styles.chip, style]}>
-            <View style={[styles.pill, { backgroundColor: selected ? solid : tint }]} />
+            {!disabled && <View style={[styles.pill, { backgroundColor: selected ? solid : tint }]} />}
             {onPress ? (
-                <Touch label={label} onPress={() => onPress()} style={face} {...choice}>
+                <Touch label={label} disabled={disabled} onPress={() => onPress()} style={face} {...choice}>
                     {content}
                 </Touch>
             ) : (
@@ -50,14 +50,16 @@ const styles = StyleSheet.create({
         bottom: space.xs,
         left: 0,
         right: 0,
-        borderRadius: radius.pill,
+        borderRadius: radius.xl,
     },
     face: {
+        flexGrow: 1,
         flexShrink: 1,
         flexDirection: 'row',
         alignItems: 'center',
         justifyContent: 'center',
         gap: space.xs,
+        paddingVertical: space.md,
         paddingHorizontal: space.lg,
     },
     beforeCross: { paddingRight: 0 },

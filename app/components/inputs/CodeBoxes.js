@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, TextInput, View } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { themed, useColors } from '../../utils/themed.js';
-import { halo, radius, size, space } from '../../utils/tokens.js';
+import { growth, halo, radius, size, space } from '../../utils/tokens.js';
 import { BayText } from '../common/BayText.js';
 import { Notice } from '../common/Notice.js';
 
@@ -37,7 +37,10 @@ export function CodeBoxes({ label, length, value, problem, busyLabel, ...inputPr
                             {isNext ? (
                                 <View style={styles.caret} />
                             ) : (
-                                <BayText variant={isLong ? 'heading' : 'title'} maxFontSizeMultiplier={1.2}>
+                                <BayText
+                                    variant={isLong ? 'heading' : 'title'}
+                                    maxFontSizeMultiplier={growth.tight}
+                                >
                                     {value[place]}
                                 </BayText>
                             )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { themed, useColors } from '../../utils/themed.js';
-import { font, halo, radius, size, space, typeScale } from '../../utils/tokens.js';
+import { font, growth, halo, radius, size, space, typeScale } from '../../utils/tokens.js';
 import { BayText } from '../common/BayText.js';
 import { Icon } from '../common/Icon.js';
 
@@ -48,7 +48,7 @@ export function Field({
                     accessibilityHint={error || hint || undefined}
                     placeholderTextColor={colors.muted}
                     cursorColor={colors.brand}
-                    maxFontSizeMultiplier={2}
+                    maxFontSizeMultiplier={growth.reading}
                     style={[styles.input, inputProps.multiline && styles.tall, inputStyle]}
                     onFocus={() => setFocused(true)}
                     onBlur={(event) => {

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { themed } from '../../utils/themed.js';
-import { radius, space } from '../../utils/tokens.js';
+import { growth, radius, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/Touch.js';
 import { BayText } from '../common/BayText.js';
 
@@ -21,12 +21,22 @@ export function Segments({ label, options, value, onChange, style }) {
                         style={styles.segment}
                     >
                         <View style={[styles.face, chosen && styles.chosen]}>
-                            <BayText variant="label" tone={tone} centred style={styles.label}>
+                            <BayText
+                                variant="label"
+                                tone={tone}
+                                centred
+                                maxFontSizeMultiplier={growth.control}
+                                style={styles.label}
+                            >
                                 {option.label}
                             </BayText>
                             {option.count != null && (
                                 <View style={[styles.count, chosen && styles.chosenCount]}>
-                                    <BayText variant="micro" tone={tone}>
+                                    <BayText
+                                        variant="micro"
+                                        tone={tone}
+                                        maxFontSizeMultiplier={growth.control}
+                                    >
                                         {option.count}
                                     </BayText>
                                 </View>

@@ -5,7 +5,7 @@ import { useCameraTurn } from '../../hooks/useCameraTurn.js';
 import { pickPictures } from '../../utils/invoiceFiles.js';
 import { ShownError } from '../../utils/ShownError.js';
 import { themed } from '../../utils/themed.js';
-import { radius, space } from '../../utils/tokens.js';
+import { growth, radius, space } from '../../utils/tokens.js';
 import { CameraGate, CameraMessage } from '../capture/index.js';
 import { BayText } from '../common/index.js';
 import { ShutterBar } from './ShutterBar.js';
@@ -46,7 +46,13 @@ function RunningCamera({ ref, hint, torch, onReady }) {
             />
             <View style={styles.guide} />
             <View style={styles.hint}>
-                <BayText variant="caption" tone="onBrand" centred aria-live="polite">
+                <BayText
+                    variant="caption"
+                    tone="onBrand"
+                    centred
+                    maxFontSizeMultiplier={growth.bar}
+                    aria-live="polite"
+                >
                     {hint}
                 </BayText>
             </View>

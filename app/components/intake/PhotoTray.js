@@ -1,6 +1,6 @@
 import { Image, StyleSheet, View } from 'react-native';
 import { themed } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { BayText } from '../common/index.js';
 
@@ -19,7 +19,7 @@ export function PhotoTray({ photos, retaking, onOpen }) {
                 >
                     <Image source={{ uri: photo.uri }} style={styles.photo} />
                     <View style={styles.number}>
-                        <BayText variant="micro" tone="onBrand" centred>
+                        <BayText variant="micro" tone="onBrand" centred maxFontSizeMultiplier={growth.tight}>
                             {place + 1}
                         </BayText>
                     </View>

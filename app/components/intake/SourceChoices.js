@@ -59,7 +59,7 @@ export function SourceChoices({ intake }) {
                     art="qr"
                     tone="over"
                     label="Scan invoice QR"
-                    detail="The tax code"
+                    detail="On an e-invoice"
                     onPress={intake.scanTaxCode}
                 />
             </View>

@@ -1,6 +1,6 @@
 import { allowsDecimals, formatAmount } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
-import { font, radius, space, typeScale } from '../../utils/tokens.js';
+import { font, growth, radius, space, typeScale } from '../../utils/tokens.js';
 import { ActionButton, RoundButton } from '../buttons/index.js';
 import { Notice } from '../common/index.js';
 import { Field } from '../inputs/index.js';
@@ -39,7 +39,7 @@ export function CountControls({ line, counting }) {
                     inputMode={allowsDecimals(line.unit) ? 'decimal' : 'numeric'}
                     enterKeyHint="done"
                     selectTextOnFocus
-                    maxFontSizeMultiplier={1.2}
+                    maxFontSizeMultiplier={growth.tight}
                     aria-invalid={Boolean(error)}
                     style={styles.field}
                     boxStyle={styles.box}

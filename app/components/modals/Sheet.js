@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '../../hooks/useEntrance.js';
 import { usePullDown } from '../../hooks/usePullDown.js';
 import { themed } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { RoundButton } from '../buttons/RoundButton.js';
 import { AboveKeyboard } from '../common/AboveKeyboard.js';
 import { BayText } from '../common/BayText.js';
@@ -15,6 +15,8 @@ import { Layer } from './Layers.js';
 import { useCarefulClose } from './useCarefulClose.js';
 
 const RISE = 320;
+// A title longer than this holds a name, which is set smaller so that it shows whole.
+const LONG_TITLE = 32;
 
 const NoteTypingContext = createContext(null);
 
@@ -68,11 +70,22 @@ function SheetPanel({ title, subtitle, onClose, footer, scroll = true, children 
                         <View style={styles.handle} />
                         <View style={styles.titleRow}>
                             <View style={styles.words}>
-                                <BayText variant="heading" role="heading" aria-level={2} numberOfLines={3}>
+                                <BayText
+                                    variant={title.length > LONG_TITLE ? 'subheading' : 'heading'}
+                                    role="heading"
+                                    aria-level={2}
+                                    numberOfLines={3}
+                                    maxFontSizeMultiplier={growth.bar}
+                                >
                                     {title}
                                 </BayText>
                                 {Boolean(subtitle) && (
-                                    <BayText variant="caption" tone="muted" numberOfLines={3}>
+                                    <BayText
+                                        variant="caption"
+                                        tone="muted"
+                                        numberOfLines={3}
+                                        maxFontSizeMultiplier={growth.control}
+                                    >
                                         {subtitle}
                                     </BayText>
                                 )}

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { themed } from '../../utils/themed.js';
-import { radius, size, space } from '../../utils/tokens.js';
+import { growth, radius, size, space } from '../../utils/tokens.js';
 import { BayText, Icon, Logo, pageColumn } from '../common/index.js';
 import { CheckedInvoice } from './CheckedInvoice.js';
 
@@ -17,12 +17,13 @@ const ROOM_FOR = { headline: 170, steps: 280, picture: 445, largeType: 530 };
 /** Says what the app does, in as much room as the form leaves. */
 export function WelcomePitch() {
     const styles = useStyles();
-    const [room, setRoom] = useState(0);
+    const [height, setHeight] = useState(0);
+    const room = height / Math.min(useWindowDimensions().fontScale, growth.bar);
     return (
         <ScrollView
             style={styles.fill}
             contentContainerStyle={styles.pitch}
-            onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
+            onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
             <View style={styles.brand}>
                 <Logo size={size.discSmall} />
@@ -47,7 +48,12 @@ export function WelcomePitch() {
                             <View style={styles.disc}>
                                 <Icon name={icon} tone="onBrand" />
                             </View>
-                            <BayText variant="caption" tone="onBrand" centred>
+                            <BayText
+                                variant="caption"
+                                tone="onBrand"
+                                centred
+                                maxFontSizeMultiplier={growth.tight}
+                            >
                                 {words}
                             </BayText>
                         </View>

@@ -2,7 +2,7 @@ import { ROLLING_PERIODS } from '@tallybay/rules';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { size, space } from '../../utils/tokens.js';
+import { space } from '../../utils/tokens.js';
 import { RoundButton } from '../buttons/index.js';
 import { BayText } from '../common/index.js';
 import { Chip, Segments } from '../inputs/index.js';
@@ -16,23 +16,21 @@ function PeriodChoices({ period, onChoose }) {
     const today = dayjs();
     const [year, setYear] = useState(Number(/^\d{4}/.exec(period) ?? today.year()));
     const isThisYear = year >= today.year();
-    const months = Array.from({ length: isThisYear ? today.month() + 1 : 12 }, (_, month) =>
-        dayjs(new Date(year, month)),
-    );
-    const chip = (value, label, style) => (
+    const months = Array.from({ length: 12 }, (_, month) => dayjs(new Date(year, month)));
+    const chip = (value, label, look) => (
         <Chip
             key={value}
             label={label}
             selected={value === period}
             onPress={() => onChoose(value)}
-            style={style}
+            {...look}
         />
     );
 
     return (
         <>
             <View role="radiogroup" aria-label="Up to today" style={styles.chips}>
-                {ROLLING.map(({ value, label }) => chip(value, `Last ${label}`))}
+                {ROLLING.map(({ value, label }) => chip(value, `Last ${label}`, { style: styles.half }))}
             </View>
             <View style={styles.row}>
                 <RoundButton
@@ -52,9 +50,14 @@ function PeriodChoices({ period, onChoose }) {
                     onPress={() => setYear(year + 1)}
                 />
             </View>
-            <View role="radiogroup" aria-label={String(year)} style={[styles.chips, styles.months]}>
-                {chip(String(year), 'Whole year')}
-                {months.map((month) => chip(month.format('YYYY-MM'), month.format('MMM')))}
+            <View role="radiogroup" aria-label={String(year)} style={styles.chips}>
+                {chip(String(year), 'Whole year', { style: styles.whole })}
+                {months.map((month) =>
+                    chip(month.format('YYYY-MM'), month.format('MMM'), {
+                        style: styles.quarter,
+                        disabled: month.isAfter(today),
+                    }),
+                )}
             </View>
         </>
     );
@@ -95,7 +98,8 @@ export function PeriodPicker({ period, onChange }) {
 const styles = StyleSheet.create({
     row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
     wide: { flex: 1 },
-    chips: { flexDirection: 'row', flexWrap: 'wrap', alignContent: 'flex-start', columnGap: space.sm },
-    // Room for twelve, so that the arrows stay under the thumb from year to year.
-    months: { minHeight: 4 * size.target },
+    chips: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm },
+    whole: { width: '100%' },
+    half: { flexGrow: 1, minWidth: '48%' },
+    quarter: { flexGrow: 1, minWidth: '22%' },
 });

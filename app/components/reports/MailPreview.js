@@ -5,21 +5,18 @@ import { RowGroup } from '../cards/index.js';
 import { Badge, BayText, LINE_STATE_LOOK } from '../common/index.js';
 
 const LINES_SHOWN = 5;
-const NARROWEST_WORDS = 150;
 
 function Discrepancy({ line }) {
     const { state, verdict, counts } = describeReportLine(line);
     return (
         <View style={styles.line}>
-            <View style={styles.words}>
-                <BayText variant="label" numberOfLines={2}>
-                    {line.description}
-                </BayText>
+            <BayText variant="label">{line.description}</BayText>
+            <View style={styles.figures}>
+                <Badge tone={state} icon={LINE_STATE_LOOK[state].icon} label={verdict} />
                 <BayText variant="caption" tone="muted">
                     {counts}
                 </BayText>
             </View>
-            <Badge tone={state} icon={LINE_STATE_LOOK[state].icon} label={verdict} style={styles.badge} />
         </View>
     );
 }
@@ -62,7 +59,12 @@ export function MailPreview({ report, children }) {
 const styles = StyleSheet.create({
     subject: { gap: space.hair, paddingVertical: space.md },
     body: { gap: space.md, paddingTop: space.lg, paddingBottom: space.md },
-    line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.xs },
-    words: { flexGrow: 1, flexBasis: NARROWEST_WORDS },
-    badge: { alignSelf: 'center' },
+    line: { gap: space.xs },
+    figures: {
+        flexDirection: 'row',
+        flexWrap: 'wrap',
+        alignItems: 'center',
+        columnGap: space.sm,
+        rowGap: space.xs,
+    },
 });

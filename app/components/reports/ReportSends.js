@@ -2,6 +2,7 @@ import { useEffect, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
 import { useIsOnline, useStore } from '../../hooks/useStore.js';
+import { breakable } from '../../utils/people.js';
 import { size, space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { RowGroup } from '../cards/index.js';
@@ -29,7 +30,7 @@ function SendRow({ receiptId, send }) {
             <IconDisc icon={icon} tone={tone} size={size.discSmall} />
             <View style={styles.words}>
                 <BayText variant="strong">{label}</BayText>
-                <BayText variant="caption">{send.recipients.join('\n')}</BayText>
+                <BayText variant="caption">{send.recipients.map(breakable).join('\n')}</BayText>
                 <BayText variant="caption" tone={send.error ? tone : 'muted'}>
                     {note}
                 </BayText>

@@ -21,7 +21,7 @@ function closingQuestion(tally, recountCount) {
               message: [...warnings, AFTER_CLOSING].join(' '),
               confirmLabel: 'Close anyway',
               cancelLabel: 'Keep counting',
-              icon: 'warning',
+              tone: 'warning',
           }
         : {
               title: 'Close this receipt?',

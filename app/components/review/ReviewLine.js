@@ -29,9 +29,7 @@ export const ReviewLine = memo(function ReviewLine({ line, state, onOpen, ...pla
                 style={styles.row}
             >
                 <View style={styles.words}>
-                    <BayText variant="strong" numberOfLines={3}>
-                        {line.description}
-                    </BayText>
+                    <BayText variant="strong">{line.description}</BayText>
                     <BayText variant="caption" tone="muted">
                         {[count, line.code].filter(Boolean).join(' · ')}
                     </BayText>

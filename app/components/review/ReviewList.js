@@ -1,11 +1,15 @@
 import { LINE_STATES } from '@tallybay/rules';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { space } from '../../utils/tokens.js';
 import { countOf } from '../../utils/wording.js';
+import { ActionButton } from '../buttons/index.js';
 import { BayText, LINE_STATE_LOOK, pageContent, StateBadge } from '../common/index.js';
 import { ReviewLine } from './ReviewLine.js';
 import { groupTotal } from './reviewWords.js';
+
+// Correct lines need no attention, and hundreds of them would bury what stands below.
+const CORRECT_AT_FIRST = 10;
 
 const renderHeading = ({ section: { key: state, total } }) => (
     <View
@@ -22,22 +26,35 @@ const renderHeading = ({ section: { key: state, total } }) => (
     </View>
 );
 
-/** A receipt's lines in their five groups, problems first, between what goes `above` and `below`. */
-export function ReviewList({ groups, above, below, onOpenLine }) {
+/** A receipt's five groups, problems first, or only the `chosen` one, between what goes `above` and `below`. */
+export function ReviewList({ groups, chosen, above, below, onOpenLine }) {
+    const [showsAll, setShowsAll] = useState(false);
     const sections = useMemo(
         () =>
-            LINE_STATES.filter((state) => groups[state].length).map((state) => ({
-                key: state,
-                data: groups[state],
-                total: `${countOf(groups[state].length, 'line')} · ${groupTotal(state, groups[state])}`,
-            })),
-        [groups],
+            (chosen ? [chosen] : LINE_STATES.filter((state) => groups[state].length)).map((state) => {
+                const lines = groups[state];
+                const isFolded = state === 'correct' && !chosen && !showsAll;
+                const data = isFolded ? lines.slice(0, CORRECT_AT_FIRST) : lines;
+                const total = `${countOf(lines.length, 'line')} · ${groupTotal(state, lines)}`;
+                return { key: state, data, total, folded: lines.length - data.length };
+            }),
+        [groups, chosen, showsAll],
     );
 
     return (
         <SectionList
             sections={sections}
             renderSectionHeader={renderHeading}
+            renderSectionFooter={({ section: { folded } }) =>
+                folded > 0 && (
+                    <ActionButton
+                        label={`Show ${folded} more`}
+                        kind="quiet"
+                        compact
+                        onPress={() => setShowsAll(true)}
+                    />
+                )
+            }
             renderItem={({ item, index, section }) => (
                 <ReviewLine
                     line={item}

@@ -4,7 +4,7 @@ import { usePageCount } from '../../hooks/useInvoicePages.js';
 import { useStore } from '../../hooks/useStore.js';
 import { differingFields } from '../../store/actions/lines.js';
 import { formatDay } from '../../utils/dates.js';
-import { countOf, receiptName } from '../../utils/wording.js';
+import { countOf, supplierOf } from '../../utils/wording.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 import { InvoiceDetailsSheet } from '../extraction/index.js';
 import { ReceiptExportRow } from '../reports/index.js';
@@ -16,6 +16,7 @@ export function ReviewPaperwork({ receipt }) {
     const pageCount = usePageCount(receipt);
     // Only what was typed is saved, since a colleague may change the rest while the form is open.
     const [opened, setOpened] = useState(null);
+    const date = receipt.invoiceDate ? formatDay(receipt.invoiceDate) : 'No date';
 
     async function save(fields) {
         await store.editReceipt(receipt.id, differingFields(opened, fields));
@@ -27,10 +28,8 @@ export function ReviewPaperwork({ receipt }) {
             <RowGroup title="Invoice">
                 <IconRow
                     icon="business"
-                    label={receiptName(receipt)}
-                    detail={
-                        receipt.invoiceDate ? `Dated ${formatDay(receipt.invoiceDate)}` : 'No invoice date'
-                    }
+                    label={supplierOf(receipt)}
+                    detail={`${receipt.invoiceNumber || 'No number'} · ${date}`}
                     onPress={receipt.status === 'closed' ? undefined : () => setOpened(receipt)}
                 />
                 {pageCount > 0 && (

@@ -20,7 +20,7 @@ export function groupTotal(state, lines) {
 export const discrepancyCounts = (tally) =>
     listOf(
         LINE_STATES.filter((state) => state !== 'correct' && tally[state]).map(
-            (state) => `${tally[state]} ${state}`,
+            (state) => `${tally[state]}\u00a0${state}`,
         ),
     );
 
@@ -48,7 +48,7 @@ export function verdictOf(tally, groups) {
     ]
         .filter(([, lines]) => lines.length)
         .map((group) => groupTotal(...group))
-        .join(' · ');
+        .join('\n');
     if (!short.length) return { tone: 'over', icon: 'arrow-up', title: 'More arrived than invoiced', detail };
     const invoiced = countOf(countLines(tally) - tally.extra, 'line');
     return {

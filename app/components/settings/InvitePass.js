@@ -1,5 +1,6 @@
 import { formatInviteCode, inviteLink } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { themed } from '../../utils/themed.js';
 import { radius, space } from '../../utils/tokens.js';
@@ -8,11 +9,13 @@ import { Card } from '../cards/index.js';
 import { BayText, Icon } from '../common/index.js';
 import { QrPicture } from './QrPicture.js';
 
-const QR_SIDE = 217;
+// Whole multiples of the code's 31 modules keep its edges sharp.
+const QR_SIDE = { usual: 217, small: 155 };
 
 /** The invitation as a pass to hold up: its QR code, and the code itself, which a tap copies. */
 export function InvitePass({ business: { name, inviteCode }, onCopy }) {
     const styles = useStyles();
+    const side = useIsShortScreen() ? QR_SIDE.small : QR_SIDE.usual;
     const [copy] = useSinglePress(onCopy);
     // A manager who has just been made a receiver has no code while this screen slides away.
     if (!inviteCode) return null;
@@ -26,7 +29,7 @@ export function InvitePass({ business: { name, inviteCode }, onCopy }) {
                     Your colleague signs in, chooses “Join a business” and scans this or types the code.
                 </BayText>
             </View>
-            <QrPicture text={inviteLink(inviteCode)} label="Invitation QR code" side={QR_SIDE} />
+            <QrPicture text={inviteLink(inviteCode)} label="Invitation QR code" side={side} />
             <Touch
                 label={`Copy the invite code ${[...inviteCode].join(' ')}`}
                 onPress={copy}

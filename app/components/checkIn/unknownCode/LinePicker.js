@@ -45,20 +45,16 @@ function Candidate({ line, related, onPick }) {
     );
     return (
         <Card onPress={() => onPick(line)} style={styles.row}>
-            <View style={styles.words}>
-                {related && <Badge tone="brand" icon="sparkles" label="Likely" />}
-                <BayText variant="strong" numberOfLines={3}>
-                    {line.description}
+            {related && <Badge tone="brand" icon="sparkles" label="Likely" />}
+            <BayText variant="strong">{line.description}</BayText>
+            <View style={styles.facts}>
+                <BayText variant="caption" tone="muted" style={styles.references}>
+                    {facts.join(' · ')}
                 </BayText>
-                {facts.length > 0 && (
-                    <BayText variant="caption" tone="muted" numberOfLines={1}>
-                        {facts.join(' · ')}
-                    </BayText>
-                )}
+                <BayText variant="label" tone="muted">
+                    {fraction(line)} {line.unit !== 'pcs' && unitName(line.unit, line.expectedQty)}
+                </BayText>
             </View>
-            <BayText variant="label" tone="muted">
-                {fraction(line)} {line.unit !== 'pcs' && unitName(line.unit, line.expectedQty)}
-            </BayText>
         </Card>
     );
 }
@@ -68,12 +64,11 @@ const styles = StyleSheet.create({
     list: { height: size.dialog, flexShrink: 1, marginHorizontal: -space.lg, marginBottom: -space.lg },
     rows: { paddingHorizontal: space.lg, paddingVertical: space.xs },
     row: {
-        flexDirection: 'row',
-        alignItems: 'center',
-        gap: space.md,
+        gap: space.hair,
         marginBottom: space.sm,
         paddingVertical: space.md,
         borderRadius: radius.lg,
     },
-    words: { flex: 1, gap: space.hair },
+    facts: { flexDirection: 'row', alignItems: 'baseline', gap: space.md },
+    references: { flex: 1 },
 });
