@@ -17,10 +17,12 @@ export const gapBetween = (a, b) => Math.max(a.left, b.left) - Math.min(a.right,
 /** How many rows two boxes have in common. */
 export const sharedRows = (a, b) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 
-/** In letter heights. */
-const BASELINE_LEEWAY = 0.25;
+/** In the row's letter heights. */
+const ROW_LEEWAY = { bottom: 0.25, top: 0.35 };
 
-export const shareBaseline = (a, b) =>
-    Math.abs(a.bottom - b.bottom) <= BASELINE_LEEWAY * Math.max(heightOf(a), heightOf(b));
+/** Whether a box has the baseline of a row's text and about its height. */
+export const standsIn = (row, box) =>
+    Math.abs(row.bottom - box.bottom) <= ROW_LEEWAY.bottom * heightOf(row) &&
+    Math.abs(row.top - box.top) <= ROW_LEEWAY.top * heightOf(row);
 
 export const overlap = (a, b) => gapBetween(a, b) < 0 && sharedRows(a, b) > 0;

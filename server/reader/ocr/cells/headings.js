@@ -3,7 +3,7 @@ import { grow, heightOf, widthOf } from './boxes.js';
 import { letterBoxes } from './letterBoxes.js';
 
 /** In usual letter heights. Larger letters, which also have a thicker core, lose their stems with the rules. */
-const LARGE = { letters: 1.45, core: 0.9 };
+const LARGE = { letters: 1.7, core: 0.9 };
 /** Print is light on dark when the ground beside it lies in this darkest part of its range of shades. */
 const DARK_GROUND = 0.3;
 

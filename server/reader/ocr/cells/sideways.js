@@ -1,34 +1,39 @@
-import { max, mean, min } from 'd3-array';
-import { grow, heightOf, overlap, shareBaseline, widthOf } from './boxes.js';
+import { max, mean, median, min, pairs, sort } from 'd3-array';
+import { grow, heightOf, overlap, standsIn, widthOf } from './boxes.js';
 
 /** In letter heights. */
 const MIN_LENGTH = 4;
+const MIN_ROW_LENGTH = 3;
 const MAX_WIDTH = 2;
+const ROW_SPACING = 0.4;
 const LEEWAY = 0.3;
-const MIN_IN_ROWS = 0.6;
+const MIN_IN_ROWS = 0.5;
 
 /**
- * The margins in which text runs up the page, as small legal print does. Cut into rows it would put a false digit
- * before every line. Its core is tall like that of a column of single digits, but those stand in the table's rows.
+ * The areas in which text runs up the page, as small legal print does. Cut into rows it would put a false digit
+ * before every line. Its core is tall like that of a column of single digits, but those stand apart, in rows.
  */
 export function findSidewaysText(cores, boxes, letterHeight) {
-    const rows = boxes.filter((box) => widthOf(box) > 1.5 * MAX_WIDTH * letterHeight);
-    const standsInRow = (box) =>
-        rows.some((row) => shareBaseline(row, box) && Math.abs(row.top - box.top) < 0.35 * heightOf(row));
+    const rows = boxes.filter((box) => widthOf(box) > MIN_ROW_LENGTH * letterHeight);
     const [left, right] = [min(rows, (row) => row.left), max(rows, (row) => row.right)];
+    const isTall = (core) =>
+        heightOf(core) > MIN_LENGTH * letterHeight && widthOf(core) < MAX_WIDTH * letterHeight;
+    const isColumn = (core) => {
+        const own = boxes.filter((box) => overlap(box, core));
+        const spacing = median(
+            pairs(
+                sort(own, ({ top }) => top),
+                (above, below) => below.top - above.bottom,
+            ),
+        );
+        return (
+            spacing > ROW_SPACING * letterHeight ||
+            mean(own, (box) => rows.some((row) => standsIn(row, box))) >= MIN_IN_ROWS
+        );
+    };
+    // The detector often sees only part of such a line, so an outer margin that has one is cleared altogether.
+    const reach = (core) => (core.left < left || core.right > right ? Infinity : LEEWAY * letterHeight);
     return cores
-        .filter((core) => core.left < left || core.right > right)
-        .filter(
-            (core) => heightOf(core) > MIN_LENGTH * letterHeight && widthOf(core) < MAX_WIDTH * letterHeight,
-        )
-        .filter(
-            (core) =>
-                !(
-                    mean(
-                        boxes.filter((box) => overlap(box, core)),
-                        standsInRow,
-                    ) >= MIN_IN_ROWS
-                ),
-        )
-        .map((core) => grow(core, LEEWAY * letterHeight, Infinity));
+        .filter((core) => isTall(core) && !isColumn(core))
+        .map((core) => grow(core, LEEWAY * letterHeight, reach(core)));
 }

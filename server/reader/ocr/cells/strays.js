@@ -8,6 +8,9 @@ const MIN_DARKNESS = 0.5;
 /** In letter heights. */
 const HEIGHT = { min: 0.5, max: 1.5 };
 const MIN_WIDTH = 0.1;
+/** Specks and pen ticks seldom have the height and the baseline of the print beside them. */
+const MIN_SHARE_OF_ROW = 0.68;
+const MAX_OFF_BASELINE = 0.35;
 
 /** The separate blots of a page's ink. */
 export function findMarks(ink, boxes) {
@@ -23,7 +26,12 @@ export function findStrays(marks, boxes, letterHeight) {
             if (height < HEIGHT.min * letterHeight || height > HEIGHT.max * letterHeight) return false;
             if (widthOf(mark) < MIN_WIDTH * letterHeight) return false;
             const row = boxes.filter((box) => sharedRows(box, mark) > height / 2);
-            return row.length > 0 && row.every((box) => gapBetween(box, mark) > -widthOf(mark));
+            const suitsRow = row.some(
+                (box) =>
+                    height > MIN_SHARE_OF_ROW * heightOf(box) &&
+                    Math.abs(box.bottom - mark.bottom) < MAX_OFF_BASELINE * height,
+            );
+            return suitsRow && row.every((box) => gapBetween(box, mark) > -widthOf(mark));
         })
         .map(({ left, top, right, bottom }) => ({ left, top, right, bottom, isStray: true }));
 }

@@ -1,22 +1,34 @@
-import { median, min, pairs } from 'd3-array';
-import { heightOf } from '../cells/boxes.js';
+import { mean, median, min, pairs } from 'd3-array';
+import { heightOf, widthOf } from '../cells/boxes.js';
 import { darkestByColumn } from '../image/profiles.js';
 
 /** Digits this many times further apart than usual have room for a mark. */
 const ROOM = 1.28;
 /** In letter heights: the pitch of digits in common typefaces, which steadies the median in a short number. */
 const TYPICAL_PITCH = 0.76;
+/** The width of a one against that of other digits. */
+const ONE_WIDTH = 0.8;
 /** How much darker it must be at the foot of the gap than above, as a share of the digit's own ink. */
 const MARK_DARKNESS = 0.15;
 const RESTORED_CHANCE = 0.75;
 
 const isDigit = ({ sign }) => /\d/.test(sign);
-const pitchOf = ([before, after]) =>
-    (after.left + after.right - before.left - before.right) / 2 / heightOf(before);
+
+/** The middles of two digits, found from their outer edges, since either may have taken the mark's ink for its own. */
+function middlesOf(before, after) {
+    const halfWidth = (digit) =>
+        Math.min(widthOf(digit), (digit.sign === '1' ? ONE_WIDTH : 1) * (widthOf(digit) / digit.bulk)) / 2;
+    return [before.left + halfWidth(before), after.right - halfWidth(after)];
+}
+
+function pitchOf([before, after]) {
+    const [from, to] = middlesOf(before, after);
+    return (to - from) / heightOf(before);
+}
 
 function hasDotBetween(ink, before, after) {
     const height = heightOf(before);
-    const middle = (before.left + before.right + after.left + after.right) / 4;
+    const middle = mean(middlesOf(before, after));
     const darkest = (top, bottom) =>
         min(darkestByColumn(ink, { left: middle - 0.1 * height, right: middle + 0.1 * height, top, bottom }));
     const foot = darkest(before.bottom - 0.2 * height, before.bottom + 0.15 * height);

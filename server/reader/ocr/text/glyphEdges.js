@@ -9,11 +9,14 @@ const BELOW = 0.25;
 /** The shade that a cut gives up for lying one letter height from the middle between two glyphs. */
 const OFF_MIDDLE_COST = 100;
 const ORDINARY_WIDTH = /[02-9A-HK-Za-eghkm-qsu-z]/;
-const WIDE = /[^\d.,:]/;
 /** In letter heights. These steady the median in a cell of few glyphs. */
 const TYPICAL_WIDTHS = [0.65, 0.65];
 /** In usual glyph widths. */
-const WIDEST = { wide: 2.2, other: 1.6 };
+const WIDEST = [
+    { signs: /[mwMW%@&]|[^ -~]/, bulk: 2.4 },
+    { signs: /[a-z]/i, bulk: 2 },
+    { signs: /./, bulk: 1.6 },
+];
 
 /**
  * Adds to each glyph of a cell the box of its ink, cutting neighbours apart where it is palest. Its `bulk` is its
@@ -46,6 +49,6 @@ export function withEdges(ink, cell, glyphs) {
     ]);
     return edged.map((glyph) => {
         const bulk = widthOf(glyph) / usualWidth;
-        return { ...glyph, bulk, hidesInk: bulk > (WIDE.test(glyph.sign) ? WIDEST.wide : WIDEST.other) };
+        return { ...glyph, bulk, hidesInk: bulk > WIDEST.find(({ signs }) => signs.test(glyph.sign)).bulk };
     });
 }

@@ -4,15 +4,15 @@ import { hintsAtGreek, withGreek } from '../greek/index.js';
 import { settleCommas } from './commas.js';
 import { restoreDecimalMarks } from './decimalMarks.js';
 import { certaintyOf, textOf } from './glyphs.js';
+import { learnTypeface, settleLookalikes } from './lookalikes.js';
 import { readGlyphs } from './looks.js';
 import { splitIntoWords, TYPED_RULE } from './spacing.js';
 import { mendSpelling } from './spelling.js';
-import { Typeface } from './typeface.js';
 
 /** In letter heights: what a PDF's word boxes have above the tall letters and below the baseline. */
 const BOX = { above: 0.05, below: 0.25 };
-/** A cell read with less certainty is a logo, a scribble or another script. A stray has no detector behind it. */
-const LEAST_CERTAINTY = { detected: 0.5, stray: 0.7 };
+/** A cell read with less certainty is a logo, a scribble or another script. Lone marks must be clearer still. */
+const LEAST_CERTAINTY = { usual: 0.5, lone: 0.7 };
 /** A picture with fewer clear signs than this shows something other than a page. */
 const PAGE_PROOF = { signs: 12, wordLength: 3, confidence: 0.7 };
 
@@ -29,11 +29,17 @@ function toWord(glyphs) {
 }
 
 function isText({ cell, glyphs, words }) {
+    if (cell.isStray && !/[\p{L}\d]/u.test(textOf(glyphs))) return false;
     const certainty = Math.max(
         mean(glyphs, (glyph) => (glyph.hidesInk ? 0 : certaintyOf(glyph))),
         mean(words, ({ text, confidence }) => (/\p{Script=Greek}/u.test(text) ? confidence : 0)),
     );
-    return certainty > (cell.isStray ? LEAST_CERTAINTY.stray : LEAST_CERTAINTY.detected);
+    return (
+        certainty >
+        (cell.isStray || (glyphs.length === 1 && !/\d/.test(words[0].text))
+            ? LEAST_CERTAINTY.lone
+            : LEAST_CERTAINTY.usual)
+    );
 }
 
 function showsPage(words) {
@@ -48,11 +54,11 @@ export async function readCells({ ink, cells }) {
     const spelt = (await readGlyphs(ink, cells))
         .filter(({ glyphs }) => glyphs.length)
         .map((run) => ({ ...run, words: splitIntoWords(restoreDecimalMarks(ink, run.glyphs)) }));
-    const typeface = new Typeface(
+    const typeface = learnTypeface(
         ink,
         spelt.flatMap(({ words }) => words),
     );
-    const finish = (word) => toWord(settleCommas(ink, mendSpelling(typeface.settle(word))));
+    const finish = (word) => toWord(settleCommas(ink, mendSpelling(settleLookalikes(word, typeface))));
     const latin = spelt.map((run) => ({ ...run, words: run.words.map(finish) }));
     const runs = hintsAtGreek(latin.flatMap(({ glyphs }) => glyphs)) ? await withGreek(ink, latin) : latin;
     const words = runs
