@@ -7,6 +7,7 @@ import {
     layOut,
     network,
     scanByHandheld,
+    screensSeen,
     see,
     showToCamera,
     startApp,
@@ -15,6 +16,8 @@ import {
     until,
     viewsWith,
 } from './phone/index.js';
+import { readdirSync } from 'node:fs';
+import path from 'node:path';
 import { DEMO_QR_HEADER_ONLY } from '@tallybay/dev/standIns/taxServices.js';
 import { inviteLink } from '@tallybay/rules';
 import { act, screen } from '@testing-library/react-native';
@@ -24,21 +27,6 @@ import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
 import { receiveDelivery } from '../fixtures/deliveries.js';
 import { ean } from '../fixtures/receipts.js';
 import { openShop, signIn } from '../support/client.js';
-
-const mockVisited = new Set();
-jest.mock('@tallybay/app/navigation/screens/index.js', () => {
-    const { screensIn } = jest.requireActual('@tallybay/app/navigation/screens/index.js');
-    const noted = new Map();
-    function noting({ component: Screen, ...entry }) {
-        function Noted(props) {
-            mockVisited.add(entry.name);
-            return <Screen {...props} />;
-        }
-        if (!noted.has(Screen)) noted.set(Screen, Noted);
-        return { ...entry, component: noted.get(Screen) };
-    }
-    return { screensIn: (...place) => screensIn(...place).map(noting) };
-});
 
 const SPAN = { firstDay: '2027-01-04', lastDay: '2027-01-04', deliveries: 3, short: 1 };
 const OVERVIEW = {
@@ -213,7 +201,6 @@ test('a sheet that opens over an open keyboard stands above it', async () => {
 });
 
 test('the tests above have drawn every screen', () => {
-    const { screensIn } = require('@tallybay/app/navigation/screens/index.js');
-    const all = ['signed-out', 'no-business', 'tab', 'stack'].flatMap((place) => screensIn(place, true));
-    expect(all.map(({ name }) => name).filter((name) => !mockVisited.has(name))).toEqual([]);
+    const folder = path.join(path.dirname(require.resolve('@tallybay/app/App.js')), 'screens');
+    expect(readdirSync(folder).filter((file) => !screensSeen.has(path.parse(file).name))).toEqual([]);
 });

@@ -13,6 +13,9 @@ import { nativeFaults } from './nativeFaults.js';
 export { mockCachedFile as cachedFile, mockHardware as hardware, network };
 
 export const api = {};
+/** The names of the screens on which `see` has found something. */
+export const screensSeen = new Set();
+
 const LOADING_MS = 600_000;
 const PATIENCE_MS = 45_000;
 
@@ -68,6 +71,9 @@ export async function see(name) {
         return found;
     }).catch(() => Promise.reject(new Error(`No “${name}” among: ${wordsShown().join(' | ')}`)));
     expect([screen.toJSON()].flat().flatMap((node) => nativeFaults(node))).toEqual([]);
+    for (let above = view; above; above = above.parent) {
+        if (above.type.name?.endsWith('Screen')) screensSeen.add(above.type.name);
+    }
     return view;
 }
 
