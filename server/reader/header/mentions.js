@@ -28,6 +28,15 @@ function mentionInSentence(phrase) {
         : null;
 }
 
+/** Till rolls print the tax number and then the name. */
+function afterTaxNumber(text, [label]) {
+    const rest =
+        label?.field === 'vat' &&
+        label.start === 0 &&
+        text.slice(label.end).match(/^[ .:]+\S*\d\S* (.*)/)?.[1];
+    return rest && trailingForm(rest) ? rest : text;
+}
+
 function mentionIn(phrase, wrap, sheet, parties) {
     const opening =
         parties.headings.find((heading) => heading.phrase === phrase) ??
@@ -35,9 +44,14 @@ function mentionIn(phrase, wrap, sheet, parties) {
     // "Bank name" and "State name" are not the firm's.
     if (opening && wordsBefore({ phrase, start: opening.start }).length) return [];
     const whole = wrap ? `${phrase.text} ${wrap.text}` : phrase.text;
-    const text = opening ? whole.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '') : whole;
+    const text = opening
+        ? whole.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '')
+        : afterTaxNumber(whole, phrase.labels);
     const name = leadingName(text);
-    if (!name || sheet.rightOf(phrase)?.text.startsWith(':')) return [];
+    const isTitle = phrase.labels.some(
+        ({ field, start, end }) => field === 'title' && start === 0 && end >= name?.length,
+    );
+    if (!name || isTitle || sheet.rightOf(phrase)?.text.startsWith(':')) return [];
     const caption = sheet.captionOf(phrase);
     const isNamed = Boolean(opening) || ['name', 'party'].includes(caption?.labels[0]?.field);
     return {

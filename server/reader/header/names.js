@@ -1,7 +1,7 @@
 import { LIMITS, tidyText } from '@tallybay/rules';
 import { findDates } from './calendar.js';
 import { findLabels } from './labels.js';
-import { legalFormsIn, NOT_A_NAME, POSTCODE, STREET } from './nameWords.js';
+import { legalFormsIn, NOT_A_NAME, PLACE, POSTCODE, STREET } from './nameWords.js';
 import { spelling } from './spelling.js';
 
 const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+/;
@@ -32,6 +32,7 @@ export function leadingName(text) {
         );
         name = name.slice(0, name[end] === '.' ? end + 1 : end);
     } else {
+        if (PLACE.test(name)) return null;
         name = name.replace(/,[^,]*\d.*$|\s*\([^)]*\d.*$| au capital.*/i, '');
         // A house number may follow with no comma: "Acme Tools 701 Lake Ave".
         name = name.replace(/^(\D+ \D+) (\d+ \p{L}.*)/u, (whole, firm, place) =>

@@ -92,7 +92,17 @@ function candidateAt({ place, phrase, text }, label, sheet) {
 
 /** A last resort: a code in the title after words we do not know, or standing by itself near the title. */
 function unlabelledCandidates(sheet, title) {
-    if (!title) return [];
+    if (!title) {
+        // Some delivery slips have only their number for a title.
+        return sheet.phrases
+            .filter(
+                (phrase) =>
+                    LONE_CODE.test(phrase.text) &&
+                    sheet.prominenceOf(phrase) > 0.5 &&
+                    !findDates(phrase.text).length,
+            )
+            .map((phrase) => ({ value: phrase.text, phrase, score: 3.5 - sheet.depthOf(phrase) }));
+    }
     const inTitle = leadingNumber(
         title.phrase.text.slice(title.end).replace(/^( \p{L}{5,}){1,2}( n[ro°º]?(?!\p{L}))?/iu, ''),
     );

@@ -43,6 +43,7 @@ function scoreMention(mention, { sheet, mentions, domains, senderLines }) {
     const depth = sheet.depthOf(phrase);
     const hasForm = Boolean(trailingForm(name)) || legalFormsIn(name)[0]?.end >= 3;
     const hasAddress = [rest, ...under.slice(0, 4)].some(isAddress);
+    const hasOwnDetails = [rest, ...under].some((text) => OWN_DETAILS.test(text));
     const leadsBlock =
         heading &&
         (mention.isNamed ||
@@ -67,12 +68,14 @@ function scoreMention(mention, { sheet, mentions, domains, senderLines }) {
         [2, !hasForm && TRADE_WORD.test(name)],
         [4, domains.some((domain) => namesDomain(name, core, domain))],
         [3, Math.max(0, 1 - depth / 0.15)],
+        // A letterhead in larger type outweighs the legal form of the customer's name under it.
+        [2, depth < 0.02 && sheet.prominenceOf(phrase) > 0.2 && (hasAddress || hasOwnDetails)],
         [3, depth < 0.3 && sheet.prominenceOf(phrase)],
         [1.5, (hasForm || isClaimed) && isAtFoot],
         [2, isAddress(rest)],
-        [1, isAddress(under[0] ?? '')],
+        [1, isAddress(under[0] ?? '') || (/\d/.test(under[0] ?? '') && POSTCODE.test(under[1] ?? ''))],
         [1, hasAddress],
-        [2, [rest, ...under].some((text) => OWN_DETAILS.test(text))],
+        [2, hasOwnDetails],
         [1, [phrase, ...block].some(({ labels }) => labels.some(({ field }) => field === 'vat'))],
         // A firm labels its customer's name, and its own only where headings tell the two apart.
         [isNamedAsSeller ? 1.5 : -1.5, mention.isNamed],
