@@ -93,7 +93,7 @@ function withoutSideTables(tables) {
     const main = best(tables, worthOf);
     const fullness = ({ heading }) => Math.min(heading?.topics.size ?? Infinity, TOPICS_OF_A_FULL_HEADING);
     const isOddlyHeaded = ({ heading, isCountHeaded }) =>
-        heading && !(isCountHeaded && heading.topics.has('name'));
+        heading && !(isCountHeaded && ['name', 'count'].every((topic) => heading.topics.has(topic)));
     const listsGoods = (table) =>
         mostOf(table.items, isNamed) &&
         (countOf(table.items, isProven) > (isOddlyHeaded(table) ? 1 : 0) ||

@@ -1,14 +1,15 @@
+import { isProduct } from './arithmetic.js';
 import { findBlocks } from './items/blocks.js';
 import { readIdentities } from './items/identity.js';
 import { countMaking, findTimes, isFigure, isMoney, isTimesSign } from './items/times.js';
 import { shareOf, takeWhile } from './lists.js';
-
 import { signed } from './page/numbers.js';
 import { openingOf } from './page/openings.js';
-import { lettersIn } from './page/tokens.js';
+import { hasText } from './page/tokens.js';
 import { beforeUnnamedTotal } from './totals.js';
 import { measureOf } from './vocabulary/measures.js';
 
+const MOST_ROWS_ABOVE_AN_AMOUNT = 2;
 const MOST_FLAG_CHARACTERS = 2;
 const LEAST_SHARE_COUNTED_FIRST = 0.8;
 
@@ -21,7 +22,10 @@ function toEntry(row) {
         (token) => token.kind !== 'mark' && token.text.length > MOST_FLAG_CHARACTERS,
     );
     const amount = isMoney(last) && last !== times?.price ? last : null;
-    return { row, times, amount, isItem: Boolean(amount) };
+    const price = tokens.findLast(
+        (token) => token !== amount && isMoney(token) && !token.tight && token !== tokens[0],
+    );
+    return { row, times, price, amount, isItem: Boolean(amount) };
 }
 
 /** A count with no price beside it: at the start of the row, or just before the amount. */
@@ -40,11 +44,12 @@ function bareCount({ row, amount }, isCountedFirst) {
         : undefined;
 }
 
-function readCount(entry, neighbours) {
-    const { amount, count: token } = entry;
-    const source = [entry, ...neighbours.filter((other) => other && !other.isItem && !other.isUsed)].find(
-        ({ times }) => countMaking(times, amount.number),
+function readCount(entry, neighbours, unexplained) {
+    const { amount, price, count: token, row } = entry;
+    const sources = [entry, ...neighbours.filter((other) => other && !other.isItem)].filter(
+        ({ times, isUsed }) => times && !isUsed,
     );
+    const source = sources.find(({ times }) => countMaking(times, amount.number));
     if (source) {
         source.isUsed = true;
         return {
@@ -53,16 +58,20 @@ function readCount(entry, neighbours) {
             evidence: 'proven',
         };
     }
-    if (entry.times)
-        return { count: entry.times.count.number, unit: entry.times.unit, evidence: 'contradicted' };
-    return token
-        ? { count: { ...token.number, token }, evidence: 'printed' }
-        : { count: { value: 1 }, evidence: 'assumed' };
+    const times = sources.find(
+        (other) => other === entry || (row.isOcr && unexplained.includes(other)),
+    )?.times;
+    if (times) return { count: times.count.number, unit: times.unit, evidence: 'contradicted' };
+    if (token) return { count: { ...token.number, token }, evidence: 'printed' };
+    const implied = price && Math.round(amount.number.value / price.number.value);
+    if (implied > 1 && isProduct(implied, price.number, amount.number))
+        return { count: { value: implied, token: price }, evidence: 'implied' };
+    return { count: { value: 1 }, evidence: 'assumed' };
 }
 
 /** What is left of a row without its figures. */
-function nameIn({ row: { tokens }, times, count, amount }) {
-    const figures = [times?.count, times?.price, count, amount];
+function nameIn({ row: { tokens }, times, count, price, amount }) {
+    const figures = [times?.count, times?.price, count, price, amount];
     const name = takeWhile(
         tokens.slice(figures.includes(tokens[0]) ? 1 : 0),
         (token) => !figures.includes(token),
@@ -83,7 +92,7 @@ export function readRoll(rows) {
     const first = all.findIndex((entry) => entry.isItem && !entry.row.sumKind);
     if (first < 0) return null;
     const entries = takeWhile(all, ({ row }, at) => at <= first || row.sumKind !== 'total');
-    const named = entries.slice(first).filter(({ row }) => lettersIn(row.tokens) > 2);
+    const named = entries.slice(first).filter(({ row }) => hasText(row.tokens));
     const isCountedFirst =
         shareOf(
             named.filter((entry) => entry.isItem),
@@ -96,10 +105,10 @@ export function readRoll(rows) {
         entry.name = nameIn(entry);
         entry.isNote =
             !entry.isItem &&
-            (at < first - 2 ||
+            (at < first - MOST_ROWS_ABOVE_AN_AMOUNT ||
                 openingOf(entry.row.tokens) === 'note' ||
                 entry.name.some(({ text }) => text.includes(':')));
-        entry.hasName = !entry.isNote && lettersIn(entry.name) > 2;
+        entry.hasName = !entry.isNote && hasText(entry.name);
     });
     const blocks = findBlocks(entries).map(({ above, item, below }) => ({
         item,
@@ -110,8 +119,15 @@ export function readRoll(rows) {
             .map(({ own }) => own.map((entry) => entry.name))
             .map((lines) => ({ nameLines: lines, runs: lines })),
     );
+    const isExplained = ({ times, at }) =>
+        [entries[at - 1], entries[at + 1]].some((other) => countMaking(times, other?.amount?.number));
     const items = blocks.map(({ item, own }, at) => {
-        const { count, unit, evidence } = readCount(item, [entries[item.at - 1], entries[item.at + 1]]);
+        const neighbours = [entries[item.at - 1], entries[item.at + 1]];
+        const { count, unit, evidence } = readCount(
+            item,
+            neighbours,
+            own.filter((entry) => !isExplained(entry)),
+        );
 
         return {
             ...identities[at],

@@ -1,5 +1,6 @@
 import { reasonToLeaveOut } from './items/notGoods.js';
 import { sum, takeWhile } from './lists.js';
+import { readingsOf } from './page/numbers.js';
 
 const MOST_PARTS_TRIED = 40;
 const MOST_PARTS_IN_THREES = 20;
@@ -18,6 +19,26 @@ function figuresOutside(items, rows) {
         );
 }
 
+/** In cents, what the items may add up to: with or without charges and returns, and with OCR's slips mended. */
+function possibleSums(items, extras) {
+    const goods = items.filter((item) => !item.reason && !reasonToLeaveOut(item));
+    const charged = items.filter((item) => !item.reason && item.amount > 0);
+    let sums = [items, [...items, ...extras], goods, charged].map((some) => sum(some, (item) => item.amount));
+    sums.push(sum(items, (item) => item.lastAmount ?? item.amount));
+    for (const { amount, mendedAmount } of items
+        .filter((item) => item.mendedAmount)
+        .slice(0, MOST_SLIPS_TRIED)) {
+        sums = sums.flatMap((one) => [one, one + mendedAmount - amount]);
+    }
+    return [...new Set(sums.map(toCents))];
+}
+
+/** Whether two or three of the printed figures make the sum, as the net amounts of each tax rate do. */
+function isSplitAmong(parts, cents) {
+    const rests = parts.flatMap((a, at) => parts.slice(at + 1).map((b) => cents - a - b));
+    return rests.some((rest) => rest === 0 || (parts.length <= MOST_PARTS_IN_THREES && parts.includes(rest)));
+}
+
 /**
  * Compares the amounts of tables with the document's totals. These may be net or gross, split by tax rate,
  * and with or without the `extras` (charges and discounts that have a row but no quantity).
@@ -28,27 +49,13 @@ export function checkTotal(tables, rows) {
     const extras = tables.flatMap((table) => table.extras);
     const priced = items.filter((item) => item.amount);
     if (!priced.length) return 'unknown';
-    const slips = priced
-        .filter((item) => item.mendedAmount)
-        .slice(0, MOST_SLIPS_TRIED)
-        .map((item) => item.mendedAmount - item.amount);
-    const amountOf = (some) => sum(some, (item) => item.amount ?? 0);
-    const sums = [
-        priced,
-        [...priced, ...extras],
-        priced.filter((item) => item.amount > 0 && !item.reason),
-        priced.filter((item) => !reasonToLeaveOut(item)),
-    ]
-        .map(amountOf)
-        .concat(sum(priced, (item) => item.lastAmount ?? item.amount))
-        .flatMap((total) => slips.reduce((all, slip) => [...all, ...all.map((one) => one + slip)], [total]))
-        .map(toCents);
+    const sums = possibleSums(priced, extras);
     const figures = figuresOutside(items, rows);
     const printed = figures.filter(
         (figure) =>
             figure.value && !figure.percent && (figure.decimals >= 2 || figure.money || figure.row.sumKind),
     );
-    const totals = printed.map(({ value }) => toCents(value));
+    const totals = printed.flatMap(readingsOf).map(({ value }) => toCents(value));
     const slack = 1 + Math.sqrt(priced.length) / 2;
     const isSum = (cents) => sums.some((one) => Math.abs(one - cents) <= slack);
     if (totals.some(isSum)) return 'agrees';
@@ -57,22 +64,8 @@ export function checkTotal(tables, rows) {
     const rates = [
         ...new Set(figures.map(({ value }) => value).filter((value) => value && value <= MOST_TAX_RATE)),
     ].slice(-MOST_PARTS_TRIED);
-    const isSplit = parts.some((a, at) =>
-        parts
-            .slice(at + 1)
-            .some((b) =>
-                sums.some(
-                    (one) =>
-                        one === a + b ||
-                        (parts.length <= MOST_PARTS_IN_THREES && parts.includes(one - a - b)),
-                ),
-            ),
-    );
-    if (
-        isSplit ||
-        parts.some((total) => rates.some((rate) => sums.includes(Math.round(total / (1 + rate / 100)))))
-    )
-        return 'agrees';
+    const isNetOf = (total) => rates.some((rate) => sums.includes(Math.round(total / (1 + rate / 100))));
+    if (parts.some(isNetOf) || sums.some((cents) => isSplitAmong(parts, cents))) return 'agrees';
     return printed.some(({ row }) => row.sumKind) ? 'differs' : 'unknown';
 }
 

@@ -96,3 +96,12 @@ V-BELT
 Total                           128.00`,
     ['6205-RS | BALL BEARING | 10 pcs', 'B54 | V-BELT | 4 pcs'],
 );
+
+reads(
+    'codes without the note on their kind',
+    `
+Cod. articolo        Descrizione        Quantità    Prezzo    Totale
+VT-410 (INTERNO)     Vite zincata          50,00      0,10      5,00
+DD-22 (INTERNO)      Dado esagonale        20,00      0,05      1,00`,
+    ['VT-410 | Vite zincata | 50 pcs', 'DD-22 | Dado esagonale | 20 pcs'],
+);

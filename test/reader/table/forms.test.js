@@ -100,8 +100,8 @@ Código          Descrição             Qtd    Vl. Unit    Vl. Total
 9520000000028   Leite condensado        6        5,50        33,00
 4471            Pão francês            20        0,60        12,00`,
     [
-        '9520000000011 | Biscoito maisena | 10 pcs',
-        '9520000000028 | Leite condensado | 6 pcs',
+        '9520000000011 | 9520000000011 | Biscoito maisena | 10 pcs',
+        '9520000000028 | 9520000000028 | Leite condensado | 6 pcs',
         '4471 | Pão francês | 20 pcs',
     ],
 );
@@ -198,10 +198,13 @@ Unità di misura: PZ
 Valore unitario: 9.50
 Valore totale: 76.00
 Nr. linea: 2
+Codice articolo: SA-01
 Descrizione bene/servizio: SALE MARINO
 Quantità: 25.00
-Unità di misura: KG`,
-    ['OL-05 | OLIO DI SEMI 5 L | 8 pcs', 'SALE MARINO | 25 kg'],
+Unità di misura: KG
+Valore unitario: 0.40
+Valore totale: 10.00`,
+    ['OL-05 | OLIO DI SEMI 5 L | 8 pcs', 'SA-01 | SALE MARINO | 25 kg'],
 );
 
 reads(

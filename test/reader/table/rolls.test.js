@@ -119,3 +119,16 @@ Rounding                         0.00
 Cash                            10.00`,
     ['88120 | WOOD GLUE 500ML | 1 pcs'],
 );
+
+reads(
+    'a photographed roll with a misread price and a lost count, doubting both',
+    `
+Oat milk                 4.50
+   3 x 1.80
+Rye crackers     1.20    2.40
+Honey                    3.10
+Walnuts                  2.75
+TOTAL                   12.75`,
+    ['Oat milk | 3 pcs?', 'Rye crackers | 2 pcs?', 'Honey | 1 pcs', 'Walnuts | 1 pcs'],
+    'ocr',
+);

@@ -32,7 +32,9 @@ const hasCents = ([{ number }]) =>
 export function settledRole(column, cells, columns) {
     const { role, meanings, holdsFigures, holdsWords, holdsUnits } = column;
     if (!cells.length) return role;
-    const isLabel = ([token, more]) => !more && (isTimesSign(token) || (!role && token.text.endsWith(':')));
+    const isLabel = ([token, more]) =>
+        !more &&
+        (isTimesSign(token) || /^\(\p{L}+\)$/u.test(token.text) || (!role && token.text.endsWith(':')));
     if (cells.every(isLabel)) return 'aside';
 
     // One code of eight digits in ten passes for a GTIN, so it takes several to show anything.

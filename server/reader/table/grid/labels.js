@@ -1,86 +1,15 @@
-import { FIGURE_ROLES, meaningsIn, roleOf } from '../headings/roles.js';
+import { headingCells } from '../headings/cells.js';
+import { FIGURE_ROLES } from '../headings/roles.js';
 import { best } from '../lists.js';
-import { boxAround, mostOverlapping, overlap, widthOf } from '../page/geometry.js';
+import { overlap, widthOf } from '../page/geometry.js';
 
 // What speaks for and against a heading's belonging to a column.
 const FIT = { paired: 0.6, filled: 0.4, overlapping: 1, suited: 0.6, unsuited: -1.5, perHeightApart: -0.08 };
 
-// Meanings that are never part of one heading, however close they stand.
-const APART = [
-    ['quantity', 'shipped', 'ordered', 'outstanding'],
-    ['price', 'amount'],
-    ['description'],
-    ['position'],
-];
-const topicOf = ({ meanings }) => APART.find((topic) => topic.some((meaning) => meanings.includes(meaning)));
-const linksOn = ({ meanings, tokens: [{ text }] }) =>
-    /^[/&x]$/.test(text) || (meanings.includes('each') && text.length <= 3);
-
-/** Cuts a phrase where a new heading starts, since tight headings are only a space apart. */
-function splitPhrase(terms, columns) {
-    const columnUnder = (term) => mostOverlapping(term, columns);
-    const runs = [];
-    for (const term of terms) {
-        const run = runs.at(-1);
-        const differsIn = (trait) =>
-            trait(term) && run.some(trait) && trait(term) !== trait(run.findLast(trait));
-        if (
-            !run ||
-            ((roleOf(term.meanings) || (term.meanings.length && term !== terms.at(-1))) &&
-                !linksOn(run.at(-1)) &&
-                (differsIn(columnUnder) || differsIn(topicOf)))
-        )
-            runs.push([term]);
-        else run.push(term);
-    }
-    return runs.map((run) => ({ ...boxAround(run), terms: run }));
-}
-
-const isStacked = (a, b) => overlap(a, b) > Math.min(widthOf(a), widthOf(b)) / 2;
-
-/** Joins what stands one above the other into cells. A heading that spans several cells joins each of them. */
-function stackCells(heading, columns) {
-    const stacked = heading.lines.reduce((above, phrases) => {
-        const cells = phrases.flatMap((terms) => splitPhrase(terms, columns));
-        const under = (upper) => cells.filter((cell) => isStacked(cell, upper));
-        const joined = cells.flatMap((cell) => {
-            const uppers = above.filter((upper) => isStacked(cell, upper));
-            if (!uppers.length) return cell;
-            return uppers.map((upper) => {
-                const narrowest =
-                    uppers.length > 1 ? [upper] : under(upper).length > 1 ? [cell] : [upper, cell];
-                return {
-                    ...boxAround(narrowest),
-                    terms: [...upper.terms, ...cell.terms],
-                    first: upper.first ?? upper.terms,
-                };
-            });
-        });
-        return [...above.filter((upper) => !under(upper).length), ...joined];
-    }, []);
-    return stacked
-        .sort((a, b) => a.left - b.left)
-        .map((cell) => ({ ...cell, meanings: meaningsIn(cell.terms), role: roleOfCell(cell) }));
-}
-
-// Headings that are whole in themselves; what stands under one heads the item's second row.
-const WHOLE_ROLES = ['code', 'supplierCode', 'barcode', 'description'];
-
-function roleOfCell({ terms, first = terms }) {
-    const [upper, lower] = [first, terms.slice(first.length)].map((part) => meaningsIn(part));
-    const standsAlone =
-        lower.filter((meaning) => meaning !== 'qualifier').length > 1 ||
-        ['barcode', 'description', 'aside'].includes(roleOf(lower));
-    const isWhole = WHOLE_ROLES.includes(roleOf(upper))
-        ? standsAlone
-        : roleOf(upper) === 'quantity' &&
-          ['price', 'aside', 'discount', 'tax', 'description'].includes(roleOf(lower));
-    return roleOf(isWhole ? upper : [...upper, ...lower]);
-}
-
 function suitability({ role }, column) {
-    if (FIGURE_ROLES.includes(role))
-        return column.holdsFigures ? FIT.suited : role === 'tax' ? 0 : FIT.unsuited;
+    // Tax is often given as a letter.
+    if (role === 'tax') return column.holdsFigures ? FIT.suited : 0;
+    if (FIGURE_ROLES.includes(role)) return column.holdsFigures ? FIT.suited : FIT.unsuited;
     if (role === 'description') return column.holdsWords ? 2 * FIT.suited : FIT.unsuited / 2;
     if (role === 'unit') return column.holdsUnits ? FIT.suited : 0;
     if (role === 'position' || role === 'number') return column.holdsWords ? FIT.unsuited : 0;
@@ -114,7 +43,7 @@ function pairUp(cells, columns, height) {
 
 /** Gives each column the `role` and `meanings` of its heading. A heading over nothing becomes an empty column. */
 export function labelColumns(columns, heading) {
-    const cells = heading ? stackCells(heading, columns) : [];
+    const cells = heading ? headingCells(heading, columns) : [];
     const cellOver = pairUp(cells, columns, heading?.rows[0].height);
     const used = new Set(cellOver.values());
     const labelled = columns.map((column) => {

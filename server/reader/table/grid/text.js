@@ -125,6 +125,12 @@ export function partsOf(entries, layout) {
         codeLines: strayed
             ? codeLines.map((line) => line.filter((token) => !strayed.includes(token)))
             : codeLines,
+        codeCell: linesIn(
+            code ??
+                (barcode?.meanings.includes('code') && !barcode.meanings.includes('barcode')
+                    ? barcode
+                    : undefined),
+        ).flat(),
         barcodeCell: linesIn(barcode).flat(),
         runs: [
             linesIn(code).flat(),

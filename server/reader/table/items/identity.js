@@ -5,6 +5,7 @@ import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { codeWithin, gtinIn, labelledValues, withoutPunctuation } from './codes.js';
 
+const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
 const LEAST_SHARE_WITH_CODES = 0.6;
 const LEAST_SHARE_NUMBERED = 0.75;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
@@ -17,7 +18,10 @@ const asOne = (tokens) => ({
 function asCode(tokens) {
     const { text, confidence } = asOne(tokens);
     return {
-        text: text.replace(/ ?_ ?/g, '_').replace(/^[[(*]([^)]+)[\])*]$| [-–.]$|[:,]$/, '$1'),
+        text: text
+            .replace(/ ?_ ?/g, '_')
+            .replace(NOTE_ON_KIND, '')
+            .replace(/^[[(*]([^)]+)[\])*]$| [-–.]$|[:,]$/, '$1'),
         confidence,
     };
 }
@@ -79,21 +83,29 @@ function readParts(parts) {
             line.filter((token) => token !== barcodeToken && (!taken.has(token) || (cell && at === 0))),
         )
         .filter((line) => line.some((token) => token.kind !== 'mark'));
-    return { ...barcode, code, lines: statedName(lines) ?? lines, within: code ? null : codeWithin(lines) };
+    // A supplier may use the barcode as its code, and one long code in ten passes for a barcode.
+    const barcodeAsCode = parts.codeCell?.includes(barcodeToken) ? barcodeToken : undefined;
+    return {
+        ...barcode,
+        code,
+        barcodeAsCode,
+        lines: statedName(lines) ?? lines,
+        within: code ? null : codeWithin(lines),
+    };
 }
 
 /**
  * Reads the code, barcode and description of each item of a table. A bare code at the start of a name counts
  * only if most items have one.
- * @param {{nameLines: object[][], runs: object[][], codeLines?: object[][], barcodeCell?: object[]}[]} items
+ * @param {{nameLines: object[][], runs: object[][], codeLines?, codeCell?, barcodeCell?}[]} items
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */
 export function readIdentities(items) {
     const read = items.map(readParts);
     const codesAreUsual = shareOf(read, ({ code, within }) => code ?? within) >= LEAST_SHARE_WITH_CODES;
-    return read.map(({ code: stated, within, lines, ...barcode }) => {
+    return read.map(({ code: stated, within, barcodeAsCode, lines, ...barcode }) => {
         const inner = within && (within.isMarked || codesAreUsual) ? within : null;
-        const code = stated ?? (inner && asCode(inner.code));
+        const code = stated ?? (inner ? asCode(inner.code) : barcodeAsCode);
         const nameTokens = lines.flat().filter((token) => !inner?.tokens.includes(token));
         return {
             ...barcode,

@@ -8,6 +8,8 @@ export const heightOf = (box) => box.bottom - box.top;
 /** How far two boxes overlap from left to right. A negative figure is the gap between them. */
 export const overlap = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
+export const sharesWidth = (a, b) => overlap(a, b) > Math.min(widthOf(a), widthOf(b)) / 2;
+
 export function boxAround(boxes) {
     const around = { left: Infinity, top: Infinity, right: -Infinity, bottom: -Infinity };
     for (const box of boxes) {

@@ -1,12 +1,11 @@
 import { median } from '../lists.js';
-import { heightOf, middleOf, overlap, widthOf } from './geometry.js';
+import { heightOf, middleOf, sharesWidth } from './geometry.js';
 
 // How far apart the middles of words in one row can be, in text heights. Rows in a photo are never quite level.
 const SAME_ROW = 0.45;
 const SAME_ROW_IN_A_PHOTO = 0.8;
 const MOST_WORDS_IN_A_ROW = 120;
 
-const sharesWidth = (a, b) => overlap(a, b) > Math.min(widthOf(a), widthOf(b)) / 2;
 const standsOver = (a, b) =>
     sharesWidth(a, b) && middleOf(b) - middleOf(a) > 0.3 * Math.min(heightOf(a), heightOf(b));
 

@@ -4,7 +4,7 @@ import { boxAround, heightOf, middleOf } from './geometry.js';
 import { groupWords } from './grouping.js';
 import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { sumKindOf } from './openings.js';
-import { tokenise } from './tokens.js';
+import { tokenise } from './tokenise.js';
 
 /** Rules, specks in a photo, and the "1 2 3 4" that some forms print under their headings. */
 function isClutter(tokens, isOcr) {

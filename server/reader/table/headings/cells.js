@@ -1,0 +1,70 @@
+import { boxAround, mostOverlapping, sharesWidth } from '../page/geometry.js';
+import { meaningsIn, roleOf } from './roles.js';
+
+// Meanings that are never part of one heading, however close they stand.
+const APART = [
+    ['quantity', 'shipped', 'ordered', 'outstanding'],
+    ['price', 'amount'],
+    ['description'],
+    ['position'],
+];
+
+// Under these headings, one of the listed roles is no continuation but heads the item's second row.
+const UNDER_A_NAME = ['barcode', 'description', 'aside'];
+const SECOND_ROW_ROLES = {
+    code: UNDER_A_NAME,
+    supplierCode: UNDER_A_NAME,
+    barcode: UNDER_A_NAME,
+    description: UNDER_A_NAME,
+    quantity: ['price', 'discount', 'tax', 'description', 'aside'],
+};
+
+const topicOf = ({ meanings }) => APART.find((topic) => topic.some((meaning) => meanings.includes(meaning)));
+const linksOn = ({ meanings, tokens: [{ text }] }) =>
+    /^[/&x]$/.test(text) || (meanings.includes('each') && text.length <= 3);
+
+/** Cuts a phrase where a new heading starts, since tight headings are only a space apart. */
+function splitPhrase(terms, columns) {
+    const columnUnder = (term) => mostOverlapping(term, columns);
+    const runs = [[terms[0]]];
+    for (const term of terms.slice(1)) {
+        const run = runs.at(-1);
+        const differsIn = (trait) =>
+            trait(term) && run.some(trait) && trait(term) !== trait(run.findLast(trait));
+        const mayStart = roleOf(term.meanings) || (term.meanings.length && term !== terms.at(-1));
+        if (mayStart && !linksOn(run.at(-1)) && [columnUnder, topicOf].some(differsIn)) runs.push([term]);
+        else run.push(term);
+    }
+    return runs.map((run) => ({ ...boxAround(run), terms: run, topTerms: run }));
+}
+
+/** Joins a row of cells to those above them. A heading that spans several cells joins each of them. */
+function stack(above, cells) {
+    const under = (upper) => cells.filter((cell) => sharesWidth(cell, upper));
+    const joined = cells.flatMap((cell) => {
+        const uppers = above.filter((upper) => sharesWidth(cell, upper));
+        const spanOf = (upper) => (under(upper).length > 1 ? [cell] : [upper, cell]);
+        const join = (upper) => ({
+            ...upper,
+            ...boxAround(uppers.length > 1 ? [upper] : spanOf(upper)),
+            terms: [...upper.terms, ...cell.terms],
+        });
+        return uppers.length ? uppers.map(join) : cell;
+    });
+    return [...above.filter((upper) => !under(upper).length), ...joined];
+}
+
+function roleOfCell({ terms, topTerms }) {
+    const [upper, lower] = [topTerms, terms.slice(topTerms.length)].map(meaningsIn);
+    const others = SECOND_ROW_ROLES[roleOf(upper)];
+    const isWhole = others === UNDER_A_NAME && lower.filter((meaning) => meaning !== 'qualifier').length > 1;
+    return roleOf(isWhole || others?.includes(roleOf(lower)) ? upper : [...upper, ...lower]);
+}
+
+/** A heading's cells from left to right, each with its `terms`, `meanings` and `role`. */
+export const headingCells = (heading, columns) =>
+    heading.lines
+        .map((phrases) => phrases.flatMap((terms) => splitPhrase(terms, columns)))
+        .reduce(stack)
+        .sort((a, b) => a.left - b.left)
+        .map((cell) => ({ ...cell, meanings: meaningsIn(cell.terms), role: roleOfCell(cell) }));

@@ -1,0 +1,101 @@
+import { multiplies } from '../arithmetic.js';
+import { sum } from '../lists.js';
+import { boxAround, widthOf } from './geometry.js';
+import { textOf, toToken } from './tokens.js';
+
+// Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
+const WIDEST_SPACE = { text: 1.35, ocr: 1.65, proportional: 0.9 };
+const MOST_FIXED_WIDTH_ERROR = 0.05;
+const MOST_CUTS_TRIED = 4;
+const LONGEST_WORD = 400;
+
+const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]$|^[✓✔√'‘`](?=[\d.,]+$)/;
+const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
+const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\|+|[^\s|]+/g;
+const SENT_OF_ORDERED = /^\d+ (of|από|von|sur|de|di|van|z) \d+$/;
+
+/** Cuts a word at table rules and dot leaders, and after the "x" of "2x1.50". */
+function cutWord(word) {
+    if (/^[\p{L}\d]{1,40}$/u.test(word.text)) return word;
+    const ruled = word.text.slice(0, LONGEST_WORD).replace(RULE_OR_LEADER, (run) => '|'.repeat(run.length));
+    const at = (index) => word.left + (widthOf(word) * index) / word.text.length;
+    return [...ruled.matchAll(PIECE)].map(({ 0: text, index }) => ({
+        ...word,
+        text,
+        left: at(index),
+        right: at(index + text.length),
+    }));
+}
+
+/** Joins neighbours that `belongTogether`, if they then make a number. */
+function joinNumbers(tokens, belongTogether, between) {
+    const joined = [];
+    for (const token of tokens) {
+        const before = joined.at(-1);
+        joined.push(token);
+        if (!token.tight || !belongTogether(before, token)) continue;
+        const confidence = Math.min(before.confidence, token.confidence);
+        const both = toToken(
+            { ...boxAround([before, token]), text: before.text + between + token.text, confidence },
+            before.tight,
+        );
+        if (both.number) joined.splice(-2, 2, both);
+    }
+    return joined;
+}
+
+/** Joins "19 %", and a number that OCR split at its decimal mark. "1. 250" at the start of a row is no number. */
+function joinEndings(tokens, isOcr) {
+    const isSplit = (first, second) =>
+        first !== tokens[0] && /^\D{0,2}\d[\d.,]*([.,] | [.,])\d{2,4}-?$/.test(textOf([first, second]));
+    return joinNumbers(
+        tokens,
+        (first, second) => second.text === '%' || (isOcr && isSplit(first, second)),
+        '',
+    );
+}
+
+/**
+ * "3 301,50" is one number, unless the row's arithmetic works only when it is two. At the start of a row it is
+ * more likely a position and a code, unless it is round.
+ */
+function joinThousands(tokens, widestGap) {
+    const mayJoin = (first, second) =>
+        second.left - first.right <= widestGap &&
+        /^\D*[1-9]\d{0,2}( \d{3})*$/.test(first.text) &&
+        (first === tokens[0] ? /^\d00(?![.,]\d{4})/ : /^\d{3}(?![\d\p{L}])/u).test(second.text);
+    const joinExcept = (cut) =>
+        joinNumbers(tokens, (first, second) => second !== cut && mayJoin(first, second), ' ');
+    const joined = joinExcept();
+    if (joined.length === tokens.length || multiplies(joined)) return joined;
+
+    const cuts = tokens.filter((token) => !joined.includes(token) && /^[1-9]\d\d/.test(token.text));
+    for (const cut of cuts.slice(0, MOST_CUTS_TRIED)) {
+        const apart = joinExcept(cut);
+        const factors = multiplies(apart, { plainly: true }) ?? [];
+        if (factors.includes(cut) && factors.includes(apart[apart.indexOf(cut) - 1])) return apart;
+    }
+    return joined;
+}
+
+/** Turns a row's words, from left to right, into tokens. Of a packing slip's "2 of 3" it keeps what was sent. */
+export function tokenise(rowWords, isOcr) {
+    const words = (SENT_OF_ORDERED.test(textOf(rowWords.slice(-3))) ? rowWords.slice(0, -2) : rowWords)
+        .flatMap(cutWord)
+        .map((word) => (isOcr ? { ...word, text: word.text.replace(PEN_TICK, '') } : word));
+    const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
+
+    const isRule = (word) => word.text.startsWith('|');
+    const widestSpace = WIDEST_SPACE[isOcr ? 'ocr' : 'text'] * characterWidth;
+    const follows = (word, before) =>
+        Boolean(before) && !isRule(before) && word.left - before.right < widestSpace;
+    const tokens = words.flatMap((word, at) =>
+        isRule(word) ? [] : toToken(word, follows(word, words[at - 1])),
+    );
+
+    const isFixedWidth = words.every(
+        (word) => Math.abs(widthOf(word) / word.text.length / characterWidth - 1) <= MOST_FIXED_WIDTH_ERROR,
+    );
+    const widestGap = isOcr || isFixedWidth ? widestSpace : WIDEST_SPACE.proportional * characterWidth;
+    return { tokens: joinThousands(joinEndings(tokens, isOcr), widestGap), characterWidth };
+}
