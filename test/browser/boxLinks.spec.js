@@ -1,6 +1,6 @@
 import { countsOf, createReceipt, ean, scanEvent, sendScans } from '../fixtures/receipts.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { withMoves } from './support/managing.js';
+import { withMoves } from './support/moves.js';
 
 test('box links are searched, edited, added by scanning and deleted, offline too', async ({
     openPhone,
@@ -14,7 +14,7 @@ test('box links are searched, edited, added by scanning and deleted, offline too
     const [feta, honey] = receipt.lines;
     await manager.post('/box-links', { boxBarcode: ean(90), productId: feta.productId, piecesPerBox: 12 });
     await sendScans(manager, receipt, [scanEvent(feta, 12, { kind: 'box', scannedCode: ean(90) })]);
-    const { page, button, tap, tab, text } = withMoves(await openPhone({ as: manager }));
+    const { page, button, tap, tab, text, scan } = withMoves(await openPhone({ as: manager }));
     const rows = button(/per box$/);
     const pieces = page.getByLabel('Pieces per box');
     const storedLinks = async () =>
@@ -58,14 +58,18 @@ test('box links are searched, edited, added by scanning and deleted, offline too
         [ean(91), honey.productId, 6],
     ]);
 
-    await expect(page.getByLabel('Handheld scanner')).toBeFocused();
-    await page.keyboard.type(`${ean(1)}\n`);
+    await scan(ean(1));
     await expect(button(/Box of 24/)).toBeVisible();
     await expectAccessible(page);
     await tap(`Remove ${ean(1)}`);
     await tap('Remove');
     await tap('Link a box');
-    await page.getByLabel('Box barcode').fill(ean(91));
+    await scan(ean(92));
+    await expect(page.getByLabel('Box barcode')).toHaveValue(ean(92));
+    await tap('Scan with the camera');
+    await camera.show(ean(91));
+    await expect(page.getByLabel('Box barcode')).toHaveValue(ean(91));
+    await camera.clear();
     await pieces.fill('8');
     await tap('Link this box');
     await tap('Overwrite');

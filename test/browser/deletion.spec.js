@@ -1,18 +1,18 @@
-import { json } from 'node:stream/consumers';
 import { PRIVACY_NOTICE } from '@tallybay/rules';
 import { countsOf, createReceipt, ean } from '../fixtures/receipts.js';
 import { addReceiver } from '../support/client.js';
 import { dumpDatabase } from '../support/dump.js';
 import { endGrace } from '../support/erasure.js';
 import { rolesIn } from '../support/team.js';
-import { answer, goBack, mailedCode, openSettings, press, storedOn } from './support/account.js';
+import { answer, mailedCode, openSettings, storedOn } from './support/account.js';
 import { openCheckIn } from './support/checkIn.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { tap, withMoves } from './support/moves.js';
 
 const requestOf = async (client) => (await client.get('/me')).deletionRequest;
 
 async function askForDeletion(page) {
-    await press(page, 'Delete my data');
+    await tap(page, 'Delete my data');
     await answer(page, 'Delete');
 }
 
@@ -34,7 +34,7 @@ test('a receiver’s unsent scan goes out first, and stays counted after their e
     await page.route('**/api/**', (route) => route.abort());
     await bay.scan(ean(1));
     await expect(bay.row('Product 1')).toHaveAccessibleName(/1 of 5/);
-    await goBack(page);
+    await tap(page, 'Back');
 
     await openSettings(page, 'Delete my data');
     await expect(page.getByText('“Former member”')).toBeVisible();
@@ -46,8 +46,8 @@ test('a receiver’s unsent scan goes out first, and stays counted after their e
     await askForDeletion(page);
     await expect(page.getByRole('heading', { name: /^Deletion on/ })).toBeVisible();
     await expectAccessible(page);
-    const [download] = await Promise.all([page.waitForEvent('download'), press(page, 'Download my data')]);
-    expect(await json(await download.createReadStream())).toMatchObject({
+    const { bytes } = await withMoves(page).shareBy('Download my data');
+    expect(JSON.parse(bytes)).toMatchObject({
         account: { email: receiver.email },
         memberships: [{ scans: [{ scannedCode: ean(1) }] }],
     });
@@ -65,9 +65,9 @@ test('the last manager cancels once, and then names a successor', async ({ openP
     await expect(page.getByText('You get 7 days to change your mind')).toBeVisible();
     await expectAccessible(page);
     await askForDeletion(page);
-    await goBack(page);
-    await press(page, 'See or cancel');
-    await press(page, 'Cancel the deletion');
+    await tap(page, 'Back');
+    await tap(page, 'See or cancel');
+    await tap(page, 'Cancel the deletion');
     await expect(page.getByText('Deletion cancelled')).toBeVisible();
     expect(await requestOf(manager)).toBeNull();
 
@@ -92,7 +92,7 @@ test('the only member takes the business along, at once where there are no days 
         const page = await openPhone({ as: manager });
         await openSettings(page, 'Delete my data');
         await expect(page.getByText('Harbour Market is deleted too')).toBeVisible();
-        await press(page, 'Delete my data');
+        await tap(page, 'Delete my data');
         await expect(page.getByRole('alertdialog')).toContainText('at once and cannot be undone');
         await answer(page, 'Delete both');
         await expectWiped(page);
@@ -122,10 +122,10 @@ test('the public pages give the privacy notice, and ask for deletion and cancel 
         await expectAccessible(page);
         await page
             .getByLabel('Code')
-            .fill(await mailedCode(server, manager.email, () => press(page, 'Send code')));
+            .fill(await mailedCode(server, manager.email, () => tap(page, 'Send code')));
         await page.keyboard.press('Enter');
         await expectAccessible(page);
-        await press(page, wish);
+        await tap(page, wish);
         await expect(page.getByText(outcome)).toBeVisible();
         expect((await requestOf(manager))?.status).toBe(status);
     }

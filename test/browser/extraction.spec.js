@@ -126,7 +126,7 @@ test('a receipt is typed, with a known supplier, and barcodes from a handheld an
 
     await phone.details.click();
     await phone.fill({ Supplier: 'grove', 'Invoice number': ' M-77 ', 'Invoice date': '31.2.26' });
-    await phone.tap('Olive Grove Foods');
+    await phone.tap(/^Olive Grove Foods/);
     await phone.tap('Save');
     await phone.sees('Enter a date such as');
     await expectAccessible(phone.page);

@@ -11,11 +11,6 @@ const GOODS = [
     { code: 'FT-400', barcode: ean(2), description: 'Barrel-aged feta', quantity: 3 },
 ];
 
-async function scan(page, code) {
-    await expect(page.getByLabel('Handheld scanner')).toBeFocused();
-    await page.keyboard.type(`${code}\n`);
-}
-
 async function closeAndReport({ tap, fill }, address) {
     for (const name of ['Review', 'Close receipt', 'Close anyway', 'E-mail report']) await tap(name);
     await fill({ 'Add an e-mail address': address });
@@ -35,7 +30,7 @@ test('an invoice is received from sign-in to the mailed report', async ({ openPh
     await app.uploadPdf(pdf);
     await expect(app.rows).toHaveText([/Kalamata olives/, /Barrel-aged feta/], { timeout: 90_000 });
     await app.tap('Start receiving');
-    for (const number of [1, 2, 1, 2]) await scan(app.page, ean(number));
+    for (const number of [1, 2, 1, 2]) await app.scan(ean(number));
     await closeAndReport(app, supplier);
 
     await app.sees('Report sent');
@@ -63,11 +58,11 @@ test('a whole delivery is received with no network from a cold start, and goes o
     await app.fill({ Description: 'Sparkling water', Quantity: '24' });
     await app.tap('Add');
     await app.tap('Start receiving');
-    await scan(page, ean(7));
+    await app.scan(ean(7));
     await choose('Match to a line');
     await choose('Sparkling water');
     await expect(app.row('Sparkling water')).toHaveAccessibleName(/1 of 24/);
-    await scan(page, 'WATER-BOX');
+    await app.scan('WATER-BOX');
     await choose('Link as a box');
     await choose('Sparkling water');
     await app.fill({ 'Pieces per box': '6' });

@@ -1,8 +1,9 @@
 import { createReceipt } from '../fixtures/receipts.js';
 import { addReceiver, newAddress, signIn } from '../support/client.js';
 import { rolesIn } from '../support/team.js';
-import { goBack, mailedCode, openSettings, press, storedOn } from './support/account.js';
+import { mailedCode, openSettings, storedOn } from './support/account.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { tap } from './support/moves.js';
 
 const EMPTY = 'No receipts yet – add your first invoice';
 
@@ -14,7 +15,7 @@ test('acceptance 1: empty start, for an owner who quits twice on the way', async
     ).toBeVisible();
     await page.getByLabel('E-mail address').fill(` ${email.toUpperCase()} `);
     await expectAccessible(page);
-    const code = await mailedCode(server, email, () => press(page, 'Send code'));
+    const code = await mailedCode(server, email, () => tap(page, 'Send code'));
     await expect(page.getByLabel('Sign-in code')).toBeFocused();
     await expectAccessible(page);
 
@@ -22,10 +23,10 @@ test('acceptance 1: empty start, for an owner who quits twice on the way', async
     await page.getByLabel('Sign-in code').fill(`${code} is your Tallybay code`);
     await expect(page.getByText(`Signed in as ${email}`)).toBeVisible();
     await expectAccessible(page);
-    await press(page, 'Create a business');
+    await tap(page, /^Create a business/);
     await page.getByLabel('Business name').fill('Μίνι Μάρκετ Ελένη');
     await page.getByLabel('VAT number').fill('123 456 789');
-    await press(page, 'Create business');
+    await tap(page, 'Create business');
     await expect(page.getByText('not a valid VAT number (Greece)')).toBeVisible();
     await expectAccessible(page);
 
@@ -33,9 +34,9 @@ test('acceptance 1: empty start, for an owner who quits twice on the way', async
     await expect(page.getByLabel('Business name')).toHaveValue('Μίνι Μάρκετ Ελένη');
     await page.getByLabel('VAT number').fill('123.456.783');
     await page.route('**/api/businesses', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    await press(page, 'Create business');
+    await tap(page, 'Create business');
     await expect(page.getByText('No connection')).toBeVisible();
-    await press(page, 'Create business');
+    await tap(page, 'Create business');
 
     await expect(page.getByText(EMPTY)).toBeVisible();
     await expect(page.getByRole('button', { name: 'New receipt' })).toBeInViewport();
@@ -58,17 +59,17 @@ test('sign-in tells a wrong, a locked and an expired code and no network apart',
     const field = page.getByLabel('Sign-in code');
     const problem = page.getByRole('alert');
     const resend = async () => {
-        const code = await mailedCode(server, email, () => press(page, 'Send a new code'));
+        const code = await mailedCode(server, email, () => tap(page, 'Send a new code'));
         await expect(page.getByText(/a new code in \d+ s/)).toBeVisible();
         return code;
     };
 
     await page.clock.setFixedTime(Date.now());
     await page.getByLabel('E-mail address').fill(newAddress('mistyped'));
-    await press(page, 'Send code');
-    await press(page, 'Change address');
+    await tap(page, 'Send code');
+    await tap(page, 'Change address');
     await page.getByLabel('E-mail address').fill(email);
-    await press(page, 'Send code');
+    await tap(page, 'Send code');
     await expect(page.getByText(email)).toBeVisible();
     await expect(page.getByRole('button', { name: 'Send a new code' })).toBeHidden();
     await page.clock.setFixedTime(Date.now() + 30_000);
@@ -87,7 +88,7 @@ test('sign-in tells a wrong, a locked and an expired code and no network apart',
     await page.route('**/api/me', (route) => route.abort(), { times: 1 });
     await field.pressSequentially(code);
     await expect(problem).toContainText('No connection');
-    await press(page, 'Try again');
+    await tap(page, 'Try again');
     await expect(page.getByRole('button', { name: 'Join a business' })).toBeVisible();
 });
 
@@ -97,7 +98,7 @@ test('a colleague joins by typing the code, and sees only what a receiver may us
     manager,
 }) => {
     const page = await openPhone({ as: await signIn(server) });
-    await press(page, 'Join a business');
+    await tap(page, /^Join a business/);
     await page.getByLabel('Invite code').fill('0000 0000');
     await expect(page.getByRole('alert')).toContainText('No business has that invite code');
     await page.getByLabel('Invite code').fill(manager.business.inviteCode.toLowerCase());
@@ -105,7 +106,7 @@ test('a colleague joins by typing the code, and sees only what a receiver may us
     await expectAccessible(page);
     expect(await rolesIn(manager)).toEqual(['manager']);
 
-    await press(page, 'Join this business');
+    await tap(page, 'Join this business');
     await expect(page.getByText(EMPTY)).toBeVisible();
     await expect(page.getByText('Get set up')).toBeHidden();
     await openSettings(page);
@@ -123,7 +124,7 @@ test('a colleague joins by scanning the QR code on the manager’s phone', async
     camera,
 }) => {
     const office = await openPhone({ as: manager });
-    await press(office, 'Invite your team');
+    await tap(office, 'Invite your team');
     const picture = await office.getByRole('img', { name: 'Invitation QR code' }).screenshot();
     await expectAccessible(office);
     const shown = await office.evaluate(
@@ -137,32 +138,32 @@ test('a colleague joins by scanning the QR code on the manager’s phone', async
     );
 
     const page = await openPhone({ as: await signIn(server) });
-    await press(page, 'Join a business');
+    await tap(page, /^Join a business/);
     await camera.show('https://example.com/menu', 'qrcode');
-    await press(page, 'Scan the QR code');
+    await tap(page, 'Scan the QR code');
     await expect(page.getByText('not a Tallybay invitation')).toBeVisible();
     await camera.show(shown, 'qrcode');
     await expect(page.getByRole('heading', { name: 'Harbour Market' })).toBeVisible();
-    await press(page, 'Join this business');
+    await tap(page, 'Join this business');
     await expect(page.getByText(EMPTY)).toBeVisible();
     await expect(office.getByText('2 members so far')).toBeVisible();
 });
 
 test('the checklist ticks itself off, and stays dismissed', async ({ openPhone, server, manager }) => {
     const page = await openPhone({ as: manager });
-    await press(page, 'Add a management e-mail');
-    await press(page, 'Use my own address');
-    await press(page, 'Add address');
+    await tap(page, 'Add a management e-mail');
+    await tap(page, 'Use my own address');
+    await tap(page, 'Add address');
     await expect(page.getByRole('button', { name: `Remove ${manager.email}` })).toBeVisible();
     await expectAccessible(page);
-    await goBack(page);
+    await tap(page, 'Back');
     await addReceiver(server, manager);
     await expect(page.getByText('2 of 3')).toBeVisible();
     await createReceipt(manager);
     await expect(page.getByText('Get set up')).toBeHidden();
 
     await manager.patch('/business', { managementEmails: [] });
-    await press(page, 'Dismiss checklist');
+    await tap(page, 'Dismiss checklist');
     await expect.poll(() => storedOn(page)).toContain('isHidden');
     await page.reload();
     await expect(page.getByText('Olive Grove Foods')).toBeVisible();

@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import { receiveDelivery } from '../fixtures/deliveries.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { withMoves } from './support/managing.js';
+import { withMoves } from './support/moves.js';
 
 const PRODUCTS = ['Feta', 'Honey', 'Olives'];
 const EXPECTED = 5;

@@ -1,7 +1,8 @@
 import { makeInvoice } from '../fixtures/invoices/index.js';
 import { ean } from '../fixtures/receipts.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { withMoves } from './support/managing.js';
+import { pdfFile } from './support/intake.js';
+import { withMoves } from './support/moves.js';
 
 const LIST = `Stock list;;;;;
 
@@ -12,13 +13,13 @@ GT-30;Green tea;5.2E+12;;;
 `;
 
 test('after an import, the first delivery already scans', async ({ openPhone, manager }) => {
-    const { page, button, tap, tab, text } = withMoves(await openPhone({ as: manager }));
-    async function choose(label, name, mimeType, buffer) {
-        const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(label)]);
-        await chooser.setFiles({ name, mimeType, buffer });
-    }
+    const { page, button, tap, tab, text, pick, scan } = withMoves(await openPhone({ as: manager }));
     const chooseList = (encoding) =>
-        choose('Choose a CSV file', 'stock.csv', 'text/csv', Buffer.from(LIST, encoding));
+        pick('Choose a CSV file', {
+            name: 'stock.csv',
+            mimeType: 'text/csv',
+            buffer: Buffer.from(LIST, encoding),
+        });
 
     await tab('Box links');
     await expect(text('No products yet')).toBeVisible();
@@ -50,10 +51,10 @@ test('after an import, the first delivery already scans', async ({ openPhone, ma
         ],
     });
     await tab('New receipt');
-    await choose(/Upload PDF/, 'invoice.pdf', 'application/pdf', pdf);
+    await pick('Upload PDF', pdfFile(pdf));
     await tap('Start receiving');
-    await expect(page.getByLabel('Handheld scanner')).toBeFocused();
-    await page.keyboard.type(`${ean(90)}\n${ean(2)}\n`);
+    await scan(ean(90));
+    await scan(ean(2));
     await expect(button('CREME FRAICHE 200GR, 12 of 12 pcs, Correct')).toBeVisible();
     await expect(button('Honey, thyme, 1 of 2 pcs, Partial')).toBeVisible();
 });

@@ -2,6 +2,7 @@ import { closeReceipt, createReceipt, scanEvent, sendScans } from '../fixtures/r
 import { addReceiver } from '../support/client.js';
 import { openCheckIn } from './support/checkIn.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { button } from './support/moves.js';
 
 async function countedReceipt(client, lines) {
     const receipt = await createReceipt(client, lines);
@@ -13,7 +14,6 @@ async function countedReceipt(client, lines) {
     return receipt;
 }
 
-const button = (page, name) => page.getByRole('button', { name, exact: true });
 const groups = (page) => page.getByRole('heading', { name: /^(Missing|Partial|Over|Extra|Correct): / });
 
 test('acceptance 7: review groups', async ({ openPhone, manager }) => {
@@ -32,7 +32,7 @@ test('acceptance 7: review groups', async ({ openPhone, manager }) => {
     ]);
     await expectAccessible(page);
 
-    await tap('Product 3, Missing');
+    await tap(/^Product 3, Missing/);
     await tap('All arrived');
     await tap('Back');
     await expect(groups(page)).toHaveText([/Partial1 line/, /Correct2 lines/]);

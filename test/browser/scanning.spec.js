@@ -94,6 +94,8 @@ test('acceptance 10: camera denied', async ({ openPhone, manager }) => {
     await field.fill(OIL.replace('952', '953'));
     await bay.tap('Count it');
     await expect(bay.sheet).toContainText('One of the digits looks wrong');
+    await bay.tap('Close');
+    await bay.tap('Keep editing');
     await field.fill(OIL.replace(/(.)(.{6})/, '$1 $2 '));
     await field.press('Enter');
     await expect(bay.strip).toContainText('2 / 5');

@@ -4,7 +4,7 @@ import { ean } from '../fixtures/receipts.js';
 import { addReceiver, newAddress } from '../support/client.js';
 import { openCheckIn } from './support/checkIn.js';
 import { expect, expectAccessible, test } from './support/index.js';
-import { withMoves } from './support/managing.js';
+import { withMoves } from './support/moves.js';
 
 const LINES = [{ description: 'Olive oil 1 l' }, { description: 'Φέτα 400 g', got: 3 }];
 

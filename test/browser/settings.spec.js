@@ -2,8 +2,9 @@ import { formatInviteCode, inviteCodeIn } from '@tallybay/rules';
 import { createReceipt } from '../fixtures/receipts.js';
 import { addReceiver, newAddress } from '../support/client.js';
 import { rolesIn } from '../support/team.js';
-import { answer, goBack, mailedCode, openSettings, press, storedOn } from './support/account.js';
+import { answer, mailedCode, openSettings, storedOn } from './support/account.js';
 import { expect, expectAccessible, test } from './support/index.js';
+import { tap } from './support/moves.js';
 
 const businessOf = async (client) => (await client.get('/me')).business;
 
@@ -15,23 +16,23 @@ test('a manager edits the business, its management e-mails and its invitation', 
     const page = await openPhone({ as: manager });
     await openSettings(page);
     await expectAccessible(page);
-    await press(page, 'Business details');
+    await tap(page, /^Business details/);
     await page.getByLabel('Business name').fill('Quayside Stores');
-    await goBack(page);
+    await tap(page, 'Back');
     await answer(page, 'Keep editing');
     await expectAccessible(page);
-    await press(page, 'Time zone');
+    await tap(page, /^Time zone/);
     await page.getByRole('textbox', { name: 'Search' }).fill('portugal');
     await page.getByRole('radio', { name: 'Lisbon' }).click();
-    await press(page, 'Save');
+    await tap(page, 'Save');
 
-    await press(page, 'Management e-mails');
+    await tap(page, /^Management e-mails/);
     await page.getByLabel('E-mail address').fill('Boss@Example.com; books');
-    await press(page, 'Add address');
+    await tap(page, 'Add address');
     await expect(page.getByText('“books” is not an e-mail address')).toBeVisible();
     await page.getByLabel('E-mail address').fill('Boss@Example.com; books@example.com');
-    await press(page, 'Add address');
-    await press(page, 'Remove books@example.com');
+    await tap(page, 'Add address');
+    await tap(page, 'Remove books@example.com');
     await answer(page, 'Remove');
     await expect
         .poll(() => businessOf(manager))
@@ -41,9 +42,9 @@ test('a manager edits the business, its management e-mails and its invitation', 
             managementEmails: ['boss@example.com'],
         });
 
-    await goBack(page);
-    await press(page, 'Invite a colleague');
-    await press(page, 'Replace the code');
+    await tap(page, 'Back');
+    await tap(page, 'Invite a colleague');
+    await tap(page, 'Replace the code');
     await answer(page, 'Replace');
     await expect(page.getByText('Invite code replaced')).toBeVisible();
     const { inviteCode } = await businessOf(manager);
@@ -53,12 +54,12 @@ test('a manager edits the business, its management e-mails and its invitation', 
     await page.evaluate(() => {
         navigator.share = async ({ text }) => void (window.shared = text);
     });
-    await press(page, 'Share');
+    await tap(page, 'Share');
     expect(inviteCodeIn(await page.evaluate(() => window.shared))).toBe(inviteCode);
     const colleague = newAddress();
-    await press(page, /^E-mail$/);
+    await tap(page, /^E-mail$/);
     await page.getByRole('dialog').getByLabel('E-mail address').fill(colleague);
-    await press(page, 'Send invitation');
+    await tap(page, 'Send invitation');
     expect(inviteCodeIn((await server.inbox.waitFor(colleague)).text)).toBe(inviteCode);
 });
 
@@ -75,20 +76,20 @@ test('suppliers are changed offline, and a lost session keeps that work', async 
     await expectAccessible(page);
     await page.route('**/api/**', (route) => route.abort());
 
-    await press(page, 'Olive Grove Foods');
-    await press(page, 'Remove supplier');
+    await tap(page, /^Olive Grove Foods/);
+    await tap(page, 'Remove supplier');
     await answer(page, 'Remove');
     await page.getByLabel('Search suppliers').fill('muller');
-    await press(page, 'Käserei Müller');
+    await tap(page, /^Käserei Müller/);
     await page.getByLabel('E-mail address').fill(' Orders@Example.com');
-    await press(page, 'Save');
+    await tap(page, 'Save');
     await expect(page.getByRole('dialog')).toBeHidden();
     await page.getByLabel('Search suppliers').fill('North Dairy');
-    await press(page, 'Add a supplier');
-    await press(page, 'Save');
+    await tap(page, 'Add a supplier');
+    await tap(page, 'Save');
 
-    await goBack(page);
-    await press(page, /^Sign out$/);
+    await tap(page, 'Back');
+    await tap(page, /^Sign out$/);
     await expect(page.getByRole('alertdialog')).toContainText('3 changes not sent yet');
     await answer(page, 'Stay signed in');
     await manager.post('/auth/sign-out');
@@ -99,7 +100,7 @@ test('suppliers are changed offline, and a lost session keeps that work', async 
     await expect(page.getByLabel('E-mail address')).toHaveValue(manager.email);
     await page
         .getByLabel('Sign-in code')
-        .fill(await mailedCode(server, manager.email, () => press(page, 'Send code')));
+        .fill(await mailedCode(server, manager.email, () => tap(page, 'Send code')));
     const suppliers = () =>
         server.sql('SELECT name, email FROM suppliers WHERE business_id = $1 AND NOT removed ORDER BY name', [
             manager.business.id,
@@ -117,14 +118,14 @@ test('a role change and a removal reach the colleague’s phone', async ({ openP
     const [office, floor] = await Promise.all([openPhone({ as: manager }), openPhone({ as: receiver })]);
     await openSettings(office, 'Members');
     await expectAccessible(office);
-    await press(office, receiver.email);
+    await tap(office, new RegExp(receiver.email));
     await office.getByRole('radio', { name: 'Manager' }).click();
     await expectAccessible(office);
-    await press(office, 'Change role');
+    await tap(office, 'Change role');
     await openSettings(floor, 'Members');
 
-    await press(office, receiver.email);
-    await press(office, 'Remove from the team');
+    await tap(office, new RegExp(receiver.email));
+    await tap(office, 'Remove from the team');
     await answer(office, 'Remove');
     await expect(office.getByText('Just you so far')).toBeVisible();
     await expect(floor.getByText('You are no longer in Harbour Market')).toBeVisible();
@@ -146,20 +147,20 @@ test('a member tests their scanner, turns the sound off, and leaves', async ({
     await expectAccessible(page);
     await expect(page.getByText('No Enter at the end')).toBeVisible();
 
-    await goBack(page);
+    await tap(page, 'Back');
     await page.getByRole('switch', { name: 'Sound' }).uncheck();
     await expect.poll(() => storedOn(page)).toMatch(/sound\\":false/);
-    await press(page, 'Privacy notice');
+    await tap(page, 'Privacy notice');
     await expect(page.getByRole('heading', { name: 'How long it is kept' })).toBeVisible();
     await expectAccessible(page);
 
-    await goBack(page);
-    await press(page, 'Leave this business');
+    await tap(page, 'Back');
+    await tap(page, 'Leave this business');
     await expect(page.getByRole('radio', { name: successor.email })).toBeChecked();
-    await press(page, /^Leave$/);
+    await tap(page, /^Leave$/);
     await expect(page.getByRole('button', { name: 'Create a business' })).toBeVisible();
     expect(await rolesIn(successor)).toEqual(['manager']);
-    await press(page, 'Sign out');
+    await tap(page, 'Sign out');
     await answer(page, 'Sign out');
     await expect.poll(async () => (await manager.call('GET', '/me')).status).toBe(401);
     expect(await storedOn(page)).not.toContain('@');

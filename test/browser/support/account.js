@@ -1,16 +1,12 @@
 import { STORAGE_PLACE } from '@tallybay/dev/preview/storage.js';
+import { tap } from './moves.js';
 
-export const press = (page, name) => page.getByRole('button', { name }).click();
-
-export const answer = (page, name) =>
-    page.getByRole('alertdialog').getByRole('button', { name, exact: true }).click();
-
-export const goBack = (page) => press(page, /^Back$/);
+export const answer = (page, name) => tap(page.getByRole('alertdialog'), name);
 
 /** Opens the Settings tab, and then one of its rows. */
 export async function openSettings(page, row) {
     await page.getByRole('tab', { name: 'Settings' }).click();
-    if (row) await press(page, row);
+    if (row) await tap(page, new RegExp(`^${row}`));
 }
 
 /** The code in the mail that `ask()` has sent to an address. */

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { withMoves } from './moves.js';
 
 const ENTER = { key: 'Enter', text: '\r', windowsVirtualKeyCode: 13 };
 
@@ -25,13 +26,11 @@ export async function openCheckIn(page, { invoiceNumber }) {
         return browser.send('Input.dispatchKeyEvent', { type: 'keyDown', ...key });
     }
     return {
-        page,
+        ...withMoves(page),
         handheld,
         strip: page.getByRole('status', { name: 'Last scan' }),
         sheet: page.getByRole('dialog'),
         rows: page.getByRole('button', { name: /, (To count|Partial|Correct|Over|Extra)$/ }),
-        row: (description) => page.getByRole('button', { name: `${description}, ` }),
-        tap: (name) => page.getByRole('button', { name }).click(),
         /** Types as a handheld does: into whatever has the focus, and without waiting for the app. */
         scan: (code, ending = '\n') => Promise.all([...(code + ending)].map(press)),
         sounds: () => page.evaluate(() => globalThis.sounds),

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { withMoves } from './moves.js';
 
 export const pdfFile = (buffer) => ({ name: 'invoice.pdf', mimeType: 'application/pdf', buffer });
 export const jpegFile = (buffer) => ({ name: 'page.jpg', mimeType: 'image/jpeg', buffer });
@@ -23,28 +24,21 @@ function filmPicture(source) {
 
 /** The means to work the screens from New receipt to "Start receiving". */
 export function intakeOn(page) {
-    const button = (name) => page.getByRole('button', { name, exact: true });
-    const tap = (name) => button(name).click();
-    const field = (name) => page.getByRole('textbox', { name, exact: true });
-    const row = (description) => page.getByRole('button', { name: `${description}, ` });
+    const moves = withMoves(page);
+    const { button, tap, tab, field, pick } = moves;
 
     async function fill(values) {
         for (const [name, value] of Object.entries(values)) {
-            await (name === 'Unit'
-                ? page.getByRole('tab', { name: value }).click()
-                : field(name).fill(value));
+            await (name === 'Unit' ? tab(value) : field(name).fill(value));
         }
     }
 
-    async function pick(name, files) {
-        const [chooser] = await Promise.all([page.waitForEvent('filechooser'), tap(name)]);
-        await chooser.setFiles(files);
-    }
-
-    const newReceipt = () => page.getByRole('tab', { name: 'New receipt' }).click();
+    const newReceipt = () => tab('New receipt');
 
     return {
-        ...{ page, button, tap, field, fill, pick, row, newReceipt },
+        ...moves,
+        fill,
+        newReceipt,
         rows: page.getByRole('button', { name: /, [\d.]+\s(pcs?|cases?|kg|l)\b/ }),
         details: page.getByRole('button', { name: 'Invoice details' }),
         sees: (text) => expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible(),
