@@ -8,6 +8,7 @@ export const tap = (page, name) => button(page, name).click();
 
 /** A page with the moves that every spec repeats. */
 export function withMoves(page) {
+    const field = (name) => page.getByRole('textbox', { name, exact: true });
     const tapFor = async (event, name) => (await Promise.all([page.waitForEvent(event), tap(page, name)]))[0];
 
     return {
@@ -15,13 +16,13 @@ export function withMoves(page) {
         button: (name) => button(page, name),
         tap: (name) => tap(page, name),
         tab: (name) => page.getByRole('tab', { name }).click(),
-        field: (name) => page.getByRole('textbox', { name, exact: true }),
+        field,
         text: (words) => page.getByText(words, { exact: true }).filter({ visible: true }),
         row: (description) => page.getByRole('button', { name: `${description}, ` }),
 
         /** Types a code as a handheld does, once the screen listens for one. */
         async scan(code) {
-            await expect(page.getByLabel('Handheld scanner')).toBeFocused();
+            await expect(field('Handheld scanner')).toBeFocused();
             await page.keyboard.type(`${code}\n`);
         },
 
