@@ -1,41 +1,36 @@
 import { greatest } from 'd3-array';
 import { textOf } from './glyphs.js';
 
-/** Each pattern matches one sign that cannot be right where it stands. `becomes` gives the one that was meant. */
+/** Four letters or more, with at most two zeros in a row and no other digit: a word rather than a code. */
+const PLAIN_WORD = /^(?=(.*\p{L}){4})(?!.*000)[\p{L}0]+\p{P}?$/u;
+const SMALL_LETTER_WORD = /^\P{L}?\p{L}+\p{Ll}[16]{1,2}[a-wyz]\p{Ll}*\p{P}?$/u;
+const DECIMAL = /^(?=.*\d)[\dOoIl][\dOo]*[.,][\dOo]{2,}$/;
+const MEASURE = /^\d[\dOo]*(m[lI1]|gr?|cm|mm|[MC]?L|K?G|GR)$/;
+
+/** In a word that matches `within`, each `sign` that matches cannot be right, and the one `meant` replaces it. */
 const SLIPS = [
-    // Digits inside a word of letters.
-    {
-        pattern:
-            /(?<=^\D*\p{Lu}[\p{Lu}0]*)0(?=0?\p{Lu}[^1-9]*$)|(?<=^\p{Lu}[\p{Lu}0]+\p{Lu})0$|^0(?=\p{Lu}{3}[^1-9]*$)/gu,
-        becomes: () => 'O',
-    },
-    { pattern: /(?<=^\D*\p{L}0?)0(?=0?[a-wyz][^1-9]*$)/gu, becomes: () => 'o' },
-    { pattern: /(?<=^\D*\p{Ll}{2}1?)1(?=1?\p{Ll}\D*$)/gu, becomes: () => 'l' },
-    { pattern: /(?<=^\D*\p{L}\p{Ll})6(?=[a-wyz]\D*$)/gu, becomes: () => 'ó' },
-    // Letters inside a number.
-    {
-        pattern:
-            /(?<=^[\d.,]*\d[.,]?[Oo]*)[Oo](?=[Oo]*([.,]\d+|m[lI]|gr?|cm|mm|[MC]?L|K?G|GR)$)|(?<=^\d+[.,][\dOo]*)[Oo](?=[\dOo]*$)/g,
-        becomes: () => '0',
-    },
-    { pattern: /^[Oo](?=[.,]\d+$)/g, becomes: () => '0' },
-    { pattern: /^[Il](?=\d*[.,]\d+$)/g, becomes: () => '1' },
-    { pattern: /^[Il](?=(L|KG|kg)$)/g, becomes: () => '1' },
-    { pattern: /(?<=\d[mc])[1I]$|(?<=\d[.,]\d+)I$/g, becomes: () => 'l' },
+    { within: PLAIN_WORD, sign: /0(?=0?\p{Ll})|(?<=\p{Ll})0/gu, meant: 'o' },
+    { within: PLAIN_WORD, sign: /0(?=0?\p{L})|(?<=\p{L})0(?!0)/gu, meant: 'O' },
+    { within: SMALL_LETTER_WORD, sign: /(?<=\p{Ll}1?)1/gu, meant: 'l' },
+    { within: SMALL_LETTER_WORD, sign: /(?<=\p{Ll})6/gu, meant: 'ó' },
+    { within: DECIMAL, sign: /[Oo]/g, meant: '0' },
+    { within: DECIMAL, sign: /[Il]/g, meant: '1' },
+    { within: MEASURE, sign: /[Oo]/g, meant: '0' },
+    { sign: /^[Il](?=(L|KG|kg)$)/g, meant: '1' },
+    { sign: /(?<=\d[mc])[1I]$|(?<=\d[.,]\d+)I$/g, meant: 'l' },
     // "I" and "l" are one shape in most typefaces.
-    {
-        pattern: /^l(?=[mnr]\p{Ll}|\p{Lu}{2})|(?<=\p{Lu}{2})l(?!\p{Ll})|(?<=\p{Lu})l(?=\p{Lu})/gu,
-        becomes: () => 'I',
-    },
-    { pattern: /(?<=\p{Ll})I(?!\p{L})|(?<=^\p{Lu})I(?=\p{Ll}{2})/gu, becomes: () => 'l' },
-    // Letters whose two cases differ only in size.
-    {
-        pattern:
-            /^[cosuvwyz](?=\p{Lu}{2})|(?<=\p{Lu}{2})[cosuvwxz](?!\p{Ll}|\d)|(?<=^\p{Lu}+)[csuvwz](?=\d)/gu,
-        becomes: (sign) => sign.toUpperCase(),
-    },
+    { sign: /^l(?=[mnr]\p{Ll}|\p{Lu}{2})|(?<=\p{Lu}{2})l(?!\p{Ll})|(?<=\p{Lu})l(?=\p{Lu})/gu, meant: 'I' },
+    { sign: /(?<=\p{Ll})I(?!\p{L})|(?<=^\p{Lu})I(?=\p{Ll}{2})/gu, meant: 'l' },
     // The recogniser has no "ß".
-    { pattern: /(?<=\p{L}[aeiouäöü])B(?=[et]|\P{L}*$)/gu, becomes: () => 'ß' },
+    { sign: /(?<=\p{L}[aeiouäöü])B(?=[et]|\P{L}*$)/gu, meant: 'ß' },
+    // Letters whose two cases differ only in size.
+    ...[...'cosuvwz'].map((letter) => ({
+        sign: new RegExp(
+            `^${letter}(?=[A-Z]{2})|(?<=[A-Z]{2})${letter}(?![a-z])|(?<=^[A-Z])${letter}(?=\\d{3})`,
+            'g',
+        ),
+        meant: letter.toUpperCase(),
+    })),
 ];
 
 /** The recogniser has seen few accents, so even a slight chance of one means that it is there. */
@@ -51,11 +46,12 @@ function withAccent(glyph) {
 /** Corrects the look-alikes that a word's other signs rule out, as in "T0MATO" and "1O,50". */
 export function mendSpelling(word) {
     const mended = word.map(withAccent);
-    for (const { pattern, becomes } of SLIPS) {
-        for (const { index } of textOf(mended).matchAll(pattern)) {
+    for (const { within, sign, meant } of SLIPS) {
+        const text = textOf(mended);
+        if (within && !within.test(text)) continue;
+        for (const { index } of text.matchAll(sign)) {
             const glyph = mended[index];
-            const sign = becomes(glyph.sign);
-            mended[index] = { ...glyph, sign, chance: glyph.chance + (glyph.options[sign] ?? 0) };
+            mended[index] = { ...glyph, sign: meant, chance: glyph.chance + (glyph.options[meant] ?? 0) };
         }
     }
     return mended;

@@ -1,0 +1,158 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { findCells } from '../../server/reader/ocr/cells/index.js';
+import { chooseScript } from '../../server/reader/ocr/greek/scripts.js';
+import { findBlobs } from '../../server/reader/ocr/image/blobs.js';
+import { resample, turnedView } from '../../server/reader/ocr/image/resample.js';
+import { ShiftField } from '../../server/reader/ocr/straighten/shiftField.js';
+import { textOf } from '../../server/reader/ocr/text/glyphs.js';
+import { mendSpelling } from '../../server/reader/ocr/text/spelling.js';
+
+const RUNS = { seed: 4, numRuns: 60 };
+
+const rasters = fc
+    .record({ width: fc.integer({ min: 1, max: 60 }), height: fc.integer({ min: 1, max: 60 }) })
+    .chain(({ width, height }) =>
+        fc
+            .uint8ClampedArray({ minLength: width * height, maxLength: width * height })
+            .map((data) => ({ width, height, data })),
+    );
+
+describe('pictures', () => {
+    it('puts each dark pixel in exactly one blob', () => {
+        const covers = (raster) => {
+            const counts = new Array(raster.data.length).fill(0);
+            for (const { y, left, right } of findBlobs(raster, 100).flatMap(({ runs }) => runs)) {
+                for (let x = left; x < right; x++) counts[y * raster.width + x]++;
+            }
+            assert.deepEqual(
+                counts,
+                Array.from(raster.data, (shade) => Number(shade < 100)),
+            );
+        };
+        fc.assert(fc.property(rasters, covers), RUNS);
+    });
+
+    it('loses next to nothing in a half turn', () => {
+        const turns = (raster) => {
+            const view = turnedView({ ...raster, x: raster.width / 2, y: raster.height / 2, angle: Math.PI });
+            return resample(raster, view)
+                .data.reverse()
+                .every((shade, at) => Math.abs(shade - raster.data[at]) <= 3);
+        };
+        fc.assert(fc.property(rasters, turns), RUNS);
+    });
+
+    it('finds only whole cells inside the page, whatever the noise', () => {
+        const staysInside = (page) =>
+            findCells({ page, cores: findBlobs(page, 90), letterHeight: 10 }).cells.every(
+                ({ left, top, right, bottom }) =>
+                    left >= 0 &&
+                    left < right &&
+                    right <= page.width &&
+                    top >= 0 &&
+                    top < bottom &&
+                    bottom <= page.height,
+            );
+        fc.assert(fc.property(rasters, staysInside), RUNS);
+    });
+});
+
+describe('ShiftField', () => {
+    const stiffness = [
+        { alongX: 2, alongY: 0, weight: 0.1 },
+        { alongX: 1, alongY: 1, weight: 0.1 },
+    ];
+
+    it('levels rows that slope and sag, and pays no heed to a slanted stamp', () => {
+        const levels = (percent, sag) => {
+            const onRow = (x, y) => ({ x, y: y + (percent * x) / 100 + sag * Math.sin(x / 250) });
+            const ties = Array.from({ length: 200 }, (_, index) => {
+                const [x, y] = [(index % 20) * 50, 100 + Math.floor(index / 20) * 80];
+                return { from: onRow(x, y), to: onRow(x + 50, y), slack: 0.5 };
+            });
+            const stamp = { from: { x: 400, y: 500 }, to: { x: 500, y: 450 }, slack: 0.5 };
+            const field = new ShiftField({ width: 1000, height: 1000 }, { columns: 15, rows: 4, stiffness });
+            for (const patience of [20, 8, 3]) field.refit([...ties, stamp], patience);
+            return Math.abs(field.levelOf(onRow(950, 500)) - field.levelOf(onRow(50, 500))) < 1;
+        };
+        fc.assert(
+            fc.property(fc.integer({ min: -8, max: 8 }), fc.integer({ min: -20, max: 20 }), levels),
+            RUNS,
+        );
+    });
+});
+
+describe('mendSpelling', () => {
+    const mend = (text) => textOf(mendSpelling([...text].map((sign) => ({ sign, chance: 1, options: {} }))));
+
+    it('corrects look-alikes that the word rules out', () => {
+        const slips = {
+            T0MATO: 'TOMATO',
+            MICR0: 'MICRO',
+            Alc00l: 'Alcool',
+            '1O,5O': '10,50',
+            '50Oml': '500ml',
+            '330m1': '330ml',
+            'l2,40': '12,40',
+            lmporte: 'Importe',
+            StraBe: 'Straße',
+        };
+        assert.deepEqual(Object.keys(slips).map(mend), Object.values(slips));
+    });
+
+    it('leaves codes alone', () => {
+        const codes = [
+            '0LT0032',
+            'JOG103',
+            'A0B12',
+            '12O45',
+            'X10',
+            'AB-10-C',
+            '8OZ',
+            'XA000XX',
+            'AB0C',
+            'ABC0',
+            'SKU0-A',
+        ];
+        assert.deepEqual(codes.map(mend), codes);
+    });
+
+    it('never changes a number', () => {
+        const numbers = fc.stringMatching(/^-?\d{1,13}([.,]\d{1,4})?%?$/);
+        fc.assert(
+            fc.property(numbers, (number) => mend(number) === number),
+            RUNS,
+        );
+    });
+
+    it('takes an accent that the recogniser only thought of', () => {
+        assert.equal(textOf(mendSpelling([{ sign: 'e', chance: 0.98, options: { e: 0.98, é: 0.02 } }])), 'é');
+    });
+});
+
+describe('chooseScript', () => {
+    const words = (scores) => scores.map(([text, confidence]) => ({ text, confidence, left: 0, right: 9 }));
+    const cases = [
+        ['a Greek word', [['KAPOTEE', 0.5]], [['ΚΑΡΟΤΕΣ', 0.9]], 'ΚΑΡΟΤΕΣ'],
+        ['a Latin brand', [['GIANT', 0.97]], [['ΟΙΑΝΤ', 0.6]], 'GIANT'],
+        ['a code with a Greek letter', [['A-1042', 0.6]], [['Δ-1042', 0.5]], 'Δ-1042'],
+        ['a doubtful number', [['16,40', 0.6]], [['18,40', 0.9]], '16,40'],
+        [
+            'a quantity glued to its unit',
+            [
+                ['12', 1],
+                ['Tux', 0.5],
+            ],
+            [['Ί2τμχ', 0.4]],
+            '12 τμχ',
+        ],
+    ];
+    for (const [name, latin, greek, wanted] of cases) {
+        it(`reads ${name}`, () => {
+            const chosen = chooseScript({ latin: words(latin), greek: words(greek) });
+            assert.equal(chosen.map(({ text }) => text).join(' '), wanted);
+        });
+    }
+});
