@@ -58,6 +58,9 @@ export class Outbox {
 
     unsettled = () => this.#queue.map(({ change }) => change);
 
+    /** The unsettled changes and the refused ones. */
+    outstanding = () => [...this.#queue, ...this.setAside].map(({ change }) => change);
+
     unsent = () => this.#queue.slice(this.#acknowledgedCount).map(({ change }) => change);
 
     acknowledged = () => this.#queue.slice(0, this.#acknowledgedCount).map(({ change }) => change);

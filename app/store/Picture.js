@@ -97,10 +97,7 @@ export class Picture {
         entry.holders += 1;
         return () => {
             entry.holders -= 1;
-            const busy = byReceipt([
-                ...this.#outbox.unsettled(),
-                ...this.#outbox.setAside.map(({ change }) => change),
-            ]);
+            const busy = byReceipt(this.#outbox.outstanding());
             const idle = [...this.#open].filter(([other, { holders }]) => !holders && !busy.has(other));
             for (const [other] of idle.slice(0, -IDLE_DELIVERIES_KEPT)) this.#open.delete(other);
         };
@@ -133,12 +130,11 @@ export class Picture {
     /** Builds the picture from the mirror and the outbox as they are now. */
     async draw() {
         const held = [...this.#open].filter(([, { holders }]) => holders);
-        const changes = this.#outbox.unsettled();
         this.#open.clear();
-        this.#edits = changes.filter((change) => !isScan(change));
+        this.#edits = this.#outbox.unsettled().filter((change) => !isScan(change));
         this.catalogue.replay(this.#edits);
         for (const [id, { holders }] of held) this.open(id).holders = holders;
-        const busy = byReceipt([...changes, ...this.#outbox.setAside.map(({ change }) => change)]);
+        const busy = byReceipt(this.#outbox.outstanding());
         await Promise.all([...busy.keys()].map((id) => this.open(id).loaded));
         this.#announce();
     }

@@ -49,8 +49,9 @@ export async function openStore({
         outbox.setAside.filter(({ change }) => test(change)).map(({ change }) => change.id);
 
     function isPaperworkNeeded(kind, receiptId) {
-        const changes = [...outbox.unsettled(), ...outbox.setAside.map(({ change }) => change)];
-        const isUnsent = changes.some((change) => change.receiptId === receiptId && change.files);
+        const isUnsent = outbox
+            .outstanding()
+            .some((change) => change.receiptId === receiptId && change.files);
         const status = picture.receipt(receiptId)?.status;
         return kind === 'pages' ? Boolean(status) : status === 'draft' || (kind === 'uploads' && isUnsent);
     }

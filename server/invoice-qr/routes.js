@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { invoiceQrSchema } from '@tallybay/rules';
+import { HOUR } from '../http/rateLimits.js';
 import { applyReading } from '../receipts/reading.js';
 import { lockReceipt } from '../receipts/receiptRecords.js';
 
 const LOOKUPS_PER_BUSINESS = {
     name: 'invoice-lookups',
     points: 1000,
-    seconds: 3600,
-    message: 'Your business has scanned a lot of invoice codes this hour. Try again later.',
+    seconds: HOUR,
+    message: 'Your business has scanned a lot of invoice codes this hour. Try again {when}.',
 };
 
 async function lookUp({ services, member, body }) {

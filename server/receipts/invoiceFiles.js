@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { LIMITS } from '@tallybay/rules';
 import multer from 'multer';
 import { ApiError, invalid, notFound } from '../http/errors.js';
+import { HOUR } from '../http/rateLimits.js';
 import { Reply } from '../http/replies.js';
 import { cause } from '../reader/causes.js';
 import { presentReceipt } from './present.js';
@@ -10,8 +11,8 @@ import { lockReceipt, refuseIfClosed, updateReceipt } from './receiptRecords.js'
 const READINGS_PER_BUSINESS = {
     name: 'readings',
     points: 600,
-    seconds: 3600,
-    message: 'Your business has sent a lot of invoices this hour. Try again later.',
+    seconds: HOUR,
+    message: 'Your business has sent a lot of invoices this hour. Try again {when}.',
 };
 
 const takeFiles = multer({

@@ -1,4 +1,5 @@
 import { LIMITS } from '@tallybay/rules';
+import { group } from 'd3-array';
 import { linkToProducts } from '../catalogue/linking.js';
 import { conflict } from '../http/errors.js';
 import { COUNTED_COLUMNS } from './receiptRecords.js';
@@ -37,16 +38,13 @@ export async function appendLines(books, receipt, lines, { mergeInvoiceLines = f
     if (!fresh.length) return [];
 
     const givenIds = new Set(lines.map(({ id }) => id));
-    const likeness = (line) => `${line.productId} ${line.expectedQty}`;
+    const likeness = (line) => `${line.productId} ${line.expectedQty} ${line.unit}`;
     const live = stored.filter((line) => !line.removed);
-    const twins = new Map(
-        live
-            .filter((line) => line.isExtra || (mergeInvoiceLines && !givenIds.has(line.id)))
-            .map((line) => [likeness(line), line.id]),
-    );
+    const mayBeTwin = (line) => line.isExtra || (mergeInvoiceLines && !givenIds.has(line.id));
+    const twins = group(live.filter(mayBeTwin), likeness);
 
     const rows = (await linkToProducts(books, fresh, receipt.supplierId)).map((line, index) => {
-        const mergedInto = twins.get(likeness(line)) ?? null;
+        const mergedInto = twins.get(likeness(line))?.shift()?.id ?? null;
         return {
             ...line,
             receiptId: receipt.id,

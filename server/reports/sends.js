@@ -1,5 +1,6 @@
 import { editSupplier } from '../catalogue/suppliers.js';
 import { conflict, notFound } from '../http/errors.js';
+import { DAY, HOUR } from '../http/rateLimits.js';
 import { getReceipt, refuseIfDraft } from '../receipts/receiptRecords.js';
 import { presentReport } from './present.js';
 
@@ -13,7 +14,7 @@ const cap = (span, seconds, points) => ({
     message: `A business can send ${points} reports in one ${span}. Try again {when}.`,
 });
 
-const CAPS = [cap('hour', 3600, 150), cap('day', 86_400, 600)];
+const CAPS = [cap('hour', HOUR, 150), cap('day', DAY, 600)];
 
 export async function updateSend(books, send, values) {
     books.changes.receipt(send.receiptId, { reports: [send.id] });

@@ -1,12 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import dayjs from 'dayjs';
 import { ApiError, conflict } from '../http/errors.js';
+import { HOUR } from '../http/rateLimits.js';
 import { planList } from './productList/index.js';
 
 const PREVIEWS = {
     name: 'product-lists',
     points: 200,
-    seconds: 3600,
+    seconds: HOUR,
     message: 'That is too many lists. Try again {when}.',
 };
 

@@ -35,24 +35,30 @@ function chosenLine(context, delivery, { lineId, extra, piecesPerBox }, barcode)
         expectedQty: 0,
         isExtra: true,
     });
-    const twin = delivery.lines.find((line) => line.isExtra && line.productId === change.body.line.productId);
+    const { productId, unit } = change.body.line;
+    const twin = delivery.lines.find(
+        (line) => line.isExtra && line.productId === productId && line.unit === unit,
+    );
     return twin
         ? { line: twin, changes: [] }
         : { line: { ...change.body.line, receivedQty: 0 }, changes: [change] };
 }
 
 /** Turns a line that is billed in cases into one of pieces, where a case is a box or itself a piece. */
-function countInPieces(context, receiptId, line, { billedIn, piecesPerBox }) {
+function countInPieces(context, { receipt, ledger }, line, { billedIn, piecesPerBox }) {
     const fields = { boxes: inPieces(line, piecesPerBox), pieces: { unit: 'pcs' } }[billedIn];
     if (!fields) return { line, changes: [] };
     const { unit, expectedQty, billedCases, packSize } = line;
     const qtyAdded = billedIn === 'boxes' ? line.receivedQty * (piecesPerBox - 1) : 0;
-    const recount = { id: context.newId(), lineId: line.id, kind: 'manual', qtyAdded };
+    const typedQty = line.receivedQty + qtyAdded;
+    // Stored as a typed total, so that the line asks for a recount if another phone does the same.
+    const seen = ledger.latestTypedIds(line.id);
+    const recount = { id: context.newId(), lineId: line.id, kind: 'manual', qtyAdded, typedQty, seen };
     return {
-        line: { ...line, ...fields, receivedQty: line.receivedQty + qtyAdded },
+        line: { ...line, ...fields, receivedQty: typedQty },
         changes: [
-            editLineChange(context, receiptId, line, fields),
-            ...scanChanges(context, receiptId, qtyAdded ? [recount] : []),
+            editLineChange(context, receipt.id, line, fields),
+            ...scanChanges(context, receipt.id, qtyAdded ? [recount] : []),
         ],
         lesson: { lineBefore: { unit, expectedQty, billedCases, packSize }, recountId: recount.id },
     };
@@ -95,7 +101,7 @@ export const teachingActions = {
         const delivery = await context.openDelivery(receiptId);
         const barcode = checked(barcodeField, answer.barcode ?? scannedBarcode(text) ?? '');
         const chosen = chosenLine(context, delivery, answer, barcode);
-        const { line, ...recounted } = countInPieces(context, receiptId, chosen.line, answer);
+        const { line, ...recounted } = countInPieces(context, delivery, chosen.line, answer);
         const { link, ...remembered } = remember(context, line, barcode, answer.piecesPerBox);
 
         const isTwin = (other) =>
