@@ -1,3 +1,4 @@
 export { ActionButton } from './ActionButton.js';
 export { RoundButton } from './RoundButton.js';
+export { ToolButton } from './ToolButton.js';
 export { Touch } from './Touch.js';

@@ -2,7 +2,7 @@ import { countLines } from '@tallybay/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
-import { space } from '../../utils/tokens.js';
+import { growth, space } from '../../utils/tokens.js';
 import { countOf } from '../../utils/wording.js';
 import { BayText, pageColumn, ProgressBar } from '../common/index.js';
 
@@ -14,7 +14,7 @@ export const CountProgress = memo(function CountProgress({ receiptId }) {
     const isDone = invoiced > 0 && tally.correct === invoiced;
     return (
         <View style={styles.row}>
-            <BayText variant="label" tone={isDone ? 'success' : 'muted'}>
+            <BayText variant="label" tone={isDone ? 'success' : 'muted'} maxFontSizeMultiplier={growth.bar}>
                 {tally.correct} of {countOf(invoiced, 'line')} complete
             </BayText>
             <ProgressBar

@@ -2,10 +2,9 @@ import { formatQuantity } from '@tallybay/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
-import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { themed } from '../../utils/themed.js';
-import { growth, radius, size, space } from '../../utils/tokens.js';
-import { Touch } from '../buttons/index.js';
+import { radius, size, space } from '../../utils/tokens.js';
+import { ToolButton, Touch } from '../buttons/index.js';
 import { BayText, Icon } from '../common/index.js';
 import { lookOf, references, spoken, unitName } from '../../utils/lineWords.js';
 
@@ -13,7 +12,6 @@ import { lookOf, references, spoken, unitName } from '../../utils/lineWords.js';
 export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onArrived }) {
     const styles = useStyles();
     const line = useDelivery(receiptId, (delivery) => delivery.line(lineId));
-    const [markArrived] = useSinglePress(() => onArrived(line));
     if (!line) return null;
 
     const { tone, label, icon } = lookOf(line);
@@ -50,16 +48,13 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onAr
                 </View>
             </Touch>
             {isCountedByEye && isShort && (
-                <Touch
+                <ToolButton
+                    icon="checkmark-done"
+                    word="All arrived"
                     label={`All arrived: ${line.description}`}
-                    onPress={markArrived}
+                    onPress={() => onArrived(line)}
                     style={styles.arrived}
-                >
-                    <Icon name="checkmark-done" tone="brand" />
-                    <BayText variant="micro" tone="brand" centred maxFontSizeMultiplier={growth.tight}>
-                        All arrived
-                    </BayText>
-                </Touch>
+                />
             )}
         </View>
     );
@@ -82,14 +77,6 @@ const useStyles = themed((colors) =>
         facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
         references: { flex: 1 },
         count: { marginLeft: 'auto' },
-        arrived: {
-            width: size.button,
-            alignItems: 'center',
-            justifyContent: 'center',
-            padding: space.xs,
-            borderTopRightRadius: radius.lg,
-            borderBottomRightRadius: radius.lg,
-            backgroundColor: colors.tones.brand.tint,
-        },
+        arrived: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
     }),
 );

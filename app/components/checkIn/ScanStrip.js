@@ -1,9 +1,8 @@
 import { allowsDecimals, lineState } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
-import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { themed, useColors } from '../../utils/themed.js';
 import { growth, radius, size, space } from '../../utils/tokens.js';
-import { Touch } from '../buttons/index.js';
+import { ToolButton } from '../buttons/index.js';
 import { BayText, Icon, IconDisc, pageColumn } from '../common/index.js';
 import { fraction, lookOf, signed, unitName } from '../../utils/lineWords.js';
 
@@ -112,28 +111,16 @@ function Counted({ line, added, result, onUndo, onAmend }) {
                     </BayText>
                 </View>
                 {result.asksQuantity && (
-                    <StripButton
+                    <ToolButton
+                        onSolid
                         icon={allowsDecimals(line.unit) ? 'scale' : 'create'}
-                        label={amendLabel}
+                        word={amendLabel}
                         onPress={onAmend}
                     />
                 )}
-                {result.scanId && <StripButton icon="arrow-undo" label="Undo" onPress={onUndo} />}
+                {result.scanId && <ToolButton onSolid icon="arrow-undo" word="Undo" onPress={onUndo} />}
             </View>
         </View>
-    );
-}
-
-function StripButton({ icon, label, onPress }) {
-    const styles = useStyles();
-    const [press] = useSinglePress(onPress);
-    return (
-        <Touch label={label} onPress={press} style={styles.button}>
-            <Icon name={icon} tone="onBrand" />
-            <BayText variant="micro" tone="onBrand" maxFontSizeMultiplier={growth.tight}>
-                {label}
-            </BayText>
-        </Touch>
     );
 }
 
@@ -156,15 +143,12 @@ const useStyles = themed((colors) =>
         disc: { marginRight: space.xs },
         words: { flex: 1, gap: space.hair },
         figures: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-        standing: { flex: 1, paddingLeft: space.sm, borderLeftWidth: size.border, borderColor: colors.glass },
-        button: {
-            minWidth: size.button,
-            minHeight: size.button,
-            alignItems: 'center',
-            justifyContent: 'center',
-            gap: space.hair,
-            borderRadius: radius.lg,
-            backgroundColor: colors.shade,
+        standing: {
+            flex: 1,
+            marginLeft: space.hair,
+            paddingLeft: space.sm + space.hair,
+            borderLeftWidth: size.border,
+            borderColor: colors.glass,
         },
     }),
 );

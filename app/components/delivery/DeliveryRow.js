@@ -54,7 +54,12 @@ export const DeliveryRow = memo(function DeliveryRow({ receipt }) {
                     </View>
                 </View>
                 {!note && (
-                    <ProgressBar value={tally.received / tally.expected} tone={tone} label="Units received" />
+                    <ProgressBar
+                        value={tally.received / tally.expected}
+                        tone={tone}
+                        label="Units received"
+                        style={styles.bar}
+                    />
                 )}
                 <View style={styles.standing}>
                     {[chip, ...marks].map((mark) => (
@@ -85,6 +90,7 @@ const styles = StyleSheet.create({
     card: { gap: space.sm + space.hair, paddingVertical: space.md + space.hair },
     top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
     words: { flex: 1 },
+    bar: { height: space.xs + space.hair },
     standing: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
     units: { marginLeft: 'auto' },
     besideBin: { marginRight: size.target - space.sm },

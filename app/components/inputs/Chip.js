@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { breakable } from '../../utils/people.js';
 import { useColors } from '../../utils/themed.js';
 import { growth, radius, size, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/Touch.js';
@@ -18,7 +19,7 @@ export function Chip({ label, icon, selected, disabled, onPress, onRemove, style
         <>
             {icon && <Icon name={icon} size={size.iconSmall} tone={ink} />}
             <BayText variant="label" tone={ink} maxFontSizeMultiplier={growth.control} style={styles.label}>
-                {label}
+                {breakable(label)}
             </BayText>
         </>
     );
@@ -63,6 +64,6 @@ const styles = StyleSheet.create({
         paddingHorizontal: space.lg,
     },
     beforeCross: { paddingRight: 0 },
-    label: { flexShrink: 1 },
+    label: { flexShrink: 1, minWidth: 0 },
     cross: { alignItems: 'center', justifyContent: 'center' },
 });

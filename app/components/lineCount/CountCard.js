@@ -1,8 +1,9 @@
 import { formatAmount, lineState } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { differenceOf, references, signed } from '../../utils/lineWords.js';
 import { themed } from '../../utils/themed.js';
-import { radius, space } from '../../utils/tokens.js';
+import { growth, radius, space } from '../../utils/tokens.js';
 import { Card } from '../cards/index.js';
 import { BayText, StateBadge } from '../common/index.js';
 import { CountControls } from './CountControls.js';
@@ -10,6 +11,7 @@ import { CountControls } from './CountControls.js';
 /** A line's name and state, expected beside received, and with `counting` the means to change the count. */
 export function CountCard({ line, counting }) {
     const styles = useStyles();
+    const nameLook = useIsShortScreen() ? 'subheading' : 'heading';
     const state = lineState(line);
     const difference = differenceOf(line);
     const facts = [references(line), line.barcode].filter(Boolean).join(' · ');
@@ -17,7 +19,12 @@ export function CountCard({ line, counting }) {
         <Card style={styles.card}>
             <View style={styles.name}>
                 <StateBadge state={state} />
-                <BayText variant="heading" role="heading" aria-level={2}>
+                <BayText
+                    variant={nameLook}
+                    role="heading"
+                    aria-level={2}
+                    maxFontSizeMultiplier={growth.control}
+                >
                     {line.description}
                 </BayText>
                 {Boolean(facts) && (

@@ -1,9 +1,9 @@
 import { casesSum, readAmount, UNITS } from '@tallybay/rules';
 import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { UNIT_LABELS } from '../../utils/lineWords.js';
-import { space } from '../../utils/tokens.js';
+import { growth, space } from '../../utils/tokens.js';
 import { Badge } from '../common/index.js';
 import { Segments } from '../inputs/index.js';
 import { GuardedField } from './GuardedField.js';
@@ -13,13 +13,15 @@ export function AmountFields({ control, isExtra, quantityRef, onSubmit }) {
     const { field: unit } = useController({ control, name: 'unit', rules: { deps: 'quantity' } });
     const [quantity, packSize] = useWatch({ control, name: ['quantity', 'packSize'] });
     const [units] = useState(() => [...new Set([...UNITS, unit.value])]);
+    const isLargeText = useWindowDimensions().fontScale > growth.tight;
+    const half = !isLargeText && styles.half;
     const { fields } = readAmount({ quantity, unit: unit.value, packSize });
     const sum = fields && casesSum(fields);
 
     return (
         <View style={styles.amount}>
             {!isExtra && (
-                <View style={styles.row}>
+                <View style={isLargeText ? styles.amount : styles.row}>
                     <GuardedField
                         ref={quantityRef}
                         control={control}
@@ -28,7 +30,7 @@ export function AmountFields({ control, isExtra, quantityRef, onSubmit }) {
                         inputMode="decimal"
                         selectTextOnFocus
                         onSubmit={onSubmit}
-                        style={styles.half}
+                        style={half}
                     />
                     {unit.value === 'case' && (
                         <GuardedField
@@ -39,7 +41,7 @@ export function AmountFields({ control, isExtra, quantityRef, onSubmit }) {
                             inputMode="numeric"
                             selectTextOnFocus
                             onSubmit={onSubmit}
-                            style={styles.half}
+                            style={half}
                         />
                     )}
                 </View>

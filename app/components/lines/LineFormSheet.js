@@ -79,7 +79,7 @@ export function LineFormSheet({
                         style={styles.wide}
                     />
                 )}
-                <ActionButton label={submitLabel} onPress={save} style={styles.wide} />
+                <ActionButton label={submitLabel} icon="checkmark" onPress={save} style={styles.wide} />
             </View>
         </>
     );

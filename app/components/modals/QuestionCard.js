@@ -2,6 +2,7 @@ import { Animated, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAnnouncement } from '../../hooks/useAnnouncement.js';
 import { useEntrance } from '../../hooks/useEntrance.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { themed } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/ActionButton.js';
@@ -23,13 +24,16 @@ export function QuestionCard({
     const styles = useStyles();
     const { slide } = useEntrance(space.xxl);
     const { top, bottom } = useSafeAreaInsets();
+    const isShort = useIsShortScreen();
     useAnnouncement(title);
     return (
         <Cover onDismiss={() => onAnswer(false)}>
             <View style={[styles.frame, { marginTop: top, marginBottom: bottom }]}>
                 <Animated.View role="alertdialog" aria-modal aria-label={title} style={[styles.card, slide]}>
                     <ScrollView style={styles.body} contentContainerStyle={styles.words}>
-                        <IconDisc icon={icon} tone={tone} size={size.button} style={styles.disc} />
+                        {!isShort && (
+                            <IconDisc icon={icon} tone={tone} size={size.button} style={styles.disc} />
+                        )}
                         <BayText variant="heading" role="heading" aria-level={2} centred>
                             {title}
                         </BayText>

@@ -2,7 +2,7 @@ import { describeReportLine } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/tokens.js';
 import { RowGroup } from '../cards/index.js';
-import { Badge, BayText, LINE_STATE_LOOK } from '../common/index.js';
+import { BayText, Icon, LINE_STATE_LOOK } from '../common/index.js';
 
 const LINES_SHOWN = 5;
 
@@ -10,11 +10,14 @@ function Discrepancy({ line }) {
     const { state, verdict, counts } = describeReportLine(line);
     return (
         <View style={styles.line}>
-            <BayText variant="label">{line.description}</BayText>
-            <View style={styles.figures}>
-                <Badge tone={state} icon={LINE_STATE_LOOK[state].icon} label={verdict} />
+            <Icon name={LINE_STATE_LOOK[state].icon} tone={state} />
+            <View style={styles.words}>
+                <BayText variant="label">{line.description}</BayText>
                 <BayText variant="caption" tone="muted">
-                    {counts}
+                    <BayText variant="label" tone={state}>
+                        {verdict}
+                    </BayText>{' '}
+                    · {counts}
                 </BayText>
             </View>
         </View>
@@ -59,12 +62,6 @@ export function MailPreview({ report, children }) {
 const styles = StyleSheet.create({
     subject: { gap: space.hair, paddingVertical: space.md },
     body: { gap: space.md, paddingTop: space.lg, paddingBottom: space.md },
-    line: { gap: space.xs },
-    figures: {
-        flexDirection: 'row',
-        flexWrap: 'wrap',
-        alignItems: 'center',
-        columnGap: space.sm,
-        rowGap: space.xs,
-    },
+    line: { flexDirection: 'row', gap: space.sm },
+    words: { flex: 1 },
 });

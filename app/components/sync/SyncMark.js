@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { useDebounce } from 'use-debounce';
 import { useSyncStatus } from '../../hooks/useStore.js';
 import { themed } from '../../utils/themed.js';
-import { radius, space } from '../../utils/tokens.js';
+import { growth, radius, space } from '../../utils/tokens.js';
 import { Touch } from '../buttons/index.js';
 import { BayText, Icon } from '../common/index.js';
 import { syncLook } from './syncLook.js';
@@ -34,7 +34,7 @@ export function SyncMark() {
             >
                 <Icon name={syncLook({ ...status, waiting }).icon} tone="onBrand" />
                 {waiting > 0 && !isAlarm && (
-                    <BayText variant="label" tone="onBrand">
+                    <BayText variant="label" tone="onBrand" maxFontSizeMultiplier={growth.bar}>
                         {waiting}
                     </BayText>
                 )}

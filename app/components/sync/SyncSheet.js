@@ -14,9 +14,9 @@ function RefusedRow({ row: { icon, label, receipt, message, ids } }) {
 
     async function dismiss() {
         const question = {
-            title: `Drop ${label}?`,
-            message: 'It will never reach the server.',
-            confirmLabel: 'Drop',
+            title: `Discard ${label}?`,
+            message: 'Your colleagues will never see this work, and it cannot be brought back.',
+            confirmLabel: 'Discard',
             danger: true,
         };
         if (await confirm(question)) await store.dismissRefused(ids);
@@ -38,7 +38,7 @@ function RefusedRow({ row: { icon, label, receipt, message, ids } }) {
                     style={styles.choice}
                 />
                 <ActionButton
-                    label="Drop"
+                    label="Discard"
                     kind="quiet"
                     tone="neutral"
                     compact
