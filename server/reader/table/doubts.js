@@ -1,5 +1,6 @@
 import { LIMITS } from '@tallybay/rules';
 import { mostOf, sum } from './lists.js';
+import { spell } from './vocabulary/lexicon.js';
 
 // OCR scores below which a field is doubted, where nothing else vouches for it.
 const LEAST_SCORE = { code: 0.85, count: 0.9, name: 0.72 };
@@ -41,7 +42,11 @@ const CHECKS = [
     },
     {
         applies: (item, table) =>
-            item.evidence === 'printed' && !table.isCountHeaded && !table.isRoll && !table.hasProof,
+            item.evidence === 'printed' &&
+            !table.isCountHeaded &&
+            !table.isRoll &&
+            !table.hasProof &&
+            !item.count.timesBefore,
         confidence: 0.7,
         doubt: () => 'No heading or price shows that this is the quantity.',
     },
@@ -95,6 +100,16 @@ const CHECKS = [
         confidence: 0.3,
         doubt: () => 'The printed quantity is too large to count.',
     },
+    {
+        applies: (item) => item.isNameUnsure,
+        confidence: 0.7,
+        doubt: () => 'The description may belong to the line above or below.',
+    },
+    {
+        applies: (item, table) => table.sharedCodes.has(item.code),
+        confidence: 0.75,
+        doubt: () => 'Other goods have the same code.',
+    },
     { applies: (item) => !item.description, confidence: 0.4, doubt: () => 'No description was found.' },
     {
         applies: (item) => item.description && meanScore(item.nameTokens) < LEAST_SCORE.name,
@@ -106,6 +121,15 @@ const CHECKS = [
 export const UNDOUBTED = { confidence: 0.85, doubts: [] };
 const EARNED = { byArithmetic: 0.1, byTotal: 0.04 };
 
+/** The codes that stand beside unlike names, as a lot or a tax class would. */
+function sharedCodes(items) {
+    const startOf = ({ description }) => spell(description).slice(0, 2);
+    const starts = new Map(items.map((item) => [item.code, startOf(item)]));
+    return new Set(
+        items.filter((item) => item.code && starts.get(item.code) !== startOf(item)).map(({ code }) => code),
+    );
+}
+
 /** Makes the function that says how far an item of this table can be trusted, with a sentence for each doubt. */
 export function judgeFor(table, { addsUp, isCredit }) {
     const { items } = table;
@@ -115,6 +139,7 @@ export function judgeFor(table, { addsUp, isCredit }) {
         ...table,
         addsUp,
         isCredit,
+        sharedCodes: sharedCodes(items),
         hasProof: items.some(isProven),
         isMostlyProven: mostOf(charged, isProven),
         isMostlyCoded: mostOf(items, (item) => item.code),

@@ -110,8 +110,9 @@ export function readRoll(rows) {
                 entry.name.some(({ text }) => text.includes(':')));
         entry.hasName = !entry.isNote && hasText(entry.name);
     });
-    const blocks = findBlocks(entries).map(({ above, item, below }) => ({
+    const blocks = findBlocks(entries).map(({ above, item, below, isUnsure }) => ({
         item,
+        isUnsure,
         own: [...above, item, ...below].filter((entry) => !entry.isNote),
     }));
     const identities = readIdentities(
@@ -121,7 +122,7 @@ export function readRoll(rows) {
     );
     const isExplained = ({ times, at }) =>
         [entries[at - 1], entries[at + 1]].some((other) => countMaking(times, other?.amount?.number));
-    const items = blocks.map(({ item, own }, at) => {
+    const items = blocks.map(({ item, own, isUnsure }, at) => {
         const neighbours = [entries[item.at - 1], entries[item.at + 1]];
         const { count, unit, evidence } = readCount(
             item,
@@ -137,6 +138,7 @@ export function readRoll(rows) {
             measure: unit && measureOf(unit),
             evidence,
             amount: signed(item.amount.number),
+            isNameUnsure: isUnsure,
             row: item.row,
             rows: own.map((entry) => entry.row),
         };

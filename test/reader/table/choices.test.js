@@ -105,3 +105,36 @@ VT-410 (INTERNO)     Vite zincata          50,00      0,10      5,00
 DD-22 (INTERNO)      Dado esagonale        20,00      0,05      1,00`,
     ['VT-410 | Vite zincata | 50 pcs', 'DD-22 | Dado esagonale | 20 pcs'],
 );
+
+reads(
+    'codes that have the same place under every name',
+    `
+Product                        Qty     Price    Total
+Apple juice 250ml                2     12.00    24.00
+JUI2040 / 9520000000011
+Corn chips                       3      9.00    27.00
+SNA1177 / 9520000000028`,
+    ['JUI2040 | 9520000000011 | Apple juice 250ml | 2 pcs', 'SNA1177 | 9520000000028 | Corn chips | 3 pcs'],
+);
+
+reads(
+    'years as no codes, and a word in place of a price',
+    `
+Vin               Millésime     Qté     Prix      Total
+Chinon rouge      2021           12     7,00      84,00
+Anjou blanc       2022            6     6,00      36,00
+Rosé sec          2023            2     offert     0,00`,
+    ['Chinon rouge | 12 pcs', 'Anjou blanc | 6 pcs', 'Rosé sec | 2 pcs'],
+);
+
+reads(
+    'names that could stand above or below their figures, doubted',
+    `
+Code        Qty    Price    Amount
+GARDEN TOOLS
+GH-015        2    18.00     36.00
+GARDEN HOSE
+BN-001        3     6.50     19.50
+BRASS NOZZLE`,
+    ['GH-015 | GARDEN HOSE | 2 pcs?', 'BN-001 | BRASS NOZZLE | 3 pcs?'],
+);

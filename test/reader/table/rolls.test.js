@@ -132,3 +132,13 @@ TOTAL                   12.75`,
     ['Oat milk | 3 pcs?', 'Rye crackers | 2 pcs?', 'Honey | 1 pcs', 'Walnuts | 1 pcs'],
     'ocr',
 );
+
+reads(
+    'a roll with a flag before some codes',
+    `
+F  204411 OAT FLAKES        3.99
+F   30669 RAISINS           2.49
+  6262016 KITCHEN ROLL      8.00
+          TOTAL            14.48`,
+    ['204411 | OAT FLAKES | 1 pcs', '30669 | RAISINS | 1 pcs', '6262016 | KITCHEN ROLL | 1 pcs'],
+);

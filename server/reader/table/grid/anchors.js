@@ -66,7 +66,14 @@ function hasItemShape(entry, layout, isOpen) {
             isCounted && fill >= LEAST_FILL.closed && !overrun && (layout.hasIdentifiers ? identified : flush)
         );
     }
-    if (overrun > (identified && isCounted && (hasMoney || flush) ? MOST_COLUMNS_OVERRUN : 0)) return false;
+    // A word such as "free" may stand in place of a price.
+    const isLikely = identified
+        ? hasMoney || flush
+        : flush &&
+          !layout.hasIdentifiers &&
+          fill >= LEAST_FILL.open &&
+          numbers.get(layout.quantity)?.token.tight !== true;
+    if (overrun > (isCounted && isLikely ? MOST_COLUMNS_OVERRUN : 0)) return false;
     if (!isCounted) return isUncountedItem(entry, traits, layout);
     if (layout.hasMoney && !hasMoney) {
         if (hasText(row.tokens) && !layout.isNamedInRow) return false;

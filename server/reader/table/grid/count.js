@@ -1,5 +1,5 @@
 import { isPackSize, packSizeIn } from '../items/packSize.js';
-import { countMaking, findTimes } from '../items/times.js';
+import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
 import { best } from '../lists.js';
 import { overlap } from '../page/geometry.js';
 import { signed } from '../page/numbers.js';
@@ -98,6 +98,9 @@ function chooseCount(entry, layout) {
     const isCharged = amount?.value > 0;
     const isChecked = isCharged && numbers.has(layout.price);
     const printed = countsIn(numbers, layout).find(({ value }) => value || !isCharged);
+    const [sign, token] = layout.names.flatMap((column) => entry.cells.get(column)).slice(-2);
+    if (!layout.quantity && isFigure(token) && (isTimesSign(sign) || token.number.timesBefore))
+        return { count: { ...token.number, token, timesBefore: true }, evidence: 'printed' };
     const isOwn = printed?.column === layout.quantity;
     if (!printed || (isChecked && row.isOcr)) return reconcile(numbers, isOwn ? printed : undefined, layout);
     if (!isOwn && !isCharged) return standIn(entry, printed);

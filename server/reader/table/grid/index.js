@@ -42,6 +42,7 @@ export function readGrid(section) {
         row: block.item.row,
         rows: entriesOf(block).map((entry) => entry.row),
         reason: section.reason ?? block.item.reason,
+        isNameUnsure: block.isUnsure,
         rivalCode: textOf(block.item.cells.get(layout.rivalCode) ?? []),
         ...identities[at],
         ...readCount(withStrayFigures(block, layout), layout),

@@ -1,5 +1,5 @@
 import { FIGURE_ROLES } from '../headings/roles.js';
-import { looksLikeCode, withoutPunctuation } from '../items/codes.js';
+import { isYear, looksLikeCode, withoutPunctuation } from '../items/codes.js';
 import { best, mostOf, shareOf, sum, takeWhile } from '../lists.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 import { filledCells } from './cells.js';
@@ -49,8 +49,14 @@ function holdsCodes(option, name) {
             cells,
             (cell) => isShort(cell) && looksLikeCode(withoutPunctuation(cell[0].text)) && !isBarcode(cell),
         ) >= 0.5;
-    if (!['item', 'number'].includes(column.role))
-        return isCoded && isVaried(option) && !countsUp(cells, column);
+    if (!['item', 'number'].includes(column.role)) {
+        return (
+            isCoded &&
+            isVaried(option) &&
+            !countsUp(cells, column) &&
+            !mostOf(cells, ([{ text }]) => isYear(text))
+        );
+    }
 
     // Beside a description, "Item" heads the seller's short names, which serve as codes.
     const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));

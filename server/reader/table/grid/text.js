@@ -131,6 +131,7 @@ export function partsOf(entries, layout) {
                     ? barcode
                     : undefined),
         ).flat(),
+        isCodeGuessed: code?.isHeaded && ['buyerCode', 'position', undefined].includes(code.role),
         barcodeCell: linesIn(barcode).flat(),
         runs: [
             linesIn(code).flat(),

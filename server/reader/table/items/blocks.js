@@ -48,15 +48,19 @@ function findGaps(entries) {
     });
 }
 
-/**
- * Where names have rows of their own, text both above the first item and below the last leaves it open whose
- * name is whose. This finds the one of those two rows that is less like the names between the items.
- */
+const edgeRows = (gaps) => [gaps[0].up.at(-1), gaps.at(-1).down[0]];
+
+/** Where names have rows of their own, text both above the first item and below the last hides whose is whose. */
+const isAmbiguous = (gaps) =>
+    gaps.length > 2 &&
+    edgeRows(gaps).every((entry) => entry?.hasName) &&
+    !gaps.some(({ lower }) => lower?.hasName);
+
+/** The one of those two rows that is clearly less like the names between the items. */
 function oddEdgeRows(gaps) {
     const inner = gaps.slice(1, -1).flatMap(({ between }) => between.filter((entry) => entry.hasName));
-    const edges = [gaps[0].up.at(-1), gaps.at(-1).down[0]];
-    if (!inner.length || !edges.every((entry) => entry?.hasName) || gaps.some(({ lower }) => lower?.hasName))
-        return [];
+    if (!inner.length || !isAmbiguous(gaps) || inner.length >= 2 * (gaps.length - 2)) return [];
+    const edges = edgeRows(gaps);
     const traitsOf = ({ row, name }) => [
         name[0].kind,
         /\p{Ll}/u.test(textOf(name)),
@@ -113,7 +117,6 @@ function aboveWhenCentred(gaps) {
 }
 
 const isLopsided = ({ item, above, below }) =>
-    item.hasName &&
     ![item, ...below].some(
         (entry, at) => Math.abs(reach(item, above[0]) - reach(item, entry)) <= 0.5 && !below[at]?.hasName,
     );
@@ -188,8 +191,14 @@ export function findBlocks(entries) {
     toBlocks(gaps, counts).forEach((block, at) => {
         if (isNameless(block) && gaps[at].up.at(-1 - counts[at])?.hasName) counts[at] += 1;
     });
+    const claimsBothEdges = counts[0] > 0 && toBlocks(gaps, counts).every(({ below }) => below.length);
+    const isUnsure =
+        isAmbiguous(gaps) &&
+        !claimsBothEdges &&
+        gaps.every((gap) => !gap.upper || !gap.lower || aboveBySpace(gap) === undefined);
     return toBlocks(gaps, counts).map((block, at) => ({
         ...block,
+        isUnsure,
         below: [...block.below, ...overleaf(gaps[at + 1], counts[at + 1])],
     }));
 }

@@ -5,12 +5,13 @@ import { lettersIn } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
 const MOST_WORDS_IN_A_LABEL = 3;
-const LEAST_LENGTH_AFTER_A_NAME = 4;
+
 const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'taxCode', 'aside'];
 const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d)$/;
 const SIZE =
     /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^\d+[.,]\d{1,2}$|^\d\/\d$/i;
 
+export const isYear = (text) => /^20[1-3]\d$/.test(text);
 export const isDate = (text) => DATE.test(text);
 
 /** Whether a word could be an article code, as against a word, a size, a price or a date. */
@@ -78,34 +79,6 @@ export function labelledValues(run) {
               }
             : [];
     });
-}
-
-/**
- * Finds a code that stands in a name with no label: before it, on a row of its own, or in brackets after it.
- * `isMarked` says that brackets or a row of its own set it apart; a bare first word may be part of the name.
- */
-export function codeWithin(lines) {
-    const all = lines.flat();
-    const isCode = ({ text }) => looksLikeCode(withoutPunctuation(text));
-    const found = (code, isMarked, before = []) =>
-        all.length > code.length + before.length ? { code, tokens: [...before, ...code], isMarked } : null;
-    if (all.length < 2) return null;
-    const [first, second] = all;
-    const closing = all.slice(0, MOST_WORDS_IN_A_LABEL).findIndex(({ text }) => text.endsWith(']'));
-    if (first.text.startsWith('[') && closing >= 0) return found(all.slice(0, closing + 1), true);
-    if (/^\d{1,3}[.)]?$/.test(first.text) && isCode(second) && second.text.length > 3)
-        return found([second], false, [first]);
-    if (isCode(first)) return found([first], lines[0].length === 1);
-    if (/^\p{Lu}{2,}$/u.test(first.text) && second.text === '-') return found([first], false);
-    const isLong = (token) =>
-        isCode(token) && withoutPunctuation(token.text).length >= LEAST_LENGTH_AFTER_A_NAME;
-    const later =
-        lines.find((line) => line.length === 1 && isLong(line[0]))?.[0] ??
-        all.findLast((token) => /^[[(].+[\])]$/.test(token.text) && isLong(token)) ??
-        lines
-            .map((line, at) => (at ? line[0] : line.at(-1)))
-            .find((token) => /\d{5}/.test(token.text) && isCode(token));
-    return later ? found([later], false) : null;
 }
 
 /** Whether a line has words of a name, beside any labelled values. */

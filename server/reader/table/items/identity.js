@@ -3,10 +3,11 @@ import { asDigits } from '../page/numbers.js';
 import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { codeWithin, gtinIn, labelledValues, withoutPunctuation } from './codes.js';
+import { findBareCodes, isPositionOrFlag } from './bareCodes.js';
+import { gtinIn, labelledValues, withoutPunctuation } from './codes.js';
 
 const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
-const LEAST_SHARE_WITH_CODES = 0.6;
+
 const LEAST_SHARE_NUMBERED = 0.75;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
 
@@ -75,7 +76,8 @@ function readParts(parts) {
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
     const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
-    const code = cell && !(named && taken.has(parts.codeLines[0][0])) ? asCode(cell) : named;
+    const code =
+        cell && !(named && (parts.isCodeGuessed || taken.has(parts.codeLines[0][0]))) ? asCode(cell) : named;
     const lines = parts.nameLines
         .filter((line) => line.length)
         .filter((line, at) => at === 0 || !isNote(line))
@@ -90,23 +92,24 @@ function readParts(parts) {
         code,
         barcodeAsCode,
         lines: statedName(lines) ?? lines,
-        within: code ? null : codeWithin(lines),
     };
 }
 
 /**
- * Reads the code, barcode and description of each item of a table. A bare code at the start of a name counts
- * only if most items have one.
+ * Reads the code, barcode and description of each item of a table.
  * @param {{nameLines: object[][], runs: object[][], codeLines?, codeCell?, barcodeCell?}[]} items
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */
 export function readIdentities(items) {
     const read = items.map(readParts);
-    const codesAreUsual = shareOf(read, ({ code, within }) => code ?? within) >= LEAST_SHARE_WITH_CODES;
-    return read.map(({ code: stated, within, barcodeAsCode, lines, ...barcode }) => {
-        const inner = within && (within.isMarked || codesAreUsual) ? within : null;
-        const code = stated ?? (inner ? asCode(inner.code) : barcodeAsCode);
-        const nameTokens = lines.flat().filter((token) => !inner?.tokens.includes(token));
+    const bareCodes = findBareCodes(read);
+    return read.map(({ code: stated, barcodeAsCode, lines, ...barcode }, at) => {
+        const code = stated ?? (bareCodes[at] ? asCode(bareCodes[at]) : barcodeAsCode);
+        const precedesCode = (token, index, all) =>
+            index === 0 && isPositionOrFlag(token) && bareCodes[at]?.includes(all[1]);
+        const nameTokens = lines
+            .flat()
+            .filter((token, ...place) => !bareCodes[at]?.includes(token) && !precedesCode(token, ...place));
         return {
             ...barcode,
             code: code?.text ?? '',

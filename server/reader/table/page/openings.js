@@ -1,7 +1,7 @@
 import { ROW_WORDS } from '../vocabulary/rowWords.js';
 import { phrasesOf, textOf, withoutMarks } from './tokens.js';
 
-const MOST_WORDS_IN_A_TITLE = 4;
+const MOST_WORDS_IN_A_TITLE = 5;
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
 const BANNER = /^[-*=#]{2}.*[-*=#]{2}$/;

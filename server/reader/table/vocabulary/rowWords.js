@@ -18,7 +18,8 @@ export const ROW_WORDS = new Lexicon({
         artikelrabatt bruttopreis abschlag verpackung dlc dluo ddm bl bon-de-livraison commande remise prix-au dont
         lote cad caducidad albarán nº-albarán pedido descuento validade guia-de-remessa desconto lotto scadenza ddt
         rif ordine tipo-dato sconto partij tht pakbon serienummer korting partia wz rabat`,
-    outstanding: `backorder backorders backordered back-order back-orders to-follow rückstand rückstände nachlieferung reliquat
+    outstanding: `backorder backorders backordered back-order back-orders to-follow not-yet-delivered remaining-quantities outstanding
+ noch-zu-liefern rückstand rückstände nachlieferung reliquat
  reliquats reste-à-livrer pendiente pendientes nalevering`,
     returns: `returns returned return credits επιστροφές επιστροφή retouren retoure rückgabe rücknahme retours retour
         reprise reprises devoluciones devolución devoluções devolução resi reso zwroty zwrot`,

@@ -1,0 +1,62 @@
+import { best, countOf } from '../lists.js';
+import { withoutMarks } from '../page/tokens.js';
+import { isYear, looksLikeCode, withoutPunctuation } from './codes.js';
+
+const LEAST_SHARE_WITH_CODES = 0.6;
+const MOST_WORDS_IN_BRACKETS = 3;
+
+const bare = (token) => withoutPunctuation(token?.text ?? '');
+const ifCode = (token) => (looksLikeCode(bare(token)) && !isYear(bare(token)) ? token : undefined);
+// Further into a name it takes more digits to tell a code from a model or a size.
+const ifLongCode = (token) =>
+    /\d{5}|^(?=.{4})\D+\d{2}|\d{3}[-.]\d/.test(bare(token)) ? ifCode(token) : undefined;
+export const isPositionOrFlag = (token) => /^(\d{1,3}[.)]?|\p{Lu})$/u.test(token.text);
+
+function leadingCode([first, second]) {
+    if (isPositionOrFlag(first) && bare(second).length > 3 && ifCode(second)) return second;
+    return /^\p{Lu}{2,}$/u.test(first.text) && second?.text === '-' ? first : ifCode(first);
+}
+
+// Where suppliers put a code that has neither column nor label, the likeliest first.
+const PLACES = [
+    ([line]) => leadingCode(line),
+    (lines) =>
+        lines
+            .slice(1)
+            .map(withoutMarks)
+            .find(([first, more]) => !more && bare(first).length > 3 && ifCode(first))?.[0],
+    (lines) => lines.flat().findLast((token) => /^[[(].+[\])]$/.test(token.text) && ifLongCode(token)),
+    (lines) =>
+        lines
+            .slice(1)
+            .map((line) => withoutMarks(line)[0])
+            .find(ifLongCode),
+    ([first]) => ifLongCode(withoutMarks(first).at(-1)),
+    (lines) => ifLongCode(withoutMarks(lines.at(-1)).at(-1)),
+];
+
+/** A code that square brackets, or a row of its own, set apart at the start of a name. */
+function markedCode([line, ...more]) {
+    const closing = line.slice(0, MOST_WORDS_IN_BRACKETS).findIndex(({ text }) => text.endsWith(']'));
+    if (line[0].text.startsWith('[') && closing >= 0) return line.slice(0, closing + 1);
+    return line.length === 1 && more.length && ifCode(line[0]) ? line : undefined;
+}
+
+/**
+ * Finds the codes that stand in the items' names. An unmarked word is a code only if most items have one in the
+ * same place, or have a `code` already.
+ * @param {{lines: object[][], code?: object}[]} items
+ * @returns {(object[] | undefined)[]} for each item, the tokens of its code
+ */
+export function findBareCodes(items) {
+    const codesAt = (place) =>
+        items.map(({ lines, code }) => {
+            if (code || !lines.length) return undefined;
+            const tokens = markedCode(lines) ?? [place(lines)];
+            return tokens[0] && tokens.length < withoutMarks(lines.flat()).length ? tokens : undefined;
+        });
+    const found = best(PLACES.map(codesAt), (codes) => countOf(codes, Boolean));
+    const areUsual =
+        countOf(items, ({ code }, at) => code ?? found[at]) >= LEAST_SHARE_WITH_CODES * items.length;
+    return areUsual ? found : codesAt(() => undefined);
+}
