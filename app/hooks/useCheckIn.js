@@ -2,11 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { addQuantities, LIMITS, lineState } from '@tallybay/rules';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { useCovered, useToast } from '../components/modals/index.js';
+import { signed, spoken } from '../utils/lineWords.js';
 import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
 import { useStore } from './useStore.js';
-import { useCovered, useToast } from '../components/modals/index.js';
-import { signed, spoken } from '../utils/lineWords.js';
 
 const SIGNALS = { correct: 'complete', over: 'over' };
 const TAKEN_BACK = {

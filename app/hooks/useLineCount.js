@@ -1,13 +1,13 @@
 import { parseQuantity } from '@tallybay/rules';
 import { AccessibilityInfo } from 'react-native';
+import { useToast } from '../components/modals/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
+import { isUndoable } from '../store/actions/counting.js';
+import { Refusal } from '../store/faults.js';
 import { spoken } from '../utils/lineWords.js';
 import { useDelivery } from './useDelivery.js';
 import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
-import { isUndoable } from '../store/actions/counting.js';
-import { Refusal } from '../store/faults.js';
-import { useToast } from '../components/modals/index.js';
 import { useTypedDraft } from './useTypedDraft.js';
 
 /** All that Line edit can do to a line's count and note. */

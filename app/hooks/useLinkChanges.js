@@ -1,8 +1,8 @@
 import { barcodeLookupKey } from '@tallybay/rules';
-import { differingFields } from '../store/actions/lines.js';
-import { useStore } from './useStore.js';
 import { useConfirm, useToast } from '../components/modals/index.js';
+import { differingFields } from '../store/actions/lines.js';
 import { boxContent, overwriteQuestion } from '../utils/productWords.js';
+import { useStore } from './useStore.js';
 
 /** The box link form's changes, each with the question that it needs. They resolve to whether they were made. */
 export function useLinkChanges(link, setError) {

@@ -6,11 +6,11 @@ import {
     scaleLabelChoices,
 } from '@tallybay/rules';
 import { useRef, useState } from 'react';
+import { useConfirm, useToast } from '../components/modals/index.js';
 import { boxContent, overwriteQuestion } from '../utils/productWords.js';
 import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
 import { useStore } from './useStore.js';
-import { useConfirm, useToast } from '../components/modals/index.js';
 
 /** What the receipt and the catalogue say of a code. Taken once, so that no row moves while it is chosen. */
 function cluesTo({ code, boxLink }, delivery, catalogue) {

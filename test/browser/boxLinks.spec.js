@@ -64,12 +64,12 @@ test('box links are searched, edited, added by scanning and deleted, offline too
     await tap(`Remove ${ean(1)}`);
     await tap('Remove');
     await tap('Link a box');
-    await scan(ean(92));
-    await expect(page.getByLabel('Box barcode')).toHaveValue(ean(92));
     await tap('Scan with the camera');
-    await camera.show(ean(91));
-    await expect(page.getByLabel('Box barcode')).toHaveValue(ean(91));
+    await camera.show(ean(92));
+    await expect(page.getByLabel('Box barcode')).toHaveValue(ean(92));
     await camera.clear();
+    await scan(ean(91));
+    await expect(page.getByLabel('Box barcode')).toHaveValue(ean(91));
     await pieces.fill('8');
     await tap('Link this box');
     await tap('Overwrite');

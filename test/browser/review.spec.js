@@ -50,7 +50,7 @@ test('Review folds a long Correct group, and shows one group alone until it is e
 
     await page.getByRole('checkbox', { name: 'Partial: 1' }).click();
     await expect(groups(page)).toHaveText([/Partial1 line/]);
-    await tap('Product 1, Partial');
+    await tap(/^Product 1, Partial/);
     await tap('All arrived');
     await tap('Back');
     await expect(groups(page)).toHaveText([/Correct13 lines/]);

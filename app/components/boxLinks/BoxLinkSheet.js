@@ -2,13 +2,13 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { boxLinkFormSchema } from '@tallybay/rules';
 import { useForm } from 'react-hook-form';
 import { useBarcodeEntry } from '../../hooks/useBarcodeEntry.js';
-import { HandheldInput } from '../capture/index.js';
-import { BarcodeField, GuardedField } from '../lines/index.js';
+import { useLinkChanges } from '../../hooks/useLinkChanges.js';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { ActionButton } from '../buttons/index.js';
+import { HandheldInput } from '../capture/index.js';
+import { BarcodeField, GuardedField } from '../lines/index.js';
 import { Sheet } from '../modals/index.js';
 import { ProductChoice } from './ProductChoice.js';
-import { useLinkChanges } from '../../hooks/useLinkChanges.js';
 
 /** Edits a `link`, or makes one from whichever of its fields are known if it has no id. */
 export function BoxLinkSheet({ link, onClose }) {

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useCatalogueSearch } from '../../hooks/useCatalogueSearch.js';
 import { useStore } from '../../hooks/useStore.js';
+import { productName, productOrigin } from '../../utils/productWords.js';
 import { themed } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { HandheldInput, useScanGuard } from '../capture/index.js';
@@ -13,7 +14,6 @@ import { SearchField } from '../inputs/index.js';
 import { Sheet } from '../modals/index.js';
 import { FoundList } from './FoundList.js';
 import { ProductRow } from './rows.js';
-import { productName, productOrigin } from '../../utils/productWords.js';
 
 function ProductSearch({ onChoose }) {
     const styles = useStyles();

@@ -1,10 +1,10 @@
 import { describeBarcode } from '@tallybay/rules';
 import { useMemo } from 'react';
 import { useCatalogue, useStore, useStored } from '../../hooks/useStore.js';
+import { productName, productOrigin } from '../../utils/productWords.js';
 import { ActionButton } from '../buttons/index.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 import { Sheet, useConfirm, useToast } from '../modals/index.js';
-import { productName, productOrigin } from '../../utils/productWords.js';
 
 /** Everything that counts as one product: its unit barcodes, which can be removed, and its boxes. */
 export function ProductSheet({ productId, onOpenLink, onClose }) {

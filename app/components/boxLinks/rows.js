@@ -1,10 +1,10 @@
 import { describeBarcode } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from '../../hooks/useStore.js';
+import { productName, productOrigin } from '../../utils/productWords.js';
 import { growth, size, space } from '../../utils/tokens.js';
 import { Card } from '../cards/index.js';
 import { BayText, Icon, IconDisc } from '../common/index.js';
-import { productName, productOrigin } from '../../utils/productWords.js';
 
 function CatalogueRow({ icon, tone, product, barcode, onPress, children }) {
     const origin = productOrigin(useStore().catalogue, product);

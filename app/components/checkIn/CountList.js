@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { memo, useCallback } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
+import { useLineSearch } from '../../hooks/useLineSearch.js';
+import { useSettledOrder } from '../../hooks/useSettledOrder.js';
 import { space } from '../../utils/tokens.js';
 import { ActionButton } from '../buttons/index.js';
 import { Notice, pageColumn } from '../common/index.js';
 import { CountRow } from './CountRow.js';
-import { useLineSearch } from '../../hooks/useLineSearch.js';
-import { useSettledOrder } from '../../hooks/useSettledOrder.js';
 
 const NO_MATCH = {
     icon: 'search',

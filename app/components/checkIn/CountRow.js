@@ -2,11 +2,11 @@ import { formatQuantity } from '@tallybay/rules';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useDelivery } from '../../hooks/useDelivery.js';
+import { lookOf, references, spoken, unitName } from '../../utils/lineWords.js';
 import { themed } from '../../utils/themed.js';
 import { radius, size, space } from '../../utils/tokens.js';
 import { ToolButton, Touch } from '../buttons/index.js';
 import { BayText, Icon } from '../common/index.js';
-import { lookOf, references, spoken, unitName } from '../../utils/lineWords.js';
 
 /** One line of the Scan screen. It follows its own count, so a scan redraws no other row. */
 export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onArrived }) {

@@ -1,10 +1,10 @@
 import { allowsDecimals, lineState } from '@tallybay/rules';
 import { StyleSheet, View } from 'react-native';
+import { fraction, lookOf, signed, unitName } from '../../utils/lineWords.js';
 import { themed, useColors } from '../../utils/themed.js';
 import { growth, radius, size, space } from '../../utils/tokens.js';
 import { ToolButton } from '../buttons/index.js';
 import { BayText, IconDisc, pageColumn } from '../common/index.js';
-import { fraction, lookOf, signed, unitName } from '../../utils/lineWords.js';
 
 // One height for all that it shows, so that the rows below stay where they are.
 const HEIGHT = 104;

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useReadingRetry } from '../../hooks/useReadingRetry.js';
 import { Notice } from '../common/index.js';
 import { RepeatNotice } from '../delivery/index.js';
-import { LateReading } from './LateReading.js';
 import { failureWords, waitingWords } from './draftWords.js';
+import { LateReading } from './LateReading.js';
 
 /** How the reading stands, once lines have taken its place on the screen. */
 function ReadingAside({ receipt, state }) {

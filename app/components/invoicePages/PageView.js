@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { ActivityIndicator, Image, StyleSheet, View } from 'react-native';
 import { usePagePicture } from '../../hooks/useInvoicePages.js';
 import { themed, useColors } from '../../utils/themed.js';
-import { LoadFailure } from '../common/index.js';
+import { EmptyBay, LoadFailure } from '../common/index.js';
 import { fitInside } from './geometry.js';
 import { MarkedPage } from './MarkedPage.js';
 import { Zoomable } from './Zoomable.js';
@@ -19,17 +19,26 @@ export function PageView({ receipt, number, region }) {
     const { camera } = useColors();
     const [frame, setFrame] = useState(null);
     const { uri, isAsRead, error, retry } = usePagePicture(receipt, number);
-    const picture = useQuery({
+    const measuring = useQuery({
         queryKey: ['picture size', uri],
         queryFn: () => measure(uri),
         enabled: Boolean(uri),
         gcTime: 0,
-    }).data;
+    });
 
     if (error) {
         return <LoadFailure title="This page is not on your phone yet" error={error} onRetry={retry} />;
     }
-    const size = picture && frame && fitInside(picture, frame);
+    if (measuring.isError) {
+        return (
+            <EmptyBay
+                picture="trouble"
+                title="This page could not be opened"
+                message="Its picture may be damaged."
+            />
+        );
+    }
+    const size = measuring.data && frame && fitInside(measuring.data, frame);
     return (
         <View onLayout={({ nativeEvent }) => setFrame(nativeEvent.layout)} style={styles.ground}>
             {size ? (

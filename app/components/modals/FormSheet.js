@@ -1,8 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
+import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { ActionButton } from '../buttons/ActionButton.js';
 import { Sheet } from './Sheet.js';
-import { useSinglePress } from '../../hooks/useSinglePress.js';
 
 /**
  * A short form in a sheet, which closes once `onSave(values)` has succeeded. `action` holds the button's props,

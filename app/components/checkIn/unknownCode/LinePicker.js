@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useLineSearch } from '../../../hooks/useLineSearch.js';
+import { fraction, references, unitName } from '../../../utils/lineWords.js';
 import { radius, size, space } from '../../../utils/tokens.js';
 import { useScanGuard } from '../../capture/index.js';
 import { Card } from '../../cards/index.js';
 import { Badge, BayText, Notice } from '../../common/index.js';
 import { SearchField } from '../../inputs/index.js';
-import { fraction, references, unitName } from '../../../utils/lineWords.js';
-import { useLineSearch } from '../../../hooks/useLineSearch.js';
 
 const lineOf = ({ line }) => line;
 

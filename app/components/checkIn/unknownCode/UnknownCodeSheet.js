@@ -1,9 +1,9 @@
+import { useTeaching } from '../../../hooks/useTeaching.js';
 import { ActionButton } from '../../buttons/index.js';
 import { Sheet } from '../../modals/index.js';
 import { Choice } from './Choice.js';
 import { firstSteps } from './firstSteps.js';
 import { laterSteps } from './laterSteps.js';
-import { useTeaching } from '../../../hooks/useTeaching.js';
 
 const STEPS = { ...firstSteps, ...laterSteps };
 

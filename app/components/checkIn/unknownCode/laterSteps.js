@@ -1,7 +1,7 @@
 import { allowsDecimals, formatQuantity, piecesPerBoxField } from '@tallybay/rules';
 import { checked } from '../../../store/faults.js';
-import { EntryForm } from '../EntryForm.js';
 import { unitName } from '../../../utils/lineWords.js';
+import { EntryForm } from '../EntryForm.js';
 import { ExtraForm } from './ExtraForm.js';
 import { LinePicker } from './LinePicker.js';
 
