@@ -6,7 +6,7 @@ import { shareOf, takeWhile } from './lists.js';
 import { signed } from './page/numbers.js';
 import { openingOf } from './page/openings.js';
 import { hasText } from './page/tokens.js';
-import { beforeUnnamedTotal } from './totals.js';
+
 import { measureOf } from './vocabulary/measures.js';
 
 const MOST_ROWS_ABOVE_AN_AMOUNT = 2;
@@ -19,13 +19,29 @@ function toEntry(row) {
     const { tokens } = row;
     const times = findTimes(tokens);
     const last = tokens.findLast(
-        (token) => token.kind !== 'mark' && token.text.length > MOST_FLAG_CHARACTERS,
+        (token) =>
+            token.kind !== 'mark' && !token.number?.percent && token.text.length > MOST_FLAG_CHARACTERS,
     );
-    const amount = isMoney(last) && last !== times?.price ? last : null;
+    const amount = isMoney(last) && last !== times?.price && !last.number.timesBefore ? last : null;
     const price = tokens.findLast(
         (token) => token !== amount && isMoney(token) && !token.tight && token !== tokens[0],
     );
     return { row, times, price, amount, isItem: Boolean(amount) };
+}
+
+/** The rows before the first that is called a total, or that is the sum of two or more items whatever its name. */
+function beforeTotal(entries) {
+    let cents = 0;
+    let count = 0;
+    return takeWhile(entries, ({ row, amount, times }) => {
+        if (row.sumKind) return !count || row.sumKind !== 'total';
+        if (!amount) return true;
+        const own = Math.round(100 * signed(amount.number));
+        const isSum = count > 1 && own === cents && !times && !isSmallCount(row.tokens[0]);
+        cents += own;
+        count += 1;
+        return !isSum;
+    });
 }
 
 /** A count with no price beside it: at the start of the row, or just before the amount. */
@@ -91,7 +107,7 @@ export function readRoll(rows) {
     const all = rows.map(toEntry);
     const first = all.findIndex((entry) => entry.isItem && !entry.row.sumKind);
     if (first < 0) return null;
-    const entries = takeWhile(all, ({ row }, at) => at <= first || row.sumKind !== 'total');
+    const entries = beforeTotal(all);
     const named = entries.slice(first).filter(({ row }) => hasText(row.tokens));
     const isCountedFirst =
         shareOf(
@@ -143,5 +159,5 @@ export function readRoll(rows) {
             rows: own.map((entry) => entry.row),
         };
     });
-    return { items: beforeUnnamedTotal(items), extras: [], isRoll: true };
+    return { items, extras: [], isRoll: true };
 }

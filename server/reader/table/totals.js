@@ -1,5 +1,5 @@
 import { reasonToLeaveOut } from './items/notGoods.js';
-import { sum, takeWhile } from './lists.js';
+import { sum } from './lists.js';
 import { readingsOf } from './page/numbers.js';
 
 const MOST_PARTS_TRIED = 40;
@@ -22,8 +22,11 @@ function figuresOutside(items, rows) {
 /** In cents, what the items may add up to: with or without charges and returns, and with OCR's slips mended. */
 function possibleSums(items, extras) {
     const goods = items.filter((item) => !item.reason && !reasonToLeaveOut(item));
+    const named = extras.filter(reasonToLeaveOut);
     const charged = items.filter((item) => !item.reason && item.amount > 0);
-    let sums = [items, [...items, ...extras], goods, charged].map((some) => sum(some, (item) => item.amount));
+    let sums = [items, [...items, ...extras], [...items, ...named], goods, charged].map((some) =>
+        sum(some, (item) => item.amount),
+    );
     sums.push(sum(items, (item) => item.lastAmount ?? item.amount));
     for (const { amount, mendedAmount } of items
         .filter((item) => item.mendedAmount)
@@ -67,14 +70,4 @@ export function checkTotal(tables, rows) {
     const isNetOf = (total) => rates.some((rate) => sums.includes(Math.round(total / (1 + rate / 100))));
     if (parts.some(isNetOf) || sums.some((cents) => isSplitAmong(parts, cents))) return 'agrees';
     return printed.some(({ row }) => row.sumKind) ? 'differs' : 'unknown';
-}
-
-/** The items before a row that has no quantity and only sums them up, whatever it calls itself. */
-export function beforeUnnamedTotal(items) {
-    let cents = 0;
-    return takeWhile(items, ({ evidence, amount = 0 }, at) => {
-        const isTotal = at > 1 && evidence === 'assumed' && cents > 0 && toCents(amount) === cents;
-        cents += Math.round(amount * 100);
-        return !isTotal;
-    });
 }

@@ -138,3 +138,12 @@ BN-001        3     6.50     19.50
 BRASS NOZZLE`,
     ['GH-015 | GARDEN HOSE | 2 pcs?', 'BN-001 | BRASS NOZZLE | 3 pcs?'],
 );
+
+reads(
+    '"2 x 6" as cases of six',
+    `
+Art.-Nr.  Bezeichnung        Menge     Einh.
+4711      Apfelsaft          2 x 6     Fl
+4720      Zucker             5         kg`,
+    ['4711 | Apfelsaft | 2 case of 6', '4720 | Zucker | 5 kg'],
+);

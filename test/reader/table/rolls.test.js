@@ -142,3 +142,40 @@ F   30669 RAISINS           2.49
           TOTAL            14.48`,
     ['204411 | OAT FLAKES | 1 pcs', '30669 | RAISINS | 1 pcs', '6262016 | KITCHEN ROLL | 1 pcs'],
 );
+
+reads(
+    'a roll with three rows an item and a count of items after them',
+    `
+      SPECIMEN HARDWARE
+CHOPPING BOARD
+EZ10 - 24
+8970001        1 X 19.00    19.00
+GARDEN SPRAYER
+HC03 - 15
+9066002        2 X  8.00    16.00
+Item(s) : 2            Qty(s) : 3
+Total                       35.00`,
+    ['8970001 | CHOPPING BOARD | 1 pcs', '9066002 | GARDEN SPRAYER | 2 pcs'],
+);
+
+reads(
+    'a Greek roll with tax rates after the amounts',
+    `
+ΓΑΛΑ ΦΡΕΣΚΟ 1L
+2 Χ 1,45                 2,90  13%
+ΨΩΜΙ ΤΟΣΤ                1,80  13%
+0,755 Χ 1,99
+ΝΤΟΜΑΤΕΣ                 1,50  13%
+ΣΥΝΟΛΟ                   6,20`,
+    ['ΓΑΛΑ ΦΡΕΣΚΟ 1L | 2 pcs', 'ΨΩΜΙ ΤΟΣΤ | 1 pcs', 'ΝΤΟΜΑΤΕΣ | 0.755 kg'],
+);
+
+reads(
+    'a roll whose total has an unknown name',
+    `
+2 Bread rolls               7.00
+1 Orange juice              3.20
+To settle                  10.20
+Tendered                   20.00`,
+    ['Bread rolls | 2 pcs', 'Orange juice | 1 pcs'],
+);

@@ -27,6 +27,12 @@ function measureAndPack(entry, { count, pack, evidence }, layout) {
     const unit = printedUnit(entry, count, layout);
     const others = new Map([...entry.numbers].filter(([column]) => column !== count.column));
     const valueOf = (...roles) => numberWithRole(others, ...roles)?.value;
+    const [, times] =
+        /^\d+ [x×] (\d+)( |$)/.exec(
+            textOf(entry.row.tokens.filter(({ left }) => left >= count.token?.left)),
+        ) ?? [];
+    if (evidence === 'printed' && isPackSize(Number(times)))
+        return { unit, measure: 'case', packSize: Number(times) };
     const multiplier = pack
         ? pack.role !== 'weight' && pack.value
         : evidence !== 'proven' && layout.forms.has('packed') && valueOf('pack');

@@ -1,5 +1,7 @@
 import { holdsCode, isNaming } from '../items/codes.js';
 import { chargeNamed } from '../items/notGoods.js';
+import { isMoney } from '../items/times.js';
+import { countOf } from '../lists.js';
 import { isNote, reasonInTitle } from '../page/openings.js';
 import { hasText, isWord, textOf } from '../page/tokens.js';
 import { isIdentified, isItem } from './anchors.js';
@@ -43,7 +45,8 @@ function markItems(entries, layout, startsOpen) {
         if (entry.isItem && above && completes(entry, above, layout))
             Object.assign(above, { isItem: false, numbers: new Map() });
         isOpen = entry.isItem || (isOpen && !row.endsItems);
-        entry.isExtra = isOpen && !entry.isItem && numbers.has(layout.amount) && hasText(row.tokens);
+        const isSum = numbers.has(layout.amount) && !numbers.get(layout.amount).unit;
+        entry.isExtra = isOpen && !entry.isItem && isSum && hasText(row.tokens);
         entry.isCharge = entry.isExtra && Boolean(chargeNamed(textOf(row.tokens.filter(isWord))));
     });
 }
@@ -54,7 +57,8 @@ function describeText(entry, layout) {
     entry.name = nameIn(entry, layout);
     entry.isNote =
         !isMain && (entry.isCharge || entry.isTitle || isNote(row.tokens) || isRemark(row, layout));
-    entry.hasFigures = !isMain && [layout.quantity, layout.amount].some(standsAlone);
+    entry.hasFigures =
+        !isMain && ([layout.quantity, layout.amount].some(standsAlone) || countOf(row.tokens, isMoney) > 1);
     entry.hasName = !entry.isNote && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
     entry.hasCode = !isMain && holdsCode(row.tokens);
     entry.startsSmall = /^\p{Ll}/u.test(entry.name[0]?.text ?? '');

@@ -66,6 +66,7 @@ export function learnLayout(section) {
     const figures = chooseFigureColumns(columns, seedNumbers);
     if (!Object.values(figures).some(Boolean)) return null;
     const naming = chooseNameColumns(columns, seeds, figures);
+    const textual = columns.filter(({ role }) => !['unit', 'tax'].includes(role));
     const usual = columns.filter((column) => filledCells(column, seeds).length >= USUAL_SHARE * seeds.length);
     return {
         columns,
@@ -77,6 +78,7 @@ export function learnLayout(section) {
         lacksPositions:
             !usual.includes(naming.position) && columns.some(({ meanings }) => meanings.includes('position')),
         hasMoney: usual.includes(figures.price) || usual.includes(figures.amount),
-        isNamedInRow: shareOf(rows, (row) => hasText(row.tokens)) >= USUAL_SHARE,
+        isNamedInRow:
+            shareOf(seeds, (cells) => hasText(textual.flatMap((column) => cells.get(column)))) >= USUAL_SHARE,
     };
 }

@@ -24,7 +24,8 @@ const CODE_PREFERENCE = {
 };
 const PREFERENCE = { filled: 3.5, late: -2, clearLead: 0.75 };
 
-const isVaried = ({ cells }) => new Set(cells.map(textOf)).size > cells.length / 3;
+const isVaried = ({ cells }) =>
+    new Set(cells.map(textOf)).size > (cells.length > 1 ? Math.max(1, cells.length / 3) : 0);
 
 const isWordy = (option) =>
     option.column.holdsWords &&
@@ -52,7 +53,7 @@ function holdsCodes(option, name) {
     if (!['item', 'number'].includes(column.role)) {
         return (
             isCoded &&
-            isVaried(option) &&
+            (cells.length <= 2 || isVaried(option)) &&
             !countsUp(cells, column) &&
             !mostOf(cells, ([{ text }]) => isYear(text))
         );

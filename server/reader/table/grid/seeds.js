@@ -101,8 +101,11 @@ export function findSeeds(section) {
         likeness(one, other) >= LEAST_LIKENESS ? other.weight ** 2 * likeness(one, other) : 0;
     const model = best(compared, (one) => one.weight * sum(compared, (other) => support(one, other)));
     const amount = model.figures.findLast((figure) => figure.isFactor);
+    const isLikeAmount = ({ number }) => number.decimals === amount.number.decimals && !number.unit;
     const isSure = (one) =>
         one.weight >= Math.min(model.weight, WEIGHT.count) &&
-        (!amount || one.row.multiplies || linesUpIn(one, amount));
+        (!amount ||
+            one.row.multiplies ||
+            linesUpIn({ ...one, figures: one.figures.filter(isLikeAmount) }, amount));
     return candidates.filter((one) => support(model, one) && isSure(one)).map(({ row }) => row);
 }

@@ -77,6 +77,20 @@ function continuesCode(first, second, column, { columns }) {
     );
 }
 
+/** An item's rows from the one that starts its code: the main row, where the table has its codes there. */
+function fromOwnCode(entries, { code, usual }) {
+    const at = entries.findIndex((entry) => entry.isItem);
+    const isWrapped = /.[-_/]$/.test(textOf(entries[at - 1]?.cells.get(code) ?? []));
+    const [own] = entries[at].cells.get(code);
+    return usual.includes(code) &&
+        own &&
+        looksLikeCode(own.text) &&
+        !isWrapped &&
+        entries[at - 1]?.cells.get(code).length !== 1
+        ? entries.slice(at)
+        : entries;
+}
+
 /** An item's lines of text. Rows with figures of their own, and then notes, count only if nothing else names it. */
 function nameLinesOf(entries) {
     const unnoted = entries.filter((entry) => !entry.isNote);
@@ -99,8 +113,8 @@ function strayedName(entries) {
 export function partsOf(entries, layout) {
     const { code, barcode } = layout;
 
-    const linesIn = (column) =>
-        entries
+    const linesIn = (column, some = entries) =>
+        some
             .map((entry) =>
                 (entry.cells.get(column) ?? []).filter(
                     (token) => !entry.name.includes(token) && !entry.isNote,
@@ -109,7 +123,7 @@ export function partsOf(entries, layout) {
             .filter((line) => line.length);
     // With no column of their own, codes may share the barcode's.
     const codeLines = code
-        ? linesIn(code)
+        ? linesIn(code, fromOwnCode(entries, layout))
         : linesIn(barcode).filter(([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text));
     if (code && continuesCode(codeLines[0], codeLines[1], code, layout)) {
         const [first, [rest]] = codeLines;

@@ -31,7 +31,8 @@ const PLACES = [
             .slice(1)
             .map((line) => withoutMarks(line)[0])
             .find(ifLongCode),
-    ([first]) => ifLongCode(withoutMarks(first).at(-1)),
+    ([first]) => withoutMarks(first).slice(-2).findLast(ifLongCode),
+    ([first]) => ifLongCode(first[1]),
     (lines) => ifLongCode(withoutMarks(lines.at(-1)).at(-1)),
 ];
 

@@ -7,6 +7,7 @@ const WIDEST_PITCH_TO_A_NAME = 3;
 const WIDEST_PITCH_IN_A_CELL = 1.8;
 const CLEARLY_WIDER = 0.15;
 
+const USUAL_ROWS_ABOVE = 2;
 const MERIT = {
     named: 2,
     coded: 1,
@@ -116,6 +117,13 @@ function aboveWhenCentred(gaps) {
     return counts;
 }
 
+/** Every row above the figures, but for the first item no more than the others have: the rest is letterhead. */
+function allAbove(gaps) {
+    const [first, ...others] = gaps.map(({ up }) => up.length);
+    const isHeaded = gaps[0].up[0]?.followsHeading;
+    return [isHeaded ? first : Math.min(first, best(others, Number) || USUAL_ROWS_ABOVE), ...others];
+}
+
 const isLopsided = ({ item, above, below }) =>
     ![item, ...below].some(
         (entry, at) => Math.abs(reach(item, above[0]) - reach(item, entry)) <= 0.5 && !below[at]?.hasName,
@@ -126,7 +134,7 @@ const ARRANGEMENTS = [
     { bias: 0.5, above: (gaps) => gaps.map(() => 0) },
     {
         bias: 0,
-        above: (gaps) => gaps.map(({ up }) => up.length),
+        above: allAbove,
         breaks: ({ below }) => below.some((entry) => entry.hasName),
     },
     {

@@ -17,7 +17,12 @@ function toRow(words, page, isOcr) {
     const { tokens, characterWidth } = tokenise(words, isOcr);
     if (isClutter(tokens, isOcr)) return [];
     const sumKind = sumKindOf(tokens);
-    const isSum = (token) => token.kind === 'number' && (!token.tight || token.number.decimals >= 2);
+    const isSum = (token, at) =>
+        token.kind === 'number' &&
+        (!token.tight ||
+            token.number.decimals >= 2 ||
+            tokens[at - 1].text.endsWith(':') ||
+            (at === tokens.length - 1 && at <= 3 && !token.number.unit));
     return {
         tokens,
         page,

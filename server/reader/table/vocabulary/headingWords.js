@@ -23,7 +23,7 @@ export const HEADING_WORDS = new Lexicon({
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo
         cartoni ct dozen doos kartony`,
     pack: `pack packing packsize pk size inner συσκευασία συσκ inhalt inh vpe ve vke colisage pcb conditionnement
-        cond cdt uc uxc formato embalagem emb confezione conf imballo inhoud verpakking opakowanie opak`,
+        cond cdt uc uxc cont contenido formato embalagem emb confezione conf imballo inhoud verpakking opakowanie opak`,
     weight: `weight wt wgt kg kgs kilos kilo lbs βάρος κιλά gewicht poids peso waga masa litres litros`,
     unit: `unit uom um measure μμ μονάδα μονάδας μονάδος μον μέτρησης μετρ einheit einh me eh unité uv unidad unid
         und ud un uni udm umb medida unidade unità misura eenheid eenh jm miara miary jednostka`,

@@ -4,7 +4,7 @@ import { Lexicon } from './lexicon.js';
 export const ROW_WORDS = new Lexicon({
     total: `total totals totale totali totaal totaux totais totales subtotal subtotale subtotaal sous-total grand-total
         net-total invoice-total order-total goods-total merchandise-total net-amount amount-due balance-due
-        invoice-amount σύνολο σύνολα συνολική γενικό-σύνολο μερικό-σύνολο καθαρή-αξία αρχική-αξία πληρωτέο summe
+        invoice-amount items item-count no-of-items number-of-items σύνολο σύνολα συνολική γενικό-σύνολο μερικό-σύνολο καθαρή-αξία αρχική-αξία πληρωτέο summe
         zwischensumme gesamt gesamtsumme gesamtbetrag gesamtpreis nettobetrag nettosumme nettowert warenwert
         endbetrag endsumme rechnungsbetrag rechnungssumme positionssumme zu-zahlen net-à-payer montant-total
         montant-ht base-imponible importe-total suma valor-total valor-a-pagar imponibile te-betalen totaalbedrag
