@@ -76,7 +76,7 @@ const useStyles = themed((colors) =>
         sameWidth: { marginRight: size.button },
         facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.xs },
         references: { flex: 1 },
-        count: { marginLeft: 'auto' },
+        count: { marginLeft: 'auto', paddingLeft: space.sm },
         arrived: { borderTopLeftRadius: 0, borderBottomLeftRadius: 0 },
     }),
 );

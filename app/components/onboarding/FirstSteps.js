@@ -57,7 +57,7 @@ function Step({ label, route, isDone }) {
         <Touch
             label={isDone ? `${label}, done` : label}
             onPress={() => navigation.navigate(route)}
-            style={styles.row}
+            style={[styles.row, styles.step]}
         >
             <Icon
                 name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
@@ -78,6 +78,7 @@ function Step({ label, route, isDone }) {
 const styles = StyleSheet.create({
     card: { paddingVertical: space.xs },
     row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+    step: { paddingVertical: space.sm },
     wide: { flex: 1 },
     close: { marginLeft: -space.md, marginRight: -space.lg },
     struck: { textDecorationLine: 'line-through' },

@@ -14,16 +14,15 @@ function StateCount({ state, count, isChosen, onPress }) {
     const { icon, label } = LINE_STATE_LOOK[state];
     const look = isChosen ? ['onBrand', tones[state].solid] : [state, tones[state].tint];
     const [tone, backgroundColor] = count ? look : ['muted', page];
+    const filter = {
+        role: 'checkbox',
+        'aria-checked': isChosen,
+        accessibilityHint: 'Shows only these lines',
+        onPress,
+    };
+    const [Tile, tileProps] = count ? [Touch, filter] : [View, { role: 'group', accessible: true }];
     return (
-        <Touch
-            role="checkbox"
-            label={`${label}: ${count}`}
-            accessibilityHint="Shows only these lines"
-            aria-checked={isChosen}
-            disabled={!count}
-            onPress={onPress}
-            style={[styles.count, { backgroundColor }]}
-        >
+        <Tile aria-label={`${label}: ${count}`} style={[styles.count, { backgroundColor }]} {...tileProps}>
             <Icon name={icon} size={size.iconSmall} tone={tone} />
             <BayText variant="subheading" tone={tone} {...ONE_LINE}>
                 {count}
@@ -31,7 +30,7 @@ function StateCount({ state, count, isChosen, onPress }) {
             <BayText variant="micro" tone={tone} {...ONE_LINE}>
                 {label}
             </BayText>
-        </Touch>
+        </Tile>
     );
 }
 
