@@ -2,14 +2,16 @@ import { findCells } from './cells/index.js';
 import { releaseDetector } from './engines/detector.js';
 import { releaseRecogniser, warmUpRecogniser } from './engines/recogniser.js';
 import { releaseTesseract } from './engines/tesseract.js';
-import { decodeRaster, toSharp } from './image/raster.js';
+import { decodeRaster, shadeQuantiles, toSharp, wholeOf } from './image/raster.js';
 import { straighten } from './straighten/index.js';
 import { readCells } from './text/index.js';
 
 const MAX_PHOTO_PIXELS = 6_000_000;
+const MAX_BRIGHTENING = 3;
 
 async function pageOf(raster, words) {
-    const picture = await toSharp(raster).normalise({ lower: 0, upper: 99 }).jpeg().toBuffer();
+    const [paper] = shadeQuantiles(raster, wholeOf(raster), [0.9]);
+    const picture = await toSharp(raster).linear(Math.min(MAX_BRIGHTENING, 255 / paper)).jpeg().toBuffer();
     return { width: raster.width, height: raster.height, origin: 'ocr', words, picture };
 }
 

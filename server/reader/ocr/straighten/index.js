@@ -23,8 +23,8 @@ export async function straighten(photo) {
     };
     const [paper] = shadeQuantiles(page, wholeOf(page), [0.6]);
     return {
-        page: resample(photo, { ...flat, toSource: toPhoto }, paper),
-        cores: textCores(resample(map, flat, NO_TEXT)),
+        page: resample(photo, { ...flat, toSource: toPhoto }, { outside: paper }),
+        cores: textCores(resample(map, flat, { outside: NO_TEXT, isRough: true })),
         letterHeight,
     };
 }

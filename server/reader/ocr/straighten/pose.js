@@ -6,11 +6,11 @@ import { resample, turnedView } from '../image/resample.js';
 import { measureLines } from './lines.js';
 
 /** This many lines are read both ways up. Their length and their strip's height are in letter heights. */
-const TRIAL = { lines: 6, length: 9, height: 1.8 };
+const TRIAL = { lines: 5, length: 9, height: 1.8 };
 /** Upside-down text is read as something too, but hardly ever with certainty. */
 const LEGIBLE = 0.9;
-/** What is kept around the text, in letter heights. */
-const MARGIN = 9;
+/** What is kept around the text, as a share of the photo's long edge, for small print that the glance missed. */
+const MARGIN = 0.06;
 
 async function legibleGlyphs(photo, lines, turn) {
     const strips = lines.map((line) => {
@@ -64,5 +64,5 @@ export async function findPose(photo, zoom) {
     if (!seen) return null;
     const { angle, letterHeight } = seen;
     const upright = (await isUpsideDown(photo, seen)) ? angle + Math.PI : angle;
-    return { frame: frameAround(bars, upright, MARGIN * letterHeight), letterHeight };
+    return { frame: frameAround(bars, upright, MARGIN * Math.max(photo.width, photo.height)), letterHeight };
 }

@@ -6,10 +6,10 @@ import { measureLines } from './lines.js';
 import { findPose } from './pose.js';
 
 /** The page is scaled to have letters of about this height in pixels, as far as its size allows. */
-const PAGE = { letterHeight: 16, maxPixels: 4_500_000 };
+const PAGE = { letterHeight: 15, maxPixels: 4_000_000 };
 const DETECTOR = { letterHeight: 11, maxPixels: MAX_DETECTOR_PIXELS };
 /** A glance is enough, unless its letters have fewer pixels than this or prove much smaller than they seemed. */
-const GLANCE = { pixels: 750_000, smallestLetters: 5, worstGuess: 0.75 };
+const GLANCE = { pixels: 750_000, smallestLetters: 3.5, worstGuess: 0.75 };
 const CLOSE_LOOK = { pixels: MAX_DETECTOR_PIXELS, smallestLetters: 0, worstGuess: 0 };
 
 const zoomFor = (size, letterHeight, wanted) =>
