@@ -11,7 +11,10 @@ const MAX_BRIGHTENING = 3;
 
 async function pageOf(raster, words) {
     const [paper] = shadeQuantiles(raster, wholeOf(raster), [0.9]);
-    const picture = await toSharp(raster).linear(Math.min(MAX_BRIGHTENING, 255 / paper)).jpeg().toBuffer();
+    const picture = await toSharp(raster)
+        .linear(Math.min(MAX_BRIGHTENING, 255 / paper))
+        .jpeg()
+        .toBuffer();
     return { width: raster.width, height: raster.height, origin: 'ocr', words, picture };
 }
 

@@ -2,6 +2,9 @@ export const widthOf = ({ left, right }) => right - left;
 
 export const heightOf = ({ top, bottom }) => bottom - top;
 
+/** A box's width in its own heights. */
+export const lengthOf = (box) => widthOf(box) / heightOf(box);
+
 export function grow({ left, top, right, bottom }, sideways, upAndDown) {
     return {
         left: left - sideways,

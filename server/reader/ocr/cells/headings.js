@@ -3,9 +3,11 @@ import { grow, heightOf, widthOf } from './boxes.js';
 import { letterBoxes } from './letterBoxes.js';
 
 /** In usual letter heights. Larger letters, which also have a thicker core, lose their stems with the rules. */
-const LARGE = { letters: 1.7, core: 0.9 };
+const LARGE = { letters: 1.7, core: 1.15 };
 /** Print is light on dark when the ground beside it lies in this darkest part of its range of shades. */
 const DARK_GROUND = 0.3;
+/** In the heading's own heights. */
+const SURROUND = { sideways: 0.2, upAndDown: 0.35 };
 
 function shadesOf(page, box) {
     const [darkest, lightest] = shadeQuantiles(page, box, [0.04, 0.98]);
@@ -36,7 +38,9 @@ export function restoreHeading(ink, page, core, letterHeight) {
         heightOf(core) > LARGE.core * letterHeight &&
         widthOf(box) > 2 * heightOf(box);
     const headings = boxes.filter((box) => isLarge(box) || shadesOf(page, box).isReversed);
-    for (const box of headings)
-        repaint(ink, page, grow(box, 0.2 * heightOf(box), 0.35 * heightOf(box)), shadesOf(page, box));
+    for (const box of headings) {
+        const surround = grow(box, SURROUND.sideways * heightOf(box), SURROUND.upAndDown * heightOf(box));
+        repaint(ink, page, surround, shadesOf(page, box));
+    }
     return headings.length ? boxes : null;
 }

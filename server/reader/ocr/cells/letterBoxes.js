@@ -12,6 +12,27 @@ const MENDED_HEIGHT = 1.25;
 const LINE_LENGTH = 12;
 /** How far ink reaches past the ends of a core, in its own heights. */
 const OVERHANG = 0.35;
+/** How far tall letters rise above the bodies, in the bodies' height. */
+const MAX_ASCENT = 0.45;
+const MIN_SHARED_WITH_CORE = 0.4;
+
+/** The strokes of each row around a core, as a share of those in its busiest row. */
+function strokeShares(page, around, core) {
+    const strokes = strokesByRow(page, around);
+    // Vertical rules add the same to every row.
+    const floor = min(strokes);
+    const peak = max(strokes.subarray(core.top - around.top, core.bottom - around.top));
+    return strokes.map((value) => (value - floor) / (peak - floor));
+}
+
+const belongTo = (core, rows) =>
+    sharedRows(rows, core) >= MIN_SHARED_WITH_CORE * Math.min(heightOf(rows), heightOf(core));
+
+function boxOf(core, rows) {
+    const runs = core.runs.filter(({ y }) => y >= rows.top && y < rows.bottom);
+    const box = { ...rows, left: min(runs, (run) => run.left), right: max(runs, (run) => run.right) };
+    return grow(box, OVERHANG * heightOf(rows), 0);
+}
 
 /** Rejoins bodies that a faint row has cut in two, as in a worn "7". */
 function mend(bodies, tallest) {
@@ -30,27 +51,18 @@ function mend(bodies, tallest) {
  */
 export function letterBoxes(page, core, letterHeight) {
     const around = clip(page, grow(core, 0.2 * letterHeight, 0.8 * letterHeight));
-    const strokes = strokesByRow(page, around);
-    // Vertical rules add the same to every row.
-    const floor = min(strokes);
-    const peak = max(strokes.subarray(core.top - around.top, core.bottom - around.top)) - floor;
-    const bands = stretches(strokes, (value) => value - floor > BODY_STROKES * peak);
+    const strokes = strokeShares(page, around, core);
+    const bands = stretches(strokes, (share) => share > BODY_STROKES);
     const holdsSeveralLines = heightOf(core) > letterHeight && widthOf(core) > LINE_LENGTH * letterHeight;
     const bodies = holdsSeveralLines ? bands : mend(bands, MENDED_HEIGHT * letterHeight);
-    return bodies.flatMap(({ start, end }) => {
+    const isAscender = (row) => strokes[row] > LETTER_STROKES && strokes[row] <= BODY_STROKES;
+    const rowsOf = ({ start, end }) => {
         let top = start;
-        const isLetter = (row) =>
-            strokes[row] - floor > LETTER_STROKES * peak && strokes[row] - floor <= BODY_STROKES * peak;
-        while (start - top < 0.45 * (end - start) && isLetter(top - 1)) top--;
-        const rows = { top: around.top + top, bottom: around.top + end };
-        const height = heightOf(rows);
-        if (
-            height < MIN_HEIGHT * letterHeight ||
-            sharedRows(rows, core) < 0.4 * Math.min(height, heightOf(core))
-        )
-            return [];
-        const runs = core.runs.filter(({ y }) => y >= rows.top && y < rows.bottom);
-        const box = { ...rows, left: min(runs, (run) => run.left), right: max(runs, (run) => run.right) };
-        return [clip(page, grow(box, OVERHANG * height, 0))];
-    });
+        while (start - top < MAX_ASCENT * (end - start) && isAscender(top - 1)) top--;
+        return { top: around.top + top, bottom: around.top + end };
+    };
+    return bodies
+        .map(rowsOf)
+        .filter((rows) => heightOf(rows) >= MIN_HEIGHT * letterHeight && belongTo(core, rows))
+        .map((rows) => clip(page, boxOf(core, rows)));
 }

@@ -1,4 +1,4 @@
-import { max, mean, median, min, pairs, sort } from 'd3-array';
+import { max, mean, median, min, pairs } from 'd3-array';
 import { grow, heightOf, overlap, standsIn, widthOf } from './boxes.js';
 
 /** In letter heights. */
@@ -7,6 +7,7 @@ const MIN_ROW_LENGTH = 3;
 const MAX_WIDTH = 2;
 const ROW_SPACING = 0.4;
 const LEEWAY = 0.3;
+/** The share of a column's digits that line up with the text beside them. */
 const MIN_IN_ROWS = 0.5;
 
 /**
@@ -19,13 +20,8 @@ export function findSidewaysText(cores, boxes, letterHeight) {
     const isTall = (core) =>
         heightOf(core) > MIN_LENGTH * letterHeight && widthOf(core) < MAX_WIDTH * letterHeight;
     const isColumn = (core) => {
-        const own = boxes.filter((box) => overlap(box, core));
-        const spacing = median(
-            pairs(
-                sort(own, ({ top }) => top),
-                (above, below) => below.top - above.bottom,
-            ),
-        );
+        const own = boxes.filter((box) => overlap(box, core)).sort((a, b) => a.top - b.top);
+        const spacing = median(pairs(own, (above, below) => below.top - above.bottom));
         return (
             spacing > ROW_SPACING * letterHeight ||
             mean(own, (box) => rows.some((row) => standsIn(row, box))) >= MIN_IN_ROWS

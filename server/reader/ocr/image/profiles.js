@@ -32,6 +32,13 @@ export function darkestByColumn(raster, box) {
     return darkest;
 }
 
+/** How dark the darkest pixel of a box is, or of the part between two shares of its height. */
+export function darknessIn(raster, box, [from, to] = [0, 1]) {
+    const height = box.bottom - box.top;
+    const part = { ...box, top: box.top + from * height, bottom: box.top + to * height };
+    return 255 - Math.min(255, ...darkestByColumn(raster, part));
+}
+
 /** The stretches, `{ start, end }`, over which a profile's values pass a test. */
 export function stretches(profile, passes) {
     const found = [];

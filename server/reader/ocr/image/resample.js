@@ -24,7 +24,9 @@ function bicubic(data, width, fixedX, fixedY) {
     let at = ((fixedY >> FRACTION_BITS) - 1) * width + (fixedX >> FRACTION_BITS) - 1;
     let shade = 0;
     for (let row = 0; row < 4; row++, at += width) {
-        shade += WEIGHTS[down + row] * (first * data[at] + second * data[at + 1] + third * data[at + 2] + fourth * data[at + 3]);
+        shade +=
+            WEIGHTS[down + row] *
+            (first * data[at] + second * data[at + 1] + third * data[at + 2] + fourth * data[at + 3]);
     }
     return shade;
 }
@@ -59,7 +61,13 @@ export function resample(source, { width, height, toSource }, { outside, isRough
         let from = toSource(0.5, y + 0.5);
         for (let x = 0; x < width; x += SPAN) {
             const to = toSource(x + SPAN + 0.5, y + 0.5);
-            const span = { from, to, target: drawn.data, start: y * width + x, count: Math.min(SPAN, width - x) };
+            const span = {
+                from,
+                to,
+                target: drawn.data,
+                start: y * width + x,
+                count: Math.min(SPAN, width - x),
+            };
             drawSpan(source, span, outside, isRough);
             from = to;
         }

@@ -1,31 +1,30 @@
-import { max, min, range } from 'd3-array';
+import { max, range } from 'd3-array';
 import { heightOf } from '../cells/boxes.js';
-import { darkestByColumn } from '../image/profiles.js';
+import { darknessIn } from '../image/profiles.js';
 import { textOf } from './glyphs.js';
 
 /** The log odds of a comma for each letter height that a mark hangs lower than its digits, past the `least`. */
 const TAIL = { least: 0.02, odds: 80 };
-/** In a true colon the upper dot is at least this dark, against the lower. */
-const UPPER_DOT = 0.6;
+/** Where a colon's dots lie, in letter heights from the top, and how dark the upper is against the lower. */
+const COLON = { upper: [0.15, 0.55], lower: [0.7, 1.1], darkness: 0.6 };
+/** In letter heights, either side of the baseline. */
+const FOOT_REACH = 0.35;
 const LEAST_CHANCE = 0.002;
 
 /** The height, to a fraction of a pixel, at which a glyph's ink has faded by half on the way down. */
 function footOf(ink, glyph) {
-    const reach = Math.ceil(0.35 * heightOf(glyph));
+    const reach = Math.ceil(FOOT_REACH * heightOf(glyph));
     const rows = range(glyph.bottom - reach, glyph.bottom + reach);
-    const darkness = rows.map((top) => 255 - min(darkestByColumn(ink, { ...glyph, top, bottom: top + 1 })));
+    const darkness = rows.map((top) => darknessIn(ink, { ...glyph, top, bottom: top + 1 }));
     const half = max(darkness) / 2;
     const last = darkness.findLastIndex((value) => value >= half);
     return rows[last] + (darkness[last] - half) / (darkness[last] - (darkness[last + 1] ?? 0));
 }
 
 function hasUpperDot(ink, mark) {
-    const middle = (mark.left + mark.right) / 2;
-    const darkness = (from, to) => {
-        const rows = { top: mark.top + from * heightOf(mark), bottom: mark.top + to * heightOf(mark) };
-        return 255 - max(darkestByColumn(ink, { ...rows, left: middle - 1, right: middle + 1 }));
-    };
-    return darkness(0.15, 0.55) > UPPER_DOT * darkness(0.7, 1.1);
+    const left = Math.floor((mark.left + mark.right) / 2);
+    const middle = { ...mark, left, right: left + 1 };
+    return darknessIn(ink, middle, COLON.upper) > COLON.darkness * darknessIn(ink, middle, COLON.lower);
 }
 
 /** Tells commas from points between digits by their tail. In small print the recogniser takes most for points. */

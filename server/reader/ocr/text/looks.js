@@ -1,5 +1,5 @@
 import { groups, pairs, sort, zip } from 'd3-array';
-import { heightOf, widthOf } from '../cells/boxes.js';
+import { lengthOf, widthOf } from '../cells/boxes.js';
 import { recognise } from '../engines/recogniser.js';
 import { withEdges } from './glyphEdges.js';
 import { certaintyOf, textOf } from './glyphs.js';
@@ -29,8 +29,6 @@ async function look(ink, cells, setting) {
     }
     return cells.map((cell) => ({ cell, glyphs: withEdges(ink, cell, read.get(cell)) }));
 }
-
-const lengthOf = (box) => widthOf(box) / heightOf(box);
 
 const certainty = (glyphs) =>
     glyphs.reduce((product, glyph) => product * certaintyOf(glyph), Math.sign(glyphs.length));

@@ -1,8 +1,8 @@
-import { max } from 'd3-array';
 import { heightOf, widthOf } from '../cells/boxes.js';
+import { STRIP_HEIGHT } from '../engines/recogniser.js';
 import { blankRaster, shadeQuantiles } from '../image/raster.js';
 import { resample } from '../image/resample.js';
-import { STRIP_HEIGHT } from '../engines/recogniser.js';
+import { wideningOf } from './widening.js';
 
 /** In the cell's heights: how far accents and tails reach, and how much of the paper beside it is drawn. */
 const ACCENTS = 0.35;
@@ -12,32 +12,6 @@ const BESIDE = 0.15;
 const MIDDLE = 0.53;
 /** Ink lighter than this is the paper's grain. */
 const PAPER = 245;
-
-/** In strip pixels. The recogniser drops letters set tighter than this, and looser ones only cost time. */
-const STROKE_PITCH = 10.5;
-const WIDENING = { least: 0.72, most: 1.3 };
-/** A stroke is darker than the ink on both sides of it by this much. */
-const STROKE_DEPTH = 18;
-
-function strokesAlong(ink, { left, right }, y) {
-    let [strokes, isFalling, extreme] = [1, true, 255];
-    for (const shade of ink.data.subarray(y * ink.width + left, y * ink.width + right)) {
-        const rebound = isFalling ? shade - extreme : extreme - shade;
-        if (rebound > STROKE_DEPTH) [strokes, isFalling] = [strokes + !isFalling, !isFalling];
-        if (rebound > STROKE_DEPTH || rebound < 0) extreme = shade;
-    }
-    return strokes;
-}
-
-/** Widens condensed print and narrows wide print. Short cells have too few strokes to go by. */
-function wideningOf(ink, cell, zoom) {
-    if (widthOf(cell) < 2.5 * heightOf(cell)) return 1;
-    const strokes = max([0.35, 0.55, 0.75], (depth) =>
-        strokesAlong(ink, cell, Math.floor(cell.top + depth * heightOf(cell))),
-    );
-    const least = widthOf(cell) < 12 * heightOf(cell) ? 0.85 : WIDENING.least;
-    return Math.min(WIDENING.most, Math.max(least, (strokes * STROKE_PITCH) / (widthOf(cell) * zoom)));
-}
 
 function draw(strip, ink, { cell, start, zoomX, zoomY }) {
     const height = heightOf(cell);
