@@ -56,7 +56,10 @@ export function explainAmount(quantity, price, amount, { adjusters = [], packs =
     if (adjusts(full)) return found('adjusted');
     const pack = packs.find(({ value }) => value && (matches(full * value) || adjusts(full * value)));
     if (pack) return found('packed', pack);
-    if (PRICE_BASES.some((base) => matches(full / base) || adjusts(full / base))) return found('based');
+    // Beside an amount with cents, a large price with none has more likely lost its mark.
+    const mayBeBased = price.decimals > 0 || price.value < 100 || !amount.decimals;
+    if (mayBeBased && PRICE_BASES.some((base) => matches(full / base) || adjusts(full / base)))
+        return found('based');
 
     if (usable.length > MOST_ADJUSTERS_PAIRED) return null;
     const twice = usable.some((first, at) =>

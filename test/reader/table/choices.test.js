@@ -147,3 +147,23 @@ Art.-Nr.  Bezeichnung        Menge     Einh.
 4720      Zucker             5         kg`,
     ['4711 | Apfelsaft | 2 case of 6', '4720 | Zucker | 5 kg'],
 );
+
+reads(
+    'a labelled code rather than a column of tax letters',
+    `
+Beschreibung              Menge    Preis   St. Code   Gesamt
+Netzwerkkabel                 3     2,00   S            6,00
+Artikelnummer: NK-220
+Speicherkarte                 5     8,00   S           40,00
+Artikelnummer: SK-064`,
+    ['NK-220 | Netzwerkkabel | 3 pcs', 'SK-064 | Speicherkarte | 5 pcs'],
+);
+
+reads(
+    'a name from two columns with the code between them',
+    `
+Product            SKU        Description       Qty     Rate    Amount
+Plum tomatoes      TM-519     Peeled, tinned      2    17.00     34.00
+Whole milk         MK-675     Chilled             4     5.00     20.00`,
+    ['TM-519 | Plum tomatoes Peeled, tinned | 2 pcs', 'MK-675 | Whole milk Chilled | 4 pcs'],
+);

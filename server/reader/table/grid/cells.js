@@ -36,7 +36,7 @@ export const filledCells = (column, seeds) =>
 
 /** A token of a column of figures that OCR gave as "l2", "1O" or "3:50", read as a number. */
 function repaired(token) {
-    const mayBeNumber = token.text.length === 1 || /\d/.test(token.text);
+    const mayBeNumber = token.text.length === 1 || (/\d/.test(token.text) && !/\d{7}/.test(token.text));
     const digits = asDigits(token.text).replace(/^[^\d-]|\D$/g, '');
     const number = mayBeNumber && parseNumber(digits.replace(/[:;]/, '.'));
     return number ? { ...token, number, isRepaired: true } : undefined;

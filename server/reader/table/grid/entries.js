@@ -58,7 +58,9 @@ function describeText(entry, layout) {
     entry.isNote =
         !isMain && (entry.isCharge || entry.isTitle || isNote(row.tokens) || isRemark(row, layout));
     entry.hasFigures =
-        !isMain && ([layout.quantity, layout.amount].some(standsAlone) || countOf(row.tokens, isMoney) > 1);
+        !isMain &&
+        ([layout.quantity, layout.amount].some(standsAlone) ||
+            (countOf(row.tokens, isMoney) > 1 && entry.name.some(isMoney)));
     entry.hasName = !entry.isNote && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
     entry.hasCode = !isMain && holdsCode(row.tokens);
     entry.startsSmall = /^\p{Ll}/u.test(entry.name[0]?.text ?? '');

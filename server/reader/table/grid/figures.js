@@ -130,7 +130,8 @@ function byHeadings(columns, rows) {
         ),
     );
     return {
-        figures: { quantity, price, amount },
+        // With no quantity to multiply, a lone "Price" is what the line costs.
+        figures: quantity || amount ? { quantity, price, amount } : { amount: price },
         score: quantity ? support(quantity) + (price ? 1 : 0) + (amount ? 1 : 0) : -Infinity,
     };
 }

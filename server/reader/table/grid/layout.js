@@ -16,12 +16,14 @@ const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$/;
 
 /** How the table does its sums. Only the `forms` that it is known to use may excuse or correct a misread row. */
 function habitsOf(seedNumbers, figures) {
-    const forms = seedNumbers.flatMap((numbers) => provenCount(numbers, figures)?.form ?? []);
+    const counts = seedNumbers.flatMap((numbers) => numbers.get(figures.quantity) ?? []);
+    const lostItsMark = ({ decimals }) => !decimals && mostOf(counts, (count) => count.decimals);
+    const proofs = seedNumbers.flatMap((numbers) => provenCount(numbers, figures) ?? []);
+    const forms = proofs.filter(({ count }) => !lostItsMark(count)).map(({ form }) => form);
     const isBased = countOf(forms, (form) => form === 'based') >= Math.min(2, seedNumbers.length);
     const packs = seedNumbers
         .filter((numbers) => numberWithRole(numbers, 'pack')?.value > 1)
         .map((numbers) => numbers.get(figures.quantity)?.value / numberWithRole(numbers, 'pack').value);
-    const counts = seedNumbers.flatMap((numbers) => numbers.get(figures.quantity) ?? []);
     return {
         forms: new Set([
             'plain',

@@ -8,7 +8,7 @@ import { countsUp } from './contents.js';
 const MOST_WORDS_IN_A_CODE = 3;
 // Letters a row: enough to be a name at all, and to be one even if every row says the same.
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
-const NEVER_NAMES = [...FIGURE_ROLES, 'unit', 'aside'];
+const NEVER_NAMES = ['unit', 'aside'];
 
 // How readily a column of each role is taken for the supplier's codes, and what its fill and place add.
 const CODE_PREFERENCE = {
@@ -33,7 +33,12 @@ const isWordy = (option) =>
 
 function chooseName(options) {
     const headed = options.filter(({ column }) => column.role === 'description' && !column.holdsFigures);
-    const wordy = options.filter((option) => isWordy(option) && !NEVER_NAMES.includes(option.column.role));
+    const wordy = options.filter(
+        (option) =>
+            isWordy(option) &&
+            !NEVER_NAMES.includes(option.column.role) &&
+            (!FIGURE_ROLES.includes(option.column.role) || option.column.meanings.includes('description')),
+    );
     const unheaded = wordy.filter(
         ({ column }) => !column.isHeaded && headed.every((one) => one.column.isEmpty),
     );
@@ -42,7 +47,9 @@ function chooseName(options) {
 
 function holdsCodes(option, name) {
     const { column, cells } = option;
-    if (['supplierCode', 'code', 'buyerCode'].includes(column.role)) return true;
+    const isFlag = (cell) => textOf(cell).length <= 2 && (!isVaried(option) || !/\d/.test(textOf(cell)));
+    if (['supplierCode', 'code'].includes(column.role)) return !mostOf(cells, isFlag);
+    if (column.role === 'buyerCode' && column.isEmpty) return true;
     const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
     const isBarcode = ([{ text }]) => column.role === 'barcode' && /^\d{8}/.test(text);
     const isCoded =
@@ -68,8 +75,7 @@ function holdsCodes(option, name) {
 }
 
 /** The columns that may hold the supplier's codes, the likeliest first, with how much speaks for each. */
-function rankCodes(options, name, { quantity }) {
-    const isLate = ({ left }) => left > quantity?.left && left > name?.left;
+function rankCodes(options, name, isLate) {
     return options
         .filter(
             (option) =>
@@ -85,6 +91,12 @@ function rankCodes(options, name, { quantity }) {
         .sort((a, b) => b.score - a.score);
 }
 
+/** Whether a column gives the code only if the name holds none. */
+const isWeak = ({ role, isHeaded, left }, name, { price }) =>
+    ['buyerCode', 'position'].includes(role) ||
+    (isHeaded && !role && left > name?.left) ||
+    left > price?.left;
+
 /** The name's column with those beside it that are only more of its words, lined up by chance. */
 function widenName(name, columns, options) {
     const isMore = (column) => {
@@ -98,7 +110,8 @@ function widenName(name, columns, options) {
     };
     const at = columns.indexOf(name);
     const before = takeWhile(columns.slice(0, at).reverse(), isMore).reverse();
-    return [...before, name, ...takeWhile(columns.slice(at + 1), isMore)];
+    const near = [...before, name, ...takeWhile(columns.slice(at + 1), isMore)];
+    return columns.filter((column) => near.includes(column) || (column.role === 'item' && isMore(column)));
 }
 
 /** Picks the columns that say what the goods are, from those that the `figures` leave. */
@@ -118,12 +131,14 @@ export function chooseNameColumns(columns, seeds, figures) {
             };
         });
     const name = chooseName(options);
-    const [first, second] = rankCodes(options, name, figures);
+    const isLate = ({ left }) => left > figures.quantity?.left && left > name?.left;
+    const [first, second] = rankCodes(options, name, isLate);
     const code = first?.column;
     const others = columns.filter((column) => column !== code);
     return {
         names: name ? widenName(name, others, options) : [],
         code,
+        isCodeWeak: Boolean(code) && isWeak(code, name, figures),
         rivalCode: first?.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
         barcode: others.find(({ role }) => role === 'barcode'),
         position: others.find((column) => column.role === 'position' && column !== figures.quantity),

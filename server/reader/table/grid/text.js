@@ -103,7 +103,7 @@ function nameLinesOf(entries) {
 /** The wordiest text of an item whose name is not in its column, as when it runs on from the code. */
 function strayedName(entries) {
     const phrase = best(
-        entries.flatMap(({ row }) => phrasesOf(row.tokens)),
+        entries.filter((entry) => !entry.isNote).flatMap(({ row }) => phrasesOf(row.tokens)),
         lettersIn,
     );
     return hasText(phrase) ? phrase.slice(phrase.findIndex(isWord)) : null;
@@ -145,7 +145,7 @@ export function partsOf(entries, layout) {
                     ? barcode
                     : undefined),
         ).flat(),
-        isCodeGuessed: code?.isHeaded && ['buyerCode', 'position', undefined].includes(code.role),
+        isCodeWeak: layout.isCodeWeak,
         barcodeCell: linesIn(barcode).flat(),
         runs: [
             linesIn(code).flat(),

@@ -76,8 +76,8 @@ function readParts(parts) {
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
     const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
-    const code =
-        cell && !(named && (parts.isCodeGuessed || taken.has(parts.codeLines[0][0]))) ? asCode(cell) : named;
+    const isSure = cell && !parts.isCodeWeak && !(named && taken.has(parts.codeLines[0][0]));
+    const code = isSure ? asCode(cell) : named;
     const lines = parts.nameLines
         .filter((line) => line.length)
         .filter((line, at) => at === 0 || !isNote(line))
@@ -90,7 +90,7 @@ function readParts(parts) {
     return {
         ...barcode,
         code,
-        barcodeAsCode,
+        lastResort: cell ? asCode(cell) : barcodeAsCode,
         lines: statedName(lines) ?? lines,
     };
 }
@@ -103,8 +103,8 @@ function readParts(parts) {
 export function readIdentities(items) {
     const read = items.map(readParts);
     const bareCodes = findBareCodes(read);
-    return read.map(({ code: stated, barcodeAsCode, lines, ...barcode }, at) => {
-        const code = stated ?? (bareCodes[at] ? asCode(bareCodes[at]) : barcodeAsCode);
+    return read.map(({ code: stated, lastResort, lines, ...barcode }, at) => {
+        const code = stated ?? (bareCodes[at] ? asCode(bareCodes[at]) : lastResort);
         const precedesCode = (token, index, all) =>
             index === 0 && isPositionOrFlag(token) && bareCodes[at]?.includes(all[1]);
         const nameTokens = lines

@@ -3,7 +3,7 @@ import { measureOf } from '../vocabulary/measures.js';
 const CURRENCY = String.raw`[A-Z]{0,2}\p{Sc}|EUR|Eur|USD|GBP|CHF|PLN|INR|CAD|AUD|BRL|MXN|TND|MAD|DT|DH|RM|Rs\.?|zł|kr|Fr\.`;
 const CURRENCY_ALONE = new RegExp(`^(?:${CURRENCY})$`, 'u');
 const PRINTED_NUMBER = new RegExp(
-    String.raw`^(?<times>[x×@*])?(?<sign>[-−–(])?(?<currency>${CURRENCY})?(?<lateSign>[-−–])?\+?` +
+    String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*])?(?<sign>[-−–(])?(?<currency>${CURRENCY})?(?<lateSign>[-−–])?\+?` +
         String.raw`(?<digits>[.,]?\d(?:[\d.,'’ ]*\d)?)(?<ending>.*)$`,
     'iu',
 );

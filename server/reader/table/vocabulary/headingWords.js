@@ -17,7 +17,7 @@ export const HEADING_WORDS = new Lexicon({
         balance pending υπόλοιπο rückstand offen rest reliquat reste reste-à-livrer pendiente pdte pendente
         residuo residua nalevering nog pozostało`,
     free: 'free foc bonus δώρο gratis gratuit offert regalo omaggio',
-    pieces: `pieces pcs units eaches τεμάχια τεμ τμχ stück stk stck stückzahl einheiten pièces unités uvc unidades
+    pieces: `pieces pcs units eaches splits singles τεμάχια τεμ τμχ stück stk stck stückzahl einheiten pièces unités uvc unidades
         uds unds piezas pzas unitats peças pezzi pz capi stuks eenheden sztuk szt`,
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo

@@ -71,7 +71,12 @@ export class Lexicon {
         if (spelling.length < Math.max(shortest - 1, SHORTEST_MISREAD_TERM) || spelling.length > MOST_LETTERS)
             return undefined;
         const terms = [spelling, ...withOneLetterLess(spelling)].map((variant) => this.#near.get(variant));
-        return this.#exact.get(terms.find((term) => term?.length >= shortest));
+        // Dropping a letter from each of two short words makes too many alike, so those must differ in one place.
+        const isClose = (term) =>
+            term.length >= LEAST_LETTERS_FOR_A_SLIP ||
+            term.length !== spelling.length ||
+            [...term].filter((letter, at) => letter !== spelling[at]).length === 1;
+        return this.#exact.get(terms.find((term) => term?.length >= shortest && isClose(term)));
     }
 
     #split(spelling) {
