@@ -37,6 +37,7 @@ export default [
         rules: {
             eqeqeq: ['error', 'always', { null: 'ignore' }],
             'prefer-const': 'error',
+            curly: ['error', 'multi-line'],
             'no-unused-vars': ['error', { ignoreRestSiblings: true, argsIgnorePattern: '^_' }],
             'import/named': 'error',
             'import/no-duplicates': 'error',
