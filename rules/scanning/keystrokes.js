@@ -13,8 +13,9 @@ export function textEdit(before, after) {
     let start = 0;
     while (start < shorter && before[start] === after[start]) start += 1;
     let end = 0;
-    while (end < shorter - start && before[before.length - 1 - end] === after[after.length - 1 - end])
+    while (end < shorter - start && before[before.length - 1 - end] === after[after.length - 1 - end]) {
         end += 1;
+    }
     return { removed: before.length - start - end, added: after.slice(start, after.length - end) };
 }
 

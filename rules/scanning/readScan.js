@@ -12,8 +12,9 @@ function readingsOf(text) {
     const gtin = toGtin14(code);
     if (gtin) return [{ code, key: gtin, gtin }];
     const labels = readGs1Label(code);
-    if (labels.length)
+    if (labels.length) {
         return labels.map((label) => ({ ...label, code: shortGtin(label.gtin), key: label.gtin }));
+    }
     const key = barcodeKey(code);
     const spellings = new Set([text, code, undoCapsLock(code), undefined]);
     return key ? [...spellings].map((spelling) => ({ code, key, spelling })) : [];

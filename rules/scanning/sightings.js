@@ -33,8 +33,9 @@ export function createSightings() {
         },
 
         cameraStarted(now) {
-            for (const sighting of inView.values())
+            for (const sighting of inView.values()) {
                 sighting.seenAt = Math.min(sighting.seenAt, now + FOCUSING_MS);
+            }
         },
     };
 }

@@ -4,8 +4,9 @@ import { ApiError, invalid, notFound } from '../http/errors.js';
 
 function checkUndo(undo, target) {
     if (!target) throw notFound('scan');
-    if (target.userId !== undo.userId)
+    if (target.userId !== undo.userId) {
         throw new ApiError(403, 'not_your_scan', 'You can undo only your own scans.');
+    }
     if (target.kind === 'undo' || target.lineId !== undo.lineId || target.qtyAdded + undo.qtyAdded !== 0) {
         throw invalid('An undo must reverse exactly one scan');
     }

@@ -80,8 +80,9 @@ test('whoever leaves, a business that remains has a manager', () => {
             assert.equal(endsBusiness, members.length === 1);
             if (endsBusiness) return;
             assert.equal(Boolean(heir), !others.some(({ role }) => role === 'manager'));
-            if (heir)
+            if (heir) {
                 assert.equal(heir, others.includes(members[successorId]) ? members[successorId] : others[0]);
+            }
         }),
         SEEDED,
     );

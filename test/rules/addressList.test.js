@@ -17,13 +17,22 @@ test('a pasted list gives its addresses, however it is written', () => {
         `${A} Ben <${B}>`,
         `'${A}' <${A}>; mailto:${B}`,
     ];
-    for (const paste of pastes)
+    for (const paste of pastes) {
         assert.deepEqual(readAddressList(paste), { addresses: [A, B], bad: [] }, paste);
+    }
 });
 
 test('what is no address is named, never dropped or cut down to one', () => {
-    for (const bad of ['ana', 'ana@', 'ana.example.com', 'ana lima@example.com', 'ana@example', `Ana <${A}`])
+    for (const bad of [
+        'ana',
+        'ana@',
+        'ana.example.com',
+        'ana lima@example.com',
+        'ana@example',
+        `Ana <${A}`,
+    ]) {
         assert.deepEqual(readAddressList(`${bad}, Ben <${B}>`), { addresses: [B], bad: [bad] });
+    }
 });
 
 test('any text gives only valid addresses, and hides none that follows it', () => {

@@ -92,8 +92,9 @@ test('a handheld’s tax code is restored from a prefix, Caps Lock and another k
     const link = CODES['pl-ksef'].toLowerCase();
 
     for (const text of Object.values(CODES)) assert.equal(keyed(`]Q1${text}`), text);
-    for (const text of [CODES['gr-aade'], CODES['gr-provider'], CODES['pt-at']])
+    for (const text of [CODES['gr-aade'], CODES['gr-provider'], CODES['pt-at']]) {
         assert.equal(keyed(capsLocked(text)), text);
+    }
     assert.equal(keyed(russian(link)), link);
     assert.equal(keyed('https://example.com/shop'), undefined);
 });

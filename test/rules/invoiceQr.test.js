@@ -202,10 +202,12 @@ test('reads Colombian rows run together, and the bare link', () => {
 
 test('spells a tax number in upper case with no prefix or separators', () => {
     assertHeader(CODES['es-verifactu'].replace('B55566677', 'es+b-55.566/677'), HEADERS['es-verifactu']);
-    for (const rfc of ['t%26%C3%B1', 'T%26Ñ'])
+    for (const rfc of ['t%26%C3%B1', 'T%26Ñ']) {
         assertHeader(CODES['mx-cfdi'].replace('TLY', rfc), [null, 'T&Ñ260101AB3']);
-    for (const rfc of ['T&Y', 'T&amp;Y'])
+    }
+    for (const rfc of ['T&Y', 'T&amp;Y']) {
         assertHeader(CODES['mx-cfdi'].replace('TLY', rfc), [null, 'T&Y260101AB3']);
+    }
 });
 
 test('gives no date for a day that the calendar lacks', () => {

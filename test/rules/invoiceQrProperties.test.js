@@ -13,8 +13,9 @@ function assertWellFormed(text) {
     assert.equal(typeof isInvoice, 'boolean');
     assert.deepEqual(Object.keys(header), ['invoiceNumber', 'supplierVat', 'invoiceDate']);
     for (const value of Object.values(header)) assert.ok(value === null || (isInvoice && value.length > 0));
-    if (header.invoiceDate)
+    if (header.invoiceDate) {
         assert.equal(new Date(header.invoiceDate).toISOString().slice(0, 10), header.invoiceDate);
+    }
 }
 
 test('no value makes the parser throw', () => {

@@ -23,8 +23,9 @@ test('a quantity is read as people type it', () => {
         ['007', 'case', 7],
         ['0', 'pcs', 0],
     ];
-    for (const [text, unit, quantity] of typed)
+    for (const [text, unit, quantity] of typed) {
         assert.deepEqual(parseQuantity(text, unit), { quantity }, text);
+    }
 });
 
 test('a bad quantity is refused with its cause', () => {

@@ -22,8 +22,9 @@ async function atOnce(times, path, bodyOf, { token, clientOf = (turn) => `192.0.
         ),
     );
     const counts = {};
-    for (const { body } of answers)
+    for (const { body } of answers) {
         counts[body.error?.code ?? 'ok'] = (counts[body.error?.code ?? 'ok'] ?? 0) + 1;
+    }
     return counts;
 }
 

@@ -57,8 +57,9 @@ test('days follow the business’s time zone, and each figure agrees with its li
         ...suppliers.map((one) => [one.short, { outcome: 'short', supplierId: one.id ?? 'none' }]),
         ...products.map((one) => [one.short, { shortProductId: one.id }]),
     ];
-    for (const [figure, filters] of figures)
+    for (const [figure, filters] of figures) {
         assert.equal((await listed(manager, { closedFrom, closedBefore, ...filters })).length, figure);
+    }
 });
 
 test('the steps of each period cover it without a gap', async () => {

@@ -128,8 +128,9 @@ function imported(catalogue, file) {
     const slices = plan(file, catalogue, true).slices.map((slice) => JSON.parse(slice));
     const merged = (kind, key, merge = (record) => record) => {
         const records = new Map(catalogue[kind].map((record) => [record[key], record]));
-        for (const record of slices.find((slice) => slice.kind === kind)?.records ?? [])
+        for (const record of slices.find((slice) => slice.kind === kind)?.records ?? []) {
             records.set(record[key], merge(record, records.get(record[key])));
+        }
         // The database promises no order.
         return [...records.values()].reverse();
     };

@@ -55,8 +55,9 @@ test('the PDF names the parties, puts discrepancies first and runs over numbered
         'maria@example.com',
         '1 July 2026 at 01:15',
     ];
-    for (const fact of [...facts, ...LONG_NAME.split(' '), 'Two tubs crushed'])
+    for (const fact of [...facts, ...LONG_NAME.split(' '), 'Two tubs crushed']) {
         assert.ok(texts[0].includes(fact), fact);
+    }
     assert.match(
         texts[0],
         /Partial pcs 5 3 -2 .*Tomatoes Partial kg 0.3 0.1 -0.2 Sample Extra pcs 0 2 \+2 Correct lines \(60\)/,

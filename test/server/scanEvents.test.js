@@ -72,8 +72,9 @@ test('a batch with one bad event is refused whole, with the cause', async () => 
         [scanEvent(line, 1, { scannedCode: '9'.repeat(600) }), /^400 A barcode has at most/],
         [scanEvent({ id: randomUUID() }), /^404 That line/],
     ];
-    for (const [bad, cause] of cases)
+    for (const [bad, cause] of cases) {
         assert.match(await refusalOf(manager, receipt, [scanEvent(line), bad]), cause);
+    }
     const tooMany = Array.from({ length: 501 }, () => scanEvent(line));
     assert.match(await refusalOf(manager, receipt, tooMany), /^400 Send at most 500/);
     assert.deepEqual(await countsOf(manager, receipt), [0]);

@@ -24,8 +24,9 @@ test('the mail shows the code in its subject, its HTML and its plain text, and l
     const code = await mailedCode(newAddress());
     const { subject, html, text } = server.inbox.mails.at(-1);
     assert.equal(subject, `${code} is your Tallybay code`);
-    for (const part of [html, text])
+    for (const part of [html, text]) {
         assert.match(part, new RegExp(`Your sign-in code[^]*${code}[^]*10 minutes`));
+    }
     assert.doesNotMatch(html, /https?:|<img|<script/);
 });
 
@@ -83,8 +84,9 @@ test('the database and the log hold no code, no token and no address of a strang
     const email = newAddress();
     const code = await mailedCode(email);
     const traces = (await dumpDatabase(server.sql)) + server.logs.join('');
-    for (const secret of [token, email, `>${code}<`, `"${code}"`, '127.0.0.1'])
+    for (const secret of [token, email, `>${code}<`, `"${code}"`, '127.0.0.1']) {
         assert.ok(!traces.includes(secret), secret);
+    }
 });
 
 test('a mail that cannot go out says why, and the log does not name the address', async (t) => {

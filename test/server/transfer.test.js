@@ -65,10 +65,12 @@ test('listed products scan on the next invoice, however it names the supplier', 
     await importList(manager, LIST);
 
     const feta = { code: 'f-1', description: 'FETA 400GR' };
-    for (const supplier of ['Olive Grove Ltd', 'Olive Grove Foods and Wines'])
+    for (const supplier of ['Olive Grove Ltd', 'Olive Grove Foods and Wines']) {
         assert.deepEqual(await scansOn(manager, feta, supplier, [ean(1), ean(2), ean(90)]), [1, 1, 12]);
-    for (const supplier of ['Hill Apiary', 'Another Wholesaler'])
+    }
+    for (const supplier of ['Hill Apiary', 'Another Wholesaler']) {
         assert.deepEqual(await scansOn(manager, honey, supplier, [ean(3)]), [1]);
+    }
     assert.deepEqual(
         await scansOn(manager, { code: 'F-1', description: 'Figs' }, 'Olive Grove', [ean(1)]),
         [0],

@@ -13,8 +13,9 @@ test('no stored value of the largest receipt nears Android’s 2 MB row', async 
         description: `${index} ${'茶🍵'.repeat(60)}`,
     }));
     const { receipt } = await receiveOnPhone(await openLoneStore({ storage }), lines);
-    for (const value of storage.disk.values())
+    for (const value of storage.disk.values()) {
         assert.ok(Buffer.byteLength(value) < 2 ** 20 && value.isWellFormed());
+    }
 
     const reopened = await openLoneStore({ storage });
     assert.equal(reopened.delivery(receipt.id).lines.at(-1).description, lines.at(-1).description);
@@ -44,8 +45,9 @@ test('a long value that is cut off while it is rewritten reads as the old one or
 test('a shelf stays small however often one record changes', async () => {
     const storage = memoryStorage();
     const shelf = new Shelf(await Locker.open(storage, 'x:'), 'headers');
-    for (let revision = 1; revision <= 500; revision += 1)
+    for (let revision = 1; revision <= 500; revision += 1) {
         await shelf.append([['receipt', { id: 'a', revision }]]);
+    }
     assert.ok(storage.disk.size < 30);
 
     const revisions = [];

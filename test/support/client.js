@@ -24,8 +24,9 @@ export function apiClient(url, token) {
 
     const succeeding = (method) => async (path, body, headers) => {
         const answer = await call(method, path, body, headers);
-        if (answer.status >= 300)
+        if (answer.status >= 300) {
             assert.fail(`${method} ${path}: ${answer.status} ${JSON.stringify(answer.body)}`);
+        }
         return answer.body;
     };
     return {

@@ -33,8 +33,9 @@ export class SimulatedPhone {
         }
         if (life.isOver) return forever();
         if (!isCalm && this.store && dice.chance(0.02)) throw new Error('The disk is full');
-        if (value && key.includes(':out:') && !this.#disk.has(key))
+        if (value && key.includes(':out:') && !this.#disk.has(key)) {
             written.push(...JSON.parse(value).changes);
+        }
         return undefined;
     }
 

@@ -27,8 +27,9 @@ export async function serverFacts(client) {
         }));
         facts.receipts.push({ ...receiptFacts(receipt), lines });
     }
-    for (const [kind, [path, shown]] of Object.entries(CATALOGUE))
+    for (const [kind, [path, shown]] of Object.entries(CATALOGUE)) {
         facts[kind] = byId((await client.get(path))[kind]).map(shown);
+    }
     return facts;
 }
 
@@ -44,8 +45,9 @@ export async function phoneFacts(store) {
         });
         facts.receipts.push({ ...receiptFacts(receipt), lines: lines.map(withEvents) });
     }
-    for (const [kind, [, shown]] of Object.entries(CATALOGUE))
+    for (const [kind, [, shown]] of Object.entries(CATALOGUE)) {
         facts[kind] = byId(store.catalogue[kind]).map(shown);
+    }
     return facts;
 }
 

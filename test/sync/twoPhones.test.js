@@ -170,10 +170,11 @@ test('lines typed alike on two phones pair off one to one, and extras only withi
     const { manager, phones, syncBoth } = await twoPhones();
     const id = await phones[0].startDraft({ source: 'manual' });
     await syncBoth();
-    for (const phone of phones)
+    for (const phone of phones) {
         await phone.startReceiving(id, {
             lines: Array(2).fill({ description: 'Feta', barcode: ean(1), expectedQty: 1 }),
         });
+    }
     for (let scan = 0; scan < 2; scan += 1) await phones[1].scan(id, ean(1));
     for (const [place, unit] of ['pcs', 'kg'].entries()) {
         const lineId = await phones[place].addLine(id, {
@@ -193,8 +194,9 @@ test('counted cases that two phones both turn into pieces ask for a recount', as
     const lineId = receipt.lines[0].id;
     await phones[0].adjustCount(receipt.id, lineId, 2);
     await syncBoth();
-    for (const phone of phones)
+    for (const phone of phones) {
         await phone.teach(receipt.id, 'BOX-1', { lineId, piecesPerBox: 12, billedIn: 'boxes' });
+    }
     await syncBoth();
     assert.equal(phones[0].delivery(receipt.id).line(lineId).needsRecount, true);
 });
