@@ -8,6 +8,8 @@ const START_OF_LOG = '0.0';
 
 const seqOf = (position) => parseInt(position, 10);
 const isFirstCopy = (cursor) => !cursor || cursor.split('.').length > 2;
+const isAhead = (cursor, other) =>
+    !isFirstCopy(cursor) && !isFirstCopy(other) && seqOf(cursor) > seqOf(other);
 
 /** The steps of syncing, each safe to fail or be cut off at any point. `Sync` says when they run. */
 export class Exchange {
@@ -15,7 +17,7 @@ export class Exchange {
     #inTurn = takingTurns();
     #batchLimit = Infinity;
     #unavailable = new Set();
-    /** Goes up when the mirror is thrown away, so that answers asked for before then are ignored. */
+    /** Goes up when the mirror is thrown away, so that answers asked for before then are ignored. NaN once ended. */
     #era = 0;
 
     /** @param parts `{ api, files, mirror, outbox, picture, writer }` */
@@ -95,23 +97,22 @@ export class Exchange {
         );
 
         return this.#whenAnswered(pulling, async (page) => {
-            if (!page) return this.#startOver();
+            // The server went back to a backup, so it is sent everything again.
+            if (!page) return this.#startOver(() => outbox.rewind());
+            // A copy has one starting point. Records from any other may have been deleted unnoticed.
+            if (!since && mirror.cursor) return true;
+            if (!since && !mirror.isEmpty) return this.#startOver();
+
             await picture.absorb(page);
             // Two pulls can be under way. The slower one's records are kept, but not its cursor.
-            const isAhead =
-                since &&
-                !isFirstCopy(mirror.cursor) &&
-                !isFirstCopy(page.cursor) &&
-                seqOf(page.cursor) > seqOf(mirror.cursor);
-            if (mirror.cursor === since || isAhead) await mirror.moveCursor(page.cursor);
+            if (mirror.cursor === since || isAhead(page.cursor, mirror.cursor)) {
+                await mirror.moveCursor(page.cursor);
+            }
             // A first copy holds only headers, so it confirms nothing until the lines have followed.
-            if (since && !this.#lacksOwnWork()) {
-                picture.drop(
-                    await outbox.settle(
-                        (position) =>
-                            acknowledged.includes(position) && seqOf(position) <= seqOf(page.cursor),
-                    ),
-                );
+            if (!this.#lacksOwnWork()) {
+                const hasArrived = (position) =>
+                    acknowledged.includes(position) && seqOf(position) <= seqOf(page.cursor);
+                picture.drop(await outbox.settle(hasArrived));
                 await outbox.packSettled();
             }
             await this.#resendWhatNowFits(page);
@@ -137,13 +138,13 @@ export class Exchange {
         !this.hasFirstCopy ||
         this.#parts.outbox.acknowledged().some(({ receiptId }) => this.#isLacking(receiptId));
 
-    /** The server went back to a backup: send everything again and take a fresh copy. */
-    async #startOver() {
-        const { mirror, outbox, picture, writer } = this.#parts;
+    /** Throws the mirror away, so that the next pull takes a fresh copy. */
+    async #startOver(beforehand) {
+        const { mirror, picture, writer } = this.#parts;
         this.#era += 1;
         await writer.inTurn(async () => {
             try {
-                await outbox.rewind();
+                await beforehand?.();
                 await mirror.clear();
                 picture.catalogue.forgetStored();
             } finally {
@@ -165,7 +166,9 @@ export class Exchange {
     }
 
     /** Fetches a receipt with all its lines and events. */
-    download(id) {
+    async download(id) {
+        // Without a cursor first, what changes between this copy and the cursor would never arrive.
+        while (!this.#parts.mirror.cursor && !Number.isNaN(this.#era)) await this.pull();
         return this.#whenAnswered(fetchWholeReceipt(this.#parts.api, id), ({ products, ...receipt }) =>
             this.#parts.picture.absorb({ receipts: [{ ...receipt, isNew: true }], products }),
         );

@@ -18,6 +18,8 @@ export class Mirror {
     /** The ids of the receipts whose every line and event is on the phone. */
     whole = new Set();
     cursor = null;
+    /** False once it has taken in anything, even if that was never stored. */
+    isEmpty = false;
 
     static async open(locker) {
         const mirror = new Mirror();
@@ -73,6 +75,7 @@ export class Mirror {
             headers.push(['receipt', header], ...(isNew ? [['whole', { id: header.id }]] : []));
         }
         this.#noteHeaders(headers);
+        this.isEmpty = false;
 
         const parts = [['catalogue', catalogue], ...byReceipt].filter(([, pairs]) => pairs.length);
         const written = Promise.all(parts.map(([name, pairs]) => this.#shelf(name).append(pairs))).then(() =>
@@ -115,5 +118,6 @@ export class Mirror {
         this.headers.clear();
         this.whole.clear();
         for (const name of this.#shelfNames()) await this.#shelf(name).clear();
+        this.isEmpty = true;
     }
 }

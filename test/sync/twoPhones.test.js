@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { countsOf, createReceipt, ean } from '../fixtures/receipts.js';
+import { countsOf, createReceipt, ean, scanEvent, sendScans } from '../fixtures/receipts.js';
+import { memoryStorage } from '../support/memoryStorage.js';
 import { countsOnPhone, openPhoneStore, receiveOnPhone, syncFully } from '../support/phoneStore.js';
 import { startTestServer } from '../support/server.js';
 import { staffShop } from '../support/staffShop.js';
@@ -90,6 +91,32 @@ test('a refused change is set aside with its reason, the rest go on, and Retry s
     await phone.retryRefused([phone.refused()[0].change.id]);
     await syncBoth();
     assert.deepEqual([await countsOf(manager, receipt), phone.sync.status.state], [[4.5], 'synced']);
+});
+
+test('a receipt opened before the first pull misses nothing that follows', async () => {
+    const [manager] = await staffShop(server, 1);
+    const receipt = await createReceipt(manager);
+    const phone = await openPhoneStore(server, manager);
+    await phone.load(receipt.id);
+    await sendScans(manager, receipt, [scanEvent(receipt.lines[0])]);
+    await syncFully(phone);
+    assert.deepEqual(await countsOnPhone(phone, receipt.id), [1]);
+});
+
+test('a first copy that could not be stored leaves no discarded receipt behind', async () => {
+    const [manager] = await staffShop(server, 1);
+    const receipt = await createReceipt(manager);
+    let isFull = true;
+    const storage = memoryStorage(
+        new Map(),
+        (key) => isFull && key.endsWith('cursor') && Promise.reject(new Error('full')),
+    );
+    const phone = await openPhoneStore(server, manager, { storage });
+    await assert.rejects(phone.exchange.pull(), /Not saved/);
+    await manager.delete(`/receipts/${receipt.id}`);
+    isFull = false;
+    await syncFully(phone);
+    assert.deepEqual(phone.receipts(), []);
 });
 
 test('two running phones follow each other, with what they teach', async (t) => {
