@@ -1,6 +1,7 @@
 import { reasonToLeaveOut } from './items/notGoods.js';
 import { sum } from './lists.js';
 import { readingsOf } from './page/numbers.js';
+import { openingOf } from './page/openings.js';
 
 const MOST_PARTS_TRIED = 40;
 const MOST_PARTS_IN_THREES = 20;
@@ -67,7 +68,13 @@ export function checkTotal(tables, rows) {
     const rates = [
         ...new Set(figures.map(({ value }) => value).filter((value) => value && value <= MOST_TAX_RATE)),
     ].slice(-MOST_PARTS_TRIED);
-    const isNetOf = (total) => rates.some((rate) => sums.includes(Math.round(total / (1 + rate / 100))));
+    const discounts = printed
+        .filter(({ row }) => openingOf(row.tokens) === 'note')
+        .map(({ value }) => toCents(value))
+        .slice(-MOST_PARTS_TRIED);
+    const isNetOf = (total) =>
+        discounts.some((discount) => sums.includes(total - discount)) ||
+        rates.some((rate) => sums.includes(Math.round(total / (1 + rate / 100))));
     if (parts.some(isNetOf) || sums.some((cents) => isSplitAmong(parts, cents))) return 'agrees';
     return printed.some(({ row }) => row.sumKind) ? 'differs' : 'unknown';
 }

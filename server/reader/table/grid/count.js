@@ -1,52 +1,7 @@
-import { isPackSize, packSizeIn } from '../items/packSize.js';
 import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
-import { best } from '../lists.js';
-import { overlap } from '../page/geometry.js';
 import { signed } from '../page/numbers.js';
-import { textOf } from '../page/tokens.js';
-import { likelyMeasureOf } from '../vocabulary/measures.js';
+import { readMeasure } from './measure.js';
 import { countsIn, explainRow, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
-
-const MEASURE_BY_MEANING = { cases: 'case', pieces: 'pcs', weight: 'kg' };
-
-/** The unit as printed: glued to the count, beside it, or in the nearest column of units. */
-function printedUnit({ row, cells }, count, layout) {
-    if (count.unit) return count.unit;
-    const next = count.token && row.tokens.find((token) => token.left > count.token.left);
-    const startsName = !next?.tight && layout.names.some((column) => cells.get(column).includes(next));
-    if (next?.kind === 'unit' && !startsName) return next.text;
-    if (count.column !== layout.quantity || count.role === 'weight') return undefined;
-    const column = best(
-        layout.columns.filter(({ role }) => role === 'unit'),
-        (one) => overlap(one, count.column ?? one),
-    );
-    return cells.get(column)?.findLast((token) => token.kind === 'unit' || token.kind === 'word')?.text;
-}
-
-function measureAndPack(entry, { count, pack, evidence }, layout) {
-    const unit = printedUnit(entry, count, layout);
-    const others = new Map([...entry.numbers].filter(([column]) => column !== count.column));
-    const valueOf = (...roles) => numberWithRole(others, ...roles)?.value;
-    const [, times] =
-        /^\d+ [x×] (\d+)( |$)/.exec(
-            textOf(entry.row.tokens.filter(({ left }) => left >= count.token?.left)),
-        ) ?? [];
-    if (evidence === 'printed' && isPackSize(Number(times)))
-        return { unit, measure: 'case', packSize: Number(times) };
-    const multiplier = pack
-        ? pack.role !== 'weight' && pack.value
-        : evidence !== 'proven' && layout.forms.has('packed') && valueOf('pack');
-    if (isPackSize(multiplier)) return { unit, measure: 'case', packSize: multiplier };
-
-    const measure =
-        (unit && likelyMeasureOf(unit)) ??
-        count.column?.meanings.map((meaning) => MEASURE_BY_MEANING[meaning]).find(Boolean) ??
-        (layout.countsPacks && isPackSize(valueOf('pack')) ? 'case' : undefined);
-    const ratio =
-        measure === 'case' ? valueOf('pieces', 'quantity') / count.value : count.value / valueOf('cases');
-    const packText = textOf(entry.cells.get(layout.columns.find(({ role }) => role === 'pack')) ?? []);
-    return { unit, measure, packSize: [valueOf('pack'), packSizeIn(packText), ratio].find(isPackSize) };
-}
 
 /** Decides between a count that OCR read and the one that the price and amount imply. */
 function reconcile(numbers, printed, layout) {
@@ -55,7 +10,9 @@ function reconcile(numbers, printed, layout) {
         (column) => printed && slipIn(column, numbers, printed, layout),
     );
     const lostItsMark =
-        implied && [10, 100, 1000].some((factor) => Math.abs(implied.value * factor - printed?.value) < 1);
+        implied &&
+        !printed?.decimals &&
+        [10, 100, 1000].some((factor) => Math.abs(implied.value * factor - printed?.value) < 1);
     if ((price || amount) && !lostItsMark) {
         const isCertain = !implied || amount?.decimals > numbers.get(layout.amount).decimals;
         return {
@@ -121,9 +78,10 @@ export function readCount(entry, layout) {
     const choice = chooseCount(entry, layout);
     const { count, evidence, mendedAmount } = choice;
     const amount = entry.numbers.has(layout.amount) ? signed(entry.numbers.get(layout.amount)) : undefined;
-    // In a photo, a dash beside the quantity alone is a pen stroke.
-    const isStroke = entry.row.isOcr && !(amount < 0);
-    const measured = measureAndPack(entry, choice, layout);
+    // In a photo, a dash beside a quantity that is charged for is a pen stroke.
+    const isStroke =
+        entry.row.isOcr && (amount > 0 || (amount === undefined && count.token?.text.endsWith('-')));
+    const measured = readMeasure(entry, choice, layout);
     // One pack that "holds 4.812 kg" was weighed.
     const content = numberWithRole(entry.numbers, 'pack')?.value;
     const weight = measured.measure === 'kg' && count.value === 1 && content % 1 ? content : 1;

@@ -5,7 +5,7 @@ import { isWord, textOf } from '../page/tokens.js';
 import { readCount } from './count.js';
 import { readEntries } from './entries.js';
 import { learnLayout } from './layout.js';
-import { partsOf } from './text.js';
+import { partsOf } from './parts.js';
 
 /** An item's main row, with any price, discount or amount that is printed on another of its rows. */
 function withStrayFigures({ item, above, below }, { columns, price, amount }) {

@@ -1,11 +1,9 @@
-import { best, countOf, sum, takeWhile } from '../lists.js';
-import { phrasesOf, textOf } from '../page/tokens.js';
+import { best, countOf, mostOf, takeWhile } from '../lists.js';
+import { aboveBySpace, chainFrom, findGaps, isAmbiguous, oddEdgeRows, pitch } from './gaps.js';
 
-// Distances between rows, in text heights.
-const WIDEST_PITCH = 2.3;
-const WIDEST_PITCH_TO_A_NAME = 3;
+// In text heights.
 const WIDEST_PITCH_IN_A_CELL = 1.8;
-const CLEARLY_WIDER = 0.15;
+const MOST_OFF_CENTRE = 0.45;
 
 const USUAL_ROWS_ABOVE = 2;
 const MERIT = {
@@ -20,101 +18,23 @@ const MERIT = {
 
 export const entriesOf = ({ above, item, below }) => [...above, item, ...below];
 
-const pitch = (a, b) => Math.abs(a.row.middle - b.row.middle) / Math.max(a.row.height, b.row.height);
-
-/** Those of `entries` that follow on from `start` with no break between them. */
-const chainFrom = (start, entries) =>
-    takeWhile(
-        entries,
-        (entry, at) =>
-            entry.row.page === start.row.page &&
-            !entry.row.endsItems &&
-            pitch(entry, entries[at - 1] ?? start) <=
-                (at || start.hasName ? WIDEST_PITCH : WIDEST_PITCH_TO_A_NAME),
-    );
-
-/** The rows between two items, with those that the upper could claim (`down`) and the lower (`up`). */
-function findGaps(entries) {
-    const gaps = [{ between: [] }];
-    for (const entry of entries) {
-        if (entry.isItem) {
-            gaps.at(-1).lower = entry;
-            gaps.push({ upper: entry, between: [] });
-        } else gaps.at(-1).between.push(entry);
-    }
-    return gaps.map(({ upper, lower, between }) => {
-        const down = upper ? chainFrom(upper, between) : [];
-        const up = lower ? chainFrom(lower, between.toReversed()).reverse() : [];
-        return { upper, lower, between, down, up, isShared: down.length + up.length > between.length };
-    });
-}
-
-const edgeRows = (gaps) => [gaps[0].up.at(-1), gaps.at(-1).down[0]];
-
-/** Where names have rows of their own, text both above the first item and below the last hides whose is whose. */
-const isAmbiguous = (gaps) =>
-    gaps.length > 2 &&
-    edgeRows(gaps).every((entry) => entry?.hasName) &&
-    !gaps.some(({ lower }) => lower?.hasName);
-
-/** The one of those two rows that is clearly less like the names between the items. */
-function oddEdgeRows(gaps) {
-    const inner = gaps.slice(1, -1).flatMap(({ between }) => between.filter((entry) => entry.hasName));
-    if (!inner.length || !isAmbiguous(gaps) || inner.length >= 2 * (gaps.length - 2)) return [];
-    const edges = edgeRows(gaps);
-    const traitsOf = ({ row, name }) => [
-        name[0].kind,
-        /\p{Ll}/u.test(textOf(name)),
-        textOf(row.tokens).includes(':'),
-        phrasesOf(row.tokens).length,
-    ];
-    const likeness = (a, b) =>
-        countOf(traitsOf(a), (trait, at) => trait === traitsOf(b)[at]) +
-        Number(Math.abs(a.row.left - b.row.left) < a.row.characterWidth);
-    const [first, last] = edges.map((edge) => sum(inner, (entry) => likeness(edge, entry)) / inner.length);
-    return Math.abs(first - last) < 0.5 ? [] : [edges[first < last ? 0 : 1]];
-}
-
-/** How many rows of a gap the lower item has if the widest space parts the two; undefined if spaces are even. */
-function aboveBySpace({ upper, lower, between, up, isShared }) {
-    if (!isShared) return up.length;
-    const chain = [upper, ...between, lower];
-    const pitches = chain
-        .slice(1)
-        .map((entry, at) => (entry.row.middle - chain[at].row.middle) / lower.row.height);
-    const widest = pitches.indexOf(Math.max(...pitches));
-    const margin = CLEARLY_WIDER * (lower.row.isOcr ? 2 : 1);
-    return pitches.every((other, at) => at === widest || other < pitches[widest] - margin)
-        ? between.length - widest
-        : undefined;
-}
-
 const reach = (item, entry) => (entry ? Math.abs(entry.row.middle - item.row.middle) / item.row.height : 0);
 
-/** For cells centred on their figures: each item reaches as far up as down, so the last settles all before it. */
+/** For cells centred on their figures: each item reaches as far up as down, so the first settles all after it. */
 function aboveWhenCentred(gaps) {
-    const counts = [];
-    gaps.forEach((gap, at) => {
-        const { upper, between, isShared, up } = gap;
-        if (!isShared)
-            return counts.push(
-                takeWhile(
-                    up.toReversed(),
-                    (entry, back) =>
-                        !entry.isNote &&
-                        pitch(entry, up[up.length - back] ?? gap.lower) < WIDEST_PITCH_IN_A_CELL,
-                ).length,
-            );
-        const upward = reach(upper, counts[at - 1] ? gaps[at - 1].between.at(-counts[at - 1]) : null);
-        const rest = between.filter((entry) => reach(upper, entry) > upward + 0.4);
-        return counts.push(
-            aboveBySpace(gap) ??
-                (rest.some((entry) => entry.hasName)
-                    ? rest.length - rest.findIndex((entry) => entry.hasName)
-                    : 0),
-        );
+    let upward = 0;
+    return gaps.map((gap) => {
+        const { upper, lower, between, up } = gap;
+        const isInCell = (entry, back) =>
+            !entry.isNote && pitch(entry, up[up.length - back] ?? lower) < WIDEST_PITCH_IN_A_CELL;
+        const isBeyondUpper = (entry) => entry.hasName && reach(upper, entry) > upward + MOST_OFF_CENTRE;
+        const count = gap.isShared
+            ? (aboveBySpace(gap) ??
+              between.length - takeWhile(between, (entry) => !isBeyondUpper(entry)).length)
+            : takeWhile(up.toReversed(), isInCell).length;
+        upward = count && reach(lower, between.at(-count));
+        return count;
     });
-    return counts;
 }
 
 /** Every row above the figures, but for the first item no more than the others have: the rest is letterhead. */
@@ -126,7 +46,8 @@ function allAbove(gaps) {
 
 const isLopsided = ({ item, above, below }) =>
     ![item, ...below].some(
-        (entry, at) => Math.abs(reach(item, above[0]) - reach(item, entry)) <= 0.5 && !below[at]?.hasName,
+        (entry, at) =>
+            Math.abs(reach(item, above[0]) - reach(item, entry)) <= MOST_OFF_CENTRE && !below[at]?.hasName,
     );
 
 // The ways in which an item's rows can stand around its figures. Each gives, gap by gap, the rows above.
@@ -203,7 +124,7 @@ export function findBlocks(entries) {
     const isUnsure =
         isAmbiguous(gaps) &&
         !claimsBothEdges &&
-        gaps.every((gap) => !gap.upper || !gap.lower || aboveBySpace(gap) === undefined);
+        !mostOf(gaps.slice(1, -1), (gap, at) => aboveBySpace(gap) === counts[at + 1]);
     return toBlocks(gaps, counts).map((block, at) => ({
         ...block,
         isUnsure,

@@ -7,7 +7,7 @@ export const ROW_WORDS = new Lexicon({
         invoice-amount items item-count no-of-items number-of-items σύνολο σύνολα συνολική γενικό-σύνολο μερικό-σύνολο καθαρή-αξία αρχική-αξία πληρωτέο summe
         zwischensumme gesamt gesamtsumme gesamtbetrag gesamtpreis nettobetrag nettosumme nettowert warenwert
         endbetrag endsumme rechnungsbetrag rechnungssumme positionssumme zu-zahlen net-à-payer montant-total
-        montant-ht base-imponible importe-total suma valor-total valor-a-pagar imponibile te-betalen totaalbedrag
+        montant-ht base-imponible importe-total suma valor-total qtd-total valor-a-pagar imponibile te-betalen totaalbedrag
         razem ogółem łącznie do-zapłaty`,
     carried: `carried-forward brought-forward carry-over balance-forward page-total continued σε-μεταφορά από-μεταφορά
         εκ-μεταφοράς übertrag à-reporter report suma-y-sigue suma-anterior a-transportar transportado a-riportare

@@ -1,0 +1,98 @@
+import { gtinIn, looksLikeCode } from '../items/codes.js';
+import { best } from '../lists.js';
+import { widthOf } from '../page/geometry.js';
+import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
+
+const LEAST_LENGTH_TO_WRAP = 14;
+const LEAST_ROOM_IN_CHARACTERS = 3;
+const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
+
+const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
+
+/** What an item's rows hold in a column, beside its name. */
+const linesIn = (column, entries) =>
+    entries
+        .filter((entry) => column && !entry.isNote)
+        .map(({ cells, name }) => cells.get(column).filter((token) => !name.includes(token)))
+        .filter((line) => line.length);
+
+/** Whether the second line of a cell is the rest of a code that did not fit on the first. */
+function continuesCode([first, second], { code, columns }) {
+    if (second?.length !== 1) return false;
+    const [start, rest] = [textOf(first), textOf(second)];
+    if (gtinIn(start) || gtinIn(rest) || /[(:]/.test(start + rest)) return false;
+    if (endsInHyphen(first)) return true;
+    if (
+        rest.length >= start.length ||
+        /\p{Ll}/u.test(rest) ||
+        code.meanings.some((one) => STACKED_WITH_CODES.includes(one))
+    )
+        return false;
+    const charactersTo = (edge) => (edge - first.at(-1).right) / (widthOf(second[0]) / rest.length);
+    const next = columns[columns.indexOf(code) + 1];
+    return (
+        charactersTo(next?.left) < LEAST_ROOM_IN_CHARACTERS ||
+        (start.length >= LEAST_LENGTH_TO_WRAP && charactersTo(code.right) <= 1)
+    );
+}
+
+/** An item's rows from the one that starts its code: the main row, where the table has its codes there. */
+function fromOwnCode(entries, { code, usual }) {
+    const at = entries.findIndex((entry) => entry.isItem);
+    const [own] = entries[at].cells.get(code);
+    const above = entries[at - 1]?.cells.get(code) ?? [];
+    const startsHere =
+        usual.includes(code) && looksLikeCode(own?.text ?? '') && above.length !== 1 && !endsInHyphen(above);
+    return startsHere ? entries.slice(at) : entries;
+}
+
+function codeLinesOf(entries, layout) {
+    // With no column of their own, codes may share the barcode's.
+    const isCode = ([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text);
+    if (!layout.code) return linesIn(layout.barcode, entries).filter(isCode);
+    const lines = linesIn(layout.code, fromOwnCode(entries, layout));
+    if (!continuesCode(lines, layout)) return lines;
+    const [first, [rest]] = lines;
+    return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rest.text })];
+}
+
+/** An item's lines of text. Rows with figures of their own, and then notes, count only if nothing else names it. */
+function nameLinesOf(entries) {
+    const unnoted = entries.filter((entry) => !entry.isNote);
+    const choices = [unnoted.filter((entry) => !entry.hasFigures), unnoted];
+    return (choices.find((some) => some.some((entry) => entry.hasName)) ?? entries).map(
+        (entry) => entry.name,
+    );
+}
+
+/** The wordiest text of an item whose name is not in its column, as when it runs on from the code. */
+function strayedName(entries) {
+    const phrase = best(
+        entries.filter((entry) => !entry.isNote).flatMap(({ row }) => phrasesOf(row.tokens)),
+        lettersIn,
+    );
+    return hasText(phrase) ? phrase.slice(phrase.findIndex(isWord)) : null;
+}
+
+/** Sorts the text of an item's rows into what `readIdentities` takes. */
+export function partsOf(entries, layout) {
+    const { code, barcode, isCodeWeak } = layout;
+    const nameLines = nameLinesOf(entries);
+    const strayed = nameLines.some((line) => line.length) ? null : strayedName(entries);
+    const [codeCell, barcodeCell] = [code, barcode].map((column) => linesIn(column, entries).flat());
+    const barcodesAreCodes =
+        !code && barcode?.meanings.includes('code') && !barcode.meanings.includes('barcode');
+    return {
+        nameLines: strayed ? [strayed] : nameLines,
+        codeLines: codeLinesOf(entries, layout).map((line) =>
+            line.filter((token) => !strayed?.includes(token)),
+        ),
+        codeCell: barcodesAreCodes ? barcodeCell : codeCell,
+        isCodeWeak,
+        barcodeCell,
+        runs: [
+            codeCell,
+            ...entries.flatMap(({ isItem, row }) => (isItem ? phrasesOf(row.tokens) : [row.tokens])),
+        ],
+    };
+}
