@@ -58,8 +58,9 @@ export function explainAmount(quantity, price, amount, { adjusters = [], packs =
     if (pack) return found('packed', pack);
     // Beside an amount with cents, a large price with none has more likely lost its mark.
     const mayBeBased = price.decimals > 0 || price.value < 100 || !amount.decimals;
-    if (mayBeBased && PRICE_BASES.some((base) => matches(full / base) || adjusts(full / base)))
+    if (mayBeBased && PRICE_BASES.some((base) => matches(full / base) || adjusts(full / base))) {
         return found('based');
+    }
 
     if (usable.length > MOST_ADJUSTERS_PAIRED) return null;
     const twice = usable.some((first, at) =>
@@ -104,8 +105,9 @@ export function multiplies(tokens, { plainly = false } = {}) {
         if (numbers[last].percent || !looksLikeMoney(numbers[last])) continue;
         for (let second = last - 1; second >= 1; second -= 1) {
             for (let first = second - 1; first >= 0; first -= 1) {
-                if (makesAmount(numbers, first, second, last, plainly))
+                if (makesAmount(numbers, first, second, last, plainly)) {
                     return [figures[first], figures[second], figures[last]];
+                }
             }
         }
     }

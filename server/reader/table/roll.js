@@ -53,8 +53,9 @@ function bareCount({ row, amount }, isCountedFirst) {
     if (
         isSmallCount(first) &&
         (isCountedFirst || first.number.timesAfter || (tokens[1] && isTimesSign(tokens[1])))
-    )
+    ) {
         return first;
+    }
     return isSmallCount(last) && sign && (!last.tight || last.number.timesBefore || isTimesSign(sign))
         ? last
         : undefined;
@@ -80,8 +81,9 @@ function readCount(entry, neighbours, unexplained) {
     if (times) return { count: times.count.number, unit: times.unit, evidence: 'contradicted' };
     if (token) return { count: { ...token.number, token }, evidence: 'printed' };
     const implied = price && Math.round(amount.number.value / price.number.value);
-    if (implied > 1 && isProduct(implied, price.number, amount.number))
+    if (implied > 1 && isProduct(implied, price.number, amount.number)) {
         return { count: { value: implied, token: price }, evidence: 'implied' };
+    }
     return { count: { value: 1 }, evidence: 'assumed' };
 }
 

@@ -26,8 +26,12 @@ export function findSections(rows, headings) {
         if (!heading) return;
         const start = at + heading.rows.at(-1).index - row.index + 1;
         let end = start;
-        while (end < rows.length && !(openerAt.has(rows[end]) && replaces(openerAt.get(rows[end]), heading)))
+        while (
+            end < rows.length &&
+            !(openerAt.has(rows[end]) && replaces(openerAt.get(rows[end]), heading))
+        ) {
             end += 1;
+        }
 
         const titles = rows.slice(Math.max(0, at - TITLE_ROWS), at).filter(({ page }) => page === row.page);
         const reason = heading === openers[0] ? undefined : titles.map(reasonInTitle).find(Boolean);

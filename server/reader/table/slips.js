@@ -45,8 +45,9 @@ function mendCode(code, codes) {
     const alike = codes.filter((other) => other !== code && other.length === code.length);
     return code.replace(/[OoIl01]/g, (character, at) => {
         const countAs = (pattern) => countOf(alike, (other) => pattern.test(other[at]));
-        if (character in LETTER_TWINS)
+        if (character in LETTER_TWINS) {
             return countAs(/[A-Z]/) > 2 && !countAs(/\d/) ? LETTER_TWINS[character] : character;
+        }
         const isAmongDigits = /^\d.\d$/.test(code.slice(at - 1, at + 2));
         return countAs(/\d/) + Number(isAmongDigits) > 2 * countAs(/[A-HJ-NP-Z]/)
             ? DIGIT_TWINS[character]

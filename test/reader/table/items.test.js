@@ -239,3 +239,13 @@ Qty: 2      Price: $14.50      Total: $29.00
 Order total: $95.00`,
     ['WB-4410 | Walnut chopping board | 3 pcs', 'BK-0087 | Bread knife | 2 pcs'],
 );
+
+reads(
+    'a name only as far as the first note under it',
+    `
+Code     Description              Qty     Price    Amount
+G500     Mixed pallet               2     18.00     36.00
+         Gross price: 20.00
+         Our usual terms apply`,
+    ['G500 | Mixed pallet | 2 pcs'],
+);

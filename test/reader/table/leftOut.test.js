@@ -90,6 +90,7 @@ test('finds the size of a pack in a description, but not a measurement', () => {
         'Bag 30x40': undefined,
         'Rice 500 g': undefined,
     };
-    for (const [description, size] of Object.entries(expected))
+    for (const [description, size] of Object.entries(expected)) {
         assert.equal(packSizeIn(description), size, description);
+    }
 });

@@ -46,8 +46,9 @@ function traitsOf(entry, layout) {
 
 function isUncountedItem({ row, numbers, isIdentified: identified }, { fill, flush, hasMoney }, layout) {
     if (!layout.quantity) return hasMoney && (identified || hasText(row.tokens));
-    if (!layout.hasIdentifiers)
+    if (!layout.hasIdentifiers) {
         return hasText(row.tokens) && numbers.has(layout.price) && numbers.has(layout.amount);
+    }
     return (
         identified &&
         (hasMoney ? fill >= LEAST_FILL.uncounted : row.isOcr && flush && fill >= LEAST_FILL.open)

@@ -60,8 +60,9 @@ export function decimalsOf(column, seeds, isOcr) {
     const clear = numbers.filter((number) => !number.otherwise);
     if (!unclear.length) return undefined;
     const hasThree = ({ decimals }) => decimals === 3;
-    if (isOcr && (clear.some(hasThree) || shareOf(numbers, hasThree) > LEAST_SHARE_WITH_THREE_DECIMALS))
+    if (isOcr && (clear.some(hasThree) || shareOf(numbers, hasThree) > LEAST_SHARE_WITH_THREE_DECIMALS)) {
         return 3;
+    }
     if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
     if (!clear.length || clear.some(({ decimals }) => decimals)) return undefined;
     // Among whole numbers it is a whole number too, unless it may be a weight.

@@ -101,8 +101,9 @@ function haveOwnHeadings(pair, rows, terms) {
         !first ||
         (isOnePhrase &&
             [first, second].every(({ meanings }) => ['description', 'item'].includes(roleOf(meanings))))
-    )
+    ) {
         return false;
+    }
     return (
         pair.every((strip) => strip.isUniform) ||
         pair.some((strip) => strip.isUniform && strip.leaders.length > rows.length / 2)

@@ -45,8 +45,9 @@ export function settledRole(column, cells, columns) {
         ? meanings.every((meaning) => ['item', 'number'].includes(meaning))
         : column === columns[0];
     if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
-    if (!holdsFigures && COUNT_ROLES.includes(role) && mostOf(cells, ([{ kind }]) => kind === 'code'))
+    if (!holdsFigures && COUNT_ROLES.includes(role) && mostOf(cells, ([{ kind }]) => kind === 'code')) {
         return undefined;
+    }
     if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
     const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);

@@ -30,8 +30,9 @@ function reconcile(numbers, printed, layout) {
 /** The count of a row whose quantity cell is empty, from another column. In a photo it may only have been missed. */
 function standIn({ row, numbers }, other) {
     const isOwed = numberWithRole(numbers, 'outstanding')?.value === other.value;
-    if (row.isOcr && !isOwed)
+    if (row.isOcr && !isOwed) {
         return { count: other.role === 'weight' ? { value: 1 } : other, evidence: 'assumed' };
+    }
     return { count: other.role === 'ordered' ? { ...other, value: 0 } : other, evidence: 'printed' };
 }
 
@@ -62,8 +63,9 @@ function chooseCount(entry, layout) {
     const isChecked = isCharged && numbers.has(layout.price);
     const printed = countsIn(numbers, layout).find(({ value }) => value || !isCharged);
     const [sign, token] = layout.names.flatMap((column) => entry.cells.get(column)).slice(-2);
-    if (!layout.quantity && isFigure(token) && (isTimesSign(sign) || token.number.timesBefore))
+    if (!layout.quantity && isFigure(token) && (isTimesSign(sign) || token.number.timesBefore)) {
         return { count: { ...token.number, token, timesBefore: true }, evidence: 'printed' };
+    }
     const isOwn = printed?.column === layout.quantity;
     if (!printed || (isChecked && row.isOcr)) return reconcile(numbers, isOwn ? printed : undefined, layout);
     if (!isOwn && !isCharged) return standIn(entry, printed);

@@ -42,8 +42,9 @@ function markItems(entries, layout, startsOpen) {
         entry.isTitle = Boolean(above) && isInnerTitle(entry, above);
         entry.reason = entry.isTitle ? reasonInTitle(row) : above?.reason;
         entry.isItem = isItem(entry, layout, isOpen);
-        if (entry.isItem && above && completes(entry, above, layout))
+        if (entry.isItem && above && completes(entry, above, layout)) {
             Object.assign(above, { isItem: false, numbers: new Map() });
+        }
         isOpen = entry.isItem || (isOpen && !row.endsItems);
         const isSum = numbers.has(layout.amount) && !numbers.get(layout.amount).unit;
         entry.isExtra = isOpen && !entry.isItem && isSum && hasText(row.tokens);

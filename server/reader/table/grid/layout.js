@@ -61,8 +61,9 @@ export function learnLayout(section) {
     });
 
     const hasNoCents = columns.some(({ role, decimals }) => MONEY_ROLES.includes(role) && decimals === 0);
-    for (const column of columns.filter(({ role }) => hasNoCents && MONEY_ROLES.includes(role)))
+    for (const column of columns.filter(({ role }) => hasNoCents && MONEY_ROLES.includes(role))) {
         column.decimals ??= 0;
+    }
 
     const seedNumbers = seeds.map((cells) => numbersOf(cells, isOcr));
     const figures = chooseFigureColumns(columns, seedNumbers);

@@ -102,8 +102,9 @@ function widenName(name, columns, options) {
     const isMore = (column) => {
         const option = options.find((one) => one.column === column);
         if (!option) return false;
-        if (column.isHeaded || column.role)
+        if (column.isHeaded || column.role) {
             return column.role === 'description' || (column.role === 'item' && column.holdsWords);
+        }
         return column.left < name.left
             ? name.isTight
             : column.isTight || isWordy(option) || option.fill < 1 / 3;

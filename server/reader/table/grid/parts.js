@@ -1,5 +1,5 @@
 import { gtinIn, looksLikeCode } from '../items/codes.js';
-import { best } from '../lists.js';
+import { best, takeWhile } from '../lists.js';
 import { widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 
@@ -26,8 +26,9 @@ function continuesCode([first, second], { code, columns }) {
         rest.length >= start.length ||
         /\p{Ll}/u.test(rest) ||
         code.meanings.some((one) => STACKED_WITH_CODES.includes(one))
-    )
+    ) {
         return false;
+    }
     const charactersTo = (edge) => (edge - first.at(-1).right) / (widthOf(second[0]) / rest.length);
     const next = columns[columns.indexOf(code) + 1];
     return (
@@ -56,9 +57,18 @@ function codeLinesOf(entries, layout) {
     return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rest.text })];
 }
 
-/** An item's lines of text. Rows with figures of their own, and then notes, count only if nothing else names it. */
+/**
+ * An item's lines of text, as far as the first note under its name. Rows with figures of their own, and then
+ * notes, count only if nothing else names it.
+ */
 function nameLinesOf(entries) {
-    const unnoted = entries.filter((entry) => !entry.isNote);
+    const start = Math.max(
+        entries.findIndex((entry) => entry.isItem),
+        entries.findIndex((entry) => entry.hasName && !entry.hasFigures),
+    );
+    const unnoted = takeWhile(entries, (entry, at) => at <= start || !entry.isNote).filter(
+        (entry) => !entry.isNote,
+    );
     const choices = [unnoted.filter((entry) => !entry.hasFigures), unnoted];
     return (choices.find((some) => some.some((entry) => entry.hasName)) ?? entries).map(
         (entry) => entry.name,

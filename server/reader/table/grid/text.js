@@ -29,8 +29,12 @@ function loosePhrases(entry, layout) {
 function isName(phrase, entry, layout) {
     const { names, code } = layout;
     if (!names.length) return hasText(phrase) || (!code && !phrase.some(isMoney));
-    if (startsName(phrase[0], entry, layout) || phrase.some((token) => names.includes(homeOf(token, entry))))
+    if (
+        startsName(phrase[0], entry, layout) ||
+        phrase.some((token) => names.includes(homeOf(token, entry)))
+    ) {
         return true;
+    }
     const home = homeOf(phrase[0], entry);
     if (!names[0].isEmpty) return home === code && !code.isHeaded && names[0].isTight;
 

@@ -52,8 +52,9 @@ function labelBefore(tokens, at) {
                 roleOf(terms[0].meanings) ?? (terms[0].meanings[0] === 'supplier' && 'code'),
             );
         const role = isKnown && roleOf(meaningsIn(terms));
-        if (LABEL_ROLES.includes(role) && (role !== 'item' || /[:.]$/.test(label.at(-1).text)))
+        if (LABEL_ROLES.includes(role) && (role !== 'item' || /[:.]$/.test(label.at(-1).text))) {
             return { role, label };
+        }
     }
     return null;
 }

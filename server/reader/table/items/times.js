@@ -18,8 +18,9 @@ function spelledOut(tokens) {
         if (!isMoney(price)) continue;
         const isPerUnit =
             between.length && (price.number.per || tokens[at + 2 + between.length]?.text.includes('/'));
-        if (isPerUnit || count.number.timesAfter || price.number.timesBefore || between.some(isTimesSign))
+        if (isPerUnit || count.number.timesAfter || price.number.timesBefore || between.some(isTimesSign)) {
             return [count, price];
+        }
     }
     return null;
 }

@@ -46,9 +46,9 @@ function joinDrifted(groups) {
             step < Infinity &&
             !isRival(group, after, [upper, after]) &&
             !isRival(before, upper, [before, group])
-        )
+        ) {
             upper.words.push(...group.words);
-        else joined.push(group);
+        } else joined.push(group);
     });
     return joined;
 }

@@ -23,8 +23,9 @@ function readDigits(digits) {
         !mark ||
         (whole.includes(mark) && fraction.length !== 2) ||
         !(/^\d*$/.test(whole) || GROUPED.test(whole))
-    )
+    ) {
         return asGrouped;
+    }
     const asDecimal = { value: Number(`${whole.replace(/\D/g, '')}.${fraction}`), decimals: fraction.length };
     return { ...asDecimal, mark, otherwise: asGrouped };
 }

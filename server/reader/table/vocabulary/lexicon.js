@@ -68,8 +68,12 @@ export class Lexicon {
 
     /** The meaning of a longer word in which one letter is wrong, missing or added. */
     misread(spelling, shortest = LEAST_LETTERS_FOR_A_SLIP) {
-        if (spelling.length < Math.max(shortest - 1, SHORTEST_MISREAD_TERM) || spelling.length > MOST_LETTERS)
+        if (
+            spelling.length < Math.max(shortest - 1, SHORTEST_MISREAD_TERM) ||
+            spelling.length > MOST_LETTERS
+        ) {
             return undefined;
+        }
         const terms = [spelling, ...withOneLetterLess(spelling)].map((variant) => this.#near.get(variant));
         // Dropping a letter from each of two short words makes too many alike, so those must differ in one place.
         const isClose = (term) =>
