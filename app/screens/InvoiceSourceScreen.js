@@ -8,13 +8,7 @@ export function InvoiceSourceScreen() {
     const isOnline = useIsOnline();
     return (
         <Page
-            header={
-                <TallHeader
-                    title="New receipt"
-                    subtitle="Start from the supplier’s invoice"
-                    icon="document-text"
-                />
-            }
+            header={<TallHeader title="New receipt" subtitle="Start from the invoice" icon="document-text" />}
         >
             {!isOnline && (
                 <Notice

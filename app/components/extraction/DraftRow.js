@@ -68,7 +68,7 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
 const styles = StyleSheet.create({
     row: { gap: space.hair, paddingHorizontal: space.lg, paddingVertical: space.md },
     columns: { flexDirection: 'row', alignItems: 'center', gap: space.md },
-    name: { flex: 1 },
+    name: { flex: 1, minWidth: 0 },
     codes: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.md },
     amount: { maxWidth: '45%', alignItems: 'flex-end' },
     note: { maxWidth: '100%', flexDirection: 'row', gap: space.xs },

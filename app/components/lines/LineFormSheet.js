@@ -113,6 +113,6 @@ export function LineFormSheet({
 }
 
 const styles = StyleSheet.create({
-    actions: { flexDirection: 'row', gap: space.sm },
-    wide: { flex: 1 },
+    actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    wide: { flex: 1, alignSelf: 'stretch' },
 });

@@ -84,6 +84,6 @@ const useStyles = themed((colors) =>
             padding: space.md,
             pointerEvents: 'none',
         },
-        message: { flex: 1 },
+        message: { flex: 1, minWidth: 0 },
     }),
 );
