@@ -63,6 +63,10 @@ describe('readPicture', () => {
         });
     }
 
+    it('keeps each amount in its row when the paper bends in the blank before it', async () => {
+        await assertReads(await photograph(await printTable(GOODS), { seed: 31 }), GOODS);
+    });
+
     it('obeys an EXIF tag that says the picture is mirrored', async () => {
         const mirrored = sharp(await printTable(GOODS))
             .flop()
@@ -121,6 +125,15 @@ describe('readPicture', () => {
                 .rotate(-90)
                 .fontSize(6)
                 .text('Registered in book 1204, folio 37, sheet 58', -145, 22, { lineBreak: false });
+        await assertReads(await printTable(GOODS, { underlay }), GOODS);
+    });
+
+    it('takes no ring around a quantity for brackets', async () => {
+        const underlay = (pdf) => {
+            for (const row of [1, 2, 5])
+                pdf.ellipse(COLUMN_EDGES[3] - 6, TABLE_TOP + (row + 0.5) * ROW_HEIGHT, 10, 6.5);
+            pdf.lineWidth(0.8).stroke('#23a');
+        };
         await assertReads(await printTable(GOODS, { underlay }), GOODS);
     });
 

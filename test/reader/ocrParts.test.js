@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { findCells } from '../../server/reader/ocr/cells/index.js';
+import { withoutProse } from '../../server/reader/ocr/cells/prose.js';
 import { chooseScript } from '../../server/reader/ocr/greek/scripts.js';
 import { findBlobs } from '../../server/reader/ocr/image/blobs.js';
 import { resample, turnedView } from '../../server/reader/ocr/image/resample.js';
@@ -56,6 +57,23 @@ describe('pictures', () => {
                     bottom <= page.height,
             );
         fc.assert(fc.property(rasters, staysInside), RUNS);
+    });
+});
+
+describe('withoutProse', () => {
+    const run = (row, left, right) => {
+        const box = { left, right, top: 20 * row, bottom: 20 * row + 10 };
+        return { ...box, cells: [box] };
+    };
+    const lines = Array.from({ length: 10 }, (_, row) => run(row, 0, 900));
+
+    it('keeps only the first and last lines of long terms', () => {
+        assert.deepEqual(withoutProse(lines), [...lines.slice(0, 2), ...lines.slice(-4)]);
+    });
+
+    it('keeps long descriptions that have a quantity beside them', () => {
+        const table = lines.flatMap((line, row) => [line, run(row, 950, 960)]);
+        assert.deepEqual(withoutProse(table), table);
     });
 });
 

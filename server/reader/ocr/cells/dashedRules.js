@@ -1,5 +1,5 @@
 import { mean, median, pairs, sort } from 'd3-array';
-import { clip } from '../image/raster.js';
+import { whiten } from '../image/raster.js';
 import { grow, heightOf, sharedRows, widthOf } from './boxes.js';
 
 /** In letter heights. A break is longer than usual where dashes touch the letters beside them. */
@@ -49,11 +49,7 @@ function erase(ink, chain) {
     const reach = median(chain, widthOf) / 2 + 1.5;
     for (const [above, below] of pairs(chain)) {
         const middle = mean([above, below], middleOf);
-        const { left, top, right, bottom } = clip(
-            ink,
-            grow({ left: middle, right: middle, top: above.top, bottom: below.bottom }, reach, 2),
-        );
-        for (let y = top; y < bottom; y++) ink.data.fill(255, y * ink.width + left, y * ink.width + right);
+        whiten(ink, grow({ left: middle, right: middle, top: above.top, bottom: below.bottom }, reach, 2));
     }
 }
 

@@ -4,6 +4,8 @@ import { eraseDashedRules } from './dashedRules.js';
 import { restoreHeading } from './headings.js';
 import { joinIntoRuns, partIntoCells } from './joinAndPart.js';
 import { letterBoxes } from './letterBoxes.js';
+import { erasePenRings } from './penRings.js';
+import { withoutProse } from './prose.js';
 import { findSidewaysText } from './sideways.js';
 import { findMarks, findStrays } from './strays.js';
 
@@ -28,13 +30,15 @@ export function findCells(straightened) {
     const { page, cores, letterHeight } = straightened;
     const ink = withoutBackground(page, letterHeight);
     const first = survey(ink, straightened);
-    const { boxes, marks } = eraseDashedRules(ink, first, letterHeight) ? survey(ink, straightened) : first;
+    const erased = [eraseDashedRules, erasePenRings].map((erase) => erase(ink, first, letterHeight));
+    const { boxes, marks } = erased.includes(true) ? survey(ink, straightened) : first;
 
     const sideways = findSidewaysText(cores, boxes, letterHeight);
     const isSideways = (cell) =>
         sideways.some((area) => overlap(area, cell) && widthOf(cell) < 2 * widthOf(area));
-    const cells = joinIntoRuns([...boxes, ...findStrays(marks, boxes, letterHeight)])
-        .flatMap((run) => partIntoCells(run, ink, page))
+    const runs = joinIntoRuns([...boxes, ...findStrays(marks, boxes, letterHeight)]);
+    const cells = withoutProse(runs.map((run) => ({ ...run, cells: partIntoCells(run, ink, page) })))
+        .flatMap((run) => run.cells)
         .filter((cell) => !isSideways(cell));
     return { ink, cells: cells.filter((cell) => !cells.some((other) => isPieceOf(cell, other))) };
 }

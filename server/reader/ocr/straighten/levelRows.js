@@ -1,4 +1,5 @@
 import { least } from 'd3-array';
+import { gutterTies } from './gutterTies.js';
 import { ruleTies } from './ruleTies.js';
 import { ShiftField } from './shiftField.js';
 import { piecesOf, textTies } from './textTies.js';
@@ -16,6 +17,7 @@ const GRID = {
     ],
 };
 const DIRECTION_PATIENCE = [20, 8, 4];
+const GUTTER_PATIENCE = 10;
 const NEIGHBOUR_PATIENCE = [3, 2];
 /** In letter heights: how far off level two cells of one row may still be, and how level they should get. */
 const SAME_ROW = 0.7;
@@ -44,6 +46,8 @@ export function levelRows(page, cores, letterHeight) {
     const directions = [...textTies(page, lines.flat(), letterHeight), ...ruleTies(page, letterHeight)];
     const field = new ShiftField(page, GRID);
     for (const patience of DIRECTION_PATIENCE) field.refit(directions, patience);
+    const gutters = gutterTies(lines.flat(), directions, field, letterHeight);
+    if (gutters.length) field.refit([...directions, ...gutters], GUTTER_PATIENCE);
     for (const patience of NEIGHBOUR_PATIENCE) {
         field.refit([...directions, ...neighbourTies(lines, field, letterHeight)], patience);
     }

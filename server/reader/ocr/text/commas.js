@@ -1,25 +1,13 @@
-import { max, range } from 'd3-array';
 import { heightOf } from '../cells/boxes.js';
 import { darknessIn } from '../image/profiles.js';
+import { footOf } from './baseline.js';
 import { textOf } from './glyphs.js';
 
 /** The log odds of a comma for each letter height that a mark hangs lower than its digits, past the `least`. */
 const TAIL = { least: 0.02, odds: 80 };
 /** Where a colon's dots lie, in letter heights from the top, and how dark the upper is against the lower. */
 const COLON = { upper: [0.15, 0.55], lower: [0.7, 1.1], darkness: 0.6 };
-/** In letter heights, either side of the baseline. */
-const FOOT_REACH = 0.35;
 const LEAST_CHANCE = 0.002;
-
-/** The height, to a fraction of a pixel, at which a glyph's ink has faded by half on the way down. */
-function footOf(ink, glyph) {
-    const reach = Math.ceil(FOOT_REACH * heightOf(glyph));
-    const rows = range(glyph.bottom - reach, glyph.bottom + reach);
-    const darkness = rows.map((top) => darknessIn(ink, { ...glyph, top, bottom: top + 1 }));
-    const half = max(darkness) / 2;
-    const last = darkness.findLastIndex((value) => value >= half);
-    return rows[last] + (darkness[last] - half) / (darkness[last] - (darkness[last + 1] ?? 0));
-}
 
 function hasUpperDot(ink, mark) {
     const left = Math.floor((mark.left + mark.right) / 2);

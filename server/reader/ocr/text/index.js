@@ -1,6 +1,6 @@
 import { min } from 'd3-array';
-import { heightOf } from '../cells/boxes.js';
 import { withGreek } from '../greek/index.js';
+import { baselineOf } from './baseline.js';
 import { settleCommas } from './commas.js';
 import { restoreDecimalMarks } from './decimalMarks.js';
 import { certaintyOf, textOf } from './glyphs.js';
@@ -13,14 +13,15 @@ import { mendSpelling } from './spelling.js';
 /** In letter heights: what a PDF's word boxes have above the tall letters and below the baseline. */
 const BOX = { above: 0.05, below: 0.25 };
 
-function toWord(glyphs) {
-    const [first] = glyphs;
+function toWord(ink, glyphs) {
+    const [{ left, top }] = glyphs;
+    const baseline = baselineOf(ink, glyphs);
     return {
         text: textOf(glyphs),
-        left: first.left,
-        top: first.top - BOX.above * heightOf(first),
+        left,
+        top: top - BOX.above * (baseline - top),
         right: glyphs.at(-1).right,
-        bottom: first.bottom + BOX.below * heightOf(first),
+        bottom: baseline + BOX.below * (baseline - top),
         confidence: min(glyphs, certaintyOf),
     };
 }
@@ -32,7 +33,7 @@ export async function readCells({ ink, cells }) {
         .map((run) => ({ ...run, words: splitIntoWords(restoreDecimalMarks(ink, run.glyphs)) }));
     const allWords = spelt.flatMap(({ words }) => words);
     const typeface = learnTypeface(ink, allWords);
-    const finish = (word) => toWord(settleCommas(ink, mendSpelling(settleLookalikes(word, typeface))));
+    const finish = (word) => toWord(ink, settleCommas(ink, mendSpelling(settleLookalikes(word, typeface))));
     const latin = spelt.map((run) => ({ ...run, words: run.words.map(finish) }));
     return wordsWithoutNoise(await withGreek(ink, latin));
 }

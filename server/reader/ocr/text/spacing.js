@@ -12,6 +12,7 @@ const SETTINGS = [
     { pattern: /1 | 1/, odds: -1.5 },
     { pattern: /\p{Ll} [\p{Lu}\d]/u, odds: 3.5 },
 ];
+const ONE_SIDED_HYPHEN_ODDS = 3;
 const LEAST_CHANCE = 0.002;
 /** In letter heights. These steady the median in a cell of few glyphs. */
 const TYPICAL_GAPS = [0.15, 0.15];
@@ -24,14 +25,20 @@ export function splitIntoWords(glyphs) {
     const text = glyphs.map(({ sign }) => sign).join('');
     const gaps = pairs(glyphs, (before, after) => (after.left - before.right) / heightOf(before));
     const usualGap = median([...gaps, ...TYPICAL_GAPS]);
-    const isSpaceBefore = (at) => {
+    const oddsAt = (at) => {
         const setting = `${text.substring(at - 2, at)} ${text.substring(at, at + 2)}`;
-        const odds =
+        return (
             ODDS.base +
             ODDS.perExtraGap * (gaps[at - 1] - usualGap) +
             ODDS.perLogChance * Math.log((glyphs[at].skipped[' '] ?? 0) + LEAST_CHANCE) +
-            sum(SETTINGS, ({ pattern, odds }) => pattern.test(setting) * odds);
-        return odds > 0;
+            sum(SETTINGS, ({ pattern, odds }) => pattern.test(setting) * odds)
+        );
+    };
+    const isSpaceBefore = (at) => {
+        // A hyphen between two words has a space on both sides, and one within a code has none.
+        const across = text[at] === '-' ? at + 1 : at - 1;
+        const isAtHyphen = (text[at] === '-' || text[at - 1] === '-') && across > 0 && across < text.length;
+        return oddsAt(at) > (isAtHyphen && oddsAt(across) < 0 ? ONE_SIDED_HYPHEN_ODDS : 0);
     };
 
     const words = [];
