@@ -130,8 +130,9 @@ describe('readPicture', () => {
 
     it('takes no ring around a quantity for brackets', async () => {
         const underlay = (pdf) => {
-            for (const row of [1, 2, 5])
+            for (const row of [1, 2, 5]) {
                 pdf.ellipse(COLUMN_EDGES[3] - 6, TABLE_TOP + (row + 0.5) * ROW_HEIGHT, 10, 6.5);
+            }
             pdf.lineWidth(0.8).stroke('#23a');
         };
         await assertReads(await printTable(GOODS, { underlay }), GOODS);

@@ -28,8 +28,9 @@ export default async function recognise(strip) {
         const chances = data.subarray(step * outputs);
         const options = optionsAt(chances);
         let [sign, chance] = [' ', chances[BLANK_OUTPUT]];
-        for (const option in options)
+        for (const option in options) {
             if (options[option] > chance) [sign, chance] = [option, options[option]];
+        }
 
         if (sign === ' ') {
             for (const option in options) skipped[option] = Math.max(skipped[option] ?? 0, options[option]);

@@ -18,22 +18,17 @@ const isHint = ({ options }) =>
 
 const hintsIn = ({ glyphs }) => sum(glyphs, isHint);
 
+async function readStrip(strip) {
+    return (await recogniseGreek(strip)).map(({ text, left, right, confidence }) => {
+        const { cell, toPageX } = strip.placeAt((left + right) / 2);
+        return { cell, text: tidyGreek(text), left: toPageX(left), right: toPageX(right), confidence };
+    });
+}
+
 /** The Greek words found in some cells, placed on the page. */
 async function readGreek(ink, cells) {
-    const found = [];
-    for (const strip of setOnStrips(ink, cells, SETTING)) {
-        for (const word of await recogniseGreek(strip)) {
-            const { cell, toPageX } = strip.placeAt((word.left + word.right) / 2);
-            found.push({
-                ...word,
-                text: tidyGreek(word.text),
-                cell,
-                left: toPageX(word.left),
-                right: toPageX(word.right),
-            });
-        }
-    }
-    return found.filter(({ text }) => text);
+    const found = await Promise.all(setOnStrips(ink, cells, SETTING).map(readStrip));
+    return found.flat().filter(({ text }) => text);
 }
 
 /** Pairs off the two readings of a cell, in groups where they disagree about the spaces. */

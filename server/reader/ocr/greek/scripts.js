@@ -37,8 +37,9 @@ function inGreekLetters(word) {
     if (
         /\d/.test(word.text) ||
         [...word.text.replace(/\P{L}/gu, '')].some((letter) => !LATIN_TWINS.includes(letter))
-    )
+    ) {
         return word;
+    }
     return {
         ...word,
         text: word.text.replace(/[A-Z]/g, (letter) => GREEK_TWINS[LATIN_TWINS.indexOf(letter)]),

@@ -51,8 +51,9 @@ export function clip({ width, height }, { left, top, right, bottom }) {
 
 export function whiten(raster, box) {
     const { left, top, right, bottom } = clip(raster, box);
-    for (let y = top; y < bottom; y++)
+    for (let y = top; y < bottom; y++) {
         raster.data.fill(255, y * raster.width + left, y * raster.width + right);
+    }
 }
 
 /** The shades below which the given shares of a box's pixels lie. */

@@ -36,8 +36,9 @@ function tiesAcross(points, x) {
         ),
     );
     const rows = Math.min(left.length, right.length);
-    if (rows < MIN_ROWS || min(right, (point) => point.x) - max(left, (point) => point.x) < MIN_WIDTH)
+    if (rows < MIN_ROWS || min(right, (point) => point.x) - max(left, (point) => point.x) < MIN_WIDTH) {
         return [];
+    }
 
     const pitch = min(
         [left, right].flatMap((side) => pairs(side, (above, below) => below.level - above.level)),
