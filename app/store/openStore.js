@@ -108,8 +108,8 @@ export async function openStore({
 
         /** Frees the room that old receipts and sent files take. */
         async tidy() {
-            await exchange.prune();
-            await writer.inTurn(() => paperwork.tidy(isPaperworkNeeded));
+            if (!closing) await exchange.prune();
+            if (!closing) await writer.inTurn(() => paperwork.tidy(isPaperworkNeeded));
             picture.refresh();
         },
 

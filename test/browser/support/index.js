@@ -4,6 +4,7 @@ import { taxServicesFetch } from '@tallybay/dev/standIns/taxServices.js';
 import { openShop } from '../../support/client.js';
 import { startTestServer } from '../../support/server.js';
 import { createCamera } from './camera.js';
+import { LEAN_CHROMIUM } from './chromium.js';
 import { startPhone } from './phone.js';
 
 export { expectAccessible } from './accessibility.js';
@@ -45,7 +46,8 @@ export const test = base.extend({
     ],
 
     launchOptions: [
-        ({ launchOptions, camera }, provide) => provide({ ...launchOptions, args: camera.chromiumArgs }),
+        ({ launchOptions, camera }, provide) =>
+            provide({ ...launchOptions, args: [...LEAN_CHROMIUM, ...camera.chromiumArgs] }),
         PER_WORKER,
     ],
 
