@@ -15,7 +15,7 @@ function readSheet(sheet, { buyer, isFirst }) {
     const title = findTitle(sheet);
     const number = findNumber(sheet, title);
     const parties = new Parties(sheet);
-    const supplier = findSupplier(sheet, parties, buyer);
+    const supplier = findSupplier(sheet, { parties, title, buyer });
     const isMonthFirst = writesMonthFirst(sheet.phrases.map(({ text }) => text).join('\n'));
     return {
         supplier,

@@ -1,4 +1,4 @@
-import { LANGUAGES, NUMBER_SIGNS, POINT_OF_SALE } from './languages.js';
+import { LANGUAGES, NUMBER_SIGNS, ORDERS, POINT_OF_SALE } from './languages.js';
 import { mendSlip } from './slips.js';
 import { spelling, spellings } from './spelling.js';
 
@@ -20,21 +20,21 @@ const vocabularies = Object.entries(LANGUAGES).map(([language, lists]) => ({
     ...Object.fromEntries(Object.entries(lists).map(([kind, list]) => [kind, spellings(list)])),
 }));
 
-for (const words of vocabularies) {
+for (const { language, ...words } of vocabularies) {
     const numbers = [...words.number, ...words.reference, ...spellings(NUMBER_SIGNS)];
     const combined = (fields, things) =>
         fields.flatMap((field) =>
             things.flatMap((thing) => [thing + field, ...['', ...words.of].map((of) => field + of + thing)]),
         );
     const vats = [...words.vat, ...combined(numbers, words.vat)];
-    const vat = { field: 'vat', language: words.language };
+    const vat = { field: 'vat', language };
     define(vats, vat);
     define(combined(vats, words.yours), { ...vat, of: 'buyer' });
     define(words.shipped, { field: 'date', of: 'delivery' });
     define(words.issued, { field: 'date', of: 'document' });
-    for (const of of PAPERS) define(words[of], { field: 'title', of });
+    for (const of of PAPERS) define(words[of], { field: 'title', of, language });
     for (const of of [...PAPERS, 'other']) {
-        define(combined(numbers, words[of]), { field: 'number', of });
+        define(combined(numbers, words[of]), { field: 'number', of, language });
         define(combined(words.date, words[of]), { field: 'date', of });
     }
     for (const of of PARTIES) {
@@ -56,6 +56,11 @@ const DATE_LINKS = new Set(vocabularies.flatMap((words) => words.on));
 
 /** Whether this text may stand between a number and its date. */
 export const linksToDate = (text) => !spelling(text) || DATE_LINKS.has(spelling(text));
+
+const ORDER_WORDS = spellings(ORDERS);
+
+export const numbersOrder = ({ field, key }) =>
+    field === 'number' && ORDER_WORDS.some((word) => key.includes(word));
 
 /** Whether a short title, as in "INV-2041", is the start of the number itself. */
 export const opensCode = ({ key, end }, text) =>

@@ -132,7 +132,7 @@ export const LANGUAGES = {
         shipped: 'data de carga, data de entrega',
         of: 'de, da, do',
         on: 'de, em',
-        other: 'encomenda, pedido, cliente, vencimento, pagamento, folha, saída, protocolo, certificado',
+        other: 'encomenda, pedido, pedido de venda, cliente, vencimento, pagamento, folha, saída, protocolo, certificado',
         yours: 'v, vosso, vossa',
         vat: 'nif, nipc, contribuinte, cnpj, cnpj cpf, cpf cnpj',
         seller: 'fornecedor, emitente, recebemos de',
@@ -210,6 +210,9 @@ export const LANGUAGES = {
 
 /** Every language shortens "number" in these ways. */
 export const NUMBER_SIGNS = 'no, nr, n, num, #';
+
+/** Those of the `other` things that are orders. */
+export const ORDERS = 'order, παραγγελία, bestell, auftrag, commande, pedido, encomenda, ordine, zamówienia';
 
 /** In Argentina, the number of the point of sale is the first half of the invoice's number. */
 export const POINT_OF_SALE = 'punto de venta, pto vta';

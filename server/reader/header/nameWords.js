@@ -86,6 +86,10 @@ export const NAMES_ITSELF = wholeWord(
 export const ADDRESSED_PERSON =
     /^(?:(?:mrs?|ms|mme|monsieur|madame|herrn?|frau|dhr|mevr|attn|attention|fao|t\.a\.v|z\. ?hd?|à l.attention)(?!\p{L})|M\. |firma$)/iu;
 
+/** The label of a customer's number, which is often printed level with the customer's name. */
+export const CUSTOMER_NUMBER =
+    /^(?:(?:n[°ºo]|c[oó]d\p{L}*)\.? )?(?:cust(?:omer)?|cliente?|kunden?|klant)[ .-]*(?:n[or°º]|num|#|:? ?\d)/iu;
+
 export const UNFINISHED_NAME =
     /\p{Lu}\S* (?:&|[Aa]nd|AND|[Uu]nd|UND|d[aeo]s?|D[AEO]S?|DEL|[yeYE]|et|ET|ΚΑΙ)$/u;
 

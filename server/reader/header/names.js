@@ -5,8 +5,10 @@ import { legalFormsIn, NOT_A_NAME, PLACE, POSTCODE, STREET } from './nameWords.j
 import { spelling } from './spelling.js';
 
 const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+/;
+const REGISTER_ENTRY = /\bHR[AB] \d+/;
 
-export const isAddress = (text) => (STREET.test(text) && /\d|s\/n/i.test(text)) || POSTCODE.test(text);
+export const isAddress = (text) =>
+    (STREET.test(text) && /\d|s\/n/i.test(text)) || POSTCODE.test(text.replace(REGISTER_ENTRY, ''));
 export const trailingForm = (text) =>
     legalFormsIn(text).find(({ start }) =>
         /\p{L}.*[^\d\s]\s*$|\p{L}{4} \d{1,4} $/u.test(text.slice(0, start)),

@@ -1,5 +1,5 @@
 import { findDates } from './calendar.js';
-import { findLabels, opensCode } from './labels.js';
+import { findLabels, numbersOrder, opensCode } from './labels.js';
 import { STREET } from './nameWords.js';
 import { leadingNumber, startsWithDate, withoutAside } from './numberText.js';
 import { bestOf, labelBefore, wordsBefore } from './sheet.js';
@@ -21,7 +21,14 @@ function scoreLabel(label, sheet, title) {
     const before = labelBefore(label);
     // Spain's "S/N" marks an address with no number.
     const isFragment = key.length === 1 && /[^\s.(]/.test(phrase.text[label.start - 1] ?? '');
-    if (isFragment || before?.of === 'other' || (before?.field === 'party' && !of)) return 0;
+    // Codes such as "N2041" and "REN-12" spell a label by chance.
+    const opensArticleCode =
+        field === 'number' &&
+        /^\p{Lu}{1,3}-?\d+$/u.test(phrase.text) &&
+        (sheet.isInTableRow(phrase) || !isNear(phrase, title, sheet));
+    if (isFragment || opensArticleCode || before?.of === 'other' || (before?.field === 'party' && !of)) {
+        return 0;
+    }
     // "Invoice (copy) no. 12" names the paper earlier in the phrase.
     const paper = of
         ? label
@@ -136,6 +143,15 @@ function unlabelledCandidates(sheet, title) {
         }));
 }
 
+/** A paper with no title of its own, such as a web shop's slip, goes by the number of its order. */
+function orderCandidates(sheet, title) {
+    const isHeadline = (phrase) => sheet.prominenceOf(phrase) > 0.2 || phrase.text.includes('#');
+    return sheet.labels
+        .filter((label) => !title && numbersOrder(label) && isHeadline(label.phrase))
+        .flatMap((label) => sheet.placesFor(label).flatMap((place) => candidateAt(place, label, sheet)))
+        .map((candidate) => ({ ...candidate, score: 3.2 - candidate.doubt / 5 }));
+}
+
 /** The number within a Brazilian invoice's access key, which tells it from those of the instalments. */
 const keyedNumberOn = (sheet) =>
     sheet.phrases
@@ -153,7 +169,7 @@ export function findNumber(sheet, title) {
                 .flatMap((place) => candidateAt(place, label, sheet))
                 .map((candidate) => ({ ...candidate, score: score - candidate.doubt }));
         })
-        .concat(unlabelledCandidates(sheet, title));
+        .concat(unlabelledCandidates(sheet, title), orderCandidates(sheet, title));
     const isRepeated = ({ value, phrase }) =>
         candidates.some((other) => other.value === value && other.phrase !== phrase);
     const keyed = Number(keyedNumberOn(sheet));

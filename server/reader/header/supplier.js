@@ -2,6 +2,7 @@ import { findMentions } from './mentions.js';
 import { areAlike, coreOf, isAddress, trailingForm } from './names.js';
 import {
     ADDRESSED_PERSON,
+    CUSTOMER_NUMBER,
     legalFormsIn,
     OWN_DETAILS,
     POSTCODE,
@@ -12,6 +13,9 @@ import { bestOf } from './sheet.js';
 import { spelling } from './spelling.js';
 
 const MOST_SENDER_LINES = 3;
+const MOST_LETTERHEAD_MENTIONS = 4;
+const WINDOW_ON_THE_RIGHT = ['fr', 'es', 'it', 'pt'];
+const WINDOW_FROM = 0.45;
 const DOMAIN = /(?:@|www\.|https?:\/\/(?!www))([\p{L}\d-]{4,})\./giu;
 const WEBSITE = /^(?:web\S* )?www\.([\p{L}\d-]{4,}(?:\.\p{L}+)+)$/iu;
 const BANK = /(bank|banc[ao]|banque|sparkasse|τρ[αά]πεζα)(?!\p{L})/iu;
@@ -35,8 +39,25 @@ function isAddressed({ phrase, heading }, block, { sheet, senderLines }) {
     );
 }
 
+/** Whether a block stands where a window envelope shows it: on the right, beside or under an address on the left. */
+function isInWindow({ phrase, heading }, block, { sheet, title, mentions }) {
+    if (!WINDOW_ON_THE_RIGHT.includes(title?.language)) return false;
+    if (heading || phrase.left < WINDOW_FROM * sheet.width || sheet.prominenceOf(phrase) > 0.2) return false;
+    const { bottom } = block.at(-1) ?? phrase;
+    return mentions
+        .slice(0, MOST_LETTERHEAD_MENTIONS)
+        .some(
+            (other) =>
+                !other.heading &&
+                other.phrase.right < phrase.left &&
+                other.phrase.top < bottom + phrase.size &&
+                sheet.blockUnder(other.phrase, 2).some(({ text }) => isAddress(text)),
+        );
+}
+
 /** The evidence, at this one place on the page, that a mention is the supplier's name. */
-function scoreMention(mention, { sheet, mentions, domains, senderLines }) {
+function scoreMention(mention, page) {
+    const { sheet, mentions, domains } = page;
     const { name, core, phrase, rest, heading } = mention;
     const block = sheet.blockUnder(phrase);
     const under = block.map(({ text }) => text);
@@ -81,7 +102,14 @@ function scoreMention(mention, { sheet, mentions, domains, senderLines }) {
         [isNamedAsSeller ? 1.5 : -1.5, mention.isNamed],
         [-2.5, !hasForm && !hasAddress && sheet.isInTableRow(phrase)],
         [-2.5, !hasAddress && !heading && !isClaimed && depth > 0.25 && !isAtFoot],
-        [-4, hasAddress && isAddressed(mention, block, { sheet, senderLines })],
+        [-4, hasAddress && isAddressed(mention, block, page)],
+        [-4.5, hasAddress && !hasOwnDetails && !isAtFoot && isInWindow(mention, block, page)],
+        [
+            -4,
+            mention !== mentions[0] &&
+                !hasOwnDetails &&
+                CUSTOMER_NUMBER.test(sheet.rightOf(phrase)?.text ?? ''),
+        ],
         [leadsBlock ? 8 : 1, heading?.of === 'seller' && heading.score],
         [-8, heading && heading.of !== 'seller' && heading.score],
         [-4, mention.isOtherValue],
@@ -99,7 +127,7 @@ function scoreMention(mention, { sheet, mentions, domains, senderLines }) {
 }
 
 /** The supplier's name and the phrases that mention it, and those that name other firms; never the buyer. */
-export function findSupplier(sheet, parties, buyer) {
+export function findSupplier(sheet, { parties, title, buyer }) {
     const mentions = findMentions(sheet, parties);
     const senderLines = mentions
         .filter(({ rest, phrase }) => POSTCODE.test(rest) && sheet.depthOf(phrase) < 0.3)
@@ -112,7 +140,7 @@ export function findSupplier(sheet, parties, buyer) {
         .filter(({ phrase }) => parties.leaningOf(phrase) > -0.3)
         .map(({ name }) => name);
     const scored = mentions.map((mention) =>
-        scoreMention(mention, { sheet, mentions, domains, senderLines }),
+        scoreMention(mention, { sheet, title, mentions, domains, senderLines }),
     );
 
     const buyerCore = coreOf(buyer?.name ?? '');
