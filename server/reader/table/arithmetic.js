@@ -21,8 +21,9 @@ function isAmount(value, price, amount) {
 export const isProduct = (quantity, price, amount) =>
     price.value > 0 && amount.value > 0 && isAmount(quantity * price.value, price, amount);
 
-/** What `value` becomes if `number` is a discount or a tax: as a rate, a sum, or a sum for each unit. */
-function adjustments(value, quantity, { value: by, percent, role }) {
+/** What `value` becomes if `number` is a discount or a tax: as a rate, rates ("10+5"), a sum, or a sum for each unit. */
+function adjustments(value, quantity, { value: by, percent, role, plus }) {
+    if (plus) return [[by, ...plus].reduce((rest, rate) => rest * (1 - rate / 100), value)];
     const results = [];
     if (by <= 100 && role !== 'tax') results.push(value * (1 - by / 100));
     if (by <= 30 && role !== 'discount') results.push(value * (1 + by / 100), value / (1 + by / 100));

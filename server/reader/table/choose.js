@@ -1,3 +1,4 @@
+import { isCredible, isNamed, isProven, isRead } from './credible.js';
 import { readGrid } from './grid/index.js';
 import { best, countOf, mostOf, shareOf, splitRuns, sum } from './lists.js';
 import { readRecords } from './records.js';
@@ -9,12 +10,8 @@ import { checkTotal } from './totals.js';
 const WORTH = { proven: 1, printed: 0.6, implied: 0.5, contradicted: 0.4, assumed: 0.3 };
 const FACTOR = { unnamed: 0.4, roll: 1, columns: 1.1, heading: 1.25, total: 1.6 };
 const LEAST_SOUND_SHARE = 0.6;
-const LEAST_UNPROVEN_ITEMS = 3;
 const TOPICS_OF_A_FULL_HEADING = 3;
 
-const isProven = (item) => item.evidence === 'proven';
-const isRead = (item) => isProven(item) || item.evidence === 'printed';
-const isNamed = (item) => /\p{L}{2}/u.test(item.description);
 const itemsOf = (tables) => tables.flatMap((table) => table.items);
 const rowsOf = (items) => new Set(items.flatMap((item) => item.rows));
 const worthOf = ({ items }) =>
@@ -22,19 +19,6 @@ const worthOf = ({ items }) =>
 
 const isSound = ({ items, isCountHeaded }) =>
     isCountHeaded && shareOf(items, (item) => isNamed(item) && isRead(item)) > LEAST_SOUND_SHARE;
-
-/** Without a heading for its quantities, a reading must be borne out by arithmetic, by codes or by the total. */
-function isCredible(table, rows) {
-    if (!table) return false;
-    if (table.isCountHeaded) return true;
-    const named = table.items.filter(isNamed);
-    const proven = named.filter(isProven);
-    const isTelling = proven.length > 1 || proven.some((item) => item.quantity !== 1);
-    if (isTelling && proven.length >= named.length / 2) return true;
-    const isListed = (item) => isNamed(item) && isRead(item) && (item.barcode || (item.code && item.measure));
-    if (named.length >= LEAST_UNPROVEN_ITEMS && mostOf(table.items, isListed)) return true;
-    return mostOf(table.items, isNamed) && checkTotal([table], rows) === 'agrees';
-}
 
 /** Of tables that claim the same rows, keeps the worthiest, or else the one whose heading is nearest. */
 function withoutOverlaps(tables) {

@@ -25,9 +25,10 @@ export function readTable(pages) {
     const isCredit = tables.every((table) => table.items.every(reasonFor));
 
     const found = tables.flatMap((table) => {
-        const judge = judgeFor(table, { addsUp: total === 'agrees', isCredit });
+        const items = mendIdentifiers(table.items);
+        const judge = judgeFor({ ...table, items }, { total, isCredit });
         return [
-            ...mendIdentifiers(table.items).map((item) => ({ item, verdict: judge(item) })),
+            ...items.map((item) => ({ item, verdict: judge(item) })),
             ...table.extras.filter(reasonFor).map((item) => ({ item, verdict: UNDOUBTED })),
         ];
     });

@@ -2,11 +2,10 @@ import { isProduct } from './arithmetic.js';
 import { findBlocks } from './items/blocks.js';
 import { readIdentities } from './items/identity.js';
 import { countMaking, findTimes, isFigure, isMoney, isTimesSign } from './items/times.js';
-import { shareOf, takeWhile } from './lists.js';
+import { median, shareOf, takeWhile } from './lists.js';
 import { signed } from './page/numbers.js';
 import { openingOf } from './page/openings.js';
 import { hasText } from './page/tokens.js';
-
 import { measureOf } from './vocabulary/measures.js';
 
 const MOST_ROWS_ABOVE_AN_AMOUNT = 2;
@@ -27,6 +26,22 @@ function toEntry(row) {
         (token) => token !== amount && isMoney(token) && !token.tight && token !== tokens[0],
     );
     return { row, times, price, amount, isItem: Boolean(amount) };
+}
+
+/** Gives its cents back to an amount that OCR read with no mark, where it ends level with the other amounts. */
+function withLostMarks(entries) {
+    const edge = median(entries.flatMap(({ amount }) => amount?.right ?? []));
+    const first = entries.findIndex((entry) => entry.isItem);
+    return entries.map((entry, at) => {
+        const { tokens, characterWidth, isOcr } = entry.row;
+        const bare = tokens.find(
+            ({ text, right, tight }) =>
+                /^\d{3,5}$/.test(text) && !tight && Math.abs(right - edge) < characterWidth,
+        );
+        if (!isOcr || !bare || at < first) return entry;
+        const mended = { ...bare, number: { ...bare.number, value: bare.number.value / 100, decimals: 2 } };
+        return toEntry({ ...entry.row, tokens: tokens.with(tokens.indexOf(bare), mended) });
+    });
 }
 
 /** The rows before the first that is called a total, or that is the sum of two or more items whatever its name. */
@@ -90,10 +105,14 @@ function readCount(entry, neighbours, unexplained) {
 /** What is left of a row without its figures. */
 function nameIn({ row: { tokens }, times, count, price, amount }) {
     const figures = [times?.count, times?.price, count, price, amount];
-    const name = takeWhile(
-        tokens.slice(figures.includes(tokens[0]) ? 1 : 0),
-        (token) => !figures.includes(token),
-    );
+    const after = (figure) =>
+        takeWhile(tokens.slice(tokens.indexOf(figure) + 1), (token) => !figures.includes(token));
+    // In "2 x 0.85 Toothpaste 1.70" the name follows the price.
+    const followsPrice = amount && times?.count === tokens[0] && !hasText(after(times.count));
+    const name =
+        followsPrice && hasText(after(times.price))
+            ? after(times.price)
+            : after(figures.find((figure) => figure === tokens[0]));
     const text = name.filter(
         (token, at) =>
             !((at === 0 || at === name.length - 1) && (isTimesSign(token) || token.kind === 'mark')),
@@ -106,7 +125,7 @@ function nameIn({ row: { tokens }, times, count, price, amount }) {
  * unless a "2 x 1.50" nearby says otherwise, and the first total ends the list.
  */
 export function readRoll(rows) {
-    const all = rows.map(toEntry);
+    const all = withLostMarks(rows.map(toEntry));
     const first = all.findIndex((entry) => entry.isItem && !entry.row.sumKind);
     if (first < 0) return null;
     const entries = beforeTotal(all);

@@ -28,6 +28,17 @@ export function mendedNumbers(number) {
     return [...values, ...marks].map((mended) => ({ ...number, ...mended }));
 }
 
+/** Whether a number that was read is `value` with one digit wrong, or with its decimal mark lost. */
+export function isOneSlipFrom(number, value) {
+    const digitsOf = (text) => text.replace('.', '').replace(/^0+|0+$/g, '');
+    const [read, meant] = [number.value, value].map((one) => one.toFixed(number.decimals));
+    const isOneDigitOff =
+        Number(meant) === value &&
+        read.length === meant.length &&
+        countOf([...read], (digit, at) => digit !== meant[at]) === 1;
+    return isOneDigitOff || digitsOf(read) === digitsOf(String(value));
+}
+
 const companyPrefix = (barcode) => barcode.slice(0, COMPANY_PREFIX_DIGITS);
 
 /** The GTIN that misread digits were, if one slip is likelier than any other to explain the check digit. */

@@ -2,6 +2,7 @@ import { isDate } from '../items/codes.js';
 import { countOf, shareOf } from '../lists.js';
 import { isNote, openingOf } from '../page/openings.js';
 import { hasText, isWord, lettersIn, textOf } from '../page/tokens.js';
+import { ROW_WORDS } from '../vocabulary/rowWords.js';
 import { countsIn, provenCount } from './proof.js';
 
 // The share of the usual columns that an item fills: with no quantity, as a rule, and after the table has ended.
@@ -24,6 +25,12 @@ function isFlush({ row, cells }, { names: [name] }) {
     const slack = row.characterWidth * (row.isOcr ? 2 : 0.5);
     return Boolean(first) && first.kind !== 'mark' && Math.abs(first.left - name.start) < slack;
 }
+
+/** Whether a row says "free" in place of its price or amount. */
+const isFree = ({ row, cells }, { price, amount }) =>
+    [price, amount].some(
+        (column) => ROW_WORDS.opening((cells.get(column) ?? []).map(({ spelling }) => spelling)) === 'free',
+    ) && countOf(row.tokens, isWord) > 1;
 
 function traitsOf(entry, layout) {
     const { cells, numbers } = entry;
@@ -67,7 +74,8 @@ function hasItemShape(entry, layout, isOpen) {
             isCounted && fill >= LEAST_FILL.closed && !overrun && (layout.hasIdentifiers ? identified : flush)
         );
     }
-    // A word such as "free" may stand in place of a price.
+    if (isCounted && isFree(entry, layout)) return true;
+    // Other words too may stand in place of a price.
     const isLikely = identified
         ? hasMoney || flush
         : flush &&

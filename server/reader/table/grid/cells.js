@@ -1,11 +1,13 @@
 import { MONEY_ROLES } from '../headings/roles.js';
 import { best, countOf, shareOf } from '../lists.js';
 import { centreOf, overlap, widthOf } from '../page/geometry.js';
-import { asDigits, parseNumber, readingsOf } from '../page/numbers.js';
+import { asDigits, parseNumber, readingsOf, readOtherwise } from '../page/numbers.js';
 import { isWord, withoutMarks } from '../page/tokens.js';
 
 const ROUND_THOUSANDS = 1000;
 const LEAST_SHARE_WITH_THREE_DECIMALS = 0.3;
+
+const lacksMark = ({ text }, decimals) => /^\d+$/.test(text) && text.length > decimals;
 
 function nearness(token, column, row) {
     const shared = overlap(column, token);
@@ -72,6 +74,26 @@ export function decimalsOf(column, seeds, isOcr) {
     return MONEY_ROLES.includes(column.role) || !unclear[0].decimals || areRound ? 0 : undefined;
 }
 
+/** How many decimals a column's numbers have, if all have as many but for a few that OCR gave with no mark. */
+export function fixedDecimalsOf(column, seeds) {
+    const tokens = filledCells(column, seeds).flatMap((cell) => figureIn(cell) ?? []);
+    const marked = tokens.filter(({ number }) => number.decimals);
+    const decimals = marked[0]?.number.decimals;
+    const conforms = (token) => token.number.decimals === decimals || lacksMark(token, decimals);
+    const isUsual = marked.length >= Math.max(2, tokens.length / 2);
+    return decimals > 1 && isUsual && tokens.every(conforms) ? decimals : undefined;
+}
+
+function numberIn(token, { decimals, fixedDecimals }) {
+    const { number } = token;
+    if (lacksMark(token, fixedDecimals)) {
+        const otherwise = { value: number.value / 10 ** fixedDecimals, decimals: fixedDecimals };
+        return { ...readOtherwise({ ...number, otherwise }), guessed: true };
+    }
+    const reading = readingsOf(number).find((one) => one.decimals === decimals) ?? number;
+    return reading !== number && token.confidence < 1 ? { ...reading, guessed: true } : reading;
+}
+
 /** The number in each of a row's cells that holds one, by column. */
 export function numbersOf(cells, isOcr) {
     const numbers = new Map();
@@ -79,10 +101,7 @@ export function numbersOf(cells, isOcr) {
         const isRate = cell.length === 1 && cell[0].number?.percent;
         const token =
             (column.holdsFigures || column.isEmpty || isRate) && figureIn(cell, isOcr && column.holdsFigures);
-        if (!token) continue;
-        const number =
-            readingsOf(token.number).find(({ decimals }) => decimals === column.decimals) ?? token.number;
-        numbers.set(column, { token, column, role: column.role, ...number });
+        if (token) numbers.set(column, { token, column, role: column.role, ...numberIn(token, column) });
     }
     return numbers;
 }

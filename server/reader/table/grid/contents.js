@@ -49,6 +49,8 @@ export function settledRole(column, cells, columns) {
         return undefined;
     }
     if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
+    const hasOtherCount = columns.some((other) => ['quantity', 'shipped'].includes(other.role));
+    if (role === 'cases' && hasOtherCount && mostOf(cells, ([token]) => token.isMultiplier)) return 'pack';
     const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
     if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';

@@ -1,30 +1,51 @@
 import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
 import { signed } from '../page/numbers.js';
+import { isOneSlipFrom } from '../slips.js';
 import { readMeasure } from './measure.js';
 import { countsIn, explainRow, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
+import { rivalCountOf } from './rivals.js';
+
+const CLEAR_LEAD_IN_SCORE = 0.05;
+
+/** The count that price and amount imply. Some fraction always fits, so one must also look like what was read. */
+function likelyImplied(numbers, printed, layout) {
+    const implied = (!printed || layout.isProven) && impliedCount(numbers, layout);
+    const isLikely =
+        implied && (!printed || Number.isInteger(implied.value) || isOneSlipFrom(printed, implied.value));
+    return isLikely ? implied : undefined;
+}
+
+/** Whether OCR more likely slipped in the count than in the price or amount. */
+function isCountAtFault(printed, implied, [price, amount]) {
+    const lostItsMark =
+        !printed.decimals &&
+        price.decimals > 0 &&
+        [10, 100, 1000].some((factor) => Math.abs(implied.value * factor - printed.value) < 1);
+    const isClearer = ({ token }) => token.confidence > printed.token.confidence + CLEAR_LEAD_IN_SCORE;
+    return lostItsMark || [price, amount].every(isClearer);
+}
 
 /** Decides between a count that OCR read and the one that the price and amount imply. */
 function reconcile(numbers, printed, layout) {
-    const implied = (!printed || layout.isProven) && impliedCount(numbers, layout);
-    const [price, amount] = [layout.price, layout.amount].map(
-        (column) => printed && slipIn(column, numbers, printed, layout),
-    );
-    const lostItsMark =
+    const implied = likelyImplied(numbers, printed, layout);
+    const asImplied = implied && { count: { ...printed, ...implied }, evidence: 'implied' };
+    if (!printed) return asImplied ?? { count: { value: 1 }, evidence: 'assumed' };
+
+    const money = [layout.price, layout.amount];
+    if (
         implied &&
-        !printed?.decimals &&
-        [10, 100, 1000].some((factor) => Math.abs(implied.value * factor - printed?.value) < 1);
-    if ((price || amount) && !lostItsMark) {
-        const isCertain = !implied || amount?.decimals > numbers.get(layout.amount).decimals;
-        return {
-            count: printed,
-            evidence: isCertain ? 'proven' : 'contradicted',
-            mendedAmount: amount?.value,
-        };
+        isCountAtFault(
+            printed,
+            implied,
+            money.map((column) => numbers.get(column)),
+        )
+    ) {
+        return asImplied;
     }
-    if (implied) return { count: { ...printed, ...implied }, evidence: 'implied' };
-    return printed
-        ? { count: printed, evidence: 'contradicted' }
-        : { count: { value: 1 }, evidence: 'assumed' };
+    const [price, amount] = money.map((column) => slipIn(column, numbers, printed, layout));
+    if (!price && !amount) return asImplied ?? { count: printed, evidence: 'contradicted' };
+    const isCertain = !implied || amount?.decimals > numbers.get(layout.amount).decimals;
+    return { count: printed, evidence: isCertain ? 'proven' : 'contradicted', mendedAmount: amount?.value };
 }
 
 /** The count of a row whose quantity cell is empty, from another column. In a photo it may only have been missed. */
@@ -44,8 +65,19 @@ function withoutStrayDigit(count, numbers, layout) {
         : count.value;
 }
 
+/** The count of a "2 x 1.50" that keeps to no column. A 1 makes any amount, so it overrules no printed quantity. */
+function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
+    const amount = numbers.get(layout.amount);
+    const all = [row, ...otherRows].flatMap(({ tokens }) => findTimes(tokens) ?? []);
+    const telling = all.filter(({ count }) => count.number.value !== 1 || !numbers.has(layout.quantity));
+    const times = telling.find((one) => countMaking(one, amount));
+    if (times) return { count: { ...countMaking(times, amount), unit: times.unit }, evidence: 'proven' };
+    const free = amount?.value === 0 && all.find(({ price }) => price.number.value === 0);
+    return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
+}
+
 function chooseCount(entry, layout) {
-    const { row, numbers, otherRows = [] } = entry;
+    const { row, numbers } = entry;
     const amount = numbers.get(layout.amount);
     const proven = provenCount(numbers, layout);
     // A decimal mark that OCR lost looks just like a price per hundred.
@@ -54,10 +86,8 @@ function chooseCount(entry, layout) {
         const value = row.isOcr ? withoutStrayDigit(proven.count, numbers, layout) : proven.count.value;
         return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
     }
-    const times = [row, ...otherRows]
-        .map(({ tokens }) => findTimes(tokens))
-        .find((one) => countMaking(one, amount));
-    if (times) return { count: { ...countMaking(times, amount), unit: times.unit }, evidence: 'proven' };
+    const spelledOut = spelledOutCount(entry, layout);
+    if (spelledOut) return spelledOut;
 
     const isCharged = amount?.value > 0;
     const isChecked = isCharged && numbers.has(layout.price);
@@ -87,8 +117,10 @@ export function readCount(entry, layout) {
     // One pack that "holds 4.812 kg" was weighed.
     const content = numberWithRole(entry.numbers, 'pack')?.value;
     const weight = measured.measure === 'kg' && count.value === 1 && content % 1 ? content : 1;
+    const free = count.plus?.[0] ?? numberWithRole(entry.numbers, 'free')?.value ?? 0;
     return {
-        quantity: (isStroke ? count.value : signed(count)) * weight,
+        quantity: (isStroke ? count.value : signed(count)) * weight + free,
+        free,
         ordered: numberWithRole(entry.numbers, 'ordered', 'outstanding')?.value,
         amount,
         mendedAmount,
@@ -98,6 +130,7 @@ export function readCount(entry, layout) {
             .at(-1),
         count,
         evidence,
+        rivalCount: rivalCountOf(entry, choice),
         ...measured,
     };
 }

@@ -2,7 +2,6 @@ import { looksLikeMoney } from '../arithmetic.js';
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
-
 import { explainRow } from './proof.js';
 
 const MOST_ROWS_TRIED = 16;

@@ -44,6 +44,7 @@ export function readGrid(section) {
         reason: section.reason ?? block.item.reason,
         isNameUnsure: block.isUnsure,
         rivalCode: textOf(block.item.cells.get(layout.rivalCode) ?? []),
+        isCodeGuessed: Boolean(layout.code) && !layout.code.role && layout.code.left > layout.names[0]?.left,
         ...identities[at],
         ...readCount(withStrayFigures(block, layout), layout),
     }));

@@ -1,7 +1,7 @@
 import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
 import { countOf, mostOf, sample, shareOf } from '../lists.js';
 import { hasText, textOf } from '../page/tokens.js';
-import { cellsOf, decimalsOf, filledCells, numbersOf } from './cells.js';
+import { cellsOf, decimalsOf, filledCells, fixedDecimalsOf, numbersOf } from './cells.js';
 import { findColumns } from './columns.js';
 import { settledRole } from './contents.js';
 import { chooseFigureColumns } from './figures.js';
@@ -58,6 +58,7 @@ export function learnLayout(section) {
             !COUNT_ROLES.includes(column.role) &&
             filledCells(column, seeds).some((cell) => cell.length <= 3 && PER_THOUSAND.test(textOf(cell)));
         column.decimals = decimalsOf(column, seeds, isOcr);
+        column.fixedDecimals = isOcr ? fixedDecimalsOf(column, seeds) : undefined;
     });
 
     const hasNoCents = columns.some(({ role, decimals }) => MONEY_ROLES.includes(role) && decimals === 0);

@@ -48,7 +48,8 @@ function chooseName(options) {
 function holdsCodes(option, name) {
     const { column, cells } = option;
     const isFlag = (cell) => textOf(cell).length <= 2 && (!isVaried(option) || !/\d/.test(textOf(cell)));
-    if (['supplierCode', 'code'].includes(column.role)) return !mostOf(cells, isFlag);
+    const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
+    if (['supplierCode', 'code'].includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
     if (column.role === 'buyerCode' && column.isEmpty) return true;
     const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
     const isBarcode = ([{ text }]) => column.role === 'barcode' && /^\d{8}/.test(text);
@@ -120,8 +121,12 @@ export function chooseNameColumns(columns, seeds, figures) {
     const end = (figures.amount ?? figures.quantity)?.right;
     const isPastFigures = (column) =>
         !column.role && column.left > end && (figures.amount || !column.holdsWords);
-    const options = columns
-        .filter((column) => !Object.values(figures).includes(column) && !isPastFigures(column))
+    const repeatsQuantity = (column) =>
+        !column.role &&
+        column.holdsFigures &&
+        mostOf(seeds, (cells) => textOf(cells.get(column)) === cells.get(figures.quantity)?.[0]?.text);
+    const spare = columns
+        .filter((column) => !Object.values(figures).includes(column) && !repeatsQuantity(column))
         .map((column) => {
             const cells = filledCells(column, seeds);
             return {
@@ -131,9 +136,14 @@ export function chooseNameColumns(columns, seeds, figures) {
                 letters: sum(cells, lettersIn) / seeds.length,
             };
         });
+    const options = spare.filter(({ column }) => !isPastFigures(column));
     const name = chooseName(options);
     const isLate = ({ left }) => left > figures.quantity?.left && left > name?.left;
-    const [first, second] = rankCodes(options, name, isLate);
+    const [first, second] = rankCodes(
+        columns.some((column) => column.isHeaded) ? options : spare,
+        name,
+        isLate,
+    );
     const code = first?.column;
     const others = columns.filter((column) => column !== code);
     return {

@@ -9,6 +9,10 @@ const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
 
 const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
 
+/** The unit of a quantity to the left may stray into the code's cell. */
+const withoutUnit = (line) =>
+    line.length > 1 && line[0].kind === 'unit' && line[0].tight ? line.slice(1) : line;
+
 /** What an item's rows hold in a column, beside its name. */
 const linesIn = (column, entries) =>
     entries
@@ -51,7 +55,7 @@ function codeLinesOf(entries, layout) {
     // With no column of their own, codes may share the barcode's.
     const isCode = ([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text);
     if (!layout.code) return linesIn(layout.barcode, entries).filter(isCode);
-    const lines = linesIn(layout.code, fromOwnCode(entries, layout));
+    const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutUnit);
     if (!continuesCode(lines, layout)) return lines;
     const [first, [rest]] = lines;
     return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rest.text })];

@@ -1,9 +1,10 @@
 import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, MONEY_ROLES, roleOf } from '../headings/roles.js';
+import { looksLikeCode } from '../items/codes.js';
 import { best, countOf, sample, sum, takeWhile } from '../lists.js';
 import { overlap, widthOf } from '../page/geometry.js';
 import { isNote } from '../page/openings.js';
-import { isWord } from '../page/tokens.js';
+import { hasText, isWord, phrasesOf } from '../page/tokens.js';
 
 const MOST_ROWS_COMPARED = 40;
 const LEAST_LIKENESS = 0.6;
@@ -49,6 +50,20 @@ function hintsAtGoods({ tokens }) {
     );
 }
 
+/** A code, a name and a figure in cells of their own are all that shows a delivery note whose headings are lost. */
+function isListing({ tokens, isOcr }, figures) {
+    const phrases = phrasesOf(tokens);
+    const code = tokens.slice(0, 2).find(({ text }) => looksLikeCode(text));
+    return (
+        isOcr &&
+        Boolean(code) &&
+        !isWord(tokens[0]) &&
+        phrases.slice(1).some(hasText) &&
+        figures.some((figure) => figure !== code && !figure.tight) &&
+        !tokens.some(({ text }) => text.endsWith(':'))
+    );
+}
+
 function findCandidates({ heading, stretches }) {
     const counts = territories(heading, [...COUNT_ROLES, 'unit']);
     const money = territories(heading, MONEY_ROLES);
@@ -68,7 +83,9 @@ function findCandidates({ heading, stretches }) {
             const weight =
                 (row.multiplies ? WEIGHT.arithmetic : 0) +
                 (fills(counts) ? WEIGHT.count : 0) +
-                (fills(money) || hintsAtGoods(row) ? WEIGHT.hint : 0);
+                (fills(money) || hintsAtGoods(row) || (!heading && isListing(row, figures))
+                    ? WEIGHT.hint
+                    : 0);
             return weight && figures.length ? { row, figures, weight } : [];
         });
     });

@@ -4,7 +4,6 @@ import { boxAround, overlap } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf } from '../page/tokens.js';
 
 const WIDEST_GAP_IN_A_NAME = 2.5;
-
 const LEAST_WORDS_IN_A_REMARK = 9;
 const LEAST_LETTERS_BESIDE_A_COUNT = 7;
 
@@ -36,7 +35,7 @@ function isName(phrase, entry, layout) {
         return true;
     }
     const home = homeOf(phrase[0], entry);
-    if (!names[0].isEmpty) return home === code && !code.isHeaded && names[0].isTight;
+    if (!names[0].isEmpty) return home === code && !code.isHeaded && names[0].isTight && hasText(phrase);
 
     // A name with a row of its own may start anywhere, unless it is the wrapped cell of another column.
     const isWrappedCell =
@@ -60,6 +59,8 @@ export function nameIn(entry, layout) {
         : loosePhrases(entry, layout)
               .filter((phrase) => isName(phrase, entry, layout))
               .flat();
+    // The "x" of a pack cell such as "8 x" may stand nearer to the name.
+    if (name[0]?.tight && /^[x×]$/.test(name[0].text)) return name.slice(1);
     const times = isFigure(name[0]) && findTimes(entry.row.tokens);
     return times?.count === name[0] && lettersIn(name) < LEAST_LETTERS_BESIDE_A_COUNT ? [] : name;
 }

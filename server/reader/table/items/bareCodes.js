@@ -1,6 +1,7 @@
 import { best, countOf } from '../lists.js';
-import { withoutMarks } from '../page/tokens.js';
+import { textOf, withoutMarks } from '../page/tokens.js';
 import { isYear, looksLikeCode, withoutPunctuation } from './codes.js';
+import { chargeNamed } from './notGoods.js';
 
 const LEAST_SHARE_WITH_CODES = 0.6;
 const MOST_WORDS_IN_BRACKETS = 3;
@@ -44,7 +45,7 @@ function markedCode([line, ...more]) {
 }
 
 /**
- * Finds the codes that stand in the items' names. An unmarked word is a code only if most items have one in the
+ * Finds the codes that stand in the items' names. An unmarked word is a code only if most goods have one in the
  * same place, or have a `code` already.
  * @param {{lines: object[][], code?: object}[]} items
  * @returns {(object[] | undefined)[]} for each item, the tokens of its code
@@ -58,6 +59,7 @@ export function findBareCodes(items) {
         });
     const found = best(PLACES.map(codesAt), (codes) => countOf(codes, Boolean));
     const areUsual =
-        countOf(items, ({ code }, at) => code ?? found[at]) >= LEAST_SHARE_WITH_CODES * items.length;
+        countOf(items, ({ code }, at) => code ?? found[at]) >=
+        LEAST_SHARE_WITH_CODES * countOf(items, ({ lines }) => !chargeNamed(textOf(lines.flat())));
     return areUsual ? found : codesAt(() => undefined);
 }

@@ -56,7 +56,8 @@ const ARRANGEMENTS = [
     {
         bias: 0,
         above: allAbove,
-        breaks: ({ below }) => below.some((entry) => entry.hasName),
+        breaks: ({ above, below }) =>
+            below.some((entry) => entry.hasName || (entry.hasCode && above.at(-1)?.hasCode)),
     },
     {
         bias: -0.1,

@@ -22,7 +22,14 @@ function spelledOut(tokens) {
             return [count, price];
         }
     }
-    return null;
+    const sign = tokens.findIndex(
+        (token, at) =>
+            isTimesSign(token) &&
+            isMoney(tokens[at - 1]) &&
+            /^\d{1,3}$/.test(tokens[at + 1]?.text) &&
+            !tokens[at + 2]?.tight,
+    );
+    return sign < 0 ? null : [tokens[sign - 1], tokens[sign + 1]];
 }
 
 /** Finds a count and its price that stand in no column, as in "2 x 1.50" or "0.850 kg 1.99/kg". */

@@ -1,5 +1,6 @@
 import { median } from '../lists.js';
 import { heightOf, middleOf, sharesWidth } from './geometry.js';
+import { partGlued } from './glued.js';
 
 // How far apart the middles of words in one row can be, in text heights. Rows in a photo are never quite level.
 const SAME_ROW = 0.45;
@@ -55,8 +56,7 @@ function joinDrifted(groups) {
 
 /** A page's words as rows from top to bottom, each from left to right. */
 export function groupWords({ words, origin }) {
+    const inOrder = (group) => group.words.sort((a, b) => a.left - b.left);
     const groups = levelGroups(words);
-    return (origin === 'ocr' ? joinDrifted(groups) : groups).map((group) =>
-        group.words.sort((a, b) => a.left - b.left),
-    );
+    return origin === 'ocr' ? partGlued(joinDrifted(groups).map(inOrder)) : groups.map(inOrder);
 }

@@ -1,17 +1,21 @@
 import { measureOf } from '../vocabulary/measures.js';
 
 const CURRENCY = String.raw`[A-Z]{0,2}\p{Sc}|EUR|Eur|USD|GBP|CHF|PLN|INR|CAD|AUD|BRL|MXN|TND|MAD|DT|DH|RM|Rs\.?|zł|kr|Fr\.`;
-const CURRENCY_ALONE = new RegExp(`^(?:${CURRENCY})$`, 'u');
+// Glued to digits, these would more likely start a code.
+const SPACED_CURRENCY =
+    'NZD|SGD|HKD|AED|SAR|ZAR|KES|K?Sh|MYR|CNY|JPY|SEK|NOK|DKK|CZK|Kč|HUF|COP|CLP|ARS|S/|Bs[.]?';
+const CURRENCY_ALONE = new RegExp(`^(?:${CURRENCY}|${SPACED_CURRENCY})$`, 'u');
 const PRINTED_NUMBER = new RegExp(
     String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*])?(?<sign>[-−–(])?(?<currency>${CURRENCY})?(?<lateSign>[-−–])?\+?` +
         String.raw`(?<digits>[.,]?\d(?:[\d.,'’ ]*\d)?)(?<ending>.*)$`,
     'iu',
 );
 const ENDING = new RegExp(
-    String.raw`^(?:[.,]-{1,2}|[.,:])?(?<percent>%)?(?<currency>${CURRENCY})?(?<sign>[-−)]|CR)?(?<per>/\S{1,7})?[*#]*$`,
+    String.raw`^(?:[.,]-{1,2}|[.,:])?(?<percent>-?%)?(?<currency>${CURRENCY})?(?<sign>[-−)]|CR)?(?<per>/\S{1,7})?[*#]*$`,
     'u',
 );
 const GROUPED = /^[1-9]\d{0,2}(?:([.,'’ ])(?:\d{2}\1)*\d{3}(?:\1\d{3})*)$/;
+const ADDED = /^(\+\d{1,3}([.,]\d{1,3})?){1,3}$/;
 const TAX_LETTERS = /^[A-Z]{1,2}$/;
 
 function readDigits(digits) {
@@ -34,13 +38,14 @@ function readEnding(ending, { decimals }) {
     const marks = ENDING.exec(ending)?.groups;
     if (marks) return marks;
     if (/^[x×]$/i.test(ending)) return { times: ending };
+    if (ADDED.test(ending)) return { plus: ending.slice(1).replaceAll(',', '.').split('+').map(Number) };
     if (decimals === 2 && TAX_LETTERS.test(ending) && ending !== 'KG') return {};
     return /^\p{L}+[.²³23]?$/u.test(ending) && measureOf(ending) ? { unit: ending } : null;
 }
 
 /**
- * Reads a word as a number, with whatever is glued to it: sign, currency, per cent, unit, "x", tax letter.
- * "3.180" can be read two ways; it comes back as a decimal, with the other reading in `otherwise`.
+ * Reads a word as a number, with whatever is glued to it: sign, currency, per cent, unit, "x", tax letter,
+ * and the `plus` of "10+2". "3.180" can be read two ways; it comes back as a decimal, with the other reading in `otherwise`.
  */
 export function parseNumber(text) {
     const start = PRINTED_NUMBER.exec(text)?.groups;
@@ -59,6 +64,7 @@ export function parseNumber(text) {
         timesAfter: Boolean(end.times),
         per: end.per,
         unit: end.unit,
+        plus: end.plus,
     };
 }
 

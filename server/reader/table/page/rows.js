@@ -13,9 +13,20 @@ function isClutter(tokens, isOcr) {
     return numbersColumns || !tokens.some((token) => token.number || token.spelling.length > (isOcr ? 1 : 0));
 }
 
+/** Marks the 8 of "8 x Oat drink" and of "8 x 1l", but not of "8 x 6". */
+function markMultipliers(tokens) {
+    tokens.forEach((token, at) => {
+        const hasSign = tokens[at + 1]?.tight && /^[x×]$/i.test(tokens[at + 1].text);
+        const next = tokens[at + (hasSign ? 2 : 1)];
+        const timesFigure = next?.tight && next.number && !next.number.unit;
+        if (token.number && (hasSign || token.number.timesAfter) && !timesFigure) token.isMultiplier = true;
+    });
+}
+
 function toRow(words, page, isOcr) {
     const { tokens, characterWidth } = tokenise(words, isOcr);
     if (isClutter(tokens, isOcr)) return [];
+    markMultipliers(tokens);
     const sumKind = sumKindOf(tokens);
     const isSum = (token, at) =>
         token.kind === 'number' &&

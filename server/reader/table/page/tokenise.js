@@ -1,6 +1,7 @@
 import { multiplies } from '../arithmetic.js';
 import { sum } from '../lists.js';
 import { boxAround, widthOf } from './geometry.js';
+import { sliceWord } from './glued.js';
 import { textOf, toToken } from './tokens.js';
 
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
@@ -11,19 +12,16 @@ const LONGEST_WORD = 400;
 
 const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]$|^[✓✔√'‘`](?=[\d.,]+$)/;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
-const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|\|+|[^\s|]+/g;
+const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|^\[[^\]|]+\](?=\p{L}{3})|\|+|[^\s|]+/gu;
 const SENT_OF_ORDERED = /^\d+ (of|από|von|sur|de|di|van|z) \d+$/;
 
-/** Cuts a word at table rules and dot leaders, and after the "x" of "2x1.50". */
+/** Cuts a word at table rules and dot leaders, after the "x" of "2x1.50" and after the code of "[A12]Tea". */
 function cutWord(word) {
     if (/^[\p{L}\d]{1,40}$/u.test(word.text)) return word;
     const ruled = word.text.slice(0, LONGEST_WORD).replace(RULE_OR_LEADER, (run) => '|'.repeat(run.length));
-    const at = (index) => word.left + (widthOf(word) * index) / word.text.length;
     return [...ruled.matchAll(PIECE)].map(({ 0: text, index }) => ({
-        ...word,
+        ...sliceWord(word, index, index + text.length),
         text,
-        left: at(index),
-        right: at(index + text.length),
     }));
 }
 
@@ -44,13 +42,16 @@ function joinNumbers(tokens, belongTogether, between) {
     return joined;
 }
 
-/** Joins "19 %", and a number that OCR split at its decimal mark. "1. 250" at the start of a row is no number. */
+/** Joins "19 %", "10 +2" and a number that OCR split at its decimal mark. "1. 250" at the start of a row is no number. */
 function joinEndings(tokens, isOcr) {
     const isSplit = (first, second) =>
         first !== tokens[0] && /^\D{0,2}\d[\d.,]*([.,] | [.,])\d{2,4}-?$/.test(textOf([first, second]));
     return joinNumbers(
         tokens,
-        (first, second) => second.text === '%' || (isOcr && isSplit(first, second)),
+        (first, second) =>
+            second.text === '%' ||
+            /^\d+ \+\d{1,3}$/.test(textOf([first, second])) ||
+            (isOcr && isSplit(first, second)),
         '',
     );
 }

@@ -32,5 +32,8 @@ export const textOf = (tokens) => tokens.map((token) => token.text).join(' ');
 export const lettersIn = (tokens) => sum(tokens, (token) => (isWord(token) ? token.spelling.length : 0));
 export const hasText = (tokens) => lettersIn(tokens) > 2;
 
+/** "AB-123" has the shape "AA-999". */
+export const shapeOf = (text) => text.replace(/\d/g, '9').replace(/\p{L}/gu, 'A');
+
 /** The runs of tokens that only ordinary spaces separate. */
 export const phrasesOf = (tokens) => splitRuns(tokens, (token) => !token.tight);

@@ -18,7 +18,8 @@ export const HEADING_WORDS = new Lexicon({
         residuo residua nalevering nog pozostało`,
     free: 'free foc bonus δώρο gratis gratuit offert regalo omaggio',
     pieces: `pieces pcs units eaches splits singles τεμάχια τεμ τμχ stück stk stck stückzahl einheiten pièces unités uvc unidades
-        uds unds piezas pzas unitats peças pezzi pz capi stuks eenheden sztuk szt`,
+        uds unds piezas pzas unitats peças pezzi pz capi stuks eenheden sztuk szt
+        bottles φιάλες flaschen bouteilles cols botellas garrafas bottiglie flessen butelki`,
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx volumes colli collo
         cartoni ct dozen doos kartony`,

@@ -1,6 +1,7 @@
 import { Lexicon } from './lexicon.js';
 
 // Words that begin a row which is no item: a sum, a note on an item, or the title of a list of returns.
+// Those for `free` stand in place of a price.
 export const ROW_WORDS = new Lexicon({
     total: `total totals totale totali totaal totaux totais totales subtotal subtotale subtotaal sous-total grand-total
         net-total invoice-total order-total goods-total merchandise-total net-amount amount-due balance-due
@@ -17,10 +18,13 @@ export const ROW_WORDS = new Lexicon({
         seriennummer lieferschein lieferung auftrag bestellung ursprungsland herkunftsland zolltarifnummer rabatt
         artikelrabatt bruttopreis abschlag verpackung dlc dluo ddm bl bon-de-livraison commande remise prix-au dont
         lote cad caducidad albarán nº-albarán pedido descuento validade guia-de-remessa desconto lotto scadenza ddt
-        rif ordine tipo-dato sconto partij tht pakbon serienummer korting partia wz rabat`,
-    outstanding: `backorder backorders backordered back-order back-orders to-follow not-yet-delivered remaining-quantities outstanding
- noch-zu-liefern rückstand rückstände nachlieferung reliquat
- reliquats reste-à-livrer pendiente pendientes nalevering`,
+        rif ordine tipo-dato sconto partij tht pakbon serienummer korting ordernr ordernummer auftragsnr
+        auftragsnummer lieferscheinnr partia wz rabat`,
+    free: `free foc no-charge δώρο δωρεάν gratis kostenlos ohne-berechnung naturalrabatt gratuit offert offerte sin-cargo
+        s-cargo regalo obsequio oferta brinde omaggio sconto-merce sc-merce`,
+    outstanding: `backorder backorders backordered back-order back-orders to-follow not-yet-delivered
+        remaining-quantities outstanding noch-zu-liefern rückstand rückstände nachlieferung reliquat reliquats
+        reste-à-livrer pendiente pendientes nalevering`,
     returns: `returns returned return credits επιστροφές επιστροφή retouren retoure rückgabe rücknahme retours retour
         reprise reprises devoluciones devolución devoluções devolução resi reso zwroty zwrot`,
 });

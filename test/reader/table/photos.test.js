@@ -1,0 +1,108 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { readTable } from '../../../server/reader/table/index.js';
+import { inShort, reads, readTyped, typedPage } from './typedPage.js';
+
+const INVOICE = `
+Code   Description          Qty     Price    Amount
+44107  Whole milk         18.00      1.30     23.40
+44723  Salted butter       1.00      1.95      1.95
+45038  Mature cheese       2.35     10.00     23.50
+46801  Plain yoghurt      12.00      0.55      6.60
+                                    Total     55.45`;
+
+/** The lines of the invoice when OCR reads `printed` as `read`, with the given scores for some words. */
+function withSlip(printed, read, scores = {}) {
+    const page = typedPage(INVOICE.replace(printed, read), 'ocr');
+    const words = page.words.map((word) => ({ ...word, confidence: scores[word.text] ?? 1 }));
+    return readTable([{ ...page, words }]).lines;
+}
+
+for (const [what, printed, read, expected, scores] of [
+    ['a code run into its name', '44723  Salted', '44723Salted  ', '44723 | Salted butter | 1 pcs'],
+    ['an amount with no decimal mark', '1.95      1.95', '1.95       195', '44723 | Salted butter | 1 pcs'],
+    ['a quantity with no decimal mark', ' 1.00', '  100', '44723 | Salted butter | 1 pcs'],
+    [
+        'an amount that only a far fraction fits',
+        '1.95      1.95',
+        '1.95      4.29',
+        '44723 | Salted butter | 1 pcs?',
+    ],
+    ['a code unlike the others', '44723', '4423 ', '4423 | Salted butter | 1 pcs?'],
+    ['a code with a middling score', '44723', '44728', '44728 | Salted butter | 1 pcs?', { 44728: 0.9 }],
+    ['a name of which little is left', 'Salted butter', 'Sa           ', '44723 | Sa | 1 pcs?'],
+]) {
+    test(`reads ${what}`, () => assert.equal(inShort(withSlip(printed, read, scores)[1]), expected));
+}
+
+test('blames the figure that OCR scored lowest when either could be the slip', () => {
+    const quantityWith = (scores) => withSlip(' 2.35', ' 2.85', scores)[2].quantity;
+    assert.equal(quantityWith({ 2.85: 0.7 }), 2.35);
+    assert.equal(quantityWith({ '23.50': 0.7 }), 2.85);
+});
+
+test('doubts a line that took in another row when the total is not met', () => {
+    const lines = withSlip(/44723.*/, '       Salted butter');
+    assert.deepEqual(
+        lines.map(({ doubts }) => doubts),
+        [['This may be two lines read as one.'], [], []],
+    );
+});
+
+const LIST = `
+CUP120     Paper cups             3
+LID905     White lids             2
+NAP330     Table napkins         12`;
+
+reads(
+    'a delivery note that has lost its headings, with a doubt',
+    `Delivery note\n${LIST}`,
+    ['CUP120 | Paper cups | 3 pcs?', 'LID905 | White lids | 2 pcs?', 'NAP330 | Table napkins | 12 pcs?'],
+    'ocr',
+);
+
+test('finds no goods in such a list on a paper that is no delivery note', () => {
+    assert.deepEqual(readTyped(`Index\n${LIST}`, 'ocr').lines, []);
+});
+
+const ROLL = `
+OAT MILK                 4.17
+  3 x 1.39
+SPAGHETTI                0.95
+GROUND COFFEE            5.49
+SHORTBREAD               2.79
+TOTAL                   13.40`;
+
+reads(
+    'a roll with an amount that has no decimal mark',
+    ROLL.replace('5.49', ' 549'),
+    ['OAT MILK | 3 pcs', 'SPAGHETTI | 1 pcs', 'GROUND COFFEE | 1 pcs', 'SHORTBREAD | 1 pcs'],
+    'ocr',
+);
+
+reads(
+    'a roll of mostly single pieces that a slip keeps from adding up',
+    ROLL.replace('5.49', '6.49'),
+    ['OAT MILK | 3 pcs', 'SPAGHETTI | 1 pcs?', 'GROUND COFFEE | 1 pcs?', 'SHORTBREAD | 1 pcs?'],
+    'ocr',
+);
+
+reads(
+    'a bracketed code run into its name',
+    `
+Description               Qty     Price    Amount
+[LMP-42]Pendant lamp        4     20.00     80.00
+[CBL-7] Textile cable       5      2.00     10.00`,
+    ['LMP-42 | Pendant lamp | 4 pcs', 'CBL-7 | Textile cable | 5 pcs'],
+    'ocr',
+);
+
+reads(
+    'codes after the amounts of a table with no headings, with a doubt',
+    `
+Copy paper         12     16.90    202.80     AC-6149
+Parcel tape        20      3.60     72.00     KN-3253
+Light bulb         24      5.90    141.60     BH-3165`,
+    ['AC-6149 | Copy paper | 12 pcs?', 'KN-3253 | Parcel tape | 20 pcs?', 'BH-3165 | Light bulb | 24 pcs?'],
+    'ocr',
+);

@@ -1,0 +1,91 @@
+import { reads } from './typedPage.js';
+
+reads(
+    'the quantity that the heading names, beside a pack cell such as "8 x"',
+    `
+Art.-Nr.   Menge   Gebinde Bezeichnung        Preis    Gesamt
+40112          1       8 x Mandeldrink         1,50     12,00
+40277          1       6 x Roggenmehl          2,10     12,60
+40391          3      12 x Tomatenmark         0,80     28,80
+40405          1      10 x Linsen rot          1,90     19,00`,
+    [
+        '40112 | Mandeldrink | 1 case of 8',
+        '40277 | Roggenmehl | 1 case of 6',
+        '40391 | Tomatenmark | 3 case of 12',
+        '40405 | Linsen rot | 1 case of 10',
+    ],
+);
+
+reads(
+    'a count and a pack size that no heading tells apart, with a doubt',
+    `
+40112    Almond drink       2       8      1.50     24.00
+40277    Rye flour          3       6      2.10     37.80`,
+    ['40112 | Almond drink | 2 case of 8?', '40277 | Rye flour | 3 case of 6?'],
+);
+
+reads(
+    '"10+2" as goods billed and free, and as two discounts',
+    `
+Codice   Descrizione         Quantità    Prezzo    Sconto    Importo
+A410     Acqua frizzante         10+2      4,00                40,00
+A522     Aranciata                  5     20,00      10+5      85,50
+A637     Chinotto                   3      7,00                21,00`,
+    ['A410 | Acqua frizzante | 12 pcs?', 'A522 | Aranciata | 5 pcs', 'A637 | Chinotto | 3 pcs'],
+);
+
+reads(
+    'a row with no code that says "free" in place of its price',
+    `
+Code     Description         Qty     Price    Amount
+T410     Green tea             4      3.50     14.00
+T522     Black tea             6      3.00     18.00
+T637     White tea             2      5.00     10.00
+         Tasting cups          2      FREE`,
+    [
+        'T410 | Green tea | 4 pcs',
+        'T522 | Black tea | 6 pcs',
+        'T637 | White tea | 2 pcs',
+        'Tasting cups | 2 pcs?',
+    ],
+);
+
+reads(
+    'a free row whose count follows its price',
+    `
+Codice   Descrizione                            Importo
+T410     Tè verde            € 3,50 x 4 pz      € 14,00
+T522     Tè nero             € 3,00 x 6 pz      € 18,00
+T637     Teiera                 € 0,00 x 2       € 0,00`,
+    ['T410 | Tè verde | 4 pcs', 'T522 | Tè nero | 6 pcs', 'T637 | Teiera | 2 pcs'],
+);
+
+reads(
+    'prices that follow the letters of a currency, and a discount written "10,00-%"',
+    `
+Description       Qty         Rate      Discount         Amount
+Hand hoe            4    KES 350,00      10,00-%    KES 1260,00
+Twine               6    KES 120,00      20,00-%     KES 576,00`,
+    ['Hand hoe | 4 pcs', 'Twine | 6 pcs'],
+    'ocr',
+);
+
+reads(
+    'what was ordered with a doubt, when an unknown column says otherwise',
+    `
+Code     Description        Ordered     Loaded
+T410     Green tea                4          4
+T522     Black tea                6          5`,
+    ['T410 | Green tea | 4 pcs', 'T522 | Black tea | 6 pcs?'],
+);
+
+reads(
+    'a roll on which only multiples have a count, before their name',
+    `
+Seife mild                    0,95 1
+2x 1,15 Zahnseide             2,30 1
+3x 2,00 Schwammtuch           6,00 1
+Kerzen rot                    1,75 1
+SUMME EUR                    11,00`,
+    ['Seife mild | 1 pcs', 'Zahnseide | 2 pcs', 'Schwammtuch | 3 pcs', 'Kerzen rot | 1 pcs'],
+);
