@@ -106,3 +106,32 @@ Light bulb         24      5.90    141.60     BH-3165`,
     ['AC-6149 | Copy paper | 12 pcs?', 'KN-3253 | Parcel tape | 20 pcs?', 'BH-3165 | Light bulb | 24 pcs?'],
     'ocr',
 );
+
+reads(
+    'a heading with two wrong letters, and a code beside a speck',
+    `
+    Code     Description        Ordered   Dclivercd
+    T410     Green tea                4           4
+v   T522     Black tea                6           5
+    T637     White tea                2           2`,
+    ['T410 | Green tea | 4 pcs', 'T522 | Black tea | 5 pcs', 'T637 | White tea | 2 pcs'],
+    'ocr',
+);
+
+reads(
+    'counts such as "3.00" on a delivery note that has lost its headings',
+    `Delivery note\n${LIST.replace(/\d$/gm, '$&.00')}`,
+    ['CUP120 | Paper cups | 3 pcs?', 'LID905 | White lids | 2 pcs?', 'NAP330 | Table napkins | 12 pcs?'],
+    'ocr',
+);
+
+reads(
+    'codes under a stray heading for quantities, and none from a column of small numbers',
+    `
+Qty    Units    Description      No.     Price    Amount
+  4    094521   Green tea         12      3.50     14.00
+  6    017683   Black tea         24      3.00     18.00
+  2    089767   White tea          6      5.00     10.00`,
+    ['094521 | Green tea | 4 pcs', '017683 | Black tea | 6 pcs', '089767 | White tea | 2 pcs'],
+    'ocr',
+);

@@ -25,6 +25,7 @@ export function countsUp(cells, { isHeaded }) {
 const isMeasure = ([token, more]) => !more && !token.number && likelyMeasureOf(token.text);
 const isContent = ([first, next]) =>
     ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
+const isNoCount = ([{ kind, text }]) => kind === 'code' || /^(?!00)\d{3,4}(?!00)\d\d$/.test(text);
 const hasCents = ([{ number }]) =>
     number?.money || (number?.decimals === 2 && !Number.isInteger(number.value));
 
@@ -45,9 +46,7 @@ export function settledRole(column, cells, columns) {
         ? meanings.every((meaning) => ['item', 'number'].includes(meaning))
         : column === columns[0];
     if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
-    if (!holdsFigures && COUNT_ROLES.includes(role) && mostOf(cells, ([{ kind }]) => kind === 'code')) {
-        return undefined;
-    }
+    if (COUNT_ROLES.includes(role) && mostOf(cells, isNoCount)) return undefined;
     if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
     const hasOtherCount = columns.some((other) => ['quantity', 'shipped'].includes(other.role));
     if (role === 'cases' && hasOtherCount && mostOf(cells, ([token]) => token.isMultiplier)) return 'pack';

@@ -142,11 +142,13 @@ function byLooks(columns, rows) {
             rows,
             (numbers) => numbers.get(column)?.value > 0 && numbers.get(column).value < LARGEST_USUAL_COUNT,
         ) > 0.7;
-    const options = columns.filter(
-        (column) =>
-            !column.role &&
-            holdsCounts(column) &&
-            countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS,
+    const spare = columns.filter((column) => !column.role && holdsCounts(column));
+    // With no money beside it, "3.00" is a count too.
+    const isOnlyWhole = (column) =>
+        spare.length === 1 &&
+        rows.every((numbers) => !(numbers.get(column)?.value % 1) && !numbers.get(column)?.money);
+    const options = spare.filter(
+        (column) => countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS || isOnlyWhole(column),
     );
     return best(options, (column) => countLikeness(column, columns, rows));
 }

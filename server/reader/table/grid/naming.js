@@ -71,7 +71,9 @@ function holdsCodes(option, name) {
     const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
     return (
         isCoded ||
-        (Boolean(name) && ((column.isEmpty && column.role === 'item') || mostOf(cells, isShortName)))
+        (Boolean(name) &&
+            ((column.isEmpty && column.role === 'item') ||
+                mostOf(cells, (cell) => isShortName(cell) && !/^\d\d?$/.test(textOf(cell)))))
     );
 }
 

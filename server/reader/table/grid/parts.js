@@ -9,9 +9,14 @@ const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
 
 const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
 
-/** The unit of a quantity to the left may stray into the code's cell. */
-const withoutUnit = (line) =>
-    line.length > 1 && line[0].kind === 'unit' && line[0].tight ? line.slice(1) : line;
+/** A code's cell without the unit of a quantity to its left, or a speck that stands apart from the code. */
+function withoutStrays(line) {
+    const phrases = phrasesOf(
+        line.length > 1 && line[0].kind === 'unit' && line[0].tight ? line.slice(1) : line,
+    );
+    const telling = phrases.filter((phrase) => phrase.some(({ text }) => text.length > 1));
+    return (telling.length ? telling : phrases).flat();
+}
 
 /** What an item's rows hold in a column, beside its name. */
 const linesIn = (column, entries) =>
@@ -55,7 +60,7 @@ function codeLinesOf(entries, layout) {
     // With no column of their own, codes may share the barcode's.
     const isCode = ([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text);
     if (!layout.code) return linesIn(layout.barcode, entries).filter(isCode);
-    const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutUnit);
+    const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutStrays);
     if (!continuesCode(lines, layout)) return lines;
     const [first, [rest]] = lines;
     return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rest.text })];

@@ -84,11 +84,10 @@ export function termsOf(tokens) {
 
 export const meaningsIn = (terms) => terms.flatMap((term) => term.meanings);
 
-/** Gives even a short misread word a meaning, which is safe only once its row is known to be a heading. */
-export const readLoosely = (term) =>
-    term.meanings.length
-        ? term
-        : {
-              ...term,
-              meanings: [HEADING_WORDS.misread(term.tokens[0].spelling, SHORTEST_MISREAD_TERM) ?? []].flat(),
-          };
+/** Gives even a short or badly misread word a meaning, which is safe only once its row is known to be a heading. */
+export function readLoosely(term) {
+    if (term.meanings.length) return term;
+    const [{ spelling }] = term.tokens;
+    const meaning = HEADING_WORDS.misread(spelling, SHORTEST_MISREAD_TERM) ?? HEADING_WORDS.garbled(spelling);
+    return { ...term, meanings: meaning ? [meaning] : [] };
+}

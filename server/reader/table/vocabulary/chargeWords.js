@@ -12,7 +12,7 @@ export const CHARGE_OPENINGS = new Lexicon({
     deposit: `εγγυοδοσία pfand leergut leergutpfand flaschenpfand kistenpfand einwegpfand mehrwegpfand consigne
         consignes déconsigne fianza vasilhame caução cauzione statiegeld kaucja`,
     discount:
-        'έκπτωση rabatt nachlass skonto remise ristourne escompte descuento desconto sconto korting rabat',
+        'έκπτωση rabatt nachlass skonto remise ristourne escompte descuento dto dcto desconto sconto korting rabat',
     fee: `surcharge service-charge zuschlag gebühr mindermengenzuschlag bearbeitungsgebühr verpackungskosten frais-de
         éco-participation éco-contribution écotaxe cotis cotisation recargo punto-verde ecotasa ecovalor spese
         contributo imposta-di-bollo toeslag administratiekosten thuiskopieheffing opłata`,
@@ -31,7 +31,7 @@ export const CHARGE_NAMES = new Lexicon({
         port expédition portes transporte envío trasporto spedizione verzending bezorging vracht dostawa wysyłka
         kurier`,
     deposit: 'deposit empties crv κενά envases depósito vuoti',
-    discount: 'discount allowance coupon voucher promotion gutschein réduction dto abbuono upust',
+    discount: 'discount allowance coupon voucher promotion gutschein réduction abbuono upust',
     fee: `handling insurance labour labor rounding tax vat gst subtotal εργασία arbeitszeit anfahrt main-d'œuvre
         mano-de-obra mão-de-obra manodopera bollo arrotondamento arbeidsloon robocizna`,
 });

@@ -1,4 +1,5 @@
 import { foldText } from '@tallybay/rules';
+import { countOf } from '../lists.js';
 
 // Greek capitals that look like Latin ones. OCR and hurried typists mix the two alphabets.
 const LOOKALIKES = Object.fromEntries(
@@ -8,6 +9,7 @@ const LEAST_LETTERS_FOR_A_SLIP = 6;
 export const SHORTEST_MISREAD_TERM = 4;
 const LEAST_LETTERS_CUT_SHORT = 5;
 const LEAST_LETTERS_IN_COMPOUND = 3;
+const MOST_GARBLED_SHARE = 0.3;
 const MOST_LETTERS = 32;
 export const MOST_WORDS_IN_A_TERM = 4;
 
@@ -81,6 +83,15 @@ export class Lexicon {
             term.length !== spelling.length ||
             [...term].filter((letter, at) => letter !== spelling[at]).length === 1;
         return this.#exact.get(terms.find((term) => term?.length >= shortest && isClose(term)));
+    }
+
+    /** The meaning of a long word in which a few of the letters are wrong. */
+    garbled(spelling) {
+        const letters = [...spelling];
+        const isClose = (term) =>
+            term.length === spelling.length &&
+            countOf(letters, (letter, at) => letter !== term[at]) <= MOST_GARBLED_SHARE * letters.length;
+        return this.#exact.get([...this.#exact.keys()].find(isClose));
     }
 
     #split(spelling) {

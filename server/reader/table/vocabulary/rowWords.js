@@ -25,6 +25,6 @@ export const ROW_WORDS = new Lexicon({
     outstanding: `backorder backorders backordered back-order back-orders to-follow not-yet-delivered
         remaining-quantities outstanding noch-zu-liefern rückstand rückstände nachlieferung reliquat reliquats
         reste-à-livrer pendiente pendientes nalevering`,
-    returns: `returns returned return credits επιστροφές επιστροφή retouren retoure rückgabe rücknahme retours retour
-        reprise reprises devoluciones devolución devoluções devolução resi reso zwroty zwrot`,
+    returns: `returns returned return credits επιστροφές επιστροφή retouren retoure rückgabe rücknahme
+        leergutrückgabe leergutrücknahme retours retour reprise reprises devoluciones devolución devoluções devolução resi reso zwroty zwrot`,
 });
