@@ -1,3 +1,5 @@
+// Long enough for a scan's feedback to be drawn before its upload takes the thread.
+const START_AFTER_MS = 100;
 const FIRST_DELAY_MS = 500;
 const LONGEST_DELAY_MS = 15_000;
 
@@ -47,7 +49,7 @@ export class Loop {
     /** There is new work. A back-off runs its course. */
     nudge() {
         this.#isNudged = true;
-        if (this.#isOn && !this.#running && !this.#timer) this.#runAfter(0);
+        if (this.#isOn && !this.#running && !this.#timer) this.#runAfter(START_AFTER_MS);
     }
 
     /** Starts the loop, or cuts its back-off short. */

@@ -60,6 +60,8 @@ export function serveRoute(app, definition, services) {
             signal: hangUp.signal,
             fromPhoneClock: response.locals.fromPhoneClock,
         };
+        // Only its checked copy is used, and a request may wait a while for a connection.
+        request.body = undefined;
         call.prepared = await prepare?.(call);
 
         const result = await transact(services, (work) => doWork(work, call), {

@@ -1,4 +1,16 @@
+import { notFound } from '../http/errors.js';
 import { afterWork } from './receiptRecords.js';
+
+/** Locks a receipt, even a discarded one, and gives just what counting needs of it. */
+export async function lockTally(books, id) {
+    const [receipt] = await books.sql(
+        `SELECT id, status, tally, event_count AS "eventCount", late_changes AS "lateChanges" FROM receipts
+        WHERE business_id = $businessId AND id = $id FOR NO KEY UPDATE`,
+        { id },
+    );
+    if (!receipt) throw notFound('receipt');
+    return receipt;
+}
 
 // One probe of the index for each id. Given a long list with ANY, the planner would rather scan the business.
 const eventsBy = (column, list) => `

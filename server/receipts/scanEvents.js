@@ -1,9 +1,9 @@
 import { Op } from 'sequelize';
 import { countEvents } from './countEvents.js';
-import { relatedEvents, storeCounted } from './eventRecords.js';
+import { lockTally, relatedEvents, storeCounted } from './eventRecords.js';
 import { currentLines } from './lineRecords.js';
 import { presentEvent } from './present.js';
-import { getReceipt, lockReceipt, noteChangedLines, refuseIfDraft } from './receiptRecords.js';
+import { getReceipt, noteChangedLines, refuseIfDraft } from './receiptRecords.js';
 
 const EVENTS_PER_PAGE = 2000;
 
@@ -19,11 +19,7 @@ async function restoreLines(books, receipt, lines) {
 
 /** Stores each event once, however often it is sent. The cost follows the batch, not the receipt. */
 export async function recordScanEvents({ books, params, body, user, fromPhoneClock }) {
-    const receipt = await lockReceipt(books, params.id, {
-        evenDiscarded: true,
-        attributes: ['id', 'status', 'tally', 'eventCount', 'lateChanges'],
-        raw: true,
-    });
+    const receipt = await lockTally(books, params.id);
     refuseIfDraft(receipt);
 
     const lineIds = [...new Set(body.events.map((event) => event.lineId))].filter(Boolean);
