@@ -37,7 +37,7 @@ const linesOf = (...pages) => readDistinctPages(pages).lines;
 test('a page photographed twice counts once, even where OCR read it differently', () => {
     const misread = goods(0, 6)
         .with(1, { code: 'AB-101', name: 'Apncot jam', quantity: 3 })
-        .with(3, { code: 'A8-103', name: 'Olive oil', quantity: 5 });
+        .with(3, { code: 'AR-103', name: 'Olive oil', quantity: 5 });
     const lines = linesOf(page(goods(0, 6)), page(misread));
     assert.equal(lines.length, 6);
     assert.deepEqual(doubtedNames(lines), ['Olive oil']);

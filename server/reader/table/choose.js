@@ -2,7 +2,7 @@ import { isCredible, isNamed, isProven, isRead } from './credible.js';
 import { readGrid } from './grid/index.js';
 import { best, countOf, mostOf, shareOf, splitRuns, sum } from './lists.js';
 import { readRecords } from './records.js';
-import { readRoll } from './roll.js';
+import { readRoll } from './roll/index.js';
 import { findSections } from './sections.js';
 import { checkTotal } from './totals.js';
 

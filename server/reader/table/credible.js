@@ -1,31 +1,25 @@
-import { findLabels } from '../header/labels.js';
 import { mostOf } from './lists.js';
 import { widthOf } from './page/geometry.js';
-import { textOf } from './page/tokens.js';
+import { namesPaper } from './page/openings.js';
 import { checkTotal } from './totals.js';
 
 const LEAST_UNPROVEN_ITEMS = 3;
 const MOST_ROWS_ABOVE_A_TITLE = 30;
-const SHORTEST_TITLE = 5;
 const MOST_CHARACTERS_ACROSS_A_ROLL = 60;
 
 export const isProven = (item) => item.evidence === 'proven';
 export const isRead = (item) => isProven(item) || item.evidence === 'printed';
 export const isNamed = (item) => /\p{L}{2}/u.test(item.description);
 
-const namesPaper = ({ tokens, isOcr }) =>
-    findLabels(textOf(tokens), isOcr).some(
-        ({ of, key }) => ['invoice', 'delivery'].includes(of) && key.length >= SHORTEST_TITLE,
-    );
-
 const isNarrow = ({ row }) => widthOf(row) <= MOST_CHARACTERS_ACROSS_A_ROLL * row.characterWidth;
 
 /** A till prints no count for a single piece, so on its roll a few sums that work out vouch for the rest. */
-function multipliesOut({ items, isRoll }) {
+function multipliesOut({ items, isRoll }, rows) {
     const named = items.filter(isNamed);
     const proven = named.filter(isProven);
     const isTelling = proven.length > 1 || proven.some((item) => item.quantity !== 1);
-    return isTelling && (proven.length >= named.length / 2 || (isRoll && items.every(isNarrow)));
+    const isFromTill = isRoll && items.every(isNarrow) && rows.some((row) => row.sumKind);
+    return isTelling && (proven.length >= named.length / 2 || isFromTill);
 }
 
 /** Goods show by a barcode, or by two of a code, a unit and a paper that calls itself an invoice or delivery note. */
@@ -43,4 +37,4 @@ const addsUp = (table, rows) => mostOf(table.items, isNamed) && checkTotal([tabl
 /** Without a heading for its quantities, a reading must be borne out by arithmetic, by codes or by the total. */
 export const isCredible = (table, rows) =>
     Boolean(table) &&
-    (table.isCountHeaded || multipliesOut(table) || listsGoods(table, rows) || addsUp(table, rows));
+    (table.isCountHeaded || multipliesOut(table, rows) || listsGoods(table, rows) || addsUp(table, rows));

@@ -1,5 +1,5 @@
 import { chooseTables } from './choose.js';
-import { judgeFor, UNDOUBTED } from './doubts.js';
+import { judgeFor, UNDOUBTED } from './doubts/index.js';
 import { markHeadings } from './headings/find.js';
 import { reasonToLeaveOut } from './items/notGoods.js';
 import { toLine } from './line.js';

@@ -6,6 +6,8 @@ const MISTAKEN_FOR = ['869', '74', '7', '85', '1', '638', '850', '12', '6039', '
 const COMPANY_PREFIX_DIGITS = 7;
 const DIGIT_TWINS = { O: '0', o: '0', I: '1', l: '1' };
 const LETTER_TWINS = { 0: 'O', 1: 'I' };
+// What a table's rules and a pen leave at the ends of a code.
+const EDGE_MARKS = /^[[{'‘`_]+|[\]}'’`✓]+$/g;
 const MOST_CODES_COMPARED = 40;
 
 /** Every text that one misread digit would have turned into this one, with how unusual that slip is. */
@@ -73,6 +75,6 @@ export function mendIdentifiers(items) {
     return items.map((item) => {
         if (!item.row.isOcr) return item;
         const barcode = item.badBarcode ? (mendBarcode(item.badBarcode, prefixes) ?? null) : item.barcode;
-        return { ...item, barcode, code: mendCode(item.code, codes) };
+        return { ...item, barcode, code: mendCode(item.code.replace(EDGE_MARKS, ''), codes) };
     });
 }

@@ -253,3 +253,23 @@ Pos.   Artikel-Nr.      Bezeichnung              Menge     Preis   PE      Wert
         '702 611 150 | Trennscheibe | 50 pcs',
     ],
 );
+
+reads(
+    'a code in groups of digits',
+    `
+Réf.        Désignation          Qté      Prix     Total
+31 204 56   Vis inox             200      0,05     10,00
+31 877 02   Cheville nylon       500      0,04     20,00
+42 150 10   Maillet                1     12,00     12,00`,
+    ['31 204 56 | Vis inox | 200 pcs', '31 877 02 | Cheville nylon | 500 pcs', '42 150 10 | Maillet | 1 pcs'],
+);
+
+reads(
+    'headings that stand right under the title of the paper',
+    `
+TAX INVOICE
+Item       Description      Qty     Price    Amount
+200417     Marker pen         2      3.50      7.00
+100231     Copy paper         3     12.00     36.00`,
+    ['200417 | Marker pen | 2 pcs', '100231 | Copy paper | 3 pcs'],
+);

@@ -28,6 +28,8 @@ for (const [what, printed, read, expected, scores] of [
         '1.95      4.29',
         '44723 | Salted butter | 1 pcs?',
     ],
+    ['a quantity run into its price', '1.00      1.95', '   1.001.95   ', '44723 | Salted butter | 1 pcs'],
+    ['a code with a bit of a rule', '44723 ', '44723]', '44723 | Salted butter | 1 pcs'],
     ['a code unlike the others', '44723', '4423 ', '4423 | Salted butter | 1 pcs?'],
     ['a code with a middling score', '44723', '44728', '44728 | Salted butter | 1 pcs?', { 44728: 0.9 }],
     ['a name of which little is left', 'Salted butter', 'Sa           ', '44723 | Sa | 1 pcs?'],
@@ -133,5 +135,26 @@ Qty    Units    Description      No.     Price    Amount
   6    017683   Black tea         24      3.00     18.00
   2    089767   White tea          6      5.00     10.00`,
     ['094521 | Green tea | 4 pcs', '017683 | Black tea | 6 pcs', '089767 | White tea | 2 pcs'],
+    'ocr',
+);
+
+reads(
+    'quantities that a pen has circled or ticked twice',
+    `
+Código   Descripción       Cantidad
+10021    Agua mineral           (6)
+10387    Zumo de piña           12✓✓`,
+    ['10021 | Agua mineral | 6 pcs', '10387 | Zumo de piña | 12 pcs'],
+    'ocr',
+);
+
+reads(
+    'one price per hundred among others, and amounts in rand',
+    `
+Description      Qty     Price             Amount
+Cable ties       300      4.00    100      R12.00
+Light switch       4      7.80      1      R31.20
+Wall socket        2      6.10      1      R12.20`,
+    ['Cable ties | 300 pcs', 'Light switch | 4 pcs', 'Wall socket | 2 pcs'],
     'ocr',
 );

@@ -89,3 +89,45 @@ Kerzen rot                    1,75 1
 SUMME EUR                    11,00`,
     ['Seife mild | 1 pcs', 'Zahnseide | 2 pcs', 'Schwammtuch | 3 pcs', 'Kerzen rot | 1 pcs'],
 );
+
+reads(
+    'whole cases and loose pieces in one column',
+    `
+Item    Description      Pack    Qty     Price    Amount
+10021   Dry cider          12    2/0     30.00     60.00
+10387   Pear cider         12    0/6      3.00     18.00`,
+    ['10021 | Dry cider | 2 case of 12', '10387 | Pear cider | 6 pcs of 12'],
+);
+
+reads(
+    'counts that carry their label, on a roll',
+    `
+Blue mug                      10.00
+Qty: 2
+Red bowl                      12.00
+Qty:3
+Green plate
+  Qty 4 @ 3.10 each           12.40
+Total                         34.40`,
+    ['Blue mug | 2 pcs', 'Red bowl | 3 pcs', 'Green plate | 4 pcs'],
+);
+
+reads(
+    'a weight at a price per pound, and doubts an offer it does not understand',
+    `
+PEARS
+  2.50 lb @ 1 lb /0.80        2.00
+OAT RINGS                     5.00
+  2 @ 2/5.00
+TOTAL                         7.00`,
+    ['PEARS | 2.5 kg?', 'OAT RINGS 2/5.00 | 1 pcs?'],
+);
+
+reads(
+    'no item from the weight of the whole delivery',
+    `
+Artikel   Bezeichnung        Menge  Einheit
+A-100     Holzkiste             40  Stk
+Gesamtgewicht                  800  kg`,
+    ['A-100 | Holzkiste | 40 pcs'],
+);

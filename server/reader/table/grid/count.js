@@ -76,12 +76,19 @@ function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
     return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
 }
 
+/** Whether a row prints the 100 or 1000 that its price is for. */
+const statesBase = (numbers, { quantity, price, amount }) =>
+    [...numbers].some(
+        ([column, { token }]) => ![quantity, price, amount].includes(column) && /^1000?$/.test(token.text),
+    );
+
 function chooseCount(entry, layout) {
     const { row, numbers } = entry;
     const amount = numbers.get(layout.amount);
     const proven = provenCount(numbers, layout);
     // A decimal mark that OCR lost looks just like a price per hundred.
-    const isSlip = row.isOcr && proven?.form === 'based' && !layout.forms.has('based');
+    const isSlip =
+        row.isOcr && proven?.form === 'based' && !layout.forms.has('based') && !statesBase(numbers, layout);
     if (proven && !isSlip) {
         const value = row.isOcr ? withoutStrayDigit(proven.count, numbers, layout) : proven.count.value;
         return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
@@ -102,22 +109,29 @@ function chooseCount(entry, layout) {
     return { count: printed, evidence: isChecked ? 'contradicted' : 'printed' };
 }
 
+/** How many come free on top of a count: the 2 of "10+2", or what a column of free goods says. */
+function freeWith(count, { numbers }) {
+    const listed = numberWithRole(numbers, 'free');
+    const free = count.plus?.[0] ?? (listed?.percent ? 0 : listed?.value);
+    return Number.isInteger(free) && !count.negative ? free : 0;
+}
+
 /**
- * How much an item row bills. `evidence` says how that is known: `proven` by the arithmetic, `printed` with
+ * How much an item row delivers. `evidence` says how that is known: `proven` by the arithmetic, `printed` with
  * nothing to check it against, `contradicted` by the arithmetic, `implied` by it alone, or `assumed`.
  */
 export function readCount(entry, layout) {
     const choice = chooseCount(entry, layout);
     const { count, evidence, mendedAmount } = choice;
     const amount = entry.numbers.has(layout.amount) ? signed(entry.numbers.get(layout.amount)) : undefined;
-    // In a photo, a dash beside a quantity that is charged for is a pen stroke.
+    // In a photo, a dash beside a quantity, or brackets around it, are a pen's unless the amount agrees.
     const isStroke =
-        entry.row.isOcr && (amount > 0 || (amount === undefined && count.token?.text.endsWith('-')));
+        entry.row.isOcr && (amount > 0 || (amount === undefined && /[-)]$/.test(count.token?.text)));
     const measured = readMeasure(entry, choice, layout);
     // One pack that "holds 4.812 kg" was weighed.
     const content = numberWithRole(entry.numbers, 'pack')?.value;
     const weight = measured.measure === 'kg' && count.value === 1 && content % 1 ? content : 1;
-    const free = count.plus?.[0] ?? numberWithRole(entry.numbers, 'free')?.value ?? 0;
+    const free = freeWith(count, entry);
     return {
         quantity: (isStroke ? count.value : signed(count)) * weight + free,
         free,

@@ -1,6 +1,6 @@
 import { headingCells } from '../headings/cells.js';
 import { FIGURE_ROLES } from '../headings/roles.js';
-import { best } from '../lists.js';
+import { best, splitRuns } from '../lists.js';
 import { overlap, widthOf } from '../page/geometry.js';
 
 // What speaks for and against a heading's belonging to a column.
@@ -41,6 +41,17 @@ function pairUp(cells, columns, height) {
     return new Map(above.at(-1).pairs);
 }
 
+/** Makes one column of a code such as "10 234 56", whose groups line up as columns of their own. */
+function joinCodeGroups(columns) {
+    return splitRuns(columns, (column) => !column.isTight).flatMap((run) => {
+        const [first, ...others] = run;
+        const isOneCode =
+            ['code', 'supplierCode'].includes(first.role) &&
+            others.every((column) => column.holdsDigitGroups && !column.isHeaded);
+        return isOneCode ? { ...first, right: run.at(-1).right } : run;
+    });
+}
+
 /** Gives each column the `role` and `meanings` of its heading. A heading over nothing becomes an empty column. */
 export function labelColumns(columns, heading) {
     const cells = heading ? headingCells(heading, columns) : [];
@@ -68,5 +79,5 @@ export function labelColumns(columns, heading) {
             isHeaded: true,
             isEmpty: true,
         }));
-    return [...labelled, ...empty].sort((a, b) => a.left - b.left);
+    return [...joinCodeGroups(labelled), ...empty].sort((a, b) => a.left - b.left);
 }

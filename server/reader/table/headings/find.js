@@ -1,5 +1,6 @@
 import { best, countOf, mostOf, shareOf, splitRuns } from '../lists.js';
 import { boxAround } from '../page/geometry.js';
+import { namesPaper } from '../page/openings.js';
 import { phrasesOf } from '../page/tokens.js';
 import { meaningsIn, readLoosely, termsOf } from './roles.js';
 
@@ -72,7 +73,8 @@ function toHeading(run) {
     const completes = (line) =>
         isInCells(line) &&
         (hasLabels(main) || !hasLabels(line)) &&
-        (line.phrases.length > 1 || line.phrases[0].length <= MOST_TERMS_IN_A_CELL);
+        (line.phrases.length > 1 ||
+            (line.phrases[0].length <= MOST_TERMS_IN_A_CELL && !namesPaper(line.row)));
     const at = run.indexOf(main);
     const lines = run.filter(
         (line, index) => line === main || (Math.abs(index - at) <= MOST_ROWS_EITHER_SIDE && completes(line)),

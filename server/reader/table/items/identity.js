@@ -7,7 +7,6 @@ import { findBareCodes, isPositionOrFlag } from './bareCodes.js';
 import { gtinIn, labelledValues, withoutPunctuation } from './codes.js';
 
 const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
-
 const LEAST_SHARE_NUMBERED = 0.75;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
 

@@ -1,12 +1,12 @@
 import { measureOf } from '../vocabulary/measures.js';
 
-const CURRENCY = String.raw`[A-Z]{0,2}\p{Sc}|EUR|Eur|USD|GBP|CHF|PLN|INR|CAD|AUD|BRL|MXN|TND|MAD|DT|DH|RM|Rs\.?|zł|kr|Fr\.`;
+const CURRENCY = String.raw`[A-Z]{0,2}\p{Sc}|EUR|Eur|USD|GBP|CHF|PLN|INR|CAD|AUD|BRL|MXN|TND|MAD|DT|DH|RM|Rs\.?|zł|kr|Fr\.|(?:R|S/)(?=[\d,]+\.\d\d$)`;
 // Glued to digits, these would more likely start a code.
 const SPACED_CURRENCY =
     'NZD|SGD|HKD|AED|SAR|ZAR|KES|K?Sh|MYR|CNY|JPY|SEK|NOK|DKK|CZK|Kč|HUF|COP|CLP|ARS|S/|Bs[.]?';
 const CURRENCY_ALONE = new RegExp(`^(?:${CURRENCY}|${SPACED_CURRENCY})$`, 'u');
 const PRINTED_NUMBER = new RegExp(
-    String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*])?(?<sign>[-−–(])?(?<currency>${CURRENCY})?(?<lateSign>[-−–])?\+?` +
+    String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*]|/(?=\d+\.\d\d$))?(?<sign>[-−–(])?(?<currency>${CURRENCY})?(?<lateSign>[-−–])?\+?` +
         String.raw`(?<digits>[.,]?\d(?:[\d.,'’ ]*\d)?)(?<ending>.*)$`,
     'iu',
 );

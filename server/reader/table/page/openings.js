@@ -1,7 +1,9 @@
+import { findLabels } from '../../header/labels.js';
 import { ROW_WORDS } from '../vocabulary/rowWords.js';
 import { phrasesOf, textOf, withoutMarks } from './tokens.js';
 
 const MOST_WORDS_IN_A_TITLE = 5;
+const SHORTEST_NAME_OF_A_PAPER = 5;
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
 const BANNER = /^[-*=#]{2}.*[-*=#]{2}$/;
@@ -43,4 +45,14 @@ export function reasonInTitle({ tokens }) {
     return isTitle
         ? tokens.map((_, at) => REASON_BY_TITLE[openingOf(tokens.slice(at))]).find(Boolean)
         : undefined;
+}
+
+/** Whether a row calls the paper an invoice or a delivery note, by its title or beside its number. */
+export function namesPaper({ tokens, isOcr }) {
+    const text = textOf(tokens);
+    return findLabels(text, isOcr)
+        .filter(
+            ({ of, key }) => ['invoice', 'delivery'].includes(of) && key.length >= SHORTEST_NAME_OF_A_PAPER,
+        )
+        .some(({ field, end }) => field === 'title' || /\d/.test(text.slice(end)));
 }

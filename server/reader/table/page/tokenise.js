@@ -10,12 +10,19 @@ const MOST_FIXED_WIDTH_ERROR = 0.05;
 const MOST_CUTS_TRIED = 4;
 const LONGEST_WORD = 400;
 
-const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]$|^[✓✔√'‘`](?=[\d.,]+$)/;
+const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]{1,2}$|^[✓✔√'‘`](?=[\d.,]+$)/;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
-const PIECE = /^[\d.,]+[x×X*@](?=\d+[.,]\d\d$)|^\[[^\]|]+\](?=\p{L}{3})|\|+|[^\s|]+/gu;
+// What is cut off the front of a word: the "2x" of "2x1.50", the code of "[A12]Tea" and the label of "Qty:2".
+const FRONTS = [
+    /^[\d.,]+[x×*@](?=\d+[.,]\d\d$)/u,
+    /^\[[^\]|]+\](?=\p{L}{3})/u,
+    /^(?:qt|cant)\p{L}*\.?:(?=\d)/u,
+];
+const PIECE = new RegExp([...FRONTS, /\|+|[^\s|]+/u].map(({ source }) => source).join('|'), 'giu');
+const TWO_FIGURES = /^\d+[.,]\d{3,}[.,]\d+$/;
 const SENT_OF_ORDERED = /^\d+ (of|από|von|sur|de|di|van|z) \d+$/;
 
-/** Cuts a word at table rules and dot leaders, after the "x" of "2x1.50" and after the code of "[A12]Tea". */
+/** Cuts a word at table rules and dot leaders, and after any of `FRONTS`. */
 function cutWord(word) {
     if (/^[\p{L}\d]{1,40}$/u.test(word.text)) return word;
     const ruled = word.text.slice(0, LONGEST_WORD).replace(RULE_OR_LEADER, (run) => '|'.repeat(run.length));
@@ -79,6 +86,20 @@ function joinThousands(tokens, widestGap) {
     return joined;
 }
 
+/** Parts two figures that OCR ran together, as in "6,0012,50", if the row then multiplies out. */
+function partFigures(tokens) {
+    const at = tokens.findIndex(({ text }) => TWO_FIGURES.test(text));
+    if (at < 0 || multiplies(tokens)) return tokens;
+    const token = tokens[at];
+    const cutAfter = (decimals) => {
+        const cut = token.text.search(/[.,]/) + 1 + decimals;
+        const parts = [toToken(sliceWord(token, 0, cut), token.tight), toToken(sliceWord(token, cut), false)];
+        return tokens.toSpliced(at, 1, ...parts);
+    };
+    const worksOut = (parted) => multiplies(parted)?.includes(parted[at + 1]);
+    return [2, 3].map(cutAfter).find(worksOut) ?? tokens;
+}
+
 /** Turns a row's words, from left to right, into tokens. Of a packing slip's "2 of 3" it keeps what was sent. */
 export function tokenise(rowWords, isOcr) {
     const words = (SENT_OF_ORDERED.test(textOf(rowWords.slice(-3))) ? rowWords.slice(0, -2) : rowWords)
@@ -98,5 +119,6 @@ export function tokenise(rowWords, isOcr) {
         (word) => Math.abs(widthOf(word) / word.text.length / characterWidth - 1) <= MOST_FIXED_WIDTH_ERROR,
     );
     const widestGap = isOcr || isFixedWidth ? widestSpace : WIDEST_SPACE.proportional * characterWidth;
-    return { tokens: joinThousands(joinEndings(tokens, isOcr), widestGap), characterWidth };
+    const joined = joinThousands(joinEndings(tokens, isOcr), widestGap);
+    return { tokens: isOcr ? partFigures(joined) : joined, characterWidth };
 }

@@ -5,6 +5,8 @@ import { isCurrency, parseNumber } from './numbers.js';
 
 const LEAST_DIGITS_OF_A_CODE = 7;
 const LONGEST_UNIT = 12;
+// Under "Cases/Units", "2/0" is two cases and "0/6" six pieces.
+const asOneCount = (text) => text.replace(/^([1-9]\d{0,2})\/00?$/, '$1').replace(/^0\/([1-9]\d?)$/, '$1pcs');
 
 function kindOf(text, number) {
     if (number) return /^\d+$/.test(text) && text.length >= LEAST_DIGITS_OF_A_CODE ? 'code' : 'number';
@@ -19,7 +21,7 @@ function kindOf(text, number) {
  * if no more than a space parts it from the word before.
  */
 export function toToken({ text, left, top, right, bottom, confidence }, tight) {
-    const parsed = parseNumber(text);
+    const parsed = parseNumber(asOneCount(text));
     // "1/3" and "12/500ml" are sizes; only a price has something to be "per".
     const number = parsed?.per && !parsed.decimals && !parsed.money ? null : parsed;
     const kind = kindOf(text, number);

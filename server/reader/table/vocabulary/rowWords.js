@@ -9,7 +9,7 @@ export const ROW_WORDS = new Lexicon({
         zwischensumme gesamt gesamtsumme gesamtbetrag gesamtpreis nettobetrag nettosumme nettowert warenwert
         endbetrag endsumme rechnungsbetrag rechnungssumme positionssumme zu-zahlen net-à-payer montant-total
         montant-ht base-imponible importe-total suma valor-total qtd-total valor-a-pagar imponibile te-betalen totaalbedrag
-        razem ogółem łącznie do-zapłaty`,
+        razem ogółem łącznie do-zapłaty gesamtgewicht gesamtmenge gesamtanzahl poids-total peso-total totaalgewicht`,
     carried: `carried-forward brought-forward carry-over balance-forward page-total continued σε-μεταφορά από-μεταφορά
         εκ-μεταφοράς übertrag à-reporter report suma-y-sigue suma-anterior a-transportar transportado a-riportare
         riporto transporteren do-przeniesienia z-przeniesienia`,
@@ -19,7 +19,8 @@ export const ROW_WORDS = new Lexicon({
         artikelrabatt bruttopreis abschlag verpackung dlc dluo ddm bl bon-de-livraison commande remise prix-au dont
         lote cad caducidad albarán nº-albarán pedido descuento validade guia-de-remessa desconto lotto scadenza ddt
         rif ordine tipo-dato sconto partij tht pakbon serienummer korting ordernr ordernummer auftragsnr
-        auftragsnummer lieferscheinnr partia wz rabat`,
+        auftragsnummer lieferscheinnr partia wz rabat gross-weight net-weight bruttogewicht nettogewicht
+        poids-brut poids-net peso-bruto peso-neto peso-lordo peso-netto`,
     free: `free foc no-charge δώρο δωρεάν gratis kostenlos ohne-berechnung naturalrabatt gratuit offert offerte sin-cargo
         s-cargo regalo obsequio oferta brinde omaggio sconto-merce sc-merce`,
     outstanding: `backorder backorders backordered back-order back-orders to-follow not-yet-delivered

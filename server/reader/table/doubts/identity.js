@@ -1,0 +1,102 @@
+import { countOf, median, mostOf, sum } from '../lists.js';
+import { hasText, shapeOf } from '../page/tokens.js';
+import { spell } from '../vocabulary/lexicon.js';
+
+// OCR scores below which a field is doubted.
+const LEAST_SCORE = { code: 0.95, name: 0.72 };
+const LEAST_CODES_ALIKE = { count: 3, share: 0.7 };
+
+const meanScore = (tokens) =>
+    sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);
+
+const textRowsOf = ({ rows }) => countOf(rows, ({ tokens }) => hasText(tokens));
+
+/** The codes that stand beside unlike names, as a lot or a tax class would. */
+function sharedCodes(items) {
+    const startOf = ({ description }) => spell(description).slice(0, 2);
+    const starts = new Map(items.map((item) => [item.code, startOf(item)]));
+    return new Set(
+        items.filter((item) => item.code && starts.get(item.code) !== startOf(item)).map(({ code }) => code),
+    );
+}
+
+/** The codes whose shape no other has, in a table where most have the same. */
+function oddCodes(items) {
+    const codes = items.flatMap(({ code }) => code || []);
+    const counts = new Map();
+    for (const shape of codes.map(shapeOf)) counts.set(shape, (counts.get(shape) ?? 0) + 1);
+    const isUniform =
+        Math.max(...counts.values()) >=
+        Math.max(LEAST_CODES_ALIKE.count, LEAST_CODES_ALIKE.share * codes.length);
+    return new Set(codes.filter((code) => isUniform && counts.get(shapeOf(code)) === 1));
+}
+
+/** What is usual for a table's codes and names, and which codes stand out. */
+export const namingHabitsOf = (items) => ({
+    usualTextRows: median(items.map(textRowsOf)),
+    sharedCodes: sharedCodes(items),
+    oddCodes: oddCodes(items),
+    isMostlyCoded: mostOf(items, (item) => item.code),
+    isMostlyBarcoded: mostOf(items, (item) => item.barcode),
+});
+
+export const IDENTITY_CHECKS = [
+    {
+        applies: (item, table) =>
+            item.row.isOcr && (item.badBarcode || (!item.barcode && table.isMostlyBarcoded)),
+        confidence: 0.6,
+        doubt: (item) =>
+            item.barcode ? 'One digit of the barcode was unclear.' : 'The barcode could not be read.',
+    },
+    {
+        applies: ({ code, rivalCode }) => code && rivalCode && rivalCode !== code,
+        confidence: 0.75,
+        doubt: (item) => `The code could also be ${item.rivalCode}.`,
+    },
+    {
+        applies: (item) => item.codeConfidence < LEAST_SCORE.code,
+        confidence: 0.7,
+        doubt: () => 'The code was hard to read.',
+    },
+    {
+        applies: (item, table) => table.oddCodes.has(item.code),
+        confidence: 0.75,
+        doubt: () => 'The code does not look like the others.',
+    },
+    {
+        applies: (item) => item.code && item.isCodeGuessed,
+        confidence: 0.75,
+        doubt: () => 'No heading shows that this is the code.',
+    },
+    {
+        applies: (item, table) => !item.code && (!item.barcode || item.row.isOcr) && table.isMostlyCoded,
+        confidence: 0.7,
+        doubt: () => 'No code was found, though other lines have one.',
+    },
+    {
+        applies: (item) => item.isNameUnsure,
+        confidence: 0.7,
+        doubt: () => 'The description may belong to the line above or below.',
+    },
+    {
+        applies: (item, table) => table.total === 'differs' && textRowsOf(item) > table.usualTextRows,
+        confidence: 0.75,
+        doubt: () => 'This may be two lines read as one.',
+    },
+    {
+        applies: (item, table) => table.sharedCodes.has(item.code),
+        confidence: 0.75,
+        doubt: () => 'Other goods have the same code.',
+    },
+    { applies: (item) => !item.description, confidence: 0.4, doubt: () => 'No description was found.' },
+    {
+        applies: (item) => item.description && !/(\p{L}\P{L}*){3}/u.test(item.description),
+        confidence: 0.7,
+        doubt: () => 'Part of the description may be missing.',
+    },
+    {
+        applies: (item) => item.description && meanScore(item.nameTokens) < LEAST_SCORE.name,
+        confidence: 0.7,
+        doubt: () => 'The description was hard to read.',
+    },
+];

@@ -1,0 +1,35 @@
+import { isProven } from '../credible.js';
+import { mostOf } from '../lists.js';
+import { IDENTITY_CHECKS, namingHabitsOf } from './identity.js';
+import { QUANTITY_CHECKS } from './quantity.js';
+
+// Each check has the confidence that is left when it applies, and what the receiver is told.
+const CHECKS = [...QUANTITY_CHECKS, ...IDENTITY_CHECKS];
+
+export const UNDOUBTED = { confidence: 0.85, doubts: [] };
+const EARNED = { byArithmetic: 0.1, byTotal: 0.04 };
+
+/** Makes the function that says how far an item of this table can be trusted, with a sentence for each doubt. */
+export function judgeFor(table, { total, isCredit }) {
+    const { items } = table;
+    const addsUp = total === 'agrees';
+    const charged = items.filter((item) => item.amount);
+    const context = {
+        ...table,
+        ...namingHabitsOf(items),
+        total,
+        addsUp,
+        isCredit,
+        hasProof: items.some(isProven),
+        isMostlyProven: mostOf(charged, isProven),
+    };
+    return (item) => {
+        const failed = CHECKS.filter((check) => check.applies(item, context));
+        const earned =
+            UNDOUBTED.confidence + (isProven(item) ? EARNED.byArithmetic : 0) + (addsUp ? EARNED.byTotal : 0);
+        return {
+            confidence: Math.round(100 * Math.min(earned, ...failed.map((check) => check.confidence))) / 100,
+            doubts: failed.map((check) => check.doubt(item)),
+        };
+    };
+}
