@@ -1,3 +1,4 @@
+import { forEachId } from '../database/forEachId.js';
 import { notFound } from '../http/errors.js';
 import { afterWork } from './receiptRecords.js';
 
@@ -12,12 +13,12 @@ export async function lockTally(books, id) {
     return receipt;
 }
 
-// One probe of the index for each id. Given a long list with ANY, the planner would rather scan the business.
-const eventsBy = (column, list) => `
-    SELECT found.* FROM unnest(${list}::uuid[]) AS wanted (id), LATERAL (
-        SELECT id, undoes, kind, line_id AS "lineId", user_id AS "userId", qty_added::float8 AS "qtyAdded"
-        FROM scan_events WHERE business_id = $businessId AND ${column} = wanted.id LIMIT 1
-    ) AS found`;
+const eventsBy = (column, list) =>
+    forEachId(
+        list,
+        `SELECT id, undoes, kind, line_id AS "lineId", user_id AS "userId", qty_added::float8 AS "qtyAdded"
+        FROM scan_events WHERE business_id = $businessId AND ${column} = wanted.id`,
+    );
 
 /** The stored events that these repeat, undo, or compete with to undo. */
 export function relatedEvents(books, events) {
@@ -43,6 +44,11 @@ const PLAIN_COLUMNS = [
 ];
 const listOf = (name) => `string_to_array($${name}, ',', '')`;
 
+const COUNTED_ROWS = forEachId(
+    '$countedIds',
+    'SELECT ctid FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId AND id = wanted.id',
+);
+
 const STORE_COUNTED = `
     WITH stored AS (
         INSERT INTO scan_events (business_id, receipt_id, ordinal, id, line_id, qty_added, kind, scan_id, undoes,
@@ -60,7 +66,7 @@ const STORE_COUNTED = `
             AS given (id, line_id, qty, kind, scan_id, undoes, typed_qty, balancing, at, code, device_id, seen, place)
     ), counted AS (
         UPDATE receipt_lines SET received_qty = ($counts::numeric[])[array_position($countedIds::uuid[], id)]
-        WHERE business_id = $businessId AND receipt_id = $receiptId AND id = ANY($countedIds::uuid[])
+        WHERE ctid = ANY(ARRAY(${COUNTED_ROWS}))
     )
     UPDATE receipts SET tally = $tally::jsonb, event_count = $countAfter, late_changes = $lateChanges, removed = $removed
     WHERE business_id = $businessId AND id = $receiptId`;

@@ -1,6 +1,7 @@
 import { LIMITS } from '@tallybay/rules';
 import { group } from 'd3-array';
 import { linkToProducts } from '../catalogue/linking.js';
+import { forEachId } from '../database/forEachId.js';
 import { conflict } from '../http/errors.js';
 import { COUNTED_COLUMNS } from './receiptRecords.js';
 
@@ -89,8 +90,11 @@ export async function linkSharedLines(books, receipt, lines) {
 export async function currentLines(books, receiptId, ids) {
     const load = (wanted) =>
         books.sql(
-            `SELECT id, removed, merged_into AS "mergedInto", ${COUNTED_COLUMNS}
-            FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId AND id = ANY($wanted::uuid[])`,
+            forEachId(
+                '$wanted',
+                `SELECT id, removed, merged_into AS "mergedInto", ${COUNTED_COLUMNS}
+                FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId AND id = wanted.id`,
+            ),
             { receiptId, wanted },
         );
     const named = await load(ids);
