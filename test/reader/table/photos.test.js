@@ -158,3 +158,23 @@ Wall socket        2      6.10      1      R12.20`,
     ['Cable ties | 300 pcs', 'Light switch | 4 pcs', 'Wall socket | 2 pcs'],
     'ocr',
 );
+
+reads(
+    'prices under what is left of "Unit price"',
+    `
+Description                     Unit      Total
+White rice       15,0000     14,2800     214,20
+Black beans       8,0000      7,1500      57,20`,
+    ['White rice | 15 pcs', 'Black beans | 8 pcs'],
+    'ocr',
+);
+
+test('doubts a fraction at a small whole price, as when the headings have slipped', () => {
+    const { lines } = readTyped(
+        `
+Description     Price      Qty     Total
+White rice          3     1.25      3.75`,
+        'ocr',
+    );
+    assert.deepEqual(lines[0].doubts, ['The quantity could also be 3.']);
+});

@@ -27,7 +27,7 @@ const isContent = ([first, next]) =>
     ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
 const isNoCount = ([{ kind, text }]) => kind === 'code' || /^(?!00)\d{3,4}(?!00)\d\d$/.test(text);
 const hasCents = ([{ number }]) =>
-    number?.money || (number?.decimals === 2 && !Number.isInteger(number.value));
+    number?.money || ([2, 4].includes(number?.decimals) && !Number.isInteger(number.value));
 
 /** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
 export function settledRole(column, cells, columns) {

@@ -144,7 +144,7 @@ export function readCount(entry, layout) {
             .at(-1),
         count,
         evidence,
-        rivalCount: rivalCountOf(entry, choice),
+        rivalCount: rivalCountOf(entry, choice, layout),
         ...measured,
     };
 }
