@@ -98,8 +98,9 @@ export async function fromPdf([bytes], { buyer, withPages, onPageRead }) {
         const taxCode = einvoice ? null : await taxCodeOf(pdf, pages, printed);
 
         const previews = [];
-        for (let index = 0; withPages && index < pdf.pageCount; index += 1)
+        for (let index = 0; withPages && index < pdf.pageCount; index += 1) {
             previews.push(await previewOf(pdf, index, pages[index]));
+        }
         return { pages, table, previews, headers: { embedded: einvoice?.header, taxCode, printed } };
     } finally {
         await pdf.close();

@@ -50,12 +50,13 @@ export async function readDocument(files, { buyer, withPages, onProgress } = {})
 
     const failure = faultOf(document);
     // With no lines and no number, this is no invoice, and whatever looked like a supplier is not one.
-    if (failure)
+    if (failure) {
         return {
             ...failedReading(cause(failure)),
             ...(header.invoiceNumber && header),
             pages: document.previews,
         };
+    }
     const { mayMissLines, lines, leftOut } = document.table;
     return {
         status: 'done',

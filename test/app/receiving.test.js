@@ -33,8 +33,9 @@ test('a delivery goes from sign-in to a mailed report', async () => {
     await see('Could not read invoice');
     api.failing.readings = false;
     await tap('Retry');
-    for (const { description, code, quantity } of FIXED_READING.lines)
+    for (const { description, code, quantity } of FIXED_READING.lines) {
         await see(`${description}, ${code}, ${quantity} pcs`);
+    }
     await tap('Start receiving');
 
     const [tea, jam] = FIXED_READING.lines;

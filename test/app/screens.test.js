@@ -176,8 +176,9 @@ test('a manager goes through a receipt and each tab', async () => {
 test('a sheet that opens over an open keyboard stands above it', async () => {
     const keyboard = (...events) =>
         act(async () => {
-            for (const event of events)
+            for (const event of events) {
                 DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400, height: 300 } });
+            }
         });
     function sheetLift() {
         const frame = viewsWith('onLayout').findLast(

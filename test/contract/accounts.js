@@ -19,8 +19,9 @@ export const accountCases = {
         await stranger.expect('400 code_expired', 'POST /auth/verify', first.right);
 
         const { right, wrong } = await mailedCode(side);
-        for (let tries = 1; tries < SIGN_IN_CODE.tries; tries += 1)
+        for (let tries = 1; tries < SIGN_IN_CODE.tries; tries += 1) {
             await stranger.expect('400 code_wrong', 'POST /auth/verify', wrong);
+        }
         await stranger.expect('429 code_locked', 'POST /auth/verify', wrong);
         await stranger.expect('429 code_locked', 'POST /auth/verify', right);
     },

@@ -38,8 +38,9 @@ export const paperworkCases = {
         api.failing.readings = false;
         await manager.post(`${path}/extract`);
         const read = await once('done');
-        for (const name of ['supplierName', 'invoiceNumber', 'invoiceDate'])
+        for (const name of ['supplierName', 'invoiceNumber', 'invoiceDate']) {
             assert.equal(read[name], FIXED_READING[name]);
+        }
         assert.deepEqual(
             read.lines.map(({ code, description, expectedQty, unit }) => [
                 code,

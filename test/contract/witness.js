@@ -6,10 +6,11 @@ const MOMENT = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 
 /** A value's fields and their types. A list stands for the different shapes in it. */
 function shapeOf(value) {
-    if (Array.isArray(value))
+    if (Array.isArray(value)) {
         return [...new Set(value.map((item) => JSON.stringify(shapeOf(item))))]
             .sort()
             .map((text) => JSON.parse(text));
+    }
     if (value === null) return null;
     if (typeof value === 'object') {
         return Object.fromEntries(

@@ -53,8 +53,9 @@ const profileOf = ({ account, account: { user, shop, role = null, deletionReques
 });
 
 function enrol({ account, now }, shop, role) {
-    if (account.shop && account.shop !== shop)
+    if (account.shop && account.shop !== shop) {
         throw new Refused(409, 'already_member', 'Leave your business first.');
+    }
     if (!account.shop) {
         const { id: userId, email } = Object.assign(account, { shop, role }).user;
         shop.add('members', {

@@ -4,8 +4,9 @@ function checkAccess(account, access) {
     if (access === 'public') return;
     if (!account) throw new Refused(401, 'signed_out', 'Sign in to continue.');
     if (access !== 'user' && !account.shop) throw new Refused(403, 'no_business', 'You have no business.');
-    if (access === 'manager' && account.role !== access)
+    if (access === 'manager' && account.role !== access) {
         throw new Refused(403, 'manager_only', 'Only a manager may.');
+    }
 }
 
 function bodyOf(request, schema) {

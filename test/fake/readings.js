@@ -48,8 +48,9 @@ function extract(call) {
         fill(shop, receipt, { failure: WRONG_TYPE }, { isRefused: true });
         throw new Refused(415, 'unsupported_type', WRONG_TYPE.message);
     }
-    if (files.length)
+    if (files.length) {
         receipt.sourceFileRefs = files.map((_, number) => `/receipts/${receipt.id}/files/${number}`);
+    }
     if (!receipt.sourceFileRefs.length) throw invalid('Attach a PDF or photos of the invoice.');
 
     const reading = { id: randomUUID() };

@@ -25,14 +25,15 @@ function takeEvents(call) {
             ordinal: (receipt.eventCount += 1),
         });
     for (const event of body.events) {
-        if (shop.events.some(({ id, undoes }) => id === event.id || (undoes && undoes === event.undoes)))
+        if (shop.events.some(({ id, undoes }) => id === event.id || (undoes && undoes === event.undoes))) {
             continue;
+        }
         append({ ...event, userId });
         const line = lineOf(event);
         if (!line) continue;
         const { count, balance: qtyAdded } = countEvent(line.receivedQty, event);
         shop.change(line, { receivedQty: count });
-        if (qtyAdded)
+        if (qtyAdded) {
             append({
                 id: randomUUID(),
                 lineId: line.id,
@@ -42,6 +43,7 @@ function takeEvents(call) {
                 at: event.at,
                 isBalancing: true,
             });
+        }
     }
 
     const stored = receipt.eventCount - before;

@@ -61,8 +61,9 @@ test('pages that look alike but differ in their quantities or codes are both kep
     const more = goods(0, 4).map((row) => ({ ...row, quantity: row.quantity + 10 }));
     const others = goods(0, 4).map((row) => ({ ...row, code: `${row.code}5` }));
     for (const origin of ['ocr', 'text']) {
-        for (const rows of [more, others])
+        for (const rows of [more, others]) {
             assert.equal(linesOf(page(goods(0, 4), { origin }), page(rows, { origin })).length, 8);
+        }
     }
 });
 

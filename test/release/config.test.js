@@ -31,8 +31,9 @@ test('Android runs no service, makes no backup and has room for the store', () =
 test('Android keeps the screen when a handheld connects or falls asleep', () => {
     const [{ $: activity }] = manifest.application[0].activity;
     const handled = activity['android:configChanges'].split('|');
-    for (const change of ['keyboard', 'keyboardHidden', 'navigation'])
+    for (const change of ['keyboard', 'keyboardHidden', 'navigation']) {
         assert.ok(handled.includes(change), change);
+    }
 });
 
 test('iOS explains the camera and photos, and asks for no microphone or background work', () => {

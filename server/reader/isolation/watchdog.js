@@ -5,6 +5,7 @@ import { workerData } from 'node:worker_threads';
 const { memoryBytes, parentId } = workerData;
 
 setInterval(() => {
-    if (process.memoryUsage.rss() > memoryBytes || process.ppid !== parentId)
+    if (process.memoryUsage.rss() > memoryBytes || process.ppid !== parentId) {
         process.kill(process.pid, 'SIGKILL');
+    }
 }, 100);

@@ -37,8 +37,9 @@ afterAll(() => api.close());
 // Any warning or crash report fails a test, but for this one from React Navigation's stack.
 const isOurs = (complaint) => !complaint.startsWith('InteractionManager has been deprecated');
 const complaints = [];
-for (const level of ['error', 'warn'])
+for (const level of ['error', 'warn']) {
     jest.spyOn(console, level).mockImplementation((...words) => complaints.push(words.join(' ')));
+}
 recordError.mockImplementation((_crashlytics, { stack }) => complaints.push(stack));
 
 beforeEach(async () => {

@@ -26,8 +26,9 @@ function bodyOf({ string, base64, formData }, contentType) {
     const form = new node.FormData();
     for (const { fieldName, uri, name, ...part } of formData) {
         const headers = byName(part.headers);
-        if (!headers['content-type'] || /[^ -~]/.test(headers['content-disposition']))
+        if (!headers['content-type'] || /[^ -~]/.test(headers['content-disposition'])) {
             throw new Error('A part has bad headers');
+        }
         form.append(fieldName, new node.Blob([new File(uri).bytesSync()]), name);
     }
     return form;
