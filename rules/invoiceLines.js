@@ -1,5 +1,5 @@
 import { LIMITS } from './limits.js';
-import { formatQuantity, fromThousandths, toThousandths } from './quantity.js';
+import { addQuantities, formatQuantity, fromThousandths, toThousandths } from './quantity.js';
 
 /**
  * The receiver counts pieces, so 5 cases of 12 become a line that expects 60. A `packSize` of 1 says that
@@ -15,8 +15,13 @@ export function inPieces({ unit, expectedQty }, packSize) {
 }
 
 /** A line as billed, from the reader or a tax service, turned into a line to count. */
-export function lineToCount({ quantity, packSize = null, reason = null, ...billed }) {
-    const line = { ...billed, expectedQty: quantity, packSize, leftOut: reason };
+export function lineToCount({ quantity, freeQuantity = 0, packSize = null, reason = null, ...billed }) {
+    const line = {
+        ...billed,
+        expectedQty: Math.min(addQuantities(quantity, freeQuantity), LIMITS.quantity),
+        packSize,
+        leftOut: reason,
+    };
     return { ...line, ...inPieces(line, packSize) };
 }
 

@@ -244,3 +244,7 @@ test('a code that holds no lines waits for nothing, even offline', async () => {
         ['header-only', 'waiting'],
     );
 });
+
+test('free goods are expected on top of those billed', () => {
+    assert.equal(lineToCount({ quantity: 10, freeQuantity: 2, unit: 'case', packSize: 6 }).expectedQty, 72);
+});

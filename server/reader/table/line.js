@@ -38,6 +38,7 @@ export function toLine(item, pages) {
         quantity,
         unit,
         ...(packSize && !allowsDecimals(unit) && { packSize }),
+        ...(item.free > 0 && { freeQuantity: item.free }),
         region: regionOf(item, pages),
     };
 }

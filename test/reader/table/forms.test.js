@@ -6,7 +6,7 @@ reads(
 S.N  HSN    Product Name       Pack   Mfr    Batch    Exp    Qty  Free    MRP    PTR   Sch%  GST    Amount
 1    3004   PARACET 500 TAB    10'S   ALKM   PT2231   08/27   20     2  32.00  22.86   0.00   12    457.20
 2    3004   COUGH SYRUP        100ML  CIPL   CS0912   01/28    5     0  98.00  70.00   0.00   12    350.00`,
-    ['PARACET 500 TAB | 22 pcs?', 'COUGH SYRUP | 5 pcs'],
+    ['PARACET 500 TAB | 20+2 pcs?', 'COUGH SYRUP | 5 pcs'],
 );
 
 reads(

@@ -31,7 +31,7 @@ Codice   Descrizione         Quantità    Prezzo    Sconto    Importo
 A410     Acqua frizzante         10+2      4,00                40,00
 A522     Aranciata                  5     20,00      10+5      85,50
 A637     Chinotto                   3      7,00                21,00`,
-    ['A410 | Acqua frizzante | 12 pcs?', 'A522 | Aranciata | 5 pcs', 'A637 | Chinotto | 3 pcs'],
+    ['A410 | Acqua frizzante | 10+2 pcs?', 'A522 | Aranciata | 5 pcs', 'A637 | Chinotto | 3 pcs'],
 );
 
 reads(

@@ -22,8 +22,9 @@ export function typedPage(text, origin = 'text') {
 export const readTyped = (pages, origin) => readTable([pages].flat().map((text) => typedPage(text, origin)));
 
 /** A line in short, as "code | barcode | description | 2 case of 12", ending in "?" if it is doubted. */
-export function inShort({ code, barcode, description, quantity, unit, packSize, doubts }) {
-    const count = `${quantity} ${unit}${packSize ? ` of ${packSize}` : ''}${doubts.length ? '?' : ''}`;
+export function inShort({ code, barcode, description, quantity, freeQuantity, unit, packSize, doubts }) {
+    const delivered = freeQuantity ? `${quantity}+${freeQuantity}` : quantity;
+    const count = `${delivered} ${unit}${packSize ? ` of ${packSize}` : ''}${doubts.length ? '?' : ''}`;
     return [code, barcode, description, count].filter(Boolean).join(' | ');
 }
 

@@ -131,10 +131,11 @@ export function readCount(entry, layout) {
     // One pack that "holds 4.812 kg" was weighed.
     const content = numberWithRole(entry.numbers, 'pack')?.value;
     const weight = measured.measure === 'kg' && count.value === 1 && content % 1 ? content : 1;
+    const billed = (isStroke ? count.value : signed(count)) * weight;
     const free = freeWith(count, entry);
     return {
-        quantity: (isStroke ? count.value : signed(count)) * weight + free,
-        free,
+        quantity: billed || free,
+        free: billed && free,
         ordered: numberWithRole(entry.numbers, 'ordered', 'outstanding')?.value,
         amount,
         mendedAmount,
