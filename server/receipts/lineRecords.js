@@ -42,7 +42,9 @@ export async function appendLines(books, receipt, lines, { mergeInvoiceLines = f
     const likeness = (line) => `${line.productId} ${line.expectedQty} ${line.unit}`;
     const live = stored.filter((line) => !line.removed);
     const mayBeTwin = (line) => line.isExtra || (mergeInvoiceLines && !givenIds.has(line.id));
-    const twins = group(live.filter(mayBeTwin), likeness);
+    // A removed extra line returns rather than stand twice, since late scans could still bring it back.
+    const removedExtras = stored.filter((line) => line.isExtra && line.removed && !line.mergedInto);
+    const twins = group([...live.filter(mayBeTwin), ...removedExtras], likeness);
 
     const rows = (await linkToProducts(books, fresh, receipt.supplierId)).map((line, index) => {
         const mergedInto = twins.get(likeness(line))?.shift()?.id ?? null;
@@ -58,7 +60,14 @@ export async function appendLines(books, receipt, lines, { mergeInvoiceLines = f
         throw conflict('too_many_lines', `A receipt holds at most ${LIMITS.linesPerReceipt} lines.`);
     }
     await table.bulkCreate(rows);
-    return rows.map(({ id }) => id);
+    const returning = rows.filter(({ mergedInto }) => removedExtras.some(({ id }) => id === mergedInto));
+    for (const { mergedInto: id, code, barcode, description, note } of returning) {
+        await table.update(
+            { code, barcode, description, note, removed: false },
+            { receiptId: receipt.id, id },
+        );
+    }
+    return [...rows.map(({ id }) => id), ...returning.map(({ mergedInto }) => mergedInto)];
 }
 
 /**

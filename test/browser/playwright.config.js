@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 import { findChromium, PHONE } from './support/chromium.js';
 
@@ -7,7 +8,7 @@ export default defineConfig({
     outputDir: 'test-results',
     globalSetup: './support/globalSetup.js',
     fullyParallel: true,
-    workers: 2,
+    workers: Math.max(2, Math.min(4, availableParallelism() - 1)),
     retries: 0,
     forbidOnly: Boolean(process.env.CI),
     timeout: 120_000,

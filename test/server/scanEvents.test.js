@@ -123,3 +123,13 @@ test('late scans bring back a line and a receipt that were removed meanwhile', a
     );
     assert.deepEqual(tally, tallyLines(lines));
 });
+
+test('an extra item that was removed, added anew and then counted late stands once', async () => {
+    const receipt = await createReceipt(manager, [{ expectedQty: 0, isExtra: true }]);
+    const [first] = receipt.lines;
+    const again = { ...first, id: randomUUID() };
+    await manager.delete(`/receipts/${receipt.id}/lines/${first.id}`);
+    await manager.post(`/receipts/${receipt.id}/lines`, { line: again });
+    await sendScans(receiver, receipt, [scanEvent(first), scanEvent(again)]);
+    assert.deepEqual(await countsOf(manager, receipt), [2]);
+});
