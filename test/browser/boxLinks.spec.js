@@ -73,6 +73,9 @@ test('box links are searched, edited, added by scanning and deleted, offline too
     await pieces.fill('8');
     await tap('Link this box');
     await tap('Overwrite');
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+    await expect(button(/8 per box$/)).toBeVisible();
+    await expect.poll(storedLinks).toContainEqual([ean(91), feta.productId, 8]);
     await tap(/24 per box$/);
     await tap('Delete link');
     await tap('Delete');
