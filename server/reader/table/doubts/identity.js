@@ -1,13 +1,8 @@
-import { countOf, median, mostOf, sum } from '../lists.js';
+import { countOf, median, mostOf } from '../lists.js';
 import { hasText, shapeOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
-// OCR scores below which a field is doubted.
-const LEAST_SCORE = { code: 0.95, name: 0.72 };
 const LEAST_CODES_ALIKE = { count: 3, share: 0.7 };
-
-const meanScore = (tokens) =>
-    sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);
 
 const textRowsOf = ({ rows }) => countOf(rows, ({ tokens }) => hasText(tokens));
 
@@ -42,21 +37,9 @@ export const namingHabitsOf = (items) => ({
 
 export const IDENTITY_CHECKS = [
     {
-        applies: (item, table) =>
-            item.row.isOcr && (item.badBarcode || (!item.barcode && table.isMostlyBarcoded)),
-        confidence: 0.6,
-        doubt: (item) =>
-            item.barcode ? 'One digit of the barcode was unclear.' : 'The barcode could not be read.',
-    },
-    {
         applies: ({ code, rivalCode }) => code && rivalCode && rivalCode !== code,
         confidence: 0.75,
         doubt: (item) => `The code could also be ${item.rivalCode}.`,
-    },
-    {
-        applies: (item) => item.codeConfidence < LEAST_SCORE.code,
-        confidence: 0.7,
-        doubt: () => 'The code was hard to read.',
     },
     {
         applies: (item, table) => table.oddCodes.has(item.code),
@@ -93,10 +76,5 @@ export const IDENTITY_CHECKS = [
         applies: (item) => item.description && !/(\p{L}\P{L}*){3}/u.test(item.description),
         confidence: 0.7,
         doubt: () => 'Part of the description may be missing.',
-    },
-    {
-        applies: (item) => item.description && meanScore(item.nameTokens) < LEAST_SCORE.name,
-        confidence: 0.7,
-        doubt: () => 'The description was hard to read.',
     },
 ];

@@ -1,10 +1,11 @@
 import { isProven } from '../credible.js';
 import { mostOf } from '../lists.js';
 import { IDENTITY_CHECKS, namingHabitsOf } from './identity.js';
+import { PHOTO_CHECKS } from './photo.js';
 import { QUANTITY_CHECKS } from './quantity.js';
 
 // Each check has the confidence that is left when it applies, and what the receiver is told.
-const CHECKS = [...QUANTITY_CHECKS, ...IDENTITY_CHECKS];
+const CHECKS = [...QUANTITY_CHECKS, ...PHOTO_CHECKS, ...IDENTITY_CHECKS];
 
 export const UNDOUBTED = { confidence: 0.85, doubts: [] };
 const EARNED = { byArithmetic: 0.1, byTotal: 0.04 };

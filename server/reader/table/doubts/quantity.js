@@ -1,8 +1,5 @@
 import { LIMITS } from '@tallybay/rules';
 
-// The OCR score below which a count is doubted, where no arithmetic vouches for it.
-const LEAST_SCORE = 0.97;
-
 /** A till prints no count for one piece. */
 const isSinglePiece = (item, table) =>
     table.isRoll && table.addsUp && table.items.length > 1 && !item.mayHaveCount;
@@ -25,12 +22,6 @@ export const QUANTITY_CHECKS = [
             item.evidence === 'contradicted' && (item.row.isOcr || !table.isCountHeaded || table.hasProof),
         confidence: 0.55,
         doubt: () => 'Quantity times price does not give the amount.',
-    },
-    {
-        applies: ({ evidence, count }) =>
-            evidence === 'printed' && (count.token.isRepaired || count.token.confidence < LEAST_SCORE),
-        confidence: 0.6,
-        doubt: () => 'The quantity was hard to read.',
     },
     {
         applies: (item, table) =>
