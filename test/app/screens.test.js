@@ -1,8 +1,8 @@
 import {
     api,
     cachedFile,
-    cameraView,
     goBack,
+    happen,
     hardware,
     layOut,
     network,
@@ -11,6 +11,7 @@ import {
     see,
     showToCamera,
     startApp,
+    startCamera,
     tap,
     type,
     until,
@@ -20,7 +21,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { DEMO_QR_HEADER_ONLY } from '@tallybay/dev/standIns/taxServices.js';
 import { inviteLink } from '@tallybay/rules';
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { DeviceEventEmitter, Platform, StyleSheet } from 'react-native';
@@ -87,7 +88,7 @@ test('a newcomer joins by QR code, and can then start with no network', async ()
 test('an invoice comes in by photo, by tax code and by hand', async () => {
     await startApp(await openShop(api));
     await tap('New receipt', 'Take photo');
-    await act((await cameraView()).onCameraReady);
+    await startCamera();
     await tap('Photograph this page');
     await visit('Page 1', 'Retake', 'Close');
     await tap('Read 1 page', 'Open the invoice');
@@ -175,7 +176,7 @@ test('a manager goes through a receipt and each tab', async () => {
 
 test('a sheet that opens over an open keyboard stands above it', async () => {
     const keyboard = (...events) =>
-        act(async () => {
+        happen(() => {
             for (const event of events) {
                 DeviceEventEmitter.emit(event, { endCoordinates: { screenY: 400, height: 300 } });
             }

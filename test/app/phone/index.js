@@ -59,6 +59,9 @@ export async function startApp(client) {
     render(<Root />);
 }
 
+/** Awaiting a synchronous `act` leaves a moment in which any update from syncing draws React's warning. */
+export const happen = (event) => act(async () => void event());
+
 export const until = (check) => waitFor(check, { timeout: PATIENCE_MS });
 
 const wordsShown = () =>
@@ -81,7 +84,7 @@ export async function see(name) {
 export async function tap(...names) {
     for (const name of names) {
         const view = await see(name);
-        await act(async () => void fireEvent.press(view));
+        await happen(() => fireEvent.press(view));
     }
 }
 
@@ -92,16 +95,14 @@ export const viewsWith = (prop) =>
 
 /** Gives every view that waits for its size one, since Jest lays nothing out. */
 export const layOut = () =>
-    act(async () => {
+    happen(() => {
         const event = { persist() {}, nativeEvent: { layout: { x: 0, y: 0, width: 390, height: 700 } } };
         for (const { props } of viewsWith('onLayout')) props.onLayout(event);
     });
 
 /** Android's Back key, or on iOS the button that does the same. */
 export const goBack = (button = 'Back') =>
-    Platform.OS === 'android'
-        ? act(async () => DeviceEventEmitter.emit('hardwareBackPress', {}))
-        : tap(button);
+    Platform.OS === 'android' ? happen(() => DeviceEventEmitter.emit('hardwareBackPress', {})) : tap(button);
 
 export async function signInAs(email) {
     await type('E-mail address', email);
@@ -123,17 +124,21 @@ export async function scanByHandheld(code) {
     }
 }
 
-export const cameraView = () => until(() => viewsWith('onCameraReady')[0].props);
+/** Waits for the camera's view and reports it ready. */
+export async function startCamera() {
+    const camera = await until(() => viewsWith('onCameraReady')[0].props);
+    await happen(camera.onCameraReady);
+    return camera;
+}
 
 /** Three frames of one code. Android's `data` is only what ML Kit would display, and iOS has no `raw`. */
 export async function showToCamera(text, type) {
-    const { onCameraReady, onBarcodeScanned } = await cameraView();
+    const { onBarcodeScanned } = await startCamera();
     const reading = Platform.select({
         android: { raw: text, data: text.replace(/\W/g, '') },
         ios: { data: text },
     });
-    await act(async () => {
-        onCameraReady();
+    await happen(() => {
         for (let frame = 0; frame < 3; frame += 1) onBarcodeScanned({ nativeEvent: { type, ...reading } });
     });
 }
