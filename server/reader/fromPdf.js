@@ -1,6 +1,7 @@
 import { foldText } from '@tallybay/rules';
 import sharp from 'sharp';
 import { findEinvoice } from './einvoice/index.js';
+import { lacksCodes, withPrintedCodes } from './einvoice/printedCodes.js';
 import { previewOfRecognised, recognise } from './fromPhotos.js';
 import { readHeader } from './header/index.js';
 import { openPdf } from './pdf/index.js';
@@ -64,6 +65,13 @@ async function readPrinted(pdf, onPageRead) {
     return worthOf(seenTable) > worthOf(table) ? { pages: seenPages, table: seenTable } : { pages, table };
 }
 
+/** An e-invoice's own table. Its pages are read only for the codes that it lacks, and may be damaged. */
+async function readStated(pdf, table, onPageRead) {
+    const pages = lacksCodes(table) ? await pdf.textPages().catch(() => []) : [];
+    onPageRead(pdf.pageCount);
+    return { pages: [], table: withPrintedCodes(table, readDistinctPages(pages).lines) };
+}
+
 async function previewOf(pdf, index, page) {
     if (page?.origin === 'ocr') return previewOfRecognised(page);
     const picture = await pdf.pictureOf(index, { longEdge: PREVIEW_EDGE, turns: page?.turns });
@@ -91,9 +99,8 @@ export async function fromPdf([bytes], { buyer, withPages, onPageRead }) {
         const einvoice = findEinvoice(await pdf.attachments());
         const isItemised = einvoice && einvoice.table.lines.length + einvoice.table.leftOut.length > 0;
         const { pages, table } = isItemised
-            ? { pages: [], table: einvoice.table }
+            ? await readStated(pdf, einvoice.table, onPageRead)
             : await readPrinted(pdf, onPageRead);
-        if (isItemised) onPageRead(pdf.pageCount);
         const printed = readHeader(pages, buyer);
         const taxCode = einvoice ? null : await taxCodeOf(pdf, pages, printed);
 

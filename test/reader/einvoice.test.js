@@ -50,7 +50,8 @@ for (const [dialect, write] of Object.entries({ facturX, zugferd1, ubl })) {
                 TEA,
                 { name: 'Pfand', quantity: 20 },
                 { name: 'Versandkosten', quantity: 1 },
-                { name: 'Jam', quantity: 0 },
+                { name: 'Jam', code: 'J1', quantity: 0, amount: 0 },
+                { name: 'Bakery', quantity: 0, amount: 0 },
                 { name: 'Rye', quantity: -2, amount: -4 },
             ]),
         );
@@ -167,23 +168,111 @@ test('a reversed discount does not make returns of a cancelled invoice’s goods
     ]);
 });
 
-test('a package code without its X and a kit are counted as pieces', () => {
-    const { lines } = read(zugferd1(['BO', 'KT'].map((unit) => ({ ...TEA, unit })))).table;
+test('unit codes are known with or without their X, and "KG" is no keg', () => {
+    const units = {
+        BO: 'pcs',
+        KT: 'pcs',
+        XDR: 'pcs',
+        ZZ: 'pcs',
+        BC: 'case',
+        XCB: 'case',
+        KG: 'kg',
+        ltr: 'l',
+    };
+    const { lines } = read(zugferd1(Object.keys(units).map((unit) => ({ ...TEA, unit })))).table;
     assert.deepEqual(
-        lines.map(({ unit, confidence }) => [unit, confidence]),
-        [
-            ['pcs', 1],
-            ['pcs', 1],
-        ],
+        lines.map(({ unit, confidence }) => confidence === 1 && unit),
+        Object.values(units),
     );
 });
 
-test('other encodings, an envelope and the first ZUGFeRD’s early root are read', () => {
+test('goods with a name like a charge are kept and highlighted; plain charges are left out', () => {
+    const doubtful = [
+        { name: 'Postage stamps', quantity: 20 },
+        { name: 'Port', quantity: 6, code: 'W-4' },
+        { name: 'Freight train set', quantity: 1, code: 'T-9' },
+        { name: 'Gutschein', quantity: 1 },
+    ];
+    const charges = [
+        { name: 'Pfand Kiste 20 x 0,5l', quantity: 9, gtin: '2000000000015' },
+        { name: 'Frais de port et emballage', quantity: 1, code: 'ZP' },
+        { name: 'Versandkosten Inland', quantity: 1 },
+    ];
+    const { lines, leftOut } = read(facturX([{ ...TEA, code: 'T-1' }, ...doubtful, ...charges])).table;
+    assert.deepEqual(
+        summary(lines.slice(1), 'confidence'),
+        doubtful.map(({ name }) => [name, 0.5]),
+    );
+    assert.deepEqual(
+        leftOut.map(({ reason }) => reason),
+        ['deposit', 'freight', 'freight'],
+    );
+});
+
+test('numbers may be padded, signed, in exponent form or written as in the sender’s country', () => {
+    const quantities = [' +0012.500 ', '1.25E+1', '12,5', '12.500-'];
+    const { lines, leftOut } = read(
+        ubl(quantities.map((quantity) => ({ ...TEA, quantity, unit: 'KGM' }))),
+    ).table;
+    assert.deepEqual(
+        lines.map(({ quantity }) => quantity),
+        [12.5, 12.5, 12.5],
+    );
+    assert.deepEqual(summary(leftOut, 'reason'), [['Green tea', 'return']]);
+});
+
+test('a lump sum with a quantity of 0, and a line that may be a note, are highlighted', () => {
+    const rows = [
+        { name: 'Shelving', quantity: 0 },
+        { name: 'Our note 81 of 3 May', quantity: 1, amount: 0 },
+    ];
+    assert.deepEqual(
+        summary(read(facturX(rows)).table.lines, 'confidence'),
+        rows.map(({ name }) => [name, 0.5]),
+    );
+});
+
+test('a subtotal is known without its role, or without links from its lines', () => {
+    const { lines } = read(
+        facturX([
+            { id: 1, name: 'Drinks', quantity: 1 },
+            { id: 2, parent: 1, ...TEA },
+            { id: 3, role: 'GROUP', name: 'Spreads', quantity: 1 },
+            { id: 3.1, name: 'Jam', quantity: 6 },
+            { id: 4, parent: 3.1, name: 'Gift box', quantity: 6, amount: 3 },
+        ]),
+    ).table;
+    assert.deepEqual(
+        lines.map(({ description }) => description),
+        ['Green tea', 'Jam', 'Gift box'],
+    );
+});
+
+test('lines that do not make their stated total may be incomplete', () => {
+    const mayMiss = (linesTotal) => read(facturX([TEA, TEA], { linesTotal })).table.mayMissLines;
+    assert.deepEqual([20, 30].map(mayMiss), [false, true]);
+});
+
+test('a shop’s markup is taken out of a name, and a size in brackets is no code', () => {
+    const names = [
+        '<![CDATA[<p>Salt &amp; pepper<br/>mill</p>]]>',
+        '(500g) Figs',
+        'Ihre Art.-Nr.: 77120\nUnsere Art.-Nr.: RK-40\nRoggen',
+    ];
+    assert.deepEqual(summary(read(facturX(names.map((name) => ({ ...TEA, name })))).table.lines, 'code'), [
+        ['Salt & pepper mill', ''],
+        ['(500g) Figs', ''],
+        ['Ihre Art.-Nr.: 77120 Unsere Art.-Nr.: RK-40 Roggen', 'RK-40'],
+    ]);
+});
+
+test('other encodings, padding, an envelope and the first ZUGFeRD’s early root are read', () => {
     const cheese = [{ name: 'Bergkäse', quantity: 2 }];
     for (const xml of [
         Buffer.from(facturX(cheese).replace('UTF-8', 'ISO-8859-1'), 'latin1'),
         Buffer.from(`\ufeff${facturX(cheese).replace('UTF-8', 'UTF-16')}`, 'utf16le'),
         facturX(cheese).replace('UTF-8', 'utf-16'),
+        `ï»¿<!-- export -->${facturX(cheese)}\0\0`,
         `${ubl(cheese).replace('?>', '?><StandardBusinessDocument><StandardBusinessDocumentHeader/>')}</StandardBusinessDocument>`,
         zugferd1(cheese).replaceAll('CrossIndustryDocument', 'Invoice'),
     ]) {
@@ -191,13 +280,20 @@ test('other encodings, an envelope and the first ZUGFeRD’s early root are read
     }
 });
 
-test('XML that is pinned to the page is found', async () => {
-    const file = { src: Buffer.from(facturX([TEA])), name: 'invoice data' };
-    const pdf = await openPdf(await drawPdf((page) => page.fileAnnotation(10, 10, 10, 10, file)));
-    const attachments = await pdf.attachments();
-    await pdf.close();
-    assert.deepEqual(summary(findEinvoice(attachments).table.lines, 'quantity'), [['Green tea', 12]]);
-});
+const ATTACHING = {
+    'pinned to the page': (pdf, src) => pdf.fileAnnotation(10, 10, 10, 10, { src, name: 'invoice data' }),
+    'associated with the document but not listed': (pdf, src) =>
+        pdf.file(src, { name: 'a.xml', hidden: true }),
+};
+
+for (const [how, attach] of Object.entries(ATTACHING)) {
+    test(`XML that is ${how} is found`, async () => {
+        const pdf = await openPdf(await drawPdf((page) => attach(page, Buffer.from(facturX([TEA])))));
+        const attachments = await pdf.attachments();
+        await pdf.close();
+        assert.deepEqual(summary(findEinvoice(attachments).table.lines, 'quantity'), [['Green tea', 12]]);
+    });
+}
 
 test('XML with a DOCTYPE or absurd nesting is not parsed', () => {
     assert.equal(parseXml('<!DOCTYPE a [<!ENTITY name "text">]><a>&name;</a>'), null);

@@ -51,6 +51,18 @@ test('embedded XML goes before the page', async () => {
     assert.equal(reading.pages.length, 1);
 });
 
+test('codes that the XML lacks come from the printed line of the same name and quantity', async () => {
+    const rows = [
+        { name: 'Green tea', quantity: 12 },
+        { name: 'Apricot jam jar', quantity: 7 },
+    ];
+    const { lines } = await reader.read([await hybridPdf(facturX(rows), drawInvoice)]);
+    assert.deepEqual(counts(lines), [
+        ['TEA-210', 12],
+        ['', 7],
+    ]);
+});
+
 test('XML with no lines gives the header, and the page the lines', async () => {
     const reading = await reader.read([await hybridPdf(facturX([]), drawInvoice)]);
     assert.deepEqual({ ...reading, ...EINVOICE_HEADER }, reading);

@@ -15,6 +15,7 @@ function crossIndustry({ roots, document, transaction, agreement, totals, lineDe
         supplierName: under(seller, 'Name', 'SpecifiedLegalOrganization/TradingBusinessName'),
         supplierTaxIds: under(seller, 'SpecifiedTaxRegistration/ID'),
         total: under(`${transaction}/${totals}`, 'GrandTotalAmount'),
+        linesTotal: under(`${transaction}/${totals}`, 'LineTotalAmount'),
         lines: `${transaction}/IncludedSupplyChainTradeLineItem`,
         line: {
             id: under(position, 'LineID'),
@@ -46,6 +47,7 @@ const ubl = (kind, quantity) => ({
     ),
     supplierTaxIds: ['AccountingSupplierParty/Party/PartyTaxScheme/CompanyID'],
     total: under('LegalMonetaryTotal', 'TaxInclusiveAmount', 'LineExtensionAmount'),
+    linesTotal: ['LegalMonetaryTotal/LineExtensionAmount'],
     lines: `${kind}Line`,
     line: {
         id: ['ID'],

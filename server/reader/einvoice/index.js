@@ -3,10 +3,12 @@ import { decodeBuffer } from 'encoding-sniffer';
 import { parseXml } from '../../xml.js';
 import { isoDate } from '../header/calendar.js';
 import { DIALECTS } from './dialects.js';
-import { readLines } from './lines.js';
+import { tableOf } from './lines.js';
+import { billedRows, numberIn } from './rows.js';
 
 // The kinds of credit note in UNTDID 1001.
 const CREDIT_TYPES = ['81', '83', '261', '262', '296', '308', '381', '396', '420', '458', '532'];
+const LONGEST_PREAMBLE = 500;
 
 function dateOf(text) {
     const parts = /^(\d{4})-?(\d\d)-?(\d\d)/.exec(text);
@@ -19,14 +21,21 @@ function vatAmong(taxIds) {
     return vatKey(ids.find((id) => /^[A-Z]{2}/i.test(id)) ?? ids[0]).slice(0, LIMITS.vatLength) || null;
 }
 
+/** Programs leave padding, a mangled byte order mark or a comment around the XML that they attach. */
+function xmlIn(content) {
+    const text = decodeBuffer(content, { defaultEncoding: 'utf-8' });
+    const start = text.slice(0, LONGEST_PREAMBLE).indexOf('<?xml ');
+    return text.slice(Math.max(0, start), text.lastIndexOf('>') + 1);
+}
+
 function readEinvoice({ content }) {
-    const outermost = parseXml(decodeBuffer(content, { defaultEncoding: 'utf-8' }));
+    const outermost = parseXml(xmlIn(content));
     // Peppol sends the invoice in an envelope, after a header of its own.
     const root = outermost?.name === 'StandardBusinessDocument' ? outermost.children.at(-1) : outermost;
     const paths = DIALECTS.find(({ roots, number }) => roots.includes(root?.name) && root.first(...number));
     if (!paths) return null;
     const field = (name, length) => tidyText(root.text(...paths[name])).slice(0, length) || null;
-    const isNegative = Number(field('total')) < 0;
+    const isNegative = numberIn(field('total')) < 0;
     const isCreditNote = isNegative || root.name === 'CreditNote' || CREDIT_TYPES.includes(field('typeCode'));
     return {
         header: {
@@ -36,7 +45,7 @@ function readEinvoice({ content }) {
             invoiceDate: dateOf(field('date')),
             isCreditNote,
         },
-        table: readLines(root.all(paths.lines), paths.line),
+        table: tableOf(billedRows(root.all(paths.lines), paths.line), numberIn(field('linesTotal'))),
     };
 }
 

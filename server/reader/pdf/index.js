@@ -1,5 +1,6 @@
 import { createCanvas } from '@napi-rs/canvas';
 import sharp from 'sharp';
+import { attachmentsOf } from './attachments.js';
 import { loadDocument } from './document.js';
 import { placeGlyphs } from './glyphs.js';
 import { uprightViews } from './upright.js';
@@ -34,6 +35,12 @@ export async function openPdf(bytes) {
             };
         },
 
+        async textPages() {
+            const pages = [];
+            while (pages.length < this.pageCount) pages.push(await this.textOf(pages.length));
+            return pages;
+        },
+
         /** The page as a sharp image whose longer side has `longEdge` pixels, turned like its text. */
         async pictureOf(index, { longEdge, turns = 0 }) {
             illustrated ??= await loadDocument(bytes, MOST_PICTURE_PIXELS);
@@ -53,17 +60,7 @@ export async function openPdf(bytes) {
             return sharp(data, { raw: { width, height, channels: 4 } }).removeAlpha();
         },
 
-        /** The files in the document's list and those pinned to its first page. A damaged list counts as empty. */
-        async attachments() {
-            const [listed, pinned] = await Promise.allSettled([
-                document.getAttachments(),
-                document.getPage(1).then((page) => page.getAnnotations({ intent: 'any' })),
-            ]);
-            return [
-                ...Object.values(listed.value ?? {}),
-                ...(pinned.value ?? []).map(({ file }) => file),
-            ].filter((file) => file?.content);
-        },
+        attachments: () => attachmentsOf(document, bytes),
 
         async close() {
             await Promise.all([document.destroy(), illustrated?.destroy()]);
@@ -75,9 +72,7 @@ export async function openPdf(bytes) {
 export async function readTextPages(bytes) {
     const pdf = await openPdf(bytes);
     try {
-        const pages = [];
-        for (let index = 0; index < pdf.pageCount; index += 1) pages.push(await pdf.textOf(index));
-        return pages;
+        return await pdf.textPages();
     } finally {
         await pdf.close();
     }
