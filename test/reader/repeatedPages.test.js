@@ -102,3 +102,10 @@ test('numbered pages with the same lines, or a copy with other lines, are both k
     );
     assert.equal(linesOf(printed(goods(0, 4), 'ORIGINAL'), printed(goods(0, 5), 'COPY')).length, 9);
 });
+
+test('text copies whose marks differ only in whom they are for count once', () => {
+    assert.equal(
+        linesOf(printed(goods(0, 4), 'Customer copy'), printed(goods(0, 4), 'Office copy')).length,
+        4,
+    );
+});

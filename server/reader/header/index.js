@@ -40,24 +40,29 @@ export function mergeHeaders(headers) {
     };
 }
 
-/**
- * Who sent the invoice, its number and its date, from pages of words with positions. The first page decides;
- * the second, the last and the small print along the margin fill its gaps.
- */
-export function readHeader(pages, buyer) {
+function readSheets(pages, buyer) {
     const written = pages.filter(({ words }) => words.length);
     const margins = written
         .slice(0, 1)
         .filter((page) => page.sidewaysWords?.length)
         .map((page) => ({ ...page, width: page.height, height: page.width, words: page.sidewaysWords }));
     const chosen = new Set([...written.slice(0, 2), ...written.slice(-1), ...margins]);
-    const headers = [...chosen].map((page, index) =>
-        readSheet(new Sheet(page), { buyer, isFirst: index === 0 }),
-    );
-    // Where the letterhead is a picture, only the small print names the sender.
-    const { supplierName, supplierVat } =
-        headers.find(
-            ({ supplier }, index) => supplier.isClaimed || (index === 0 && supplier.score >= SURE),
-        ) ?? {};
+    return [...chosen].map((page, index) => readSheet(new Sheet(page), { buyer, isFirst: index === 0 }));
+}
+
+// Where the letterhead is a picture, only the small print names the sender.
+const isSure = ({ supplier }, index) => supplier.isClaimed || (index === 0 && supplier.score >= SURE);
+
+/** Whether the pages have a name that is more likely the sender's than the addressee's. */
+export const namesSupplier = (pages, buyer) =>
+    readSheets(pages, buyer).some((header, index) => isSure(header, index) || header.supplier.isLetterhead);
+
+/**
+ * Who sent the invoice, its number and its date, from pages of words with positions. The first page decides;
+ * the second, the last and the small print along the margin fill its gaps.
+ */
+export function readHeader(pages, buyer) {
+    const headers = readSheets(pages, buyer);
+    const { supplierName, supplierVat } = headers.find(isSure) ?? {};
     return mergeHeaders([{ supplierName, supplierVat }, ...headers]);
 }

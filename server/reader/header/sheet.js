@@ -22,6 +22,11 @@ export class Sheet {
         return (phrase.top - this.phrases[0].top) / this.height;
     }
 
+    /** Above where an envelope's window could be. */
+    isAtHead(phrase) {
+        return phrase.top < 0.1 * this.height;
+    }
+
     isAtFoot(phrase) {
         return phrase.top > 0.85 * this.height;
     }

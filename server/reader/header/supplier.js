@@ -122,6 +122,7 @@ function scoreMention(mention, page) {
         ...mention,
         leadsBlock,
         isClaimed,
+        isLetterhead: hasOwnDetails || sheet.isAtHead(phrase),
         score: evidence.reduce((sum, [weight, share]) => sum + weight * (share || 0), 0),
     };
 }
@@ -167,6 +168,7 @@ export function findSupplier(sheet, { parties, title, buyer }) {
             supplier?.name ?? sheet.phrases.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean) ?? null,
         score: supplier?.score ?? 0,
         isClaimed: Boolean(supplier?.isClaimed),
+        isLetterhead: Boolean(supplier?.isLetterhead),
         ownPhrases: phrasesWhere(isSupplier),
         otherPhrases: phrasesWhere(
             (mention) =>

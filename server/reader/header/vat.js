@@ -52,7 +52,9 @@ function taxNumbersOn(sheet) {
     );
     // A wrong number would be remembered for the supplier, so OCR is believed only with its check digits.
     return [
-        ...labelled.filter(({ isValid }) => isValid || sheet.origin === 'text'),
+        ...labelled.filter(
+            ({ isValid, phrase }) => isValid || (sheet.origin === 'text' && !phrase.words[0].isSeen),
+        ),
         ...bare.filter(({ isValid }) => isValid),
     ];
 }

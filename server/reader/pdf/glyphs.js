@@ -1,26 +1,24 @@
 import { normalizeUnicode, OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { Brush, PAINTING } from './paint.js';
+import { isWithin } from './visible.js';
 
 const IDENTITY = [1, 0, 0, 1, 0, 0];
 const THOUSANDTHS = [0.001, 0, 0, 0.001, 0, 0];
 const INVISIBLE_MODES = [3, 7];
-const EVERYWHERE = [-Infinity, -Infinity, Infinity, Infinity];
-
-const isWithin = (box, x, y) => Boolean(box) && x >= box[0] && y >= box[1] && x <= box[2] && y <= box[3];
+// Their letters come out as bars or icons.
+const PICTURE_FONT = /barcode|code.?(39|128)|[23].?(of|de).?[59]|idautomation|dings|dingbat|awesome/i;
 
 /**
  * Follows a page's drawing operations as far as they move text (ISO 32000, 9.3 and 9.4). pdf.js's own text
  * items give one box for a whole phrase, which is too coarse to tell which column a word stands in.
  */
-class Pen {
+class Pen extends Brush {
     glyphs = [];
-    #saved = [];
     #isAfterSpace = false;
 
     constructor(pageMatrix, fonts) {
-        this.fonts = fonts;
-        this.initial = {
+        super({
             matrix: pageMatrix,
-            clip: EVERYWHERE,
             line: IDENTITY,
             offset: 0,
             size: 0,
@@ -30,34 +28,13 @@ class Pen {
             leading: 0,
             rise: 0,
             mode: 0,
-        };
-        this.state = this.initial;
+        });
+        this.fonts = fonts;
     }
 
-    set(changes) {
-        this.state = { ...this.state, ...changes };
-    }
-
-    save() {
-        this.#saved.push(this.state);
-    }
-
-    restore() {
-        this.state = this.#saved.pop() ?? this.state;
-    }
-
-    transform(matrix) {
-        if (matrix) this.set({ matrix: Util.transform(this.state.matrix, matrix) });
-    }
-
-    /** A clipping path hides what lies outside its bounds, such as the end of a text too long for its cell. */
-    endPath(bounds) {
-        if (!this.state.isClipping) return;
-        this.set({ isClipping: false });
-        if (!bounds) return;
-        const box = [Infinity, Infinity, -Infinity, -Infinity];
-        Util.axialAlignedBoundingBox(bounds, this.state.matrix, box);
-        this.set({ clip: this.state.clip && Util.intersect(this.state.clip, box) });
+    setParameter(key, value) {
+        if (key === 'Font') this.setFont(...value);
+        else super.setParameter(key, value);
     }
 
     moveLine(x, y) {
@@ -76,7 +53,8 @@ class Pen {
         const height = Math.abs((emHeight(font) * size * (a * d - b * c)) / scale);
         const angle = Math.atan2(b * unit, a * unit);
         const isInvisible = INVISIBLE_MODES.includes(mode);
-        const piece = this.glyphs.length;
+        const isWhite = this.state.isWhite && mode === 0;
+        const isPictorial = PICTURE_FONT.test(font?.name);
         let { offset } = this.state;
         for (const item of items) {
             if (typeof item === 'number') {
@@ -93,8 +71,12 @@ class Pen {
                     y: b * offset + d * rise + f,
                     width: Math.abs(item.width * unit * scale),
                     size: height,
+                    em: Math.min(height, Math.abs(emHeight(font) * size * stretch * scale)),
                     angle,
-                    piece,
+                    piece: this.order,
+                    font,
+                    isWhite,
+                    isPictorial,
                     isShown,
                     isInvisible,
                     isAfterSpace: this.#isAfterSpace,
@@ -104,6 +86,7 @@ class Pen {
             offset += item.width * unit + (charSpacing + (item.isSpace ? wordSpacing : 0)) * stretch;
         }
         this.set({ offset });
+        this.isPlacing = false;
     }
 }
 
@@ -115,24 +98,7 @@ function emHeight(font) {
 }
 
 const OPERATIONS = {
-    [OPS.save]: (pen) => pen.save(),
-    [OPS.restore]: (pen) => pen.restore(),
-    [OPS.transform]: (pen, matrix) => pen.transform(matrix),
-    [OPS.clip]: (pen) => pen.set({ isClipping: true }),
-    [OPS.eoClip]: (pen) => pen.set({ isClipping: true }),
-    [OPS.constructPath]: (pen, [, , bounds]) => pen.endPath(bounds),
-    [OPS.paintFormXObjectBegin]: (pen, [matrix]) => {
-        pen.save();
-        pen.transform(matrix);
-    },
-    [OPS.paintFormXObjectEnd]: (pen) => pen.restore(),
-    [OPS.beginAnnotation]: (pen, [, , placement, matrix]) => {
-        pen.set(pen.initial);
-        pen.transform(placement);
-        pen.transform(matrix);
-    },
-    [OPS.setGState]: (pen, [entries]) =>
-        entries.forEach(([key, value]) => key === 'Font' && pen.setFont(...value)),
+    ...PAINTING,
     [OPS.setFont]: (pen, [name, size]) => pen.setFont(name, size),
     [OPS.beginText]: (pen) => pen.set({ line: IDENTITY, offset: 0 }),
     [OPS.setTextMatrix]: (pen, [line]) => pen.set({ line, offset: 0 }),
@@ -160,13 +126,16 @@ async function loadFonts(page, { fnArray, argsArray }) {
 }
 
 /**
- * Every glyph of a page but its spaces, in drawing order, in points from the top left corner.
- * @returns {Promise<{text, x, y, width, size, angle, piece, isShown, isInvisible, isAfterSpace}[]>} `x` and `y` lie on the
- * baseline. Glyphs that were drawn in one go have the same `piece`.
+ * Every glyph of a page but its spaces, in drawing order, and the `patches` that it paints besides. Places are in
+ * points from the top left corner. A glyph's `x` and `y` lie on its baseline, `em` is its `size` less any
+ * squeezing, and glyphs that were drawn in one go have the same `piece`, which is counted like a patch's `order`.
  */
 export async function placeGlyphs(page) {
     const operations = await page.getOperatorList();
     const pen = new Pen(page.getViewport({ scale: 1 }).transform, await loadFonts(page, operations));
-    operations.fnArray.forEach((code, index) => OPERATIONS[code]?.(pen, operations.argsArray[index]));
-    return pen.glyphs;
+    operations.fnArray.forEach((code, order) => {
+        pen.order = order;
+        OPERATIONS[code]?.(pen, operations.argsArray[order]);
+    });
+    return { glyphs: pen.glyphs, patches: pen.patches };
 }

@@ -3,7 +3,9 @@ import sharp from 'sharp';
 import { attachmentsOf } from './attachments.js';
 import { loadDocument } from './document.js';
 import { placeGlyphs } from './glyphs.js';
+import { withoutCopyBeside } from './halves.js';
 import { uprightViews } from './upright.js';
+import { asSeen } from './visible.js';
 import { wordsOf } from './words.js';
 
 const MOST_PICTURE_PIXELS = 80_000_000;
@@ -23,15 +25,17 @@ export async function openPdf(bytes) {
          */
         async textOf(index) {
             const page = await document.getPage(index + 1);
-            const [view, sideways] = uprightViews(await placeGlyphs(page), page.getViewport({ scale: 1 }));
+            const size = page.getViewport({ scale: 1 });
+            const { glyphs: marked, ...traits } = asSeen(await placeGlyphs(page), size);
+            const [view, sideways] = uprightViews(marked, size);
             page.cleanup();
             const { glyphs, ...frame } = view;
             return {
                 ...frame,
+                ...traits,
                 origin: 'text',
-                words: wordsOf(glyphs),
+                words: withoutCopyBeside(wordsOf(glyphs), frame),
                 sidewaysWords: wordsOf(sideways.glyphs),
-                isInvisible: glyphs.filter((glyph) => glyph.isInvisible).length > glyphs.length / 2,
             };
         },
 

@@ -3,17 +3,20 @@ const PROBE_EDGE = 600;
 const PAPER = 200;
 const LEAST_INK = 0.001;
 
-// A font with no map to Unicode comes out as control codes, private characters or rare symbols.
-const NONSENSE = /[\p{Cc}\p{Co}\p{Cn}\uFFFD]/u;
-// Greek in an old 8-bit font comes out as whole words of accented Latin letters.
+// A font with no map to Unicode comes out as control codes, private characters or a mix of rare signs.
+const NONSENSE = /[\p{Cc}\p{Co}\p{Cn}\uFFFD].*[\p{Cc}\p{Co}\p{Cn}\uFFFD]|([!"#$&^`{~]).*(?!\1)[!"#$%&^`{~]/u;
+// An old 8-bit font of another alphabet comes out as whole words of accented Latin letters.
 const WRONG_CODE_PAGE = /[À-ÿ]{4}/;
+const LONGEST_WORD = 100;
+
+export const isNonsense = ({ text }) =>
+    NONSENSE.test(text.slice(0, LONGEST_WORD)) || WRONG_CODE_PAGE.test(text);
 
 /** Whether a text layer says something other than what the page shows. */
-export function isGarbled({ words }) {
-    const shareOf = (pattern) =>
-        words.filter(({ text }) => pattern.test(text) && text.length > 1).length / words.length;
-    return shareOf(NONSENSE) > 0.15 || shareOf(WRONG_CODE_PAGE) > 0.1;
-}
+export const isGarbled = ({ words }) => words.filter(isNonsense).length > 0.15 * words.length;
+
+/** Whether one of a page's lesser fonts, such as that of its headings, is garbled. */
+export const isPartlyGarbled = ({ words }) => words.filter(isNonsense).length >= 2;
 
 export const isSparse = ({ words }) => words.length < FEWEST_WORDS;
 

@@ -1,4 +1,5 @@
-import { lettersOf, withAccentsJoined } from './letters.js';
+import { inGreekIfMeant, lettersOf, withAccentsJoined } from './letters.js';
+import { withTrueWidths } from './widths.js';
 
 // Distances are shares of the font size.
 const ASCENT = 0.8;
@@ -14,7 +15,7 @@ const SAME_BASELINE = 0.2;
 const WATERMARK_SIZE = 3.5;
 const MOST_WATERMARKS = 30;
 
-const gapBetween = (before, after) => (after.x - before.x - before.width) / Math.max(before.size, after.size);
+const gapBetween = (before, after) => (after.x - before.x - before.width) / Math.max(before.em, after.em);
 const shareBaseline = (a, b) => Math.abs(a.y - b.y) <= SAME_BASELINE * Math.min(a.size, b.size);
 
 /** Some programs make bold by printing each glyph again, a hair to the side. */
@@ -22,13 +23,11 @@ function withoutOverprint(glyphs) {
     const printed = new Map();
     return glyphs.filter((glyph) => {
         const cell = Math.round(glyph.y / 2);
+        const reach = Math.max(0.4 * glyph.width, Math.min(0.7 * glyph.width, CELL_GAP * glyph.em));
         const isRepeat = [cell - 1, cell, cell + 1].some((near) =>
             printed
                 .get(`${near} ${glyph.text}`)
-                ?.some(
-                    (other) =>
-                        Math.abs(other.x - glyph.x) <= 0.4 * glyph.width && shareBaseline(other, glyph),
-                ),
+                ?.some((other) => Math.abs(other.x - glyph.x) <= reach && shareBaseline(other, glyph)),
         );
         if (isRepeat) return false;
         const key = `${cell} ${glyph.text}`;
@@ -52,8 +51,8 @@ function follows(before, after) {
     return shareBaseline(before, after) && gap <= MOST_TRACKING && gap >= -MOST_OVERLAP;
 }
 
-/** A word that is only partly cut off stays whole, since half a number would be a wrong number. */
-const withoutClipped = (glyphs) =>
+/** A word that is only partly hidden stays whole, since half a number would be a wrong number. */
+const withoutHidden = (glyphs) =>
     splitWhere(glyphs, (before, after) => after.isAfterSpace || !follows(before, after))
         .filter((word) => word.some(({ isShown }) => isShown))
         .flat();
@@ -152,6 +151,6 @@ function withoutWatermarks(words) {
 
 /** Upright glyphs as words with their boxes, from top to bottom and left to right. */
 export function wordsOf(glyphs) {
-    const letters = withoutOverprint(withoutClipped(withAccentsJoined(glyphs)));
-    return withoutWatermarks(runsOf(letters).flatMap(splitRun).map(toWord));
+    const letters = withoutOverprint(withoutHidden(withAccentsJoined(withTrueWidths(glyphs))));
+    return inGreekIfMeant(withoutWatermarks(runsOf(letters).flatMap(splitRun).map(toWord)));
 }

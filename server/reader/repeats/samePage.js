@@ -16,13 +16,14 @@ function differingWords(a, b) {
     return [...counts].filter(([, count]) => count).map(([text]) => text);
 }
 
-/** Exact text may differ only by a time of printing, or by a mark such as "Copy" over the same lines. */
+/** Exact text may differ only by a time of printing, or by a mark such as "Copy" or "Office" over the same lines. */
 function isPrintedAgain(kept, other) {
     const differences = differingWords(kept.page, other.page).filter((text) => !CLOCK_TIME.test(text));
     if (!differences.length) return true;
     const isMarked =
         differences.length < 0.3 * other.page.words.length &&
-        differences.some((text) => COPY_COUNT.test(text) || COPY_MARK.test(keyOf(text)));
+        (differences.every((text) => !/\d/.test(text)) ||
+            differences.some((text) => COPY_COUNT.test(text) || COPY_MARK.test(keyOf(text))));
     return (
         isMarked &&
         compareLines(kept.lines, other.lines).equal.length === Math.max(kept.lines.length, other.lines.length)
