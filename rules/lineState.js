@@ -34,7 +34,7 @@ export const EMPTY_TALLY = Object.freeze({
 });
 
 function countLine(tally, line, sign) {
-    if (!isPartOfDelivery(line)) return tally;
+    if (!line || !isPartOfDelivery(line)) return tally;
     tally[lineState(line)] += sign;
     if (allowsDecimals(line.unit)) tally.measured += sign;
     tally.expected = addQuantities(tally.expected, sign * line.expectedQty);
@@ -46,7 +46,7 @@ function countLine(tally, line, sign) {
 export const tallyLines = (lines) =>
     lines.reduce((tally, line) => countLine(tally, line, 1), { ...EMPTY_TALLY });
 
-/** The tally after one line changed, without a look at the others. */
+/** The tally after one line changed, without a look at the others. A line that joins has no `before`. */
 export const retally = (tally, before, after) => countLine(countLine({ ...tally }, before, -1), after, 1);
 
 export const countDiscrepancies = (tally) => tally.missing + tally.partial + tally.over + tally.extra;

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { SESSION_IDLE_DAYS } from '@tallybay/rules';
 import dayjs from 'dayjs';
-import { Op, QueryTypes } from 'sequelize';
+import { Op } from 'sequelize';
 import { hashOf } from './secrets.js';
 
 export const idleSince = (now) => dayjs(now).subtract(SESSION_IDLE_DAYS, 'day').toDate();
@@ -16,14 +16,14 @@ export async function openSession({ models, transaction, now }, user) {
 }
 
 /** Who a token belongs to, as `{ tokenHash, user, member }`, or null. */
-export async function findSession({ database: { sequelize }, clock }, token) {
+export async function findSession({ database: { sequelize, quickLane }, clock }, token) {
     const tokenHash = hashOf(token);
     const now = clock();
-    const [row] = await sequelize.query(
+    const [row] = await quickLane.sql(
         `SELECT users.id, users.email, members.business_id, members.role, last_used_at
         FROM sessions JOIN users ON users.id = sessions.user_id LEFT JOIN members ON members.user_id = users.id
         WHERE token_hash = $tokenHash AND last_used_at > $idleSince`,
-        { bind: { tokenHash, idleSince: idleSince(now) }, type: QueryTypes.SELECT },
+        { tokenHash, idleSince: idleSince(now) },
     );
     if (!row) return null;
     if (dayjs(now).diff(row.last_used_at, 'day') > 0) {

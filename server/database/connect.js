@@ -1,10 +1,11 @@
 import pg from 'pg';
 import { Sequelize } from 'sequelize';
 import { defineModels } from '../models/index.js';
+import { openQuickLane } from './quickLane.js';
 
 const CONNECT_TIMEOUT_MS = 10_000;
 
-/** Sequelize for our own tables, and a plain pool for the libraries that bring their own SQL. */
+/** Sequelize and the quick lane for our own tables, and a plain pool for the libraries that bring their own SQL. */
 export function connectDatabase({ databaseUrl, databasePoolSize }, log) {
     const options = { connectionTimeoutMillis: CONNECT_TIMEOUT_MS, keepAlive: true };
     const sequelize = new Sequelize(databaseUrl, {
@@ -17,10 +18,14 @@ export function connectDatabase({ databaseUrl, databasePoolSize }, log) {
     const noteLoss = (error) => log.warn({ err: error }, 'lost a database connection');
     const plain = { ...options, connectionString: databaseUrl };
     const pool = new pg.Pool({ ...plain, max: 6 });
-    pool.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
+    const quickLane = openQuickLane({ ...plain, max: databasePoolSize });
+    for (const each of [pool, quickLane.pool]) {
+        each.on('error', noteLoss).on('connect', (client) => client.on('error', noteLoss));
+    }
 
     return {
         sequelize,
+        quickLane,
         pool,
 
         /** A connection outside the pools, for what lasts as long as a session: LISTEN and locks. */
@@ -31,6 +36,6 @@ export function connectDatabase({ databaseUrl, databasePoolSize }, log) {
             return { client, lost };
         },
 
-        close: () => Promise.all([sequelize.close(), pool.end()]),
+        close: () => Promise.all([sequelize.close(), quickLane.pool.end(), pool.end()]),
     };
 }

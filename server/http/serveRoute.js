@@ -33,7 +33,8 @@ async function enterBusiness(work, { member, user }, { access, lock, concurrent 
  * - `handle(call)`: the work, in a transaction. An ApiError that it returns, rather than throws, is
  *   answered after the commit.
  * - `finish(result, call)`: slow work after the commit
- * - `readOnly`: sees one snapshot, as every GET does; `concurrent`: writes without the business's lock
+ * - `readOnly`: sees one snapshot, as every GET does
+ * - `concurrent`: writes in the quick lane, so in SQL alone, and without the business's lock
  * - `actId(body)`: the id under which a repeat is recognised, in place of the Idempotency-Key header
  */
 export function serveRoute(app, definition, services) {
@@ -66,6 +67,7 @@ export function serveRoute(app, definition, services) {
 
         const result = await transact(services, (work) => doWork(work, call), {
             snapshot: readOnly,
+            quick: definition.concurrent,
         });
         if (needsBusiness(access) && !readOnly) {
             const position = await latestPosition(glanceAt(services, call.member.businessId));

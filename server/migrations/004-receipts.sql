@@ -60,9 +60,9 @@ CREATE TABLE receipt_lines (
     FOREIGN KEY (business_id, receipt_id) REFERENCES receipts ON DELETE CASCADE
 ) WITH (fillfactor = 85);
 CREATE INDEX ON receipt_lines (business_id, product_id) WHERE product_id IS NOT NULL;
--- Phones sum the events themselves, so a new count is no new revision of the line.
+-- Phones sum the events themselves, so a new count is no new revision unless it brings the line back.
 CREATE TRIGGER revise BEFORE UPDATE ON receipt_lines FOR EACH ROW
-    WHEN (OLD.received_qty = NEW.received_qty) EXECUTE FUNCTION next_revision();
+    WHEN (OLD.received_qty = NEW.received_qty OR OLD.removed) EXECUTE FUNCTION next_revision();
 
 CREATE TABLE scan_events (
     business_id uuid NOT NULL,
@@ -82,9 +82,10 @@ CREATE TABLE scan_events (
     user_id uuid,
     at timestamptz NOT NULL,
     PRIMARY KEY (business_id, id),
-    UNIQUE (business_id, receipt_id, ordinal),
     FOREIGN KEY (business_id, receipt_id) REFERENCES receipts ON DELETE CASCADE
 );
+-- The condition always holds. It hides this index from look-ups by id, which take it while the table is small.
+CREATE UNIQUE INDEX ON scan_events (business_id, receipt_id, ordinal) WHERE receipt_id IS NOT NULL;
 CREATE UNIQUE INDEX ON scan_events (business_id, undoes) WHERE undoes IS NOT NULL;
 
 CREATE TABLE invoice_files (

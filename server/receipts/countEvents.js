@@ -54,12 +54,11 @@ export function countEvents(receipt, batch, { lines, related, userId, fromPhoneC
 
     const changed = [...counts]
         .filter(([line, count]) => count !== line.receivedQty)
-        .map(([before, receivedQty]) => [before, { ...before, receivedQty }]);
+        // A line that someone else removed meanwhile returns, since goods are counted on it.
+        .map(([line, receivedQty]) => [line.removed ? null : line, { ...line, receivedQty }]);
     return {
         events,
         lines: changed.map(([, after]) => after),
-        tally: changed
-            .filter(([before]) => !before.removed)
-            .reduce((tally, pair) => retally(tally, ...pair), receipt.tally),
+        tally: changed.reduce((tally, pair) => retally(tally, ...pair), receipt.tally),
     };
 }

@@ -65,7 +65,8 @@ const STORE_COUNTED = `
         ) WITH ORDINALITY
             AS given (id, line_id, qty, kind, scan_id, undoes, typed_qty, balancing, at, code, device_id, seen, place)
     ), counted AS (
-        UPDATE receipt_lines SET received_qty = ($counts::numeric[])[array_position($countedIds::uuid[], id)]
+        UPDATE receipt_lines SET received_qty = ($counts::numeric[])[array_position($countedIds::uuid[], id)],
+            removed = false, left_out = NULL
         WHERE ctid = ANY(ARRAY(${COUNTED_ROWS}))
     )
     UPDATE receipts SET tally = $tally::jsonb, event_count = $countAfter, late_changes = $lateChanges, removed = $removed

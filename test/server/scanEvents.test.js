@@ -122,6 +122,7 @@ test('late scans bring back a line and a receipt that were removed meanwhile', a
         [0, 2],
     );
     assert.deepEqual(tally, tallyLines(lines));
+    assert.equal(lines[1].revision, receipt.lines[1].revision + 2);
 });
 
 test('an extra item that was removed, added anew and then counted late stands once', async () => {
