@@ -10,25 +10,28 @@ const SPELLINGS = {
         codes: 'H87 C62 EA PCE NAR NMP NPR PR SET XPP XUN XPK XPA XBO XBG XSA XRO XCA XCX XJR XTU XBA XKG XBJ',
         en: `pcs pc piece pieces each unit units unt item items no nos pack packs pk pck pkg pkt packet packets
             bottle bottles btl btls can cans tin tins jar jars bag bags bg sack sacks roll rolls rl pair pairs
-            prs sets kit tub tubs tube tubes keg kegs drum pail bunch ream reams sheet sheets`,
+            prs sets kit tub tubs tube tubes keg kegs drum pail bunch ream reams sheet sheets eaches bundle bdl punnet sleeve
+            reel coil vial loaf drums pails bunches`,
         el: `τεμ τμχ τεμάχιο τεμάχια τεμαχ φιάλη φιάλες φιαλ πακέτο πακέτα πακ συσκευασία συσκ ζεύγος ζεύγη
-            ρολό ρολά δοχείο δοχεία σακί σακιά σετ μάτσο βαρέλι`,
+            ρολό ρολά δοχείο δοχεία σακί σακιά σετ μάτσο βαρέλι ζευγάρι δέμα βάζο σακούλα`,
         de: `st stk stck stück stueck flasche flaschen fl dose dosen ds packung packungen pckg beutel
-            rolle rollen paar satz glas becher eimer fass bund kanister`,
+            rolle rollen paar satz glas becher eimer fass bund kanister tüte schale tafel`,
         fr: `pièce pièces pces u unité unités bouteille bouteilles bt btle bte boîte boîtes sac sacs sachet
-            sachets paquet paquets pqt rouleau rouleaux rlx paire paires pot pots bidon seau fût botte barquette`,
+            sachets paquet paquets pqt rouleau rouleaux rlx paire paires pot pots bidon seau fût botte barquette
+            flacon bocal brique`,
         es: `ud uds un und unds uni unid unidad unidades pza pzas pieza piezas bot botella botellas lata latas
-            bolsa bolsas paq paquete paquetes rollo rollos par pares saco sacos barril brl garrafa bote manojo`,
-        pt: 'unidade pç pçs peça peças pct pacote pacotes frasco rolo rolos emb embalagem jogo jg balde',
+            bolsa bolsas paq paquete paquetes rollo rollos par pares saco sacos barril brl garrafa bote manojo
+            juego tarro estuche blister`,
+        pt: 'unidade pç pçs peça peças pct pacote pacotes frasco rolo rolos emb embalagem jogo jg balde pcte galão',
         it: `pz pezzo pezzi nr n num cad conf cf confezione confezioni bottiglia bottiglie rotolo rotoli paio
-            sacco fusto`,
-        nl: 'stuk stuks stks fles flessen blik zak zakken rol pak pakken emmer',
-        pl: 'szt sztuka sztuki sztuk op opak opakowanie kpl komplet butelka but rolka para worek puszka',
+            sacco fusto busta vaschetta barattolo flacone`,
+        nl: 'stuk stuks stks fles flessen blik zak zakken rol pak pakken emmer bos',
+        pl: 'szt sztuka sztuki sztuk op opak opakowanie kpl komplet butelka but rolka para worek puszka słoik wiadro ryza',
         others: 'kom ko komad komada ком комад ks copë',
     },
     case: {
         codes: 'XBX XCT XCS XCR XPU BX CT CS CR',
-        en: 'case cases cse box boxes ctn ctns carton cartons crate crates tray trays outer outers',
+        en: 'case cases cse box boxes ctn ctns carton cartons crate crates tray trays outer outers bxs cas',
         el: 'κιβ κβ κιβώτιο κιβώτια κούτα κούτες κουτί κουτιά χαρτοκιβώτιο τελάρο τελάρα',
         de: 'karton kartons kart krt kt ktn kiste kisten kasten kästen kst gebinde geb kolli steige',
         fr: 'colis col caisse caisses crt cart cagette plateau fardeau',

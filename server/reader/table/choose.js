@@ -4,7 +4,7 @@ import { best, countOf, mostOf, shareOf, splitRuns, sum } from './lists.js';
 import { readRecords } from './records.js';
 import { readRoll } from './roll/index.js';
 import { findSections } from './sections.js';
-import { checkTotal } from './totals.js';
+import { checkTotal, withoutFoot } from './totals.js';
 
 // What an item adds to the worth of a reading, by the evidence for its quantity, and what multiplies the sum.
 const WORTH = { proven: 1, printed: 0.6, implied: 0.5, contradicted: 0.4, assumed: 0.3 };
@@ -18,7 +18,9 @@ const worthOf = ({ items }) =>
     sum(items, (item) => WORTH[item.evidence] * (isNamed(item) ? 1 : FACTOR.unnamed));
 
 const isSound = ({ items, isCountHeaded }) =>
-    isCountHeaded && shareOf(items, (item) => isNamed(item) && isRead(item)) > LEAST_SOUND_SHARE;
+    isCountHeaded &&
+    shareOf(items, (item) => isNamed(item) && isRead(item)) > LEAST_SOUND_SHARE &&
+    !mostOf(items, (item) => !isProven(item) && item.row.multiplies && !Number.isInteger(item.quantity));
 
 /** Of tables that claim the same rows, keeps the worthiest, or else the one whose heading is nearest. */
 function withoutOverlaps(tables) {
@@ -90,5 +92,5 @@ export function chooseTables(rows, headings) {
     const sheets = splitRuns(rows, (row, above) => row.page !== above.page && (row.isOcr || above.isOcr));
     return withoutSideTables(
         sheets.flatMap((sheet) => rereadPages(sheet, readSheet(sheet, findSections(sheet, headings)))),
-    );
+    ).map((table) => withoutFoot(table, rows));
 }

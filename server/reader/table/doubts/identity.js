@@ -1,4 +1,4 @@
-import { countOf, median, mostOf } from '../lists.js';
+import { countOf, median, mostOf, shareOf } from '../lists.js';
 import { hasText, shapeOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
@@ -31,7 +31,7 @@ export const namingHabitsOf = (items) => ({
     usualTextRows: median(items.map(textRowsOf)),
     sharedCodes: sharedCodes(items),
     oddCodes: oddCodes(items),
-    isMostlyCoded: mostOf(items, (item) => item.code),
+    isMostlyCoded: shareOf(items, (item) => item.code) >= 0.5,
     isMostlyBarcoded: mostOf(items, (item) => item.barcode),
 });
 
@@ -42,12 +42,17 @@ export const IDENTITY_CHECKS = [
         doubt: (item) => `The code could also be ${item.rivalCode}.`,
     },
     {
+        applies: ({ code }) => /[-_/]$/.test(code),
+        confidence: 0.7,
+        doubt: () => 'The end of the code may be missing.',
+    },
+    {
         applies: (item, table) => table.oddCodes.has(item.code),
         confidence: 0.75,
         doubt: () => 'The code does not look like the others.',
     },
     {
-        applies: (item) => item.code && item.isCodeGuessed,
+        applies: (item) => item.codeSource === 'guessed',
         confidence: 0.75,
         doubt: () => 'No heading shows that this is the code.',
     },
@@ -73,7 +78,8 @@ export const IDENTITY_CHECKS = [
     },
     { applies: (item) => !item.description, confidence: 0.4, doubt: () => 'No description was found.' },
     {
-        applies: (item) => item.description && !/(\p{L}\P{L}*){3}/u.test(item.description),
+        applies: (item) =>
+            item.description && (!/(\p{L}\P{L}*){3}/u.test(item.description) || item.mayLackStart),
         confidence: 0.7,
         doubt: () => 'Part of the description may be missing.',
     },

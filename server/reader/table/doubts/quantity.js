@@ -1,4 +1,6 @@
 import { LIMITS } from '@tallybay/rules';
+import { absenceIn } from '../page/openings.js';
+import { textOf } from '../page/tokens.js';
 
 /** A till prints no count for one piece. */
 const isSinglePiece = (item, table) =>
@@ -18,8 +20,7 @@ export const QUANTITY_CHECKS = [
         doubt: () => 'The quantity was worked out from the price and the amount.',
     },
     {
-        applies: (item, table) =>
-            item.evidence === 'contradicted' && (item.row.isOcr || !table.isCountHeaded || table.hasProof),
+        applies: (item) => item.evidence === 'contradicted',
         confidence: 0.55,
         doubt: () => 'Quantity times price does not give the amount.',
     },
@@ -35,7 +36,8 @@ export const QUANTITY_CHECKS = [
             !table.isCountHeaded &&
             !table.isRoll &&
             !table.hasProof &&
-            !item.count.timesBefore,
+            !item.count.timesBefore &&
+            !item.count.token.isMultiplier,
         confidence: 0.7,
         doubt: () => 'No heading or price shows that this is the quantity.',
     },
@@ -54,6 +56,21 @@ export const QUANTITY_CHECKS = [
             item.evidence === 'printed' && item.amount > 0 && table.isMostlyProven && !table.isRoll,
         confidence: 0.75,
         doubt: () => 'No price was found to check the quantity against.',
+    },
+    {
+        applies: ({ evidence, count }) => evidence !== 'proven' && count.loose,
+        confidence: 0.6,
+        doubt: ({ count }) => `There may be ${count.loose} loose pieces as well.`,
+    },
+    {
+        applies: ({ evidence, count }) => evidence !== 'proven' && count.isSum,
+        confidence: 0.7,
+        doubt: () => 'The quantity adds up whole cases and loose pieces.',
+    },
+    {
+        applies: (item, table) => !(table.addsUp && item.evidence === 'proven') && absenceIn(item.rows),
+        confidence: 0.6,
+        doubt: (item) => `The document says "${textOf(absenceIn(item.rows))}", so this may not have come.`,
     },
     {
         applies: (item) => item.free,

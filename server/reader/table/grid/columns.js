@@ -138,6 +138,7 @@ function toColumn(strips, rows) {
         holdsWords: share('word') > 1 / 3,
         holdsDigitGroups: boxes.every(({ token }) => /^\d{2,}$/.test(token.text) && !token.isFactor),
         holdsUnits: share('unit') > 1 / 2,
+        leaders: cells.map(([first]) => first),
     };
 }
 

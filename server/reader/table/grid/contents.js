@@ -10,10 +10,15 @@ const POSITION_STEPS = [1, 10, 100];
 const LEAST_SHARE_IN_STEP = 0.7;
 const HIGHEST_FIRST_POSITION = 99;
 
-/** Whether cells number their rows, as 1, 2, 3 or 10, 20, 30. Two rows show that only under a heading. */
+/** Whether cells number their rows, as 1, 2, 3 or 10, 20, 30. Two rows show that only under a heading or as 001, 002. */
 export function countsUp(cells, { isHeaded }) {
     const values = cells.map(([{ text }]) => (/^\d{1,6}\D?$/.test(text) ? parseInt(text, 10) : NaN));
-    if (values.length < 3) return isHeaded && values.every((value) => value <= HIGHEST_FIRST_POSITION);
+    if (values.length < 3) {
+        return isHeaded
+            ? values.every((value) => value <= HIGHEST_FIRST_POSITION)
+            : POSITION_STEPS.some((step) => values.every((value, at) => value === step * (at + 1))) &&
+                  cells[0][0].text.startsWith('0');
+    }
     const rises = values.slice(1).map((value, at) => value - values[at]);
     const keepsStep = (step) =>
         shareOf(rises, (rise) => rise === step || rise === 2 * step) >= LEAST_SHARE_IN_STEP;
@@ -26,8 +31,7 @@ const isMeasure = ([token, more]) => !more && !token.number && likelyMeasureOf(t
 const isContent = ([first, next]) =>
     ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
 const isNoCount = ([{ kind, text }]) => kind === 'code' || /^(?!00)\d{3,4}(?!00)\d\d$/.test(text);
-const hasCents = ([{ number }]) =>
-    number?.money || ([2, 4].includes(number?.decimals) && !Number.isInteger(number.value));
+const isNoWholeCount = ([{ number }]) => number?.money || number?.value % 1;
 
 /** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
 export function settledRole(column, cells, columns) {
@@ -48,14 +52,18 @@ export function settledRole(column, cells, columns) {
     if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
     if (COUNT_ROLES.includes(role) && mostOf(cells, isNoCount)) return undefined;
     if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
-    const hasOtherCount = columns.some((other) => ['quantity', 'shipped'].includes(other.role));
+    const hasOtherCount = columns.some(
+        (other, at) =>
+            ['quantity', 'shipped'].includes(other.role) ||
+            (!other.role && other.holdsFigures && columns[at + 1] === column),
+    );
     if (role === 'cases' && hasOtherCount && mostOf(cells, ([token]) => token.isMultiplier)) return 'pack';
     const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
     if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';
     // "Size" may head how many a case holds, or how big each is.
     if (role === 'pack' && mostOf(cells, isContent)) return 'aside';
-    if (role === 'unit') return cells.some(hasCents) ? undefined : 'pieces';
+    if (role === 'unit') return cells.some(isNoWholeCount) ? undefined : 'pieces';
     // Where headings are stacked as an item's rows are, figures belong to the other heading of the stack.
     if (STACKABLE.includes(role) && !cells.every(([token]) => looksLikeCode(token.text))) {
         return roleOf(meanings.filter((meaning) => ![...STACKABLE, 'item'].includes(meaning)));

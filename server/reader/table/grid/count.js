@@ -1,10 +1,13 @@
 import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
+import { sum } from '../lists.js';
 import { signed } from '../page/numbers.js';
 import { isOneSlipFrom } from '../slips.js';
 import { readMeasure } from './measure.js';
 import { countsIn, explainRow, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
 import { rivalCountOf } from './rivals.js';
+import { casesWithLoose } from './strokes.js';
 
+const LEAST_PROOF = 0.8;
 const CLEAR_LEAD_IN_SCORE = 0.05;
 
 /** The count that price and amount imply. Some fraction always fits, so one must also look like what was read. */
@@ -76,6 +79,15 @@ function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
     return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
 }
 
+/** Under a count may stand what was shipped of it, or the counts of further lots at the same amount. */
+function stackedCount({ numbers, countsBelow = [] }, layout) {
+    const first = numbers.get(layout.quantity);
+    if (!first || !countsBelow.length) return undefined;
+    const all = { ...first, value: sum([first, ...countsBelow], ({ value }) => value) };
+    const count = [countsBelow[0], all].find((one) => explainRow(numbers, one, layout)?.proof > LEAST_PROOF);
+    return count && { count, evidence: 'proven' };
+}
+
 /** Whether a row prints the 100 or 1000 that its price is for. */
 const statesBase = (numbers, { quantity, price, amount }) =>
     [...numbers].some(
@@ -93,8 +105,9 @@ function chooseCount(entry, layout) {
         const value = row.isOcr ? withoutStrayDigit(proven.count, numbers, layout) : proven.count.value;
         return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
     }
-    const spelledOut = spelledOutCount(entry, layout);
-    if (spelledOut) return spelledOut;
+    const scattered =
+        spelledOutCount(entry, layout) || casesWithLoose(entry, layout) || stackedCount(entry, layout);
+    if (scattered) return scattered;
 
     const isCharged = amount?.value > 0;
     const isChecked = isCharged && numbers.has(layout.price);

@@ -63,7 +63,10 @@ function describeText(entry, layout) {
         ([layout.quantity, layout.amount].some(standsAlone) ||
             (countOf(row.tokens, isMoney) > 1 && entry.name.some(isMoney)));
     entry.hasName = !entry.isNote && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
-    entry.hasCode = !isMain && holdsCode(row.tokens);
+    // Where codes stand in the main rows, more in their column is only the rest of one.
+    const isInCodeColumn =
+        layout.usual.includes(layout.code) && entry.cells.get(layout.code)[0] === row.tokens[0];
+    entry.hasCode = !isMain && !isInCodeColumn && holdsCode(row.tokens);
     entry.startsSmall = /^\p{Ll}/u.test(entry.name[0]?.text ?? '');
 }
 

@@ -2,6 +2,7 @@ import { looksLikeMoney } from '../arithmetic.js';
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
+import { measureOf } from '../vocabulary/measures.js';
 import { explainRow } from './proof.js';
 
 const MOST_ROWS_TRIED = 16;
@@ -56,9 +57,14 @@ function countLikeness(column, columns, rows) {
     const numbers = rows.flatMap((row) => row.get(column) ?? []);
     const at = columns.indexOf(column);
     const besideUnit = columns[at + 1]?.role === 'unit' ? 0.3 : columns[at - 1]?.role === 'unit' ? 0.2 : 0;
+    const isWeighed = [columns[at - 1], columns[at + 1]].some(
+        (other) => other?.role === 'unit' && other.leaders?.some(({ text }) => measureOf(text) === 'kg'),
+    );
     return (
         besideUnit +
-        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
+        0.6 * shareOf(numbers, ({ value, decimals }) => isWeighed && decimals === 3 && value % 1) +
+        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) -
+        0.6 * shareOf(numbers, (number) => number.decimals === 2 && !Number.isInteger(2 * number.value)) +
         0.3 * shareOf(numbers, (number) => number.decimals !== 2) -
         2 * shareOf(numbers, (number) => number.money || number.percent)
     );
@@ -153,14 +159,32 @@ function byLooks(columns, rows) {
     return best(options, (column) => countLikeness(column, columns, rows));
 }
 
+const twinOf = (quantity, columns, rows) =>
+    columns.find(
+        (column) =>
+            column !== quantity &&
+            [undefined, 'quantity'].includes(column.role) &&
+            shareOf(
+                rows,
+                (numbers) =>
+                    numbers.has(column) && numbers.get(column).value === numbers.get(quantity)?.value,
+            ) >= 0.5,
+    );
+
 /**
  * Picks the columns of quantity, price and amount: the three for which the arithmetic works best, given what
  * their headings say, or by headings alone in a table with no arithmetic. Any of them may be undefined.
+ * A `twin` is another column that mostly repeats the quantity.
  */
 export function chooseFigureColumns(columns, seedNumbers) {
     const rows = sample(seedNumbers, MOST_ROWS_TRIED);
     const headed = byHeadings(columns, rows);
     const worked = byArithmetic(columns, rows);
     if (worked?.score > headed.score) return worked.figures;
-    return { ...headed.figures, quantity: headed.figures.quantity ?? byLooks(columns, rows) };
+    const { quantity } = headed.figures;
+    // What was delivered, under a heading that is not known, mostly repeats what was ordered.
+    const twin = twinOf(quantity, columns, rows);
+    if (quantity?.role === 'ordered' && twin) return { ...headed.figures, quantity: twin, twin: quantity };
+    const isMakeshift = !quantity || (quantity.role === 'weight' && byLooks(columns, rows)?.isHeaded);
+    return { ...headed.figures, twin, quantity: isMakeshift ? byLooks(columns, rows) : quantity };
 }

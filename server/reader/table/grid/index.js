@@ -6,16 +6,25 @@ import { readCount } from './count.js';
 import { readEntries } from './entries.js';
 import { learnLayout } from './layout.js';
 import { partsOf } from './parts.js';
+import { readStrokedCounts } from './strokes.js';
 
 /** An item's main row, with any price, discount or amount that is printed on another of its rows. */
-function withStrayFigures({ item, above, below }, { columns, price, amount }) {
+function withStrayFigures({ item, above, below }, { columns, quantity, price, amount }) {
     const numbers = new Map(item.numbers);
     const others = [...below, ...above].filter((entry) => !entry.isCharge);
     for (const column of [price, amount, ...columns.filter(({ role }) => role === 'discount')]) {
         const holder = [item, ...others].find((entry) => entry.numbers.has(column));
         if (holder) numbers.set(column, holder.numbers.get(column));
     }
-    return { row: item.row, cells: item.cells, numbers, otherRows: others.map((entry) => entry.row) };
+    const countsBelow = below.flatMap((entry) => entry.numbers.get(quantity) ?? []);
+    return {
+        row: item.row,
+        cells: item.cells,
+        numbers,
+        countsBelow,
+        cellBelow: below[0]?.cells.get(quantity),
+        otherRows: others.map((entry) => entry.row),
+    };
 }
 
 const toExtra = (entry, layout) => ({
@@ -32,6 +41,7 @@ const toExtra = (entry, layout) => ({
  * @returns {{items: object[], extras: object[], isCountHeaded: boolean} | null}
  */
 export function readGrid(section) {
+    readStrokedCounts(section);
     const layout = learnLayout(section);
     if (!layout) return null;
     const entries = section.stretches.flatMap((rows) => readEntries(rows, layout, Boolean(section.heading)));
@@ -43,15 +53,15 @@ export function readGrid(section) {
         rows: entriesOf(block).map((entry) => entry.row),
         reason: section.reason ?? block.item.reason,
         isNameUnsure: block.isUnsure,
-        rivalCode: textOf(block.item.cells.get(layout.rivalCode) ?? []),
-        isCodeGuessed: Boolean(layout.code) && !layout.code.role && layout.code.left > layout.names[0]?.left,
+        mayLackStart: block.mayLackStart,
         ...identities[at],
+        rivalCode: textOf(block.item.cells.get(layout.rivalCode) ?? []) || identities[at].rivalCode,
         ...readCount(withStrayFigures(block, layout), layout),
     }));
     return {
         heading: section.heading,
         items: items.filter((item) => item.description || item.code || item.barcode || item.amount),
         extras: entries.filter((entry) => entry.isExtra).map((entry) => toExtra(entry, layout)),
-        isCountHeaded: COUNT_ROLES.includes(layout.quantity?.role),
+        isCountHeaded: [layout.quantity, layout.twin].some((column) => COUNT_ROLES.includes(column?.role)),
     };
 }

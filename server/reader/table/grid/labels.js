@@ -1,10 +1,34 @@
 import { headingCells } from '../headings/cells.js';
-import { FIGURE_ROLES } from '../headings/roles.js';
-import { best, splitRuns } from '../lists.js';
+import { COUNT_ROLES, FIGURE_ROLES, MONEY_ROLES } from '../headings/roles.js';
+import { best, shareOf, splitRuns } from '../lists.js';
 import { overlap, widthOf } from '../page/geometry.js';
 
 // What speaks for and against a heading's belonging to a column.
-const FIT = { paired: 0.6, filled: 0.4, overlapping: 1, suited: 0.6, unsuited: -1.5, perHeightApart: -0.08 };
+const FIT = {
+    paired: 0.6,
+    filled: 0.4,
+    overlapping: 1,
+    suited: 0.6,
+    unsuited: -1.5,
+    typical: 0.4,
+    perHeightApart: -0.08,
+    shifted: -0.15,
+};
+// In text heights: all the headings may stand to one side of their cells.
+const SHIFTS = [0, -1.5, 1.5];
+
+const isCode = ({ kind, text }) => kind === 'code' || /^\d{5}/.test(text);
+
+/** Whether a cell starts as one under this heading usually does. */
+function isTypical(role, token) {
+    const { number } = token;
+    if (MONEY_ROLES.includes(role) || role === 'weight') return number?.decimals > 0 || number?.money;
+    if ([...COUNT_ROLES, 'outstanding', 'free', 'pack'].includes(role)) {
+        return Number.isInteger(number?.value) && !number.percent && !number.money && !isCode(token);
+    }
+    if (role === 'tax' || role === 'discount') return Boolean(number) && !isCode(token);
+    return /code$/i.test(role) && isCode(token);
+}
 
 function suitability({ role }, column) {
     // Tax is often given as a letter.
@@ -16,29 +40,33 @@ function suitability({ role }, column) {
     return role ? 0 : -FIT.suited;
 }
 
-function fit(cell, column, height) {
-    const shared = overlap(cell, column);
+function fit(cell, column, height, shift) {
+    const shared = overlap({ left: cell.left + shift * height, right: cell.right + shift * height }, column);
     const place =
         shared > 0
             ? FIT.overlapping * Math.sqrt(shared / Math.min(widthOf(cell), widthOf(column)))
             : (FIT.perHeightApart * -shared) / height;
-    return FIT.paired + FIT.filled * column.fill + place + suitability(cell, column);
+    const typical = FIT.typical * shareOf(column.leaders, (token) => isTypical(cell.role, token));
+    return FIT.paired + FIT.filled * column.fill + place + suitability(cell, column) + typical;
 }
 
 /** The pairing of cells with columns that keeps both in order and fits best. */
-function pairUp(cells, columns, height) {
-    const none = { score: 0, pairs: [] };
+function pairUp(cells, columns, height, shift) {
+    const none = { score: shift ? FIT.shifted * cells.length : 0, pairs: [] };
     let above = columns.map(() => none);
     for (const cell of cells) {
         const current = [];
         columns.forEach((column, at) => {
             const { score, pairs } = above[at - 1] ?? none;
-            const paired = { score: score + fit(cell, column, height), pairs: [...pairs, [column, cell]] };
+            const paired = {
+                score: score + fit(cell, column, height, shift),
+                pairs: [...pairs, [column, cell]],
+            };
             current.push(best([above[at], current[at - 1] ?? none, paired], (option) => option.score));
         });
         above = current;
     }
-    return new Map(above.at(-1).pairs);
+    return above.at(-1);
 }
 
 /** Makes one column of a code such as "10 234 56", whose groups line up as columns of their own. */
@@ -55,7 +83,8 @@ function joinCodeGroups(columns) {
 /** Gives each column the `role` and `meanings` of its heading. A heading over nothing becomes an empty column. */
 export function labelColumns(columns, heading) {
     const cells = heading ? headingCells(heading, columns) : [];
-    const cellOver = pairUp(cells, columns, heading?.rows[0].height);
+    const pairings = SHIFTS.map((shift) => pairUp(cells, columns, heading?.rows[0].height, shift));
+    const cellOver = new Map(best(pairings, ({ score }) => score).pairs);
     const used = new Set(cellOver.values());
     const labelled = columns.map((column) => {
         const spare = cells.filter((cell) => !used.has(cell) && overlap(cell, column) > 0);
@@ -64,6 +93,9 @@ export function labelColumns(columns, heading) {
             ...column,
             role: own?.role,
             isHeaded: Boolean(own),
+            hasUnknownWord: own?.terms.some(
+                ({ meanings, tokens }) => !meanings.length && tokens[0].spelling.length > 1,
+            ),
             isPerThousand: own?.terms.some(({ tokens }) => /1[.,]?000|‰/.test(tokens[0].text)),
             meanings: [own ?? [], spare].flat().flatMap((cell) => cell.meanings),
         };

@@ -8,12 +8,13 @@ import { numberWithRole } from './proof.js';
 const MEASURE_BY_MEANING = { cases: 'case', pieces: 'pcs', weight: 'kg' };
 
 /** The unit as printed: glued to the count, beside it, or in the nearest column of units. */
-function printedUnit({ row, cells }, count, layout) {
+function printedUnit({ row, cells, cellBelow }, count, layout) {
     if (count.unit) return count.unit;
     const next = count.token && row.tokens.find((token) => token.left > count.token.left);
     const startsName = !next?.tight && layout.names.some((column) => cells.get(column).includes(next));
     if (next?.kind === 'unit' && !startsName) return next.text;
     if (count.column !== layout.quantity || count.role === 'weight') return undefined;
+    if (cellBelow?.length === 1 && cellBelow[0].kind === 'unit') return cellBelow[0].text;
     const column = best(
         layout.columns.filter(({ role }) => role === 'unit'),
         (one) => overlap(one, count.column ?? one),

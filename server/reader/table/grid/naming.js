@@ -9,6 +9,8 @@ const MOST_WORDS_IN_A_CODE = 3;
 // Letters a row: enough to be a name at all, and to be one even if every row says the same.
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
 const NEVER_NAMES = ['unit', 'aside'];
+// The wordiest column is the name, as far as its heading allows.
+const NAME_WEIGHT = { item: 2, code: 0.2, supplierCode: 0.2, buyerCode: 0.2, makerCode: 0.2 };
 
 // How readily a column of each role is taken for the supplier's codes, and what its fill and place add.
 const CODE_PREFERENCE = {
@@ -19,10 +21,11 @@ const CODE_PREFERENCE = {
     description: 2,
     undefined: 2,
     barcode: 1.5,
+    makerCode: 1.5,
     position: 1,
     buyerCode: 0.5,
 };
-const PREFERENCE = { filled: 3.5, late: -2, clearLead: 0.75 };
+const PREFERENCE = { filled: 3.5, late: -2, unknownWord: -0.5, clearLead: 0.75 };
 
 const isVaried = ({ cells }) =>
     new Set(cells.map(textOf)).size > (cells.length > 1 ? Math.max(1, cells.length / 3) : 0);
@@ -42,7 +45,10 @@ function chooseName(options) {
     const unheaded = wordy.filter(
         ({ column }) => !column.isHeaded && headed.every((one) => one.column.isEmpty),
     );
-    return best(headed.length ? [...headed, ...unheaded] : wordy, ({ letters }) => letters)?.column;
+    return best(
+        headed.length ? [...headed, ...unheaded] : wordy,
+        ({ column, letters }) => letters * (NAME_WEIGHT[column.role] ?? 1),
+    )?.column;
 }
 
 function holdsCodes(option, name) {
@@ -56,7 +62,9 @@ function holdsCodes(option, name) {
     const isCoded =
         shareOf(
             cells,
-            (cell) => isShort(cell) && looksLikeCode(withoutPunctuation(cell[0].text)) && !isBarcode(cell),
+            (cell) =>
+                (isShort(cell) && looksLikeCode(withoutPunctuation(cell[0].text)) && !isBarcode(cell)) ||
+                (column.isHeaded && /^(?=.{7})\d+( \d+)+$/.test(textOf(cell))),
         ) >= 0.5;
     if (!['item', 'number'].includes(column.role)) {
         return (
@@ -89,22 +97,32 @@ function rankCodes(options, name, isLate) {
             score:
                 CODE_PREFERENCE[column.role] +
                 PREFERENCE.filled * fill +
-                (isLate(column) ? PREFERENCE.late : 0),
+                (isLate(column) ? PREFERENCE.late : 0) +
+                (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0),
         }))
         .sort((a, b) => b.score - a.score);
 }
 
 /** Whether a column gives the code only if the name holds none. */
-const isWeak = ({ role, isHeaded, left }, name, { price }) =>
-    ['buyerCode', 'position'].includes(role) ||
-    (isHeaded && !role && left > name?.left) ||
+const isWeak = ({ role, left }, name, { price }) =>
+    ['buyerCode', 'makerCode', 'position'].includes(role) ||
+    (!role && left > name?.left) ||
     left > price?.left;
+
+function sourceOf({ role, left, hasUnknownWord }, name) {
+    if (['supplierCode', 'code'].includes(role) && !hasUnknownWord) return 'stated';
+    return role === 'position' || (!role && left > name?.left) ? 'guessed' : 'placed';
+}
 
 /** The name's column with those beside it that are only more of its words, lined up by chance. */
 function widenName(name, columns, options) {
     const isMore = (column) => {
         const option = options.find((one) => one.column === column);
         if (!option) return false;
+        // Words cannot be figures: the name has run on under their heading.
+        if (column.isTight && column.holdsWords && FIGURE_ROLES.includes(column.role)) {
+            return column.left > name.left;
+        }
         if (column.isHeaded || column.role) {
             return column.role === 'description' || (column.role === 'item' && column.holdsWords);
         }
@@ -151,6 +169,7 @@ export function chooseNameColumns(columns, seeds, figures) {
     return {
         names: name ? widenName(name, others, options) : [],
         code,
+        codeSource: code && sourceOf(code, name),
         isCodeWeak: Boolean(code) && isWeak(code, name, figures),
         rivalCode: first?.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
         barcode: others.find(({ role }) => role === 'barcode'),

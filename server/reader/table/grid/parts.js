@@ -7,6 +7,8 @@ const LEAST_LENGTH_TO_WRAP = 14;
 const LEAST_ROOM_IN_CHARACTERS = 3;
 const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
 
+const OPEN_ROLES = [undefined, 'description', 'item', 'code', 'supplierCode', 'number', 'barcode', 'unit'];
+
 const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
 
 /** A code's cell without the unit of a quantity to its left, or a speck that stands apart from the code. */
@@ -32,7 +34,8 @@ function continuesCode([first, second], { code, columns }) {
     if (gtinIn(start) || gtinIn(rest) || /[(:]/.test(start + rest)) return false;
     if (endsInHyphen(first)) return true;
     if (
-        rest.length >= start.length ||
+        rest.length > start.length ||
+        rest === start ||
         /\p{Ll}/u.test(rest) ||
         code.meanings.some((one) => STACKED_WITH_CODES.includes(one))
     ) {
@@ -61,9 +64,10 @@ function codeLinesOf(entries, layout) {
     const isCode = ([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text);
     if (!layout.code) return linesIn(layout.barcode, entries).filter(isCode);
     const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutStrays);
-    if (!continuesCode(lines, layout)) return lines;
-    const [first, [rest]] = lines;
-    return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rest.text })];
+    const rests = takeWhile(lines.slice(1), (line, at) => continuesCode([lines[at], line], layout));
+    if (!rests.length) return lines;
+    const [first] = lines;
+    return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rests.map(textOf).join('') })];
 }
 
 /**
@@ -93,9 +97,17 @@ function strayedName(entries) {
     return hasText(phrase) ? phrase.slice(phrase.findIndex(isWord)) : null;
 }
 
+/** The tokens of a row that their column accounts for. */
+function explainedIn({ cells, isItem }, { quantity, price, amount, position }) {
+    const explains = (column) =>
+        [quantity, price, amount].includes(column) ||
+        (column === position ? isItem : !OPEN_ROLES.includes(column.role));
+    return [...cells].flatMap(([column, cell]) => (explains(column) ? cell : []));
+}
+
 /** Sorts the text of an item's rows into what `readIdentities` takes. */
 export function partsOf(entries, layout) {
-    const { code, barcode, isCodeWeak } = layout;
+    const { code, barcode, isCodeWeak, codeSource } = layout;
     const nameLines = nameLinesOf(entries);
     const strayed = nameLines.some((line) => line.length) ? null : strayedName(entries);
     const [codeCell, barcodeCell] = [code, barcode].map((column) => linesIn(column, entries).flat());
@@ -108,6 +120,8 @@ export function partsOf(entries, layout) {
         ),
         codeCell: barcodesAreCodes ? barcodeCell : codeCell,
         isCodeWeak,
+        codeSource,
+        explained: entries.flatMap((entry) => explainedIn(entry, layout)),
         barcodeCell,
         runs: [
             codeCell,

@@ -51,11 +51,10 @@ function hintsAtGoods({ tokens }) {
 }
 
 /** A code, a name and a figure in cells of their own are all that shows a delivery note whose headings are lost. */
-function isListing({ tokens, isOcr }, figures) {
+function isListing({ tokens }, figures) {
     const phrases = phrasesOf(tokens);
     const code = tokens.slice(0, 2).find(({ text }) => looksLikeCode(text));
     return (
-        isOcr &&
         Boolean(code) &&
         !isWord(tokens[0]) &&
         phrases.slice(1).some(hasText) &&

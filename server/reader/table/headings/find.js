@@ -1,4 +1,4 @@
-import { best, countOf, mostOf, shareOf, splitRuns } from '../lists.js';
+import { best, countOf, shareOf, splitRuns } from '../lists.js';
 import { boxAround } from '../page/geometry.js';
 import { namesPaper } from '../page/openings.js';
 import { phrasesOf } from '../page/tokens.js';
@@ -40,7 +40,7 @@ function toLine(row) {
     if (shareOf(row.tokens, isFigure) > MOST_SHARE_OF_FIGURES) return [];
     const withBox = (term) => ({ ...term, ...boxAround(term.tokens) });
     const phrases = phrasesOf(row.tokens).map((phrase) => termsOf(phrase).map(withBox));
-    return mostOf(phrases, isLabelAndValue) || knownShare(phrases.flat()) < LEAST_KNOWN_SHARE.row
+    return shareOf(phrases, isLabelAndValue) >= 0.5 || knownShare(phrases.flat()) < LEAST_KNOWN_SHARE.row
         ? []
         : { row, phrases };
 }

@@ -21,9 +21,12 @@ const RULES = [
     ['price', 'price'],
     ['outstanding', 'outstanding'],
     ['aside', 'aside'],
+    ['makerCode', 'maker code|item|number'],
+    ['aside', 'maker'],
     ['free', 'free'],
     ['shipped', 'shipped'],
-    ['aside', 'ordered number|code'],
+    ['code', 'ordered code'],
+    ['aside', 'ordered number'],
     ['ordered', 'ordered'],
     ['pack', 'pieces|unit|pack|each cases'],
     ['pack', 'pieces|each pack'],
@@ -50,6 +53,9 @@ export const roleOf = (meanings) =>
     RULES.find(({ needs }) => needs.every((options) => options.some((one) => meanings.includes(one))))?.role;
 
 function meaningsOfWord({ text, spelling }) {
+    // "Cases/Units" counts both, while "Units/Case" is the size of a pack.
+    const [over, under] = text.split('/').map((part) => HEADING_WORDS.meaningOf(spell(part)));
+    if (over === 'cases' && ['pieces', 'each'].includes(under)) return [over];
     const whole = HEADING_WORDS.guess(spelling);
     if (text.includes('/') && whole[1] === 'cases') return [...whole, 'each'];
     if (whole.length || /\d{2}/.test(text)) return whole;

@@ -52,8 +52,8 @@ function markedCode([line, ...more]) {
  */
 export function findBareCodes(items) {
     const codesAt = (place) =>
-        items.map(({ lines, code }) => {
-            if (code || !lines.length) return undefined;
+        items.map(({ lines, code, hasLabelledValue }) => {
+            if (code || !lines.length || (hasLabelledValue && place !== PLACES[0])) return undefined;
             const tokens = markedCode(lines) ?? [place(lines)];
             return tokens[0] && tokens.length < withoutMarks(lines.flat()).length ? tokens : undefined;
         });

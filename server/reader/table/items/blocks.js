@@ -6,6 +6,7 @@ const WIDEST_PITCH_IN_A_CELL = 1.8;
 const MOST_OFF_CENTRE = 0.45;
 
 const USUAL_ROWS_ABOVE = 2;
+const CLEAR_LEAD = 0.4;
 const MERIT = {
     named: 2,
     coded: 1,
@@ -76,12 +77,20 @@ function toBlocks(gaps, counts) {
     }));
 }
 
-/** The rest of an item that a page break cut off: what stands unclaimed under the next page's headings. */
-function overleaf({ between, lower }, claimed) {
-    const start = between.findLastIndex((entry) => entry.followsHeading);
-    return start < 0 || !lower
+/** The rest of an item that a page break cut off: what stands unclaimed at the top of the next page's table. */
+function overleaf({ upper, between, up }, claimed) {
+    const afterHeading = between.findLastIndex((entry) => entry.followsHeading);
+    const atPageTop = between.findIndex(({ row }) => row.page !== upper?.row.page);
+    const start = afterHeading < 0 && between[atPageTop] === up[0] ? atPageTop : afterHeading;
+    return !upper || start < 0
         ? []
         : chainFrom(between[start], between.slice(start, between.length - claimed));
+}
+
+/** The text just above an item that no item claims. */
+function strandedIn(gap, claimed) {
+    const above = gap.up.at(-1 - claimed);
+    return !gap.isShared && above?.hasName && !overleaf(gap, claimed).includes(above) ? above : undefined;
 }
 
 /** An arrangement is good if it cuts at wide spaces, strands no text, and gives each item a name and a code. */
@@ -91,7 +100,7 @@ function meritOf(gaps, { counts, bias, breaks = () => false }) {
     const having = (trait) => countOf(items, (entries) => entries.some((entry) => entry[trait]));
     const isCutAtSpace = (gap, at) =>
         gap.isShared && !gap.between.at(-1).isNote && aboveBySpace(gap) === counts[at];
-    const strandsName = ({ up, isShared }, at) => !isShared && up.at(-1 - counts[at])?.hasName;
+    const strandsName = (gap, at) => strandedIn(gap, counts[at]);
     // Text above an item that has a name of its own is as likely the title of a group.
     const stranding = blocks.every(({ item }) => item.hasName) ? MERIT.strandedTitle : MERIT.strandedName;
     return (
@@ -106,6 +115,21 @@ function meritOf(gaps, { counts, bias, breaks = () => false }) {
     );
 }
 
+const firstName = (block) => entriesOf(block).find((entry) => entry.hasName);
+const isUnlike = (block, rival) =>
+    firstName(block) !== block.item && firstName(rival) && !entriesOf(block).includes(firstName(rival));
+
+/** Whether the row above an item, which no item claims, stands and runs on as the start of its name would. */
+function mayStartName(gap, claimed, block) {
+    const [above, first] = [strandedIn(gap, claimed), firstName(block)];
+    if (!above || !first || (!gap.upper && !gap.up[0].followsHeading)) return false;
+    return (
+        Math.abs(above.name[0].left - first.name[0].left) < above.row.characterWidth &&
+        above.name.at(-1).right > first.name.at(-1).right &&
+        pitch(above, first) < WIDEST_PITCH_IN_A_CELL
+    );
+}
+
 /**
  * Gives each item the wrapped rows that belong to it, whether they stand below its figures, above or around.
  * @param {{row, isItem, hasName, startsSmall, isIdentified, isNote}[]} entries the rows of a table
@@ -115,20 +139,28 @@ export function findBlocks(entries) {
     const gaps = findGaps(entries);
     for (const entry of oddEdgeRows(gaps)) Object.assign(entry, { hasName: false, isNote: true });
     const options = ARRANGEMENTS.map((option) => ({ ...option, counts: option.above(gaps) }));
-    const { counts } = best(options, (option) => meritOf(gaps, option));
+    for (const option of options) option.merit = meritOf(gaps, option);
+    const { counts, merit } = best(options, (option) => option.merit);
+    const rivals = options
+        .filter((option) => option.merit > merit - CLEAR_LEAD)
+        .map((option) => toBlocks(gaps, option.counts));
     const isNameless = (block) => !entriesOf(block).some((entry) => entry.hasName);
     // Whatever the table's habit, an item with no name takes the one just above it.
     toBlocks(gaps, counts).forEach((block, at) => {
         if (isNameless(block) && gaps[at].up.at(-1 - counts[at])?.hasName) counts[at] += 1;
     });
     const claimsBothEdges = counts[0] > 0 && toBlocks(gaps, counts).every(({ below }) => below.length);
+    // If names have rows of their own and one is left over at the top, each may have slipped by one item.
+    const leavesFirstName =
+        counts[0] === 0 && gaps[0].up.at(-1)?.hasName && !gaps.some(({ lower }) => lower?.hasName);
     const isUnsure =
-        isAmbiguous(gaps) &&
+        (isAmbiguous(gaps) || leavesFirstName) &&
         !claimsBothEdges &&
         !mostOf(gaps.slice(1, -1), (gap, at) => aboveBySpace(gap) === counts[at + 1]);
     return toBlocks(gaps, counts).map((block, at) => ({
         ...block,
-        isUnsure,
+        isUnsure: isUnsure || rivals.some((blocks) => isUnlike(block, blocks[at])),
+        mayLackStart: mayStartName(gaps[at], counts[at], block),
         below: [...block.below, ...overleaf(gaps[at + 1], counts[at + 1])],
     }));
 }

@@ -1,15 +1,16 @@
 import { isGtin } from '@tallybay/rules';
 import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
+import { takeWhile } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
-import { lettersIn } from '../page/tokens.js';
+import { lettersIn, textOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
 const MOST_WORDS_IN_A_LABEL = 3;
 
-const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'taxCode', 'aside'];
+const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'makerCode', 'taxCode', 'aside'];
 const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d)$/;
 const SIZE =
-    /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^\d+[.,]\d{1,2}$|^\d\/\d$/i;
+    /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$/i;
 
 export const isYear = (text) => /^20[1-3]\d$/.test(text);
 export const isDate = (text) => DATE.test(text);
@@ -56,8 +57,19 @@ function labelBefore(tokens, at) {
             return { role, label };
         }
     }
-    return null;
+    const fillsRun =
+        at <= MOST_WORDS_IN_A_LABEL && at === tokens.length - 1 && tokens[at - 1].text.endsWith(':');
+    return fillsRun && /^(?=.*\d{2})[^\p{Ll}]{4,}$/u.test(tokens[at].text)
+        ? { role: 'unknown', label: tokens.slice(0, at) }
+        : null;
 }
+
+const isInCapitals = ({ text }) => text === text.toUpperCase();
+const isPartOfCode = (token) =>
+    isInCapitals(token) &&
+    /^(\p{L}{1,2}|[\p{L}\d./-]*\d\p{L}?)$/u.test(token.text) &&
+    !SIZE.test(token.text) &&
+    !gtinIn(token.text);
 
 /**
  * Finds the values that carry their own label, as in "Art.-Nr. 4711" or "EAN: 9520000000004".
@@ -67,18 +79,24 @@ export function labelledValues(run) {
     const tokens = run.flatMap(partLabel);
     return tokens.flatMap((token, at) => {
         const text = withoutPunctuation(token.text);
-        const isValue =
-            at > 0 &&
-            (looksLikeCode(text) ||
-                (text && tokens[at - 1].text.endsWith(':') && text === text.toUpperCase()));
-        const found = isValue && labelBefore(tokens, at);
-        return found
-            ? {
-                  role: found.role,
-                  value: { ...token, text },
-                  tokens: [...found.label, token].map((one) => one.whole ?? one),
-              }
-            : [];
+        const followsColon = text && tokens[at - 1]?.text.endsWith(':');
+        const isCoded = at > 0 && (looksLikeCode(text) || (followsColon && isInCapitals(token)));
+        const rest = takeWhile(tokens.slice(at + 1, at + 2 + MOST_WORDS_IN_A_LABEL), ({ tight }) => tight);
+        const found = (isCoded || (followsColon && !rest.length)) && labelBefore(tokens, at);
+        // A code that has a phrase to itself may be in small letters or hold spaces.
+        const fillsPhrase = found && ['code', 'supplierCode'].includes(found.role) && !found.label[0].tight;
+        if (!found || !(isCoded || fillsPhrase)) return [];
+        const more =
+            fillsPhrase &&
+            rest.length <= MOST_WORDS_IN_A_LABEL &&
+            rest.every(/\d/.test(text) ? isPartOfCode : isInCapitals)
+                ? rest
+                : [];
+        return {
+            role: found.role,
+            value: { ...token, text: more.length ? textOf([token, ...more]) : text },
+            tokens: [...found.label, token, ...more].map((one) => one.whole ?? one),
+        };
     });
 }
 

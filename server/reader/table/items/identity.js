@@ -4,8 +4,10 @@ import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { findBareCodes, isPositionOrFlag } from './bareCodes.js';
-import { gtinIn, labelledValues, withoutPunctuation } from './codes.js';
+import { gtinIn, isNaming, labelledValues, withoutPunctuation } from './codes.js';
+import { findSpareCodes } from './spareCodes.js';
 
+const CODE_ROLES = ['supplierCode', 'code', 'item', 'unknown'];
 const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
 const LEAST_SHARE_NUMBERED = 0.75;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
@@ -63,6 +65,23 @@ function statedName(lines) {
     return stated && [stated.slice(labelLength(stated))];
 }
 
+/** The tokens of an item that neither a heading nor a label explains, beside its name and in it. */
+function unexplainedIn({ runs, nameLines, explained = [] }, labelled) {
+    const known = new Set([
+        ...explained,
+        ...labelled.filter(({ role }) => !CODE_ROLES.includes(role)).flatMap(({ tokens }) => tokens),
+    ]);
+    // What follows a label is no part of the name, even if the label is unknown.
+    const name = new Set(
+        nameLines.flatMap((line) => line.filter((_, at) => !/[:#]$/.test(line[at - 1]?.text))),
+    );
+    const others = runs.flat().filter((token) => !known.has(token));
+    return {
+        beside: others.filter((token) => !name.has(token)),
+        inName: others.filter((token) => name.has(token)),
+    };
+}
+
 function readParts(parts) {
     const labelled = parts.runs.flatMap(labelledValues);
     const { token: barcodeToken, ...barcode } = findBarcode(parts, labelled);
@@ -75,13 +94,24 @@ function readParts(parts) {
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
     const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
-    const isSure = cell && !parts.isCodeWeak && !(named && taken.has(parts.codeLines[0][0]));
-    const code = isSure ? asCode(cell) : named;
+    const inCell = cell && { ...asCode(cell), source: parts.codeSource };
+    const isSure =
+        cell &&
+        !parts.isCodeWeak &&
+        !(named && (taken.has(parts.codeLines[0][0]) || /^\d{1,3}$/.test(inCell.text)));
+    const code = isSure ? inCell : named && { ...named, source: 'stated' };
     const lines = parts.nameLines
         .filter((line) => line.length)
         .filter((line, at) => at === 0 || !isNote(line))
         .map((line, at) =>
-            line.filter((token) => token !== barcodeToken && (!taken.has(token) || (cell && at === 0))),
+            line.filter(
+                (token) =>
+                    token !== barcodeToken &&
+                    (!taken.has(token) ||
+                        (isSure &&
+                            at === 0 &&
+                            (isNaming(line) || parts.nameLines.flat().length === line.length))),
+            ),
         )
         .filter((line) => line.some((token) => token.kind !== 'mark'));
     // A supplier may use the barcode as its code, and one long code in ten passes for a barcode.
@@ -89,29 +119,46 @@ function readParts(parts) {
     return {
         ...barcode,
         code,
-        lastResort: cell ? asCode(cell) : barcodeAsCode,
+        lastResort: inCell ?? (barcodeAsCode && { ...barcodeAsCode, source: 'placed' }),
+        otherCode: isSure ? labelledAs('supplierCode', 'code') : parts.codeSource === 'guessed' && inCell,
+        hasLabelledValue: Boolean(labelledAs('unknown')),
+        unexplained: unexplainedIn(parts, labelled),
         lines: statedName(lines) ?? lines,
     };
 }
 
 /**
- * Reads the code, barcode and description of each item of a table.
+ * Reads the code, barcode and description of each item of a table. `codeSource` says how a code is known: `stated`
+ * by a heading or label, `placed` where codes usually stand, or `guessed` from its looks.
  * @param {{nameLines: object[][], runs: object[][], codeLines?, codeCell?, barcodeCell?}[]} items
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */
 export function readIdentities(items) {
     const read = items.map(readParts);
     const bareCodes = findBareCodes(read);
-    return read.map(({ code: stated, lastResort, lines, ...barcode }, at) => {
-        const code = stated ?? (bareCodes[at] ? asCode(bareCodes[at]) : lastResort);
+    const codes = read.map(
+        ({ code, lastResort }, at) =>
+            code ??
+            (bareCodes[at]
+                ? { ...asCode(bareCodes[at]), source: 'placed', isInText: bareCodes[at][0].tight }
+                : lastResort),
+    );
+    const spareCodes = findSpareCodes(
+        read.map(({ unexplained }, at) => ({ ...unexplained, code: codes[at] })),
+    );
+    return read.map(({ lines, barcode, badBarcode, otherCode }, at) => {
+        const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source: 'guessed' });
         const precedesCode = (token, index, all) =>
             index === 0 && isPositionOrFlag(token) && bareCodes[at]?.includes(all[1]);
         const nameTokens = lines
             .flat()
             .filter((token, ...place) => !bareCodes[at]?.includes(token) && !precedesCode(token, ...place));
         return {
-            ...barcode,
+            barcode,
+            badBarcode,
             code: code?.text ?? '',
+            codeSource: code?.source,
+            rivalCode: (code?.source === 'stated' ? otherCode : codes[at] && spareCodes[at])?.text,
             codeConfidence: code?.confidence ?? 1,
             description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,\s]+$/g, ''),
             nameTokens,
@@ -126,6 +173,8 @@ export function withoutPositions(identities) {
         (name) => shareOf(identities, (one, at) => rest(one[name], at)) >= LEAST_SHARE_NUMBERED,
     );
     return identities.map((one, at) =>
-        field ? { ...one, [field]: rest(one[field], at) ?? one[field] } : one,
+        field
+            ? { ...one, [field]: rest(one[field], at) ?? one[field], codeSource: one.codeSource && 'placed' }
+            : one,
     );
 }

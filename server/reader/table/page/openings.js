@@ -1,8 +1,10 @@
 import { findLabels } from '../../header/labels.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { ROW_WORDS } from '../vocabulary/rowWords.js';
 import { phrasesOf, textOf, withoutMarks } from './tokens.js';
 
 const MOST_WORDS_IN_A_TITLE = 5;
+const MOST_WORDS_IN_A_BARE_NOTE = 3;
 const SHORTEST_NAME_OF_A_PAPER = 5;
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
@@ -14,15 +16,22 @@ const LABELLED_REFERENCE = /^(\S{1,4} ){0,2}\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\
 export function openingOf(tokens) {
     const words = withoutMarks(tokens);
     if (!words.length || words[0].number) return undefined;
-    const meaning = ROW_WORDS.opening(words.map((word) => word.spelling));
+    const spellings = words.map((word) => word.spelling);
+    const isOwned = ['buyer', 'supplier'].includes(HEADING_WORDS.meaningOf(spellings[0]));
+    const meaning =
+        ROW_WORDS.opening(spellings) ?? (isOwned ? ROW_WORDS.opening(spellings.slice(1)) : undefined);
     return meaning ?? (words[0].confidence < 1 ? ROW_WORDS.misread(words[0].spelling) : undefined);
 }
 
 /** Whether a line says something about an item (its lot, a date, a reference) without being part of its name. */
 export function isNote(tokens) {
     const text = textOf(tokens);
+    // "Lot de 6 verres à vin" and "Carrier bags, small and large" only open as notes do.
+    const isProse =
+        tokens.length > MOST_WORDS_IN_A_BARE_NOTE &&
+        !/\d{3}|\d[.,/-]\d|[:%#]/.test(textOf(tokens.slice(0, 6)));
     return (
-        openingOf(tokens) === 'note' ||
+        (openingOf(tokens) === 'note' && !isProse) ||
         [LABELLED_REFERENCE, LABELLED_SUM, BANNER].some((form) => form.test(text))
     );
 }
@@ -46,6 +55,12 @@ export function reasonInTitle({ tokens }) {
         ? tokens.map((_, at) => REASON_BY_TITLE[openingOf(tokens.slice(at))]).find(Boolean)
         : undefined;
 }
+
+/** The phrase, such as "Out of stock" or "To follow", by which rows say that their goods did not come. */
+export const absenceIn = (rows) =>
+    rows
+        .flatMap(({ tokens }) => phrasesOf(tokens))
+        .find((phrase) => !/\d/.test(textOf(phrase)) && openingOf(phrase) === 'outstanding');
 
 /** Whether a row calls the paper an invoice or a delivery note, by its title or beside its number. */
 export function namesPaper({ tokens, isOcr }) {

@@ -2,6 +2,7 @@ import { multiplies } from '../arithmetic.js';
 import { median } from '../lists.js';
 import { boxAround, heightOf, middleOf } from './geometry.js';
 import { groupWords } from './grouping.js';
+import { unfoldHalves } from './halves.js';
 import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { sumKindOf } from './openings.js';
 import { tokenise } from './tokenise.js';
@@ -60,7 +61,7 @@ function settleNumbers(rows) {
 /** The rows of print of a whole document, in reading order. One `multiplies` if it holds a product and its factors. */
 export function readRows(pages) {
     const rows = pages.flatMap((page, at) =>
-        groupWords(page).flatMap((words) => toRow(words, at, page.origin === 'ocr')),
+        unfoldHalves(groupWords(page)).flatMap((words) => toRow(words, at, page.origin === 'ocr')),
     );
     settleNumbers(rows);
     rows.forEach((row, index) => {

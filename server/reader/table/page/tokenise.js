@@ -1,5 +1,5 @@
 import { multiplies } from '../arithmetic.js';
-import { sum } from '../lists.js';
+import { countOf, sum } from '../lists.js';
 import { boxAround, widthOf } from './geometry.js';
 import { sliceWord } from './glued.js';
 import { textOf, toToken } from './tokens.js';
@@ -11,7 +11,10 @@ const MOST_CUTS_TRIED = 4;
 const LONGEST_WORD = 400;
 
 const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]{1,2}$|^[✓✔√'‘`](?=[\d.,]+$)/;
-const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│]/g;
+const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│║┃]/g;
+// Line printers draw a table's rules with these, too.
+const PRINTED_RULES = [/(?<!!)!(?!!)/g, /(?<!\S):(?!\S)/g, /(?<!\S)I(?!\S)/g];
+const LEAST_RULES_IN_A_ROW = 4;
 // What is cut off the front of a word: the "2x" of "2x1.50", the code of "[A12]Tea" and the label of "Qty:2".
 const FRONTS = [
     /^[\d.,]+[x×*@](?=\d+[.,]\d\d$)/u,
@@ -22,6 +25,8 @@ const PIECE = new RegExp([...FRONTS, /\|+|[^\s|]+/u].map(({ source }) => source)
 const TWO_FIGURES = /^\d+[.,]\d{3,}[.,]\d+$/;
 const SENT_OF_ORDERED = /^\d+ (of|από|von|sur|de|di|van|z) \d+$/;
 
+const isBar = ({ text }) => text.startsWith('|');
+
 /** Cuts a word at table rules and dot leaders, and after any of `FRONTS`. */
 function cutWord(word) {
     if (/^[\p{L}\d]{1,40}$/u.test(word.text)) return word;
@@ -30,6 +35,12 @@ function cutWord(word) {
         ...sliceWord(word, index, index + text.length),
         text,
     }));
+}
+
+function withPlainRules(words) {
+    const text = textOf(words);
+    const rule = PRINTED_RULES.find((sign) => text.match(sign)?.length >= LEAST_RULES_IN_A_ROW);
+    return rule ? words.map((word) => ({ ...word, text: word.text.replace(rule, '|') })) : words;
 }
 
 /** Joins neighbours that `belongTogether`, if they then make a number. */
@@ -102,13 +113,22 @@ function partFigures(tokens) {
 
 /** Turns a row's words, from left to right, into tokens. Of a packing slip's "2 of 3" it keeps what was sent. */
 export function tokenise(rowWords, isOcr) {
-    const words = (SENT_OF_ORDERED.test(textOf(rowWords.slice(-3))) ? rowWords.slice(0, -2) : rowWords)
+    const words = withPlainRules(
+        SENT_OF_ORDERED.test(textOf(rowWords.slice(-3))) ? rowWords.slice(0, -2) : rowWords,
+    )
         .flatMap(cutWord)
         .map((word) => (isOcr ? { ...word, text: word.text.replace(PEN_TICK, '') } : word));
     const characterWidth = sum(words, widthOf) / sum(words, (word) => word.text.length);
 
-    const isRule = (word) => word.text.startsWith('|');
     const widestSpace = WIDEST_SPACE[isOcr ? 'ocr' : 'text'] * characterWidth;
+    // Shops put a bar between the parts of a name, but a table's rules mostly have room on one side.
+    const hasRoom = (word, at) =>
+        !(word.left - words[at - 1]?.right < widestSpace && words[at + 1]?.left - word.right < widestSpace);
+    const isRuled =
+        isOcr ||
+        words.some((word, at) => isBar(word) && hasRoom(word, at)) ||
+        countOf(words, isBar) >= LEAST_RULES_IN_A_ROW;
+    const isRule = (word) => isBar(word) && (isRuled || word.text.length > 1);
     const follows = (word, before) =>
         Boolean(before) && !isRule(before) && word.left - before.right < widestSpace;
     const tokens = words.flatMap((word, at) =>

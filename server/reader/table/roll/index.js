@@ -1,6 +1,7 @@
 import { findBlocks } from '../items/blocks.js';
 import { readIdentities } from '../items/identity.js';
 import { countMaking } from '../items/times.js';
+import { mostOf } from '../lists.js';
 import { signed } from '../page/numbers.js';
 import { measureOf } from '../vocabulary/measures.js';
 import { isUnreadCount, readCount } from './count.js';
@@ -17,11 +18,13 @@ export function readRoll(rows) {
         item,
         isUnsure,
         own: [...above, item, ...below].filter((entry) => !entry.isNote),
+        notes: below.filter((entry) => entry.isNote).map(({ row }) => row.tokens),
     }));
     const identities = readIdentities(
-        blocks
-            .map(({ own }) => own.map((entry) => entry.name))
-            .map((lines) => ({ nameLines: lines, runs: lines })),
+        blocks.map(({ own, notes }) => {
+            const nameLines = own.map((entry) => entry.name);
+            return { nameLines, runs: [...nameLines, ...notes] };
+        }),
     );
     const isExplained = ({ times, at }) =>
         [entries[at - 1], entries[at + 1]].some((other) => countMaking(times, other?.amount?.number));
@@ -47,5 +50,5 @@ export function readRoll(rows) {
             rows: own.map((entry) => entry.row),
         };
     });
-    return { items, extras: [], isRoll: true };
+    return { items, extras: [], isRoll: true, isCountHeaded: mostOf(blocks, ({ item }) => item.labelled) };
 }

@@ -3,19 +3,34 @@ import { Lexicon, spellAll } from './lexicon.js';
 /** Terms that no product's name begins with. */
 export const CHARGE_OPENINGS = new Lexicon({
     freight: `freight postage delivery-charge delivery-charges delivery-fee delivery-cost shipping-charge
-        shipping-charges shipping-cost shipping-costs shipping-fee shipping-and-handling μεταφορικά
-        έξοδα-αποστολής έξοδα-μεταφοράς fracht frachtkosten versandkosten versandpauschale lieferkosten
-        transportkosten frais-de-port frais-de-livraison frais-de-transport frais-d'expédition livraison
-        gastos-de-envío gastos-de-transporte flete portes-de-envio frete spese-di-trasporto spese-trasporto
-        spese-di-spedizione verzendkosten bezorgkosten vrachtkosten koszt-dostawy koszty-dostawy koszt-wysyłki
-        koszty-wysyłki koszt-transportu usługa-transportowa przesyłka`,
+        shipping-charges shipping-cost shipping-costs shipping-fee shipping-and-handling μεταφορικά έξοδα-αποστολής
+        έξοδα-μεταφοράς fracht frachtkosten versandkosten versandpauschale lieferkosten transportkosten
+        frais-de-port frais-de-livraison frais-de-transport frais-d'expédition livraison gastos-de-envío
+        gastos-de-transporte flete portes-de-envio frete spese-di-trasporto spese-trasporto spese-di-spedizione
+        verzendkosten bezorgkosten vrachtkosten koszt-dostawy koszty-dostawy koszt-wysyłki koszty-wysyłki
+        koszt-transportu usługa-transportowa przesyłka carriage-charge carriage-paid delivery-surcharge
+        shipping-handling packing-and-forwarding κόστος-αποστολής κόστος-μεταφοράς έξοδα-μεταφορικών ναύλος
+        frachtpauschale frachtanteil lieferpauschale transportpauschale logistikpauschale anlieferung zustellung
+        portokosten participation-transport participation-aux-frais forfait-transport forfait-livraison
+        coste-de-envío costo-de-envío fletes despesas-de-envio despesas-de-transporte custos-de-envio
+        taxa-de-entrega spese-di-consegna costi-di-spedizione costo-spedizione leveringskosten koszty-transportu
+        koszt-przesyłki usługa-kurierska`,
     deposit: `εγγυοδοσία pfand leergut leergutpfand flaschenpfand kistenpfand einwegpfand mehrwegpfand consigne
-        consignes déconsigne fianza vasilhame caução cauzione statiegeld kaucja`,
-    discount:
-        'έκπτωση rabatt nachlass skonto remise ristourne escompte descuento dto dcto desconto sconto korting rabat',
-    fee: `surcharge service-charge zuschlag gebühr mindermengenzuschlag bearbeitungsgebühr verpackungskosten frais-de
-        éco-participation éco-contribution écotaxe cotis cotisation recargo punto-verde ecotasa ecovalor spese
-        contributo imposta-di-bollo toeslag administratiekosten thuiskopieheffing opłata`,
+        consignes déconsigne fianza vasilhame caução cauzione statiegeld kaucja εγγύηση-κενών εγγύηση-φιαλών
+        palettenpfand fasspfand kastenpfand dosenpfand consignation déconsignation emballages-consignés
+        envases-retornables tara-retornável vuoto-a-rendere vuoti-a-rendere leeggoed opakowanie-zwrotne`,
+    discount: `έκπτωση rabatt nachlass skonto remise ristourne escompte descuento dto dcto desconto sconto korting
+        rabat mengenrabatt sonderrabatt kundenrabatt aktionsrabatt treuerabatt preisnachlass rabais rappel
+        pronto-pago betalingskorting staffelkorting`,
+    fee: `surcharge service-charge zuschlag gebühr mindermengenzuschlag bearbeitungsgebühr verpackungskosten
+        frais-de éco-participation éco-contribution écotaxe cotis cotisation recargo punto-verde ecotasa ecovalor
+        spese contributo imposta-di-bollo toeslag administratiekosten thuiskopieheffing opłata round-off
+        rounding-off rounding-adjustment minimum-order small-order αντικαταβολή έξοδα τέλος-ανακύκλωσης
+        περιβαλλοντικό-τέλος εισφορά εφκ maut mautzuschlag mautpauschale dieselzuschlag energiezuschlag
+        kupferzuschlag treibstoffzuschlag teuerungszuschlag verpackungspauschale nachnahmegebühr éco-part surtaxe
+        supplément-carburant droits-d'accise gastos-de impuesto canon-digital despesas encargos addebito
+        maggiorazione orderkosten brandstoftoeslag verwijderingsbijdrage verpakkingskosten behandelingskosten
+        dopłata`,
 });
 
 /** Terms that end the name of a charge, as English puts them. */
@@ -29,17 +44,22 @@ export const CHARGE_ENDINGS = new Lexicon({
 export const CHARGE_NAMES = new Lexicon({
     freight: `shipping delivery carriage courier transport transportation αποστολή μεταφορά versand lieferung porto
         port expédition portes transporte envío trasporto spedizione verzending bezorging vracht dostawa wysyłka
-        kurier`,
+        kurier haulage cartage spedition porte entrega consegna levering`,
     deposit: 'deposit empties crv κενά envases depósito vuoti',
     discount: 'discount allowance coupon voucher promotion gutschein réduction abbuono upust',
     fee: `handling insurance labour labor rounding tax vat gst subtotal εργασία arbeitszeit anfahrt main-d'œuvre
-        mano-de-obra mão-de-obra manodopera bollo arrotondamento arbeidsloon robocizna`,
+        mano-de-obra mão-de-obra manodopera bollo arrotondamento arbeidsloon robocizna tip gratuity duty excise cgst
+        sgst igst rundung versicherung arrondi assurance redondeo seguro arredondamento assicurazione afronding
+        verzekering ubezpieczenie zaokrąglenie στρογγυλοποίηση imballo imballaggio embalaje`,
 });
 
 /** Words that may stand beside one of `CHARGE_NAMES` without making it a product. */
 export const CHARGE_FILLERS = new Set(
     spellAll(`standard express free flat rate ground next day national international sales cost costs charge and und
-        et y e en de di via per by packing packaging verpackung emballage dhl dpd ups gls fedex usps tnt post`),
+        et y e en de di via per by packing packaging verpackung emballage dhl dpd ups gls fedex usps tnt post
+        working business same overnight saturday tracked signed economy priority local mainland domestic uk service
+        royal mail hermes colissimo chronopost seur mrw correos ctt postnl inpost acs elta brt inland ausland
+        participation forfait pauschale anteil`),
 );
 
 /** Words that make a charge part of a product's price, as in "Cola incl. deposit". */
