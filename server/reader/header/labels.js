@@ -59,17 +59,20 @@ export const linksToDate = (text) => !spelling(text) || DATE_LINKS.has(spelling(
 
 const ORDER_WORDS = spellings(ORDERS);
 
-export const numbersOrder = ({ field, key }) =>
-    field === 'number' && ORDER_WORDS.some((word) => key.includes(word));
+export const namesOrder = ({ key }) => ORDER_WORDS.some((word) => key.includes(word));
 
 /** Whether a short title, as in "INV-2041", is the start of the number itself. */
 export const opensCode = ({ key, end }, text) =>
     key.length <= 4 && LABELS.get(key)?.field === 'title' && /^[\p{Lu}/_-]{0,12}\d/u.test(text.slice(end));
 
+/** Whether capitals belong to the number after them, though "N° F" and "No. PI" would spell other labels. */
+const isSeries = ({ start }, text) =>
+    /^[ °](?!N)\p{Lu}(\p{Lu}?[-/]| ?)\d/u.test(text.slice(start - 1, start + 5));
+
 /** The labels in a text, the longest at each place: `{field, of, start, end}`. */
 export function findLabels(text, isOcr = false) {
     // "º" counts as a letter, but it ends a word: "NºFACTURA".
-    const tokens = [...text.matchAll(/(?:(?!º)[\p{L}\p{M}])+º?|[#№º]|\d+/gu)].map((match) => ({
+    const tokens = [...text.matchAll(/(?:(?![ºª]|Â[°º])[\p{L}\p{M}])+º?|[#№º]|\d+/gu)].map((match) => ({
         key: isOcr ? mendSlip(spelling(match[0])) : spelling(match[0]),
         start: match.index,
         end: match.index + match[0].length,
@@ -79,10 +82,11 @@ export function findLabels(text, isOcr = false) {
         let key = '';
         let longest = null;
         for (let last = first; last < Math.min(tokens.length, first + MOST_TOKENS); last += 1) {
-            if (last > first && opensCode(tokens[last], text)) break;
+            if (last > first && (opensCode(tokens[last], text) || isSeries(tokens[last], text))) break;
             key += tokens[last].key;
             if (LABELS.has(key)) longest = { key, last };
-            if (text.slice(tokens[last].end, tokens[last + 1]?.start).includes(':')) break;
+            const gap = text.slice(tokens[last].end, tokens[last + 1]?.start);
+            if (gap.includes(':') || (gap === ' / ' && LABELS.get(key)?.field === 'party')) break;
         }
         if (!longest) continue;
         labels.push({

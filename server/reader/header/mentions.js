@@ -1,5 +1,14 @@
 import { coreOf, leadingName, trailingForm } from './names.js';
-import { legalFormsIn, NAMES_ITSELF, UNFINISHED_NAME } from './nameWords.js';
+import {
+    BEFORE_NAME,
+    legalFormsIn,
+    NAMES_ITSELF,
+    POSTCODE,
+    SIGNED_FOR,
+    STREET,
+    TRADE_WORD,
+    UNFINISHED_NAME,
+} from './nameWords.js';
 import { wordsBefore } from './sheet.js';
 
 /** The second line of a name that wraps: after "Sons &", as a legal form alone, or in the same large type. */
@@ -14,14 +23,21 @@ function wrapOf(phrase, sheet) {
     const endsInForm = form?.end >= whole.length - 1;
     const isOneName =
         UNFINISHED_NAME.test(phrase.text) ||
+        (sheet.prominenceOf(phrase) > 0.5 && phrase.words.length + next.words.length <= 3) ||
         (endsInForm &&
-            (trailingForm(whole)?.start <= phrase.text.length + 1 || sheet.prominenceOf(phrase) > 0.2));
+            (trailingForm(whole)?.start <= phrase.text.length + 1 ||
+                sheet.prominenceOf(phrase) > 0.2 ||
+                phrase.words.every(({ text }) => TRADE_WORD.test(text))));
     return isOneName && leadingName(phrase.text) && leadingName(whole) ? next : null;
 }
 
 /** A name that the sender says is its own, as in "Cheques payable to…". */
-function mentionInSentence(phrase) {
-    const lead = NAMES_ITSELF.exec(phrase.text);
+function mentionInSentence(phrase, sheet) {
+    const signed = SIGNED_FOR.lead.exec(phrase.text);
+    const lead =
+        signed && SIGNED_FOR.caption.test(sheet.below(phrase, 7)?.text)
+            ? signed
+            : NAMES_ITSELF.exec(phrase.text);
     const name = lead && leadingName(phrase.text.slice(lead.index + lead[0].length));
     return name && /^\p{Lu}/u.test(name)
         ? { name, core: coreOf(name), phrase, rest: '', isClaimed: true }
@@ -37,6 +53,12 @@ function afterTaxNumber(text, [label]) {
     return rest && trailingForm(rest) ? rest : text;
 }
 
+/** The rest of a letterhead that is all on one line, with a wide gap after the name. */
+function addressBeside(phrase, sheet) {
+    const { text = '', left } = sheet.rightOf(phrase) ?? {};
+    return left - phrase.right < 0.06 * sheet.width && STREET.test(text) && POSTCODE.test(text) ? text : '';
+}
+
 function mentionIn(phrase, wrap, sheet, parties) {
     const opening =
         parties.headings.find((heading) => heading.phrase === phrase) ??
@@ -46,10 +68,11 @@ function mentionIn(phrase, wrap, sheet, parties) {
     const whole = wrap ? `${phrase.text} ${wrap.text}` : phrase.text;
     const text = opening
         ? whole.slice(opening.end).replace(/^\s*[/(][^:]*:?/, '')
-        : afterTaxNumber(whole, phrase.labels);
+        : afterTaxNumber(whole, phrase.labels).replace(BEFORE_NAME, '');
     const name = leadingName(text);
     const isTitle = phrase.labels.some(
-        ({ field, start, end }) => field === 'title' && start === 0 && end >= name?.length,
+        ({ field, start, end }) =>
+            field === 'title' && start === 0 && end >= whole.indexOf(name) + name?.length,
     );
     if (!name || isTitle || sheet.rightOf(phrase)?.text.startsWith(':')) return [];
     const caption = sheet.captionOf(phrase);
@@ -58,7 +81,7 @@ function mentionIn(phrase, wrap, sheet, parties) {
         name,
         core: coreOf(name),
         phrase,
-        rest: text.slice(text.indexOf(name) + name.length),
+        rest: text.slice(text.indexOf(name) + name.length) || addressBeside(phrase, sheet),
         isNamed,
         isOtherValue: Boolean(caption) && !isNamed && caption.labels[0]?.field !== 'title',
         heading: parties.headingOver((isNamed && caption) || phrase),
@@ -72,6 +95,6 @@ export function findMentions(sheet, parties) {
         if (wraps.has(phrase)) return [];
         const wrap = wrapOf(phrase, sheet);
         wraps.add(wrap);
-        return mentionInSentence(phrase) ?? mentionIn(phrase, wrap, sheet, parties);
+        return mentionInSentence(phrase, sheet) ?? mentionIn(phrase, wrap, sheet, parties);
     });
 }

@@ -20,7 +20,7 @@ const SPELLED_FORMS = alternatives(String.raw`
     Company, & ?Co, Co\., LLC, LLP, PLC, Pty, Pvt, Sdn\.? ?Bhd, Eireli, Unipessoal, S\.? ?Coop, Oy, ApS, Kft, d\.o\.o, s\.r\.o,
     Sp\.? ?z ?o\.? ?o, Sp\. ?[jk], S\.?r\.?l\.?s?, S\.p\.A, S\.?n\.?c, S\.a\.s, S\.?[aà]\.?r\.?l`);
 const INITIAL_FORMS = dotted(
-    'SASU SAS SAU SAC SLU SLL SCP SpA SPA SA SL CB CA EIRL EURL EARL GAEC SCEA SPRL AG KG OHG GbR UG BVBA BV NV VOF AB ΑΕΒΕ ΑΒΕΕ ΜΕΠΕ ΕΠΕ ΙΚΕ ΑΕ ΟΕ ΕΕ ABEE AEBE IKE AE OE',
+    'SASU SAS SAU SAC SLU SLL SCP SpA SPA SA SL CB CA EIRL EURL EARL GAEC SCEA SPRL AG KG OHG GbR UG BVBA BV NV VOF AB ΑΕΒΕ ΑΒΕΕ ΜΑΕ ΜΕΠΕ ΕΠΕ ΙΚΕ ΑΕ ΟΕ ΕΕ ABEE AEBE IKE AE OE',
 );
 
 /** The legal forms in a text, such as "GmbH" and "S.L.", in order. Initials count only in capitals. */
@@ -78,10 +78,26 @@ export const REGISTRATION = wholeWord(
 /** What a firm writes just before its own name in a note. */
 export const NAMES_ITSELF = wholeWord(
     alternatives(String.raw`
-    trading (?:name|style|division) of, (?:che(?:que|ck)s?|payments?)(?: should| to)?(?: be made)? payable to, account holder, kontoinhaber(?:in)?, à l.ordre de,
+    ^invoice from, trading (?:name|style|division) of, (?:che(?:que|ck)s?|payments?)(?: should| to)?(?: be made)? payable to, account holder, kontoinhaber(?:in)?, à l.ordre de,
     responsable del tratamiento(?: es)?, titolare del trattamento(?: è)?, t\.n\.v, ten name van, δικαιο[υύ]χος`),
     'iu',
 );
+
+/** What may stand before a name in a letterhead, a greeting or a footer, and is no part of it. */
+export const BEFORE_NAME =
+    /^(?:welcome to|willkommen bei|bienvenue chez|bienvenidos? a|abs\.:?|(?:copyright )?© ?\d{4}|(?:tax )?invoice [-–|]) (?=\p{L})/iu;
+
+/** In India, "For Acme Traders" stands over the place for the seller's signature. */
+export const SIGNED_FOR = {
+    lead: /^for(?: and on behalf of)?[ ,:]+/i,
+    caption: /signat|proprietor|partner/i,
+};
+
+/** Words too common to head a party's block except before a colon, alone or after the title: "Factura de:". */
+export const PREPOSITIONS = {
+    seller: /^ ?(?:from|von|de|da|van|od|από) ?:/iu,
+    buyer: /^ ?(?:for|à|a|para|voor|dla) ?:/iu,
+};
 
 export const ADDRESSED_PERSON =
     /^(?:(?:mrs?|ms|mme|monsieur|madame|herrn?|frau|dhr|mevr|attn|attention|fao|t\.a\.v|z\. ?hd?|à l.attention)(?!\p{L})|M\. |firma$)/iu;

@@ -40,6 +40,10 @@ export function leadingName(text) {
         name = name.replace(/^(\D+ \D+) (\d+ \p{L}.*)/u, (whole, firm, place) =>
             STREET.test(place) && !STREET.test(firm) ? firm : whole,
         );
+        // Or a street of one word: "Acme Tools Quellweg 2 70173 Stuttgart".
+        name = name.replace(/^(\D+ \D+) (\S+) \d+\p{L}? \d{4,5} .*/u, (whole, firm, street) =>
+            STREET.test(street) && street.length > 6 ? firm : whole,
+        );
         name = name.slice(
             0,
             findLabels(name).find(({ field, start }) => field === 'vat' && start > 0)?.start,
@@ -58,8 +62,7 @@ export function leadingName(text) {
     }
     name = name.replace(/[\s,;-]+$/, '');
     const isName =
-        /\p{L}{2}/u.test(name) &&
-        spelling(name).length >= 3 &&
+        ((/\p{L}{2}/u.test(name) && spelling(name).length >= 3) || /^\p{Lu}&\p{Lu}$/u.test(name)) &&
         !legalFormsIn(name).some(({ start, end }) => start === 0 && end >= name.length - 1) &&
         !/[:@]|www\.|https?/i.test(name) &&
         name.split(' ').length <= 11;

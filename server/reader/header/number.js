@@ -1,54 +1,12 @@
 import { findDates } from './calendar.js';
-import { findLabels, numbersOrder, opensCode } from './labels.js';
-import { STREET } from './nameWords.js';
+import { findLabels, namesOrder, opensCode } from './labels.js';
+import { isBesideDate, isNear, scoreLabel } from './numberLabel.js';
 import { leadingNumber, startsWithDate, withoutAside } from './numberText.js';
-import { bestOf, labelBefore, wordsBefore } from './sheet.js';
+import { bestOf, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
 import { parseTaxNumber } from './taxNumbers.js';
-import { relevanceOf } from './title.js';
 
 const LONE_CODE = /^(?=.*\d{3})(?=.*[\p{Lu}/])[\p{Lu}\d/-]{5,24}$/u;
-
-function isNear(phrase, title, sheet) {
-    if (!title) return false;
-    const across = Math.max(phrase.left - title.phrase.right, title.phrase.left - phrase.right);
-    const lines = Math.abs(phrase.top - title.phrase.top) / sheet.usualSize;
-    return lines < 3 || (lines < 12 && across < 0.15 * sheet.width);
-}
-
-function scoreLabel(label, sheet, title) {
-    const { field, of, key, phrase } = label;
-    const before = labelBefore(label);
-    // Spain's "S/N" marks an address with no number.
-    const isFragment = key.length === 1 && /[^\s.(]/.test(phrase.text[label.start - 1] ?? '');
-    // Codes such as "N2041" and "REN-12" spell a label by chance.
-    const opensArticleCode =
-        field === 'number' &&
-        /^\p{Lu}{1,3}-?\d+$/u.test(phrase.text) &&
-        (sheet.isInTableRow(phrase) || !isNear(phrase, title, sheet));
-    if (isFragment || opensArticleCode || before?.of === 'other' || (before?.field === 'party' && !of)) {
-        return 0;
-    }
-    // "Invoice (copy) no. 12" names the paper earlier in the phrase.
-    const paper = of
-        ? label
-        : phrase.labels.find((other) => other.field === 'title' && other.end <= label.start);
-    const strayWords = wordsBefore({ phrase, start: (paper ?? label).start }).length;
-    const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);
-    if (!paper) {
-        if (STREET.test(phrase.text.replace(/\S*\d\S*|\b\p{Lu}{2}\b/gu, ''))) return 0;
-        const isBeforeDate = sheet.rightOf(phrase)?.labels.some((next) => next.field === 'date' && !next.of);
-        return (
-            (label.isVague ? 3.8 : 6) +
-            (isNear(phrase, title, sheet) || isBeforeDate ? 1.5 : 0) +
-            standing -
-            (strayWords ? 4 : 0)
-        );
-    }
-    return (
-        (field === 'title' ? 2 : 4) + 7 * relevanceOf(paper, title) + standing - Math.min(3, 1.5 * strayWords)
-    );
-}
 
 /** Whether a phrase is a line of a block, such as an address, that merely runs past the label. */
 function isInOtherBlock(phrase, label, sheet) {
@@ -56,9 +14,29 @@ function isInOtherBlock(phrase, label, sheet) {
     return Boolean(above) && !(sheet.leftOf(above)?.right > label.phrase.left) && !sheet.captionOf(phrase);
 }
 
+/** Whether a value has a label of its own, such as "Customer" or "Order", to its left or over it. */
+function answersOtherLabel(phrase, sheet) {
+    const isOther = (near) =>
+        near &&
+        !/\d/.test(near.text) &&
+        near.words.length <= 3 &&
+        near.labels.some(({ of, field }) => of === 'other' || field === 'party');
+    const left = sheet.leftOf(phrase);
+    return (isOther(left) && phrase.left - left.right < 0.4 * sheet.width) || isOther(sheet.above(phrase));
+}
+
+function doubtBelow({ value, phrase }, label, sheet) {
+    // A bare "No." may head the column of the rows' own numbers, or of the articles'.
+    const isColumn =
+        !label.of &&
+        !isBesideDate(label.phrase, sheet) &&
+        (/^0*10?( |$)/.test(value) || sheet.headsTable(label.phrase));
+    return (sheet.captionOf(phrase) ? 3 : 0.6) + (isColumn ? 4 : 0);
+}
+
 function candidateAt({ place, phrase, text }, label, sheet) {
     const isTitle = label.field === 'title';
-    const rest = withoutAside(label.phrase.text.slice(label.end));
+    const rest = withoutAside(label.phrase.text.slice(label.end), label);
     const inline = opensCode(label, phrase.text)
         ? phrase.text.slice(phrase.text.lastIndexOf(' ', label.start) + 1)
         : rest;
@@ -71,9 +49,14 @@ function candidateAt({ place, phrase, text }, label, sheet) {
     if (!value) return [];
 
     // Among other words, "RG100" is more likely part of an article's name.
-    let doubt = opensCode(label, label.phrase.text) && phrase.words.length > 2 ? 3 : 0;
+    let doubt =
+        opensCode(label, label.phrase.text) && phrase.words.length > 2
+            ? 3 + wordsBefore(label).length * 2
+            : 0;
     if (startsWithDate(value) || startsWithDate(text)) {
-        doubt += place === 'inline' && /\//.test(value) ? 2 : 6;
+        // Polish invoices are numbered within their month, as "12/03/2026".
+        const mayBeNumber = place === 'inline' || sheet.labels.some(({ key }) => key === 'datawystawienia');
+        doubt += mayBeNumber && /\//.test(value) ? 2 : 6;
     }
     if (place !== 'inline') {
         const after = text.slice(text.indexOf(value) + value.length);
@@ -82,34 +65,32 @@ function candidateAt({ place, phrase, text }, label, sheet) {
         if (/\p{L}{3}/u.test(rest) && !findLabels(rest).some(({ of }) => of !== 'other')) {
             doubt += label.of && !isTitle ? 2 : 5;
         }
-        if (isTitle) doubt += /^\d\d? ?\/ ?\d\d?$/.test(value) ? 6 : 1.5;
+        if (isTitle && answersOtherLabel(phrase, sheet)) doubt += 4;
+        if (isTitle && !/^ ?:/.test(rest + text)) doubt += /^\d\d? ?\/ ?\d\d?$/.test(value) ? 6 : 1.5;
     }
     if (place === 'beside') {
         const gap = (phrase.left - label.phrase.right) / sheet.width;
         doubt += 4 * Math.max(0, gap - 0.1) + (isInOtherBlock(phrase, label, sheet) ? 1 : 0);
     }
-    if (place === 'below') {
-        doubt += sheet.captionOf(phrase) ? 3 : 0.6;
-        // Under a bare "No." stands the first row's own number.
-        if (!label.of && /^0*10?\b/.test(value)) doubt += 4;
-    }
+    if (place === 'below') doubt += doubtBelow({ value, phrase }, label, sheet);
     if (spelling(value).length < 3) doubt += 1;
     return { value, phrase, doubt };
 }
 
+/** Some delivery slips have only their number for a title, or have it after words that we do not know. */
+function headlineCandidate(phrase, sheet) {
+    const { text, labels } = phrase;
+    const value = LONE_CODE.test(text)
+        ? text
+        : /^(?:\p{L}{2,} ){1,3}(\S*\d{5}\S*|\d+\/[\d/]+)$/u.exec(text)?.[1];
+    return value && !labels.some(({ of }) => of === 'other') && !findDates(text).length
+        ? { value, phrase, score: 3.5 - sheet.depthOf(phrase) }
+        : [];
+}
+
 /** A last resort: a code in the title after words we do not know, or standing by itself near the title. */
 function unlabelledCandidates(sheet, title) {
-    if (!title) {
-        // Some delivery slips have only their number for a title.
-        return sheet.phrases
-            .filter(
-                (phrase) =>
-                    LONE_CODE.test(phrase.text) &&
-                    sheet.prominenceOf(phrase) > 0.5 &&
-                    !findDates(phrase.text).length,
-            )
-            .map((phrase) => ({ value: phrase.text, phrase, score: 3.5 - sheet.depthOf(phrase) }));
-    }
+    if (!title) return sheet.headlines.flatMap((phrase) => headlineCandidate(phrase, sheet));
     const inTitle = leadingNumber(
         title.phrase.text.slice(title.end).replace(/^( \p{L}{5,}){1,2}( n[ro°º]?(?!\p{L}))?/iu, ''),
     );
@@ -143,13 +124,19 @@ function unlabelledCandidates(sheet, title) {
         }));
 }
 
-/** A paper with no title of its own, such as a web shop's slip, goes by the number of its order. */
+/** A paper with no number of its own, such as a web shop's slip, goes by that of its order. */
 function orderCandidates(sheet, title) {
     const isHeadline = (phrase) => sheet.prominenceOf(phrase) > 0.2 || phrase.text.includes('#');
+    // OCR may have missed the label of the paper's own number.
+    const isUnnumbered =
+        sheet.origin === 'text' &&
+        !sheet.labels.some(({ field, of }) => field === 'number' && of && of !== 'other');
+    const callsItselfOrder = sheet.headlines.some(({ labels }) => labels.some(namesOrder));
     return sheet.labels
-        .filter((label) => !title && numbersOrder(label) && isHeadline(label.phrase))
+        .filter((label) => (label.field === 'number' || label.phrase === title?.phrase) && namesOrder(label))
+        .filter(({ phrase }) => (title ? isUnnumbered : callsItselfOrder || isHeadline(phrase)))
         .flatMap((label) => sheet.placesFor(label).flatMap((place) => candidateAt(place, label, sheet)))
-        .map((candidate) => ({ ...candidate, score: 3.2 - candidate.doubt / 5 }));
+        .map((candidate) => ({ ...candidate, score: -candidate.doubt }));
 }
 
 /** The number within a Brazilian invoice's access key, which tells it from those of the instalments. */
@@ -161,25 +148,28 @@ const keyedNumberOn = (sheet) =>
 /** The invoice's or delivery note's own number: `{value, phrase, score}`, or null. */
 export function findNumber(sheet, title) {
     const candidates = sheet.labels
-        .filter(({ field, of }) => ['number', 'title'].includes(field) && of !== 'other')
+        .filter(({ field }) => ['number', 'title'].includes(field))
         .flatMap((label) => {
             const score = scoreLabel(label, sheet, title);
+            if (!score) return [];
             return sheet
                 .placesFor(label)
                 .flatMap((place) => candidateAt(place, label, sheet))
                 .map((candidate) => ({ ...candidate, score: score - candidate.doubt }));
         })
-        .concat(unlabelledCandidates(sheet, title), orderCandidates(sheet, title));
+        .concat(unlabelledCandidates(sheet, title));
     const isRepeated = ({ value, phrase }) =>
         candidates.some((other) => other.value === value && other.phrase !== phrase);
     const keyed = Number(keyedNumberOn(sheet));
     const isKeyed = ({ value }) => Number(spelling(value)) === keyed;
-    return bestOf(
-        candidates.map((one) => ({
-            ...one,
-            score: one.score + (isRepeated(one) ? 0.5 : 0) + (isKeyed(one) ? 8 : 0),
-        })),
-        3,
+    return (
+        bestOf(
+            candidates.map((one) => ({
+                ...one,
+                score: one.score + (isRepeated(one) ? 0.5 : 0) + (isKeyed(one) ? 8 : 0),
+            })),
+            3,
+        ) ?? bestOf(orderCandidates(sheet, title), -1.5)
     );
 }
 

@@ -2,10 +2,12 @@ import { LIMITS } from '@tallybay/rules';
 import { findDates } from './calendar.js';
 import { findLabels, linksToDate } from './labels.js';
 
-const LEAD_IN = /^[\s.:;,#°º№*_=–—-]+/;
-const SERIES = /^\p{Lu}{1,5}[-/.]?$|^\p{Lu}+([-/]\p{Lu}+)+[-/]?$/u;
+const LEAD_IN = /^(?:[\s.:;,#°ºª№*_=|[–—\uFFFD-]|Â(?=[°º]))+/;
+const SERIES = /^\p{Lu}{1,5}[-/.]?$|^(Fa|Fv|Inv)$|^\p{Lu}+([-/]\p{Lu}+)+[-/]?$/u;
 const JOINER = /^[-–/]$/;
-const AMOUNT = /^(?!20\d\d\.)[\d.,]*\d[.,]\d\d$|[%€$£@]|^\d\d?:\d\d/;
+const AMOUNT = /^(?!20\d\d\.)[\d.,]*\d[.,]\d\d$|[%€$£@]|^\d\d?:\d\d|^\d\.\d$/;
+const PAGE_COUNT = /^(- \d\/\d|\d\d? (of|de|di|von|van|sur|z) \d\d?)$/;
+const JOINED_DATE = /\/\d\d\.\d\d\.\d{4}$/;
 
 export const startsWithDate = (text) => findDates(text.replace(LEAD_IN, ''))[0]?.start === 0;
 const isLabel = (token) =>
@@ -35,25 +37,33 @@ export function leadingNumber(text) {
         return null;
     }
 
-    const goesOn = (at) =>
-        /^[\p{Lu}\d/-]+$/u.test(tokens[at] ?? '') && !startsWithDate(tokens.slice(at).join(' '));
+    const from = (at) => tokens.slice(at).join(' ');
+    const goesOn = (at) => /^[\p{Lu}\d/-]+$/u.test(tokens[at] ?? '') && !startsWithDate(from(at));
     let end = first + 1;
-    while (!/[,;]$/.test(tokens[end - 1])) {
+    while (!/[,;]$/.test(tokens[end - 1]) && !PAGE_COUNT.test(from(end))) {
         if (JOINER.test(tokens[end]) && goesOn(end + 1) && /\d|^.{1,3}$/.test(tokens[end + 1])) end += 2;
-        else if (goesOn(end) && /\d|^\/./.test(tokens[end])) end += 1;
+        else if (tokens[end] === 'bis' || (goesOn(end) && /\d|^\/./.test(tokens[end]))) end += 1;
         else break;
     }
     const number = tokens
         .slice(0, end)
         .join(' ')
-        .replace(/[.,;:*/-]+$/, '')
+        .replace(/[.,;:*/|\]-]+$/, '')
+        .replace(JOINED_DATE, '')
         .replace(/^([^(]*)\)$/, '$1');
     return number.length <= LIMITS.invoiceNumberLength && !/:|^\((?!\p{L}\))/u.test(number) ? number : null;
 }
 
-/** What a label's own line says before the value: a remark in brackets, or the label in another language. */
-export const withoutAside = (text) =>
-    text.replace(
-        /^[\s.]*(\([^)]*\)(?!\p{Lu})|([/|&]|(and|e|y|et|und|en|i|και) )[^\d:]*:|[/|]\s*\p{L}+\p{Ll}[\p{Ll} .]*(?=\s|$))/u,
-        '',
-    );
+const ASIDE =
+    /^[\s.]*(\([^)]*\)(?!\p{Lu})|([/|&]|(and|e|y|et|und|en|i|και) )[^\d:]*:|[/|]\s*\p{L}+\p{Ll}[\p{Ll} .]*(?=\s|$)|\p{Lo}[\p{Lo} ]+)/u;
+const REMARK = /^[^\d:]{2,40}:/;
+
+/** A label's own line without what it says before the value: a remark, or the label in another language. */
+export function withoutAside(text, { field, of }) {
+    const remark = field === 'number' && REMARK.exec(text)?.[0];
+    const isRemark =
+        remark &&
+        (of || !/\S \p{L}/u.test(remark.replace(LEAD_IN, ''))) &&
+        findLabels(remark).every((label) => label.field === 'number' && !label.of);
+    return isRemark ? text.slice(remark.length) : text.replace(ASIDE, '');
+}

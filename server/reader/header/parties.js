@@ -1,3 +1,4 @@
+import { PREPOSITIONS } from './nameWords.js';
 import { bestOf } from './sheet.js';
 
 const REACH_IN_LINES = 14;
@@ -8,7 +9,7 @@ function isHeading({ field, start, end, key, phrase }, sheet) {
     const rest = phrase.text.slice(end);
     // "Customer: 1175" gives an account number.
     const isAccount = ({ place, text, phrase: value }) =>
-        /^[\s:.]*\p{Lu}{0,3}[\d\s-]{3,}$/u.test(text) &&
+        /^[\s:.]*(?!GLN)\p{Lu}{0,3}[\d\s-]{3,}$/u.test(text) &&
         (place !== 'beside' || value.left - phrase.right < 0.15 * sheet.width);
     if (sheet.placesFor({ phrase, start, end }).some(isAccount)) return false;
     return (
@@ -17,11 +18,22 @@ function isHeading({ field, start, end, key, phrase }, sheet) {
     );
 }
 
+function prepositionIn(phrase) {
+    const [first] = phrase.labels;
+    const from = first?.field === 'title' && first.start === 0 ? first.end : 0;
+    const rest = phrase.text.slice(from);
+    const of = Object.keys(PREPOSITIONS).find((party) => PREPOSITIONS[party].test(rest));
+    return of && !/\d/.test(rest) ? { of, phrase, start: 0, end: from + rest.indexOf(':') } : [];
+}
+
 /** Tells whose block of the page a phrase is in, from headings such as "Seller" and "Bill to". */
 export class Parties {
     constructor(sheet) {
         this.sheet = sheet;
-        this.headings = sheet.labels.filter((label) => isHeading(label, sheet));
+        this.headings = [
+            ...sheet.labels.filter((label) => isHeading(label, sheet)),
+            ...sheet.phrases.filter((phrase) => sheet.depthOf(phrase) < 0.35).flatMap(prepositionIn),
+        ];
     }
 
     /** The heading that governs a phrase, with a `score` that falls from 1 with distance; or null. */

@@ -1,10 +1,12 @@
 import { heightOf, overlapOf, phrasesOf, shareRow } from './phrases.js';
 
+const MOST_HEADLINES = 5;
+
 const middleOf = (box) => (box.top + box.bottom) / 2;
 
 /** Whether the line under a label changes what it means, as "Customer" does under "Number". */
-function headsOtherValue({ text, labels: [label] }, field) {
-    if (label?.start !== 0 || /\d/.test(text)) return false;
+function headsOtherValue({ text, words, labels: [label] }, field) {
+    if (!label || (label.start > 0 && words.length > 2) || /\d/.test(text)) return false;
     return label.of === 'other' || label.field === 'party' || (label.field === 'date' && field !== 'date');
 }
 
@@ -15,6 +17,9 @@ export class Sheet {
         this.phrases = phrasesOf(words, origin === 'ocr');
         this.labels = this.phrases.flatMap((phrase) => phrase.labels.map((label) => ({ ...label, phrase })));
         this.usualSize = this.phrases.map(({ size }) => size).sort((a, b) => a - b)[this.phrases.length >> 1];
+        this.headlines = this.phrases
+            .filter((phrase) => this.prominenceOf(phrase) > 0.3)
+            .slice(0, MOST_HEADLINES);
     }
 
     /** How far down the page a phrase stands, from 0 at the first text to about 1 at the foot. */
@@ -47,6 +52,15 @@ export class Sheet {
         return this.phrases.filter((other) => shareRow(other, phrase)).length >= 4;
     }
 
+    /** Whether a phrase is one of a row of many headings, few of which belong to a header. */
+    headsTable(phrase) {
+        const row = this.phrases.filter((other) => shareRow(other, phrase));
+        return (
+            row.length >= 5 &&
+            !row.some(({ labels }) => labels.some(({ field }) => ['date', 'party', 'title'].includes(field)))
+        );
+    }
+
     leftOf(phrase) {
         return this.phrases
             .filter((other) => other.left < phrase.left && shareRow(other.words.at(-1), phrase))
@@ -75,6 +89,16 @@ export class Sheet {
                 middleOf(other) > box.bottom &&
                 !shareRow(other, box) &&
                 overlapOf(other, box) > 0,
+        );
+    }
+
+    /** The nearest phrase over this one, as its column's heading would be. */
+    above(phrase) {
+        return this.phrases.findLast(
+            (other) =>
+                other.bottom < middleOf(phrase) &&
+                other.bottom > phrase.top - 1.5 * phrase.size &&
+                overlapOf(other, phrase) > 0,
         );
     }
 
@@ -163,5 +187,5 @@ export const wordsBefore = ({ phrase, start }) =>
 /** The label that stands right before this one in its phrase, if any. */
 export const labelBefore = ({ phrase, start }) =>
     phrase.labels.findLast(
-        (other) => other.end <= start && !/[\p{L}\d]/u.test(phrase.text.slice(other.end, start)),
+        (other) => other.end <= start && !/[\p{L}\d]| [/|] /u.test(phrase.text.slice(other.end, start)),
     );

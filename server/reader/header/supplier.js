@@ -1,3 +1,4 @@
+import { group, pairs } from 'd3-array';
 import { findMentions } from './mentions.js';
 import { areAlike, coreOf, isAddress, trailingForm } from './names.js';
 import {
@@ -9,6 +10,7 @@ import {
     REGISTRATION,
     TRADE_WORD,
 } from './nameWords.js';
+import { shareRow } from './phrases.js';
 import { bestOf } from './sheet.js';
 import { spelling } from './spelling.js';
 
@@ -121,10 +123,22 @@ function scoreMention(mention, page) {
     return {
         ...mention,
         leadsBlock,
+        hasAddress,
+        isAtFoot,
         isClaimed,
         isLetterhead: hasOwnDetails || sheet.isAtHead(phrase),
         score: evidence.reduce((sum, [weight, share]) => sum + weight * (share || 0), 0),
     };
+}
+
+/** Only the customer has two addresses side by side, one for the invoice and one for the goods. */
+function standsTwiceAbreast(mentions) {
+    const addressed = mentions.filter(
+        ({ hasAddress, heading, isAtFoot }) => hasAddress && !isAtFoot && heading?.of !== 'seller',
+    );
+    return pairs(addressed).some(
+        ([a, b]) => shareRow(a.phrase, b.phrase) && Math.abs(a.phrase.size / b.phrase.size - 1) < 0.1,
+    );
 }
 
 /** The supplier's name and the phrases that mention it, and those that name other firms; never the buyer. */
@@ -147,17 +161,18 @@ export function findSupplier(sheet, { parties, title, buyer }) {
     const buyerCore = coreOf(buyer?.name ?? '');
     const isBuyer = ({ core }) =>
         core === buyerCore || (areAlike(core, buyerCore) && Math.abs(core.length - buyerCore.length) <= 4);
-    const byFirm = new Map();
-    for (const mention of scored) byFirm.set(mention.core, [...(byFirm.get(mention.core) ?? []), mention]);
-
-    const firms = [...byFirm.values()]
+    const firms = [...group(scored, ({ core }) => core).values()]
         .filter(([first]) => !isBuyer(first))
         .map((all) => {
             const best = bestOf(all, -Infinity);
             const isAddressee = all.some(
                 ({ leadsBlock, heading }) => leadsBlock && heading.of === 'buyer' && heading.score > 0.7,
             );
-            return { ...best, score: best.score + (all.length > 1 ? 1 : 0) - (isAddressee ? 4 : 0) };
+            const isBilledAndShipped = standsTwiceAbreast(all);
+            return {
+                ...best,
+                score: best.score + (all.length > 1 ? 1 : 0) - 4 * (isAddressee + isBilledAndShipped),
+            };
         });
     const supplier = bestOf(firms, 2.8);
     const phrasesWhere = (test) => scored.filter(test).map(({ phrase }) => phrase);

@@ -28,5 +28,7 @@ export function findTitle(sheet) {
 /** How well a label's subject fits this paper, from 0 to 1. */
 export function relevanceOf({ of }, title) {
     if (of === (title?.of ?? 'invoice')) return 1;
+    // Some papers are two in one: "Delivery note / Invoice".
+    if (title?.phrase.labels.some((label) => label.of === of) && !/\d/.test(title.phrase.text)) return 0.8;
     return { document: 0.85, invoice: 0.6, credit: 0.3, delivery: title ? 0.25 : 0.6 }[of] ?? 0;
 }

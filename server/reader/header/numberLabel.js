@@ -1,0 +1,91 @@
+import { opensCode } from './labels.js';
+import { STREET } from './nameWords.js';
+import { labelBefore, wordsBefore } from './sheet.js';
+import { spelling } from './spelling.js';
+import { relevanceOf } from './title.js';
+
+const MOST_HEADLINE_WORDS = 4;
+
+export function isNear(phrase, title, sheet) {
+    if (!title) return false;
+    const across = Math.max(phrase.left - title.phrase.right, title.phrase.left - phrase.right);
+    const lines = Math.abs(phrase.top - title.phrase.top) / sheet.usualSize;
+    return lines < 3 || (lines < 12 && across < 0.15 * sheet.width);
+}
+
+export const isBesideDate = (phrase, sheet) =>
+    [sheet.leftOf(phrase), sheet.rightOf(phrase)].some((neighbour) =>
+        neighbour?.labels.some(({ field, of }) => field === 'date' && !of),
+    );
+
+/** Whether a word is short for a title, or is one of its words: "D/N", "Alb." or "Proforma". */
+function echoes(noun, { words }) {
+    const spelled = words.map(({ text }) => spelling(text)).filter((word) => word.length > 2);
+    const initials = spelled.map(([first]) => first).join('');
+    const shortens = new RegExp(`^${[...noun].join('.{0,3}')}`);
+    return noun === initials || (noun.length > 1 && shortens.test(spelled[0])) || spelled.includes(noun);
+}
+
+const nounAfter = ({ phrase, end }) => /^[ .°]*(\p{L}[^\d: ]+) ?(:|$)/u.exec(phrase.text.slice(end))?.[1];
+
+/** Whether a label whose noun we do not know repeats what the paper calls itself. */
+function repeatsHeadline(label, sheet, title) {
+    const noun = spelling(wordsBefore(label).at(-1) ?? nounAfter(label)).slice(0, 12);
+    const headlines = title ? [title.phrase] : sheet.headlines;
+    return (
+        Boolean(noun) &&
+        headlines.some(
+            (headline) =>
+                headline !== label.phrase &&
+                headline.words.length <= MOST_HEADLINE_WORDS &&
+                echoes(noun, headline),
+        )
+    );
+}
+
+/** How likely a label is to name the paper's own number. */
+export function scoreLabel(label, sheet, title) {
+    const { field, of, key, phrase } = label;
+    // A waybill or a quotation has that for its own number.
+    if (of === 'other') {
+        return !title &&
+            sheet.headlines.some(({ text }) => spelling(text).length > 4 && key.includes(spelling(text)))
+            ? 7
+            : 0;
+    }
+    const before = labelBefore(label);
+    // Spain's "S/N" marks an address with no number.
+    const isFragment = key.length === 1 && /[^\s.(]/.test(phrase.text[label.start - 1] ?? '');
+    // Codes such as "N2041" and "REN-12" spell a label by chance.
+    const opensArticleCode =
+        (field === 'number'
+            ? /^\p{Lu}{1,3}-?\d+$/u.test(phrase.text)
+            : opensCode(label, phrase.text) && title) &&
+        (sheet.isInTableRow(phrase) || !isNear(phrase, title, sheet));
+    if (isFragment || opensArticleCode || before?.of === 'other' || (before?.field === 'party' && !of)) {
+        return 0;
+    }
+    // "Invoice (copy) no. 12" names the paper earlier in the phrase.
+    const paper = of
+        ? label
+        : phrase.labels.find((other) => other.field === 'title' && other.end <= label.start);
+    const strayWords = wordsBefore({ phrase, start: (paper ?? label).start }).length;
+    const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);
+    if (!paper) {
+        if (STREET.test(phrase.text.replace(/\S*\d\S*|\b\p{Lu}{2}\b/gu, ''))) return 0;
+        // "Cra 68 No. 41-46" is a street, where "Series 2 No. 41" is not.
+        const followsStreet =
+            phrase.labels[0].start === label.start &&
+            /^(?!s[eé]ri)\p{L}+\.? \d+\p{L}? $/iu.test(phrase.text.slice(0, label.start));
+        if (!label.isVague && repeatsHeadline(label, sheet, title)) return 9.5 + standing;
+        return (
+            (label.isVague ? 3.8 : 6) +
+            (isNear(phrase, title, sheet) || isBesideDate(phrase, sheet) ? 1.5 : 0) +
+            standing -
+            (strayWords || followsStreet || nounAfter(label) ? 4.6 : 0)
+        );
+    }
+    return (
+        (field === 'title' ? 2 : 4) + 7 * relevanceOf(paper, title) + standing - Math.min(3, 1.5 * strayWords)
+    );
+}
