@@ -85,7 +85,6 @@ export class Picture {
             .then(() => {
                 entry.isRead = true;
                 entry.delivery.absorb(stored.flat());
-                entry.delivery.rebuild();
                 this.#announce();
             });
         return entry;

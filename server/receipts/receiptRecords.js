@@ -8,8 +8,8 @@ import { presentLine, presentReceipt } from './present.js';
 export const COUNTED_COLUMNS = `unit, is_extra AS "isExtra",
     expected_qty::float8 AS "expectedQty", received_qty::float8 AS "receivedQty"`;
 
-export async function getReceipt(books, id, { evenDiscarded = false, ...options } = {}) {
-    const receipt = await books.table('Receipt').findOne({ id }, options);
+export async function getReceipt(books, id, { evenDiscarded = false, lock } = {}) {
+    const receipt = await books.table('Receipt').findOne({ id }, { lock });
     if (!receipt || (receipt.removed && !evenDiscarded)) throw notFound('receipt');
     return receipt;
 }
