@@ -21,9 +21,11 @@ function isAmount(value, price, amount) {
 export const isProduct = (quantity, price, amount) =>
     price.value > 0 && amount.value > 0 && isAmount(quantity * price.value, price, amount);
 
+const afterRates = (value, rates) => rates.reduce((rest, rate) => rest * (1 - rate / 100), value);
+
 /** What `value` becomes if `number` is a discount or a tax: as a rate, rates ("10+5"), a sum, or a sum for each unit. */
 function adjustments(value, quantity, { value: by, percent, role, plus }) {
-    if (plus) return [[by, ...plus].reduce((rest, rate) => rest * (1 - rate / 100), value)];
+    if (plus) return [afterRates(value, [by, ...plus])];
     const results = [];
     if (by <= 100 && role !== 'tax') results.push(value * (1 - by / 100));
     if (by <= 30 && role !== 'discount') results.push(value * (1 + by / 100), value / (1 + by / 100));
@@ -83,10 +85,10 @@ function makesAmount(numbers, first, second, last, plainly) {
     if (count.percent || price.percent) return false;
     if (isProduct(count.value, price, numbers[last])) return true;
     for (let at = 0; at < last && !plainly; at += 1) {
-        const { value, decimals } = numbers[at];
+        const { value, decimals, plus = [] } = numbers[at];
         const isRate = at > second && value < 100;
         const isPack = Math.abs(at - countAt) === 1 && !decimals && price.decimals > 0;
-        if (isRate && isProduct(count.value * (1 - value / 100), price, numbers[last])) return true;
+        if (isRate && isProduct(afterRates(count.value, [value, ...plus]), price, numbers[last])) return true;
         if (isPack && isProduct(count.value * value, price, numbers[last])) return true;
     }
     return false;

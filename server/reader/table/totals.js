@@ -43,29 +43,32 @@ function isSplitAmong(parts, cents) {
     return rests.some((rest) => rest === 0 || (parts.length <= MOST_PARTS_IN_THREES && parts.includes(rest)));
 }
 
+export const printsCents = ({ tokens }, cents) =>
+    tokens.some(({ number }) => number?.decimals && toCents(number.value) === cents);
+
+const isSurelyGoods = ({ evidence, quantity, code, barcode }) =>
+    barcode || (evidence === 'proven' && (code || quantity !== 1));
+
 /** A table without the rows at its foot that print its sum or follow it, whatever they are called. */
 export function withoutFoot(table, rows) {
     const { items } = table;
-    const isSure = ({ evidence, quantity, code, barcode }) =>
-        barcode || (evidence === 'proven' && (code || quantity !== 1));
-    const last = items.findLastIndex(isSure);
-    if (last < 0 || last === items.length - 1) return table;
-    const amounts = new Map(items.map(({ row, amount }) => [row, amount ?? 0]));
-    let total = sum(items.slice(0, last + 1), ({ amount }) => amount ?? 0);
-    const foot = rows.slice(items[last].rows.at(-1).index + 1, items.at(-1).row.index + 1).find((row) => {
-        const isSum =
-            (last > 0 || row.sumKind) &&
-            row.tokens.some(({ number }) => number?.decimals && toCents(number.value) === toCents(total));
-        total += amounts.get(row) ?? 0;
-        return isSum;
+    const last = items.findLastIndex(isSurelyGoods);
+    if (last < 0) return table;
+    const totalOf = (some) => sum(some, ({ amount }) => amount ?? 0);
+    const amounts = new Map(items.map(({ row, amount }) => [row, amount]));
+    const end = items.at(-1).row;
+    let soFar = totalOf(items.slice(0, last + 1));
+    const foot = rows.slice(items[last].rows.at(-1).index + 1, end.index + 1).find((row) => {
+        const isSum = (last > 0 || row.sumKind) && printsCents(row, toCents(soFar));
+        soFar += amounts.get(row) ?? 0;
+        return isSum && row.page === end.page;
     });
-    const cut = foot && { ...table, items: items.filter(({ row }) => row.index < foot.index) };
-    const isGrandTotal = ({ tokens }) =>
-        tokens.some(({ number }) => number && toCents(number.value) === toCents(sum([...amounts.values()])));
-    const isSubtotal = () =>
-        items.slice(cut.items.length).some(({ amount }) => amount) &&
-        rows.slice(items.at(-1).row.index + 1).some(isGrandTotal);
-    return cut && !isSubtotal() && items.at(-1).row.page === foot.page ? cut : table;
+    if (!foot) return table;
+    const kept = items.filter(({ row }) => row.index < foot.index);
+    const cents = toCents(totalOf(items));
+    const isSubtotal =
+        cents !== toCents(totalOf(kept)) && rows.slice(end.index + 1).some((row) => printsCents(row, cents));
+    return isSubtotal ? table : { ...table, items: kept };
 }
 
 /**

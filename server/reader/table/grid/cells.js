@@ -91,7 +91,8 @@ function numberIn(token, { decimals, fixedDecimals }) {
         return { ...readOtherwise({ ...number, otherwise }), guessed: true };
     }
     const reading = readingsOf(number).find((one) => one.decimals === decimals) ?? number;
-    return reading !== number && token.confidence < 1 ? { ...reading, guessed: true } : reading;
+    if (token.confidence < 1) return reading === number ? number : { ...reading, guessed: true };
+    return reading.decimals === decimals ? { ...reading, guessed: false } : reading;
 }
 
 /** The number in each of a row's cells that holds one, by column. */

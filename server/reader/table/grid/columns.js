@@ -146,5 +146,12 @@ function toColumn(strips, rows) {
 export function findColumns(rows, heading) {
     const terms = (heading?.lines.flat(2) ?? []).filter((term) => roleOf(term.meanings));
     const runs = splitRuns(findStrips(rows), (strip, before) => partsColumns(before, strip, rows, terms));
-    return runs.map((strips) => toColumn(strips, rows));
+    return runs
+        .map((strips) => toColumn(strips, rows))
+        .map((column, at, all) => ({
+            ...column,
+            room: column.holdsFigures
+                ? { left: all[at - 1]?.right ?? column.left, right: column.right }
+                : { left: column.left, right: all[at + 1]?.left ?? column.right },
+        }));
 }

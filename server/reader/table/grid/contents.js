@@ -3,6 +3,7 @@ import { COUNT_ROLES, roleOf } from '../headings/roles.js';
 import { looksLikeCode } from '../items/codes.js';
 import { isTimesSign } from '../items/times.js';
 import { mostOf, shareOf } from '../lists.js';
+import { textOf } from '../page/tokens.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
 
 const STACKABLE = ['description', 'barcode'];
@@ -32,6 +33,9 @@ const isContent = ([first, next]) =>
     ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
 const isNoCount = ([{ kind, text }]) => kind === 'code' || /^(?!00)\d{3,4}(?!00)\d\d$/.test(text);
 const isNoWholeCount = ([{ number }]) => number?.money || number?.value % 1;
+const areUnlikeCodes = (cells) =>
+    new Set(cells.map(textOf)).size === cells.length &&
+    cells.every(([{ text, isFactor }]) => text.length > 4 && looksLikeCode(text) && !isFactor);
 
 /** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
 export function settledRole(column, cells, columns) {
@@ -51,6 +55,15 @@ export function settledRole(column, cells, columns) {
         : column === columns[0];
     if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
     if (COUNT_ROLES.includes(role) && mostOf(cells, isNoCount)) return undefined;
+    // Two letters can stand for anything, and unlike codes that open their rows are more likely the articles'.
+    if (
+        column.isTerse &&
+        columns.indexOf(column) < 2 &&
+        !['code', 'number'].includes(role) &&
+        areUnlikeCodes(cells)
+    ) {
+        return undefined;
+    }
     if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
     const hasOtherCount = columns.some(
         (other, at) =>

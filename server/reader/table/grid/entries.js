@@ -2,8 +2,10 @@ import { holdsCode, isNaming } from '../items/codes.js';
 import { chargeNamed } from '../items/notGoods.js';
 import { isMoney } from '../items/times.js';
 import { countOf } from '../lists.js';
+import { signed } from '../page/numbers.js';
 import { isNote, reasonInTitle } from '../page/openings.js';
 import { hasText, isWord, textOf } from '../page/tokens.js';
+import { printsCents } from '../totals.js';
 import { isIdentified, isItem } from './anchors.js';
 import { cellsOf, numbersOf } from './cells.js';
 import { isRemark, nameIn } from './text.js';
@@ -35,6 +37,7 @@ const isInnerTitle = ({ row }, above) =>
 
 function markItems(entries, layout, startsOpen) {
     let isOpen = startsOpen;
+    const soFar = { cents: 0, count: 0 };
     entries.forEach((entry, at) => {
         const { row, numbers } = entry;
         const above = entries[at - 1];
@@ -45,7 +48,12 @@ function markItems(entries, layout, startsOpen) {
         if (entry.isItem && above && completes(entry, above, layout)) {
             Object.assign(above, { isItem: false, numbers: new Map() });
         }
-        isOpen = entry.isItem || (isOpen && !row.endsItems);
+        if (entry.isItem && numbers.get(layout.amount)?.value) {
+            soFar.cents += Math.round(100 * signed(numbers.get(layout.amount)));
+            soFar.count += 1;
+        }
+        entry.isFoot = !entry.isItem && soFar.count > 1 && printsCents(row, soFar.cents);
+        isOpen = entry.isItem || (isOpen && !row.endsItems && !entry.isFoot);
         const isSum = numbers.has(layout.amount) && !numbers.get(layout.amount).unit;
         entry.isExtra = isOpen && !entry.isItem && isSum && hasText(row.tokens);
         entry.isCharge = entry.isExtra && Boolean(chargeNamed(textOf(row.tokens.filter(isWord))));

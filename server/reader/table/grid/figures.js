@@ -34,7 +34,16 @@ const HEADING_SUPPORT = {
         position: -2.5,
         price: -3,
     },
-    price: { price: 1, undefined: 0, amount: -0.3, pieces: -1, tax: -1.5, weight: -1.5, quantity: -3 },
+    price: {
+        price: 1,
+        undefined: 0,
+        amount: -0.3,
+        pieces: -1,
+        tax: -1.5,
+        weight: -1.5,
+        discount: -2,
+        quantity: -3,
+    },
     amount: { amount: 1, undefined: 0, price: -0.3, tax: -1.2, discount: -1.5 },
 };
 

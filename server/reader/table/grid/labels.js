@@ -40,12 +40,18 @@ function suitability({ role }, column) {
     return role ? 0 : -FIT.suited;
 }
 
+/** Figures keep to the right of their column and text to the left, so a heading may stand in the room they leave. */
+const isBeside = (cell, { room }) => cell.left >= room.left && cell.right <= room.right;
+
 function fit(cell, column, height, shift) {
     const shared = overlap({ left: cell.left + shift * height, right: cell.right + shift * height }, column);
     const place =
         shared > 0
             ? FIT.overlapping * Math.sqrt(shared / Math.min(widthOf(cell), widthOf(column)))
-            : (FIT.perHeightApart * -shared) / height;
+            : Math.max(
+                  (FIT.perHeightApart * -shared) / height,
+                  !shift && isBeside(cell, column) ? 0 : -Infinity,
+              );
     const typical = FIT.typical * shareOf(column.leaders, (token) => isTypical(cell.role, token));
     return FIT.paired + FIT.filled * column.fill + place + suitability(cell, column) + typical;
 }
@@ -93,6 +99,7 @@ export function labelColumns(columns, heading) {
             ...column,
             role: own?.role,
             isHeaded: Boolean(own),
+            isTerse: own?.terms.length === 1 && own.terms[0].tokens[0].spelling.length <= 2,
             hasUnknownWord: own?.terms.some(
                 ({ meanings, tokens }) => !meanings.length && tokens[0].spelling.length > 1,
             ),

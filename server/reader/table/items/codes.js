@@ -8,9 +8,9 @@ import { spell } from '../vocabulary/lexicon.js';
 const MOST_WORDS_IN_A_LABEL = 3;
 
 const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'makerCode', 'taxCode', 'aside'];
-const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d)$/;
+const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d|(0\d|1[0-2])[/-](20)?[23]\d)$/;
 const SIZE =
-    /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$/i;
+    /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$|^\d{1,3}\/[a-z]{2,4}$/i;
 
 export const isYear = (text) => /^20[1-3]\d$/.test(text);
 export const isDate = (text) => DATE.test(text);

@@ -15,6 +15,7 @@ export const chainFrom = (start, entries) =>
         (entry, at) =>
             entry.row.page === start.row.page &&
             !entry.row.endsItems &&
+            !entry.isFoot &&
             pitch(entry, entries[at - 1] ?? start) <=
                 (at || start.hasName ? WIDEST_PITCH : WIDEST_PITCH_TO_A_NAME),
     );

@@ -1,4 +1,4 @@
-import { shareOf } from '../lists.js';
+import { best, shareOf } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
 import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
@@ -89,7 +89,11 @@ function readParts(parts) {
         barcodeToken,
         ...labelled.filter(({ role }) => role !== 'aside').flatMap(({ tokens }) => tokens),
     ]);
-    const labelledAs = (...roles) => labelled.find(({ role }) => roles.includes(role))?.value;
+    const labelledAs = (...roles) =>
+        best(
+            labelled.filter(({ role }) => roles.includes(role)),
+            ({ value }) => Number(value.text !== barcodeToken?.text),
+        )?.value;
     const cell = (parts.codeLines ?? [])
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));

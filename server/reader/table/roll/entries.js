@@ -1,5 +1,5 @@
 import { findTimes, isMoney, isTimesSign } from '../items/times.js';
-import { median, shareOf, takeWhile } from '../lists.js';
+import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
 import { openingOf } from '../page/openings.js';
 import { hasText } from '../page/tokens.js';
@@ -40,6 +40,20 @@ function withLostMarks(entries) {
     });
 }
 
+/** "8,56 x 1,57" is read the way round that the rows with whole counts are. */
+function inUsualOrder(entries) {
+    const isPriceFirst = ({ count, price }) => price.left < count.left;
+    const whole = entries.flatMap(({ times }) => (times && !times.count.number.decimals ? times : []));
+    if (!mostOf(whole, isPriceFirst)) return entries;
+    return entries.map(({ times, ...entry }) => ({
+        ...entry,
+        times:
+            times?.count.number.decimals === 2 && !times.unit
+                ? { count: times.price, price: times.count }
+                : times,
+    }));
+}
+
 /** The rows before the first that is called a total, or that is the sum of two or more items whatever its name. */
 function beforeTotal(entries) {
     let cents = 0;
@@ -77,7 +91,7 @@ function nameIn({ row: { tokens }, times, label, labelled, count, price, amount 
 
 /** A roll's rows as far as its total, each with its figures and name. One with an amount `isItem`. */
 export function readEntries(rows) {
-    const all = withLostMarks(rows.map(toEntry));
+    const all = inUsualOrder(withLostMarks(rows.map(toEntry)));
     const first = all.findIndex((entry) => entry.isItem && !entry.row.sumKind);
     if (first < 0) return [];
     const entries = beforeTotal(all);

@@ -22,7 +22,7 @@ export const HEADING_WORDS = new Lexicon({
         commandés cdée cde cmd pedido pedida pedidas solicitada encomendado encomendada ordinata ordinato besteld
         zamówiono zamówiona ordd required reqd req παραγγ παραγγέλθηκαν soll sollmenge beauftragt commandées
         demandée ped solicitado ordenada encomenda encom ordinati richiesta gevraagd zamówione zam zadysponowana
-        żądana`,
+        żądana auftragsmenge`,
     outstanding: `backorder backordered back-ord bo bko to-follow outstanding remaining balance pending υπόλοιπο
         rückstand offen rest reliquat reste reste-à-livrer pendiente pdte pendente residuo residua nalevering nog
         pozostało owed owing short shortage shorted missing backlog open-qty qty-due εκκρεμεί εκκρεμής fehlmenge
@@ -51,7 +51,7 @@ export const HEADING_WORDS = new Lexicon({
         jednostkowa za`,
     price: `price prices rate cost up mrp rrp rsp sprice uprice τιμή preis epreis ep ek vk prix pu puht puttc tarif
         precio preu prec pvp punit punitario tarifa costo preço pr prç prezzo prz prijs tarief cena msrp srp retail
-        wholesale τιμές uvp evp ppc pvc pvttc precios coste preços pmc listino prezzi prijzen ceny`,
+        wholesale τιμές uvp evp ppc pvc pvttc precios coste preços pmc listino prezzi prijzen ceny ptr pts pvf pvl`,
     amount: `amount amt line-total line-amount line-price line-value value extension extended ext extn αξία ποσό
         betrag wert entgelt gpreis gp montant mt mnt valeur importe import imp monto valor vlr vl vr importo valore
         imponibile bedrag waarde wartość kwota amounts αξίες montants importes valores importi bedragen`,
@@ -59,7 +59,8 @@ export const HEADING_WORDS = new Lexicon({
         razem suma`,
     discount: `discount disc dis allowance έκπτωση έκπτωσης έκπτ rabatt rab nachlass remise rem rse réduction réduc
         descuento dto dtos dcto dscto dte bonif desconto sconto sconti sc korting kort rabat upust discounts dsc
-        rebate promo savings εκπτώσεις rabatte remises ristourne descuentos descto bonificación descontos opust`,
+        rebate promo savings εκπτώσεις rabatte remises ristourne descuentos descto bonificación descontos opust
+        εκπ`,
     tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu duty excise pst qst εφκ
         mehrwertsteuer umsatzsteuer accise accises ieps igv itbis ivu accisa accijns akcyza`,
@@ -86,7 +87,7 @@ export const HEADING_WORDS = new Lexicon({
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no
         identifier κωδικ pzn matchcode kennung katalog cip identificador cód-interno minsan aic bestelnr bestelcode
-        katalogowy nr-kat sygnatura`,
+        katalogowy nr-kat sygnatura cod-valore codice-valore`,
     number: `# no nr num number n nº αρ αριθμός nummer numéro número nro numer`,
     position: `pos position line ln sl sr sno srno slno sn αα lfd ligne poste línea lín linha seq riga regel lp poz
         lines renglón rigo linia lfd-nr`,
@@ -108,7 +109,8 @@ export const HEADING_WORDS = new Lexicon({
         jahrgang lieferschein péremption millésime degré pays emplacement calibre catégorie observations lotes
         vencimiento venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza
         annata gradi colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii
-        ważności kraj pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand`,
+        ważności kraj pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo
+        codice-tipo`,
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
         brutto inkl exkl ohne mit ht htva ttc brut de du des ou et la neto neta bruto con sin del líquido liq
