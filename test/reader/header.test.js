@@ -46,9 +46,9 @@ test('a VAT number from OCR counts only if its check digit holds', () => {
     assert.equal(vatOf('999128450'), null);
 });
 
-test('a label that OCR got one letter wrong still counts', () => {
-    const page = { ...typedPage('Ref: 7100\nlnvoice Numbr: 5521'), origin: 'ocr' };
-    assert.equal(readHeader([page]).invoiceNumber, '5521');
+test('a label that OCR got one letter wrong still counts, and look-alikes in its number are mended', () => {
+    const page = { ...typedPage('Ref: 7100\nlnvoice Numbr: lNV-5O21'), origin: 'ocr' };
+    assert.equal(readHeader([page]).invoiceNumber, 'INV-5021');
 });
 
 test('the order of day and month comes from the other dates, then from the address', () => {

@@ -2,17 +2,17 @@ import { monthNamed } from '@tallybay/rules';
 
 const DAY = String.raw`(?<day>\d{1,2})(?:st|nd|rd|th|er|º|η)?`;
 const NAME = String.raw`(?<name>\p{L}{3,12})`;
-const FULL_YEAR = String.raw`(?:19|20)\d\d`;
+const FULL_YEAR = String.raw`(?:19|2\.?0)\d\d`;
 const YEAR = String.raw`(?<year>${FULL_YEAR}|\d\d(?![:\d]))`;
 const GAP = String.raw`[\s.,/-]{0,3}`;
 
 const FORMS = [
-    String.raw`(?<year>${FULL_YEAR})(?<mark>[./-])(?<month>\d{1,2})\k<mark>(?<day>\d{1,2})`,
+    String.raw`(?<year>${FULL_YEAR})(?<mark>[./-]|\. )(?:(?<month>\d{1,2})|${NAME})\k<mark>(?<day>\d{1,2})`,
     String.raw`(?<first>\d{1,2}) ?(?<mark>[./-]) ?(?<second>\d{1,2}) ?\k<mark> ?${YEAR}`,
     String.raw`${DAY}${GAP}(?:de |of )?${NAME}${GAP}(?:del? )?${YEAR}`,
-    String.raw`(?<!\p{L})${NAME}${GAP}${DAY}[\s.,/-]{1,3}(?<year>${FULL_YEAR})`,
+    String.raw`(?<!\p{L})${NAME}${GAP}${DAY}(?:[\s.,/-]{1,3}|,? ['’]| del? )(?<year>${FULL_YEAR}|(?<=, |['’])\d\d(?![:\d]))`,
     // OCR may join a time to the year, but other digits on either side make it part of a longer code.
-].map((form) => new RegExp(String.raw`(?<!\d|[\p{L}\d]/|\d[.-])${form}(?=\d\d?:\d\d|(?![./-]?\d))`, 'giu'));
+].map((form) => new RegExp(String.raw`(?<!\d|[\p{L}\d]/|\d[.-])${form}(?=-?\d\d?:\d\d|(?![./-]?\d))`, 'giu'));
 
 /** YYYY-MM-DD, or null if there is no such day. */
 export function isoDate(year, month, day) {
@@ -23,7 +23,8 @@ export function isoDate(year, month, day) {
 }
 
 function dateOf({ year, month, name, day, first, second }, isMonthFirst) {
-    const fullYear = year.length === 4 ? Number(year) : Number(year) + (year < 70 ? 2000 : 1900);
+    const fullYear =
+        year.length > 2 ? Number(year.replace('.', '')) : Number(year) + (year < 70 ? 2000 : 1900);
     if (!first) return isoDate(fullYear, name ? monthNamed(name) : Number(month), Number(day));
     const dayFirst = isoDate(fullYear, Number(second), Number(first));
     const monthFirst = isoDate(fullYear, Number(first), Number(second));

@@ -1,7 +1,7 @@
 import { findDates } from './calendar.js';
 import { findLabels, namesOrder, opensCode } from './labels.js';
 import { isBesideDate, isNear, scoreLabel } from './numberLabel.js';
-import { leadingNumber, startsWithDate, withoutAside } from './numberText.js';
+import { leadingNumber, startsWithDate, withoutAside, withoutLookalikes } from './numberText.js';
 import { bestOf, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
 import { parseTaxNumber } from './taxNumbers.js';
@@ -31,7 +31,7 @@ function doubtBelow({ value, phrase }, label, sheet) {
         !label.of &&
         !isBesideDate(label.phrase, sheet) &&
         (/^0*10?( |$)/.test(value) || sheet.headsTable(label.phrase));
-    return (sheet.captionOf(phrase) ? 3 : 0.6) + (isColumn ? 4 : 0);
+    return (sheet.captionOf(phrase) ? 3 : 0.6) + (isColumn ? 5 : 0);
 }
 
 function candidateAt({ place, phrase, text }, label, sheet) {
@@ -174,7 +174,8 @@ export function findNumber(sheet, title) {
 }
 
 /** The number as it is cited, with the point of sale where that is printed apart. */
-export function fullNumber({ value }, sheet) {
+export function fullNumber({ value: read }, sheet) {
+    const value = sheet.origin === 'ocr' ? withoutLookalikes(read) : read;
     const label = sheet.labels.find(({ field }) => field === 'pointOfSale');
     const point =
         label &&

@@ -1,3 +1,4 @@
+import { greatest } from 'd3-array';
 import { opensCode } from './labels.js';
 import { STREET } from './nameWords.js';
 import { labelBefore, wordsBefore } from './sheet.js';
@@ -18,12 +19,15 @@ export const isBesideDate = (phrase, sheet) =>
         neighbour?.labels.some(({ field, of }) => field === 'date' && !of),
     );
 
-/** Whether a word is short for a title, or is one of its words: "D/N", "Alb." or "Proforma". */
+/** Whether a word is a title's initials, or its main word or short for that: "D/N", "Proforma" or "Ft.". */
 function echoes(noun, { words }) {
     const spelled = words.map(({ text }) => spelling(text)).filter((word) => word.length > 2);
     const initials = spelled.map(([first]) => first).join('');
     const shortens = new RegExp(`^${[...noun].join('.{0,3}')}`);
-    return noun === initials || (noun.length > 1 && shortens.test(spelled[0])) || spelled.includes(noun);
+    return (
+        noun === initials ||
+        (noun.length > 1 && shortens.test(greatest(spelled, (word) => word.length) ?? ''))
+    );
 }
 
 const nounAfter = ({ phrase, end }) => /^[ .°]*(\p{L}[^\d: ]+) ?(:|$)/u.exec(phrase.text.slice(end))?.[1];
@@ -48,10 +52,8 @@ export function scoreLabel(label, sheet, title) {
     const { field, of, key, phrase } = label;
     // A waybill or a quotation has that for its own number.
     if (of === 'other') {
-        return !title &&
-            sheet.headlines.some(({ text }) => spelling(text).length > 4 && key.includes(spelling(text)))
-            ? 7
-            : 0;
+        const isNamedIn = ({ text }) => spelling(text).length > 4 && key.includes(spelling(text));
+        return !title && sheet.headlines.some(isNamedIn) ? 7 : 0;
     }
     const before = labelBefore(label);
     // Spain's "S/N" marks an address with no number.

@@ -67,3 +67,10 @@ export function withoutAside(text, { field, of }) {
         findLabels(remark).every((label) => label.field === 'number' && !label.of);
     return isRemark ? text.slice(remark.length) : text.replace(ASIDE, '');
 }
+
+/** Mends what OCR confuses: a letter between digits is a digit, and an "l" before capitals is an "I". */
+export const withoutLookalikes = (number) =>
+    number
+        .replace(/(?<=[\d/-])[OΟ](?=\d)/g, '0')
+        .replace(/(?<=\d)[Il](?=\d)/g, '1')
+        .replace(/(?<!\p{Ll})l(?=\p{Lu})/gu, 'I');

@@ -127,7 +127,13 @@ export class Sheet {
         const places = [{ place: 'inline', phrase, text: rest }];
         if (/\d/.test(rest)) return places;
         const beside = this.rightOf(phrase);
-        if (beside) places.push({ place: 'beside', phrase: beside, text: beside.text });
+        if (beside) {
+            places.push({
+                place: 'beside',
+                phrase: beside,
+                text: this.#withParts(beside.text, beside, phrase),
+            });
+        }
         if (beside && !beside.labels.length && /^\S*\d/.test(beside.text) && this.captionOf(beside)) {
             return places;
         }
@@ -165,7 +171,18 @@ export class Sheet {
         const next = under.words.find(
             (word) => word.start > first.start && word.left > beside?.left - phrase.size / 2,
         );
-        return { phrase: under, text: under.text.slice(first.start, next?.start).trimEnd() };
+        const text = under.text.slice(first.start, next?.start).trimEnd();
+        return { phrase: under, text: this.#withParts(text, under, box) };
+    }
+
+    /** A short series, or a day and a month, may stand a little apart from the rest of their value. */
+    #withParts(text, phrase, heading) {
+        const next = /^\d\d?$/.test(phrase.text) && this.rightOf(phrase);
+        const isPart =
+            next &&
+            /^\d+$/.test(next.text) &&
+            (overlapOf(next, heading) > 0 || next.left - phrase.right < 1.2 * phrase.size);
+        return isPart ? this.#withParts(`${text} ${next.text}`, next, heading) : text;
     }
 }
 

@@ -115,6 +115,8 @@ function scoreMention(mention, page) {
         [leadsBlock ? 8 : 1, heading?.of === 'seller' && heading.score],
         [-8, heading && heading.of !== 'seller' && heading.score],
         [-4, mention.isOtherValue],
+        // A province or a country ends an address.
+        [-3, !hasForm && !hasAddress && POSTCODE.test(sheet.lineAbove(phrase)?.text)],
         [-4, /\s\d+\p{L}?$/u.test(name) && (POSTCODE.test(rest) || POSTCODE.test(under[0] ?? ''))],
         [-5, BANK.test(name)],
         [-3, /^\p{Ll}+( \p{Ll}|$)|( \p{Ll}+){3}| \p{Ll}{1,3}$|^[^(]*\)/u.test(name) && (hasForm ? 0.5 : 1)],
@@ -168,10 +170,10 @@ export function findSupplier(sheet, { parties, title, buyer }) {
             const isAddressee = all.some(
                 ({ leadsBlock, heading }) => leadsBlock && heading.of === 'buyer' && heading.score > 0.7,
             );
-            const isBilledAndShipped = standsTwiceAbreast(all);
+            const doubt = (isAddressee ? 4 : 0) + (standsTwiceAbreast(all) ? 8 : 0);
             return {
                 ...best,
-                score: best.score + (all.length > 1 ? 1 : 0) - 4 * (isAddressee + isBilledAndShipped),
+                score: best.score + (all.length > 1 ? 1 : 0) - doubt,
             };
         });
     const supplier = bestOf(firms, 2.8);

@@ -18,7 +18,7 @@ function leadingTaxNumber(text, language) {
         .map((_, index) => groups.slice(0, index + 1).join(' '))
         .filter(
             (printed) =>
-                /^(\D*\d){6,14}\D*$/.test(printed) &&
+                /^(\D*\d){6,15}\D*$/.test(printed) &&
                 !/\d.* ([A-Z.]{2,}|[-/])( |$)/.test(printed) &&
                 !findDates(printed).length,
         )
