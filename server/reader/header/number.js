@@ -98,6 +98,7 @@ function unlabelledCandidates(sheet, title) {
         LONE_CODE.test(phrase.text) &&
         isNear(phrase, title, sheet) &&
         !sheet.captionOf(phrase) &&
+        !sheet.headsTable(sheet.above(phrase) ?? phrase) &&
         !parseTaxNumber(phrase.text).isValid;
     return [
         { value: inTitle, phrase: title.phrase },
