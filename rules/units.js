@@ -7,7 +7,7 @@ export const UNITS = ['pcs', 'case', 'kg', 'l'];
 // `codes` are those of UN/ECE Recommendations 20 and 21, which e-invoices use; `others` come from tax services.
 const SPELLINGS = {
     pcs: {
-        codes: 'H87 C62 EA PCE NAR NMP NPR PR SET XPP XUN XPK XPA XBO XBG XSA XRO XCA XCX XJR XTU XBA XKG XBJ',
+        codes: 'H87 C62 EA NIU PCE NAR NMP NPR PR SET XPP XUN XPK XPA XBO XBG XSA XRO XCA XCX XJR XTU XBA XKG XBJ',
         en: `pcs pc piece pieces each unit units unt item items no nos pack packs pk pck pkg pkt packet packets
             bottle bottles btl btls can cans tin tins jar jars bag bags bg sack sacks roll rolls rl pair pairs
             prs sets kit tub tubs tube tubes keg kegs drum pail bunch ream reams sheet sheets eaches bundle bdl punnet sleeve

@@ -14,7 +14,8 @@ function isAmount(value, price, amount) {
     const miss = Math.abs(value - amount.value);
     const slack = !amount.decimals && amount.value >= LEAST_AMOUNT_ROUNDED_TO_UNITS ? 0.51 : CENT;
     if (miss > slack + value * MOST_PRICE_ROUNDING) return false;
-    const priceRounding = price.decimals ? 0.5 / 10 ** Math.max(price.decimals, 2) / price.value : 0;
+    const places = Number(price.value.toFixed(2)) === price.value ? 2 : price.decimals;
+    const priceRounding = price.decimals ? 0.5 / 10 ** places / price.value : 0;
     return miss <= slack + value * priceRounding;
 }
 

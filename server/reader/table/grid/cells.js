@@ -66,6 +66,14 @@ export function decimalsOf(column, seeds, isOcr) {
         return 3;
     }
     if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
+    // "12,000" and "50,000" among "3,004" are pieces among weights.
+    if (
+        !clear.length &&
+        countOf(unclear, ({ value }) => Number.isInteger(value)) > 1 &&
+        unclear.every(hasThree)
+    ) {
+        return 3;
+    }
     if (!clear.length || clear.some(({ decimals }) => decimals)) return undefined;
     // Among whole numbers it is a whole number too, unless it may be a weight.
     const areRound = unclear.every(

@@ -1,12 +1,12 @@
 import { isGtin } from '@tallybay/rules';
-import { COUNT_ROLES, roleOf } from '../headings/roles.js';
+import { COUNT_ROLES, FIGURE_ROLES, roleOf } from '../headings/roles.js';
 import { looksLikeCode } from '../items/codes.js';
 import { isTimesSign } from '../items/times.js';
 import { mostOf, shareOf } from '../lists.js';
 import { textOf } from '../page/tokens.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
 
-const STACKABLE = ['description', 'barcode'];
+const STACKABLE = ['description', 'barcode', 'code', 'item'];
 const POSITION_STEPS = [1, 10, 100];
 const LEAST_SHARE_IN_STEP = 0.7;
 const HIGHEST_FIRST_POSITION = 99;
@@ -78,8 +78,12 @@ export function settledRole(column, cells, columns) {
     if (role === 'pack' && mostOf(cells, isContent)) return 'aside';
     if (role === 'unit') return cells.some(isNoWholeCount) ? undefined : 'pieces';
     // Where headings are stacked as an item's rows are, figures belong to the other heading of the stack.
-    if (STACKABLE.includes(role) && !cells.every(([token]) => looksLikeCode(token.text))) {
-        return roleOf(meanings.filter((meaning) => ![...STACKABLE, 'item'].includes(meaning)));
+    const other = roleOf(meanings.filter((meaning) => !STACKABLE.includes(meaning)));
+    const areCodes = cells.every(([token]) => looksLikeCode(token.text) && !token.isFactor);
+    if (STACKABLE.includes(role) && !areCodes) {
+        if ([...FIGURE_ROLES, 'pack'].includes(other)) return other;
+        if (mostOf(cells, ([token]) => token.isFactor)) return undefined;
+        if (['description', 'barcode'].includes(role)) return column === columns[0] ? other : undefined;
     }
     return role;
 }

@@ -8,6 +8,7 @@ import { explainRow } from './proof.js';
 const MOST_ROWS_TRIED = 16;
 const MOST_COLUMNS_TRIED = 14;
 const ARITHMETIC_WEIGHT = 6;
+const USUAL_ORDER = 0.35;
 const LEAST_PROOF = 0.25;
 const LEAST_COUNT_LIKENESS = 0.55;
 const LARGEST_USUAL_COUNT = 1000;
@@ -65,16 +66,16 @@ function proofOf(rows, figures) {
 function countLikeness(column, columns, rows) {
     const numbers = rows.flatMap((row) => row.get(column) ?? []);
     const at = columns.indexOf(column);
-    const besideUnit = columns[at + 1]?.role === 'unit' ? 0.3 : columns[at - 1]?.role === 'unit' ? 0.2 : 0;
-    const isWeighed = [columns[at - 1], columns[at + 1]].some(
-        (other) => other?.role === 'unit' && other.leaders?.some(({ text }) => measureOf(text) === 'kg'),
-    );
+    const units = [columns[at + 1], columns[at - 1]].find((other) => other?.role === 'unit');
+    const weighed = shareOf(units?.leaders ?? [], ({ text }) => ['kg', 'other'].includes(measureOf(text)));
+    const fractionsTo = (places) =>
+        shareOf(numbers, ({ value, decimals }) => decimals === places && (2 * value) % 1);
     return (
-        besideUnit +
-        0.6 * shareOf(numbers, ({ value, decimals }) => isWeighed && decimals === 3 && value % 1) +
-        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) -
-        0.6 * shareOf(numbers, (number) => number.decimals === 2 && !Number.isInteger(2 * number.value)) +
-        0.3 * shareOf(numbers, (number) => number.decimals !== 2) -
+        (units ? (units.left > column.left ? 0.3 : 0.2) : 0) +
+        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
+        0.3 * shareOf(numbers, (number) => number.decimals !== 2) +
+        0.6 * Math.min(weighed, fractionsTo(3)) -
+        0.6 * Math.max(0, fractionsTo(2) - weighed) -
         2 * shareOf(numbers, (number) => number.money || number.percent)
     );
 }
@@ -118,7 +119,7 @@ function byArithmetic(columns, rows) {
                             ARITHMETIC_WEIGHT * proof +
                             support +
                             likeness +
-                            (quantity.left < price.left ? 0.2 : 0),
+                            (quantity.left < price.left ? USUAL_ORDER : 0),
                     };
                 }),
         );

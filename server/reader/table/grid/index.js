@@ -1,7 +1,6 @@
 import { COUNT_ROLES } from '../headings/roles.js';
 import { entriesOf, findBlocks } from '../items/blocks.js';
 import { readIdentities, withoutPositions } from '../items/identity.js';
-import { shareOf } from '../lists.js';
 import { isWord, textOf } from '../page/tokens.js';
 import { readCount } from './count.js';
 import { readEntries } from './entries.js';
@@ -63,9 +62,6 @@ export function readGrid(section) {
         heading: section.heading,
         items: items.filter((item) => item.description || item.code || item.barcode || item.amount),
         extras: entries.filter((entry) => entry.isExtra).map((entry) => toExtra(entry, layout)),
-        // Words that head few of the columns were only something in the letterhead.
-        isCountHeaded:
-            [layout.quantity, layout.twin].some((column) => COUNT_ROLES.includes(column?.role)) &&
-            shareOf(layout.usual, (column) => column.isHeaded) > 1 / 3,
+        isCountHeaded: [layout.quantity, layout.twin].some((column) => COUNT_ROLES.includes(column?.role)),
     };
 }

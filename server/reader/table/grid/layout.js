@@ -39,6 +39,11 @@ function habitsOf(seedNumbers, figures) {
     };
 }
 
+/** Labels in the letterhead can pass for headings, but they do not name the goods or reach all the columns. */
+const isHeadedWell = (usual, { names }) =>
+    names.some(({ role }) => role === 'description' || role === 'item') ||
+    mostOf(usual, (column) => column.isHeaded);
+
 /**
  * Learns from the surest rows of a section where its `columns` are, which of them are `usual`ly filled, and
  * which hold the `quantity`, `price`, `amount`, `code`, `barcode`, `position` and `names`.
@@ -72,6 +77,7 @@ export function learnLayout(section) {
     const naming = chooseNameColumns(columns, seeds, figures);
     const textual = columns.filter(({ role }) => !['unit', 'tax'].includes(role));
     const usual = columns.filter((column) => filledCells(column, seeds).length >= USUAL_SHARE * seeds.length);
+    if (section.heading && !isHeadedWell(usual, { ...figures, ...naming })) return null;
     return {
         columns,
         usual,

@@ -27,6 +27,8 @@ const CODE_PREFERENCE = {
 };
 const PREFERENCE = { filled: 3.5, late: -2, unknownWord: -0.5, clearLead: 0.75 };
 
+const isBareCount = (cell) => /^\d{1,3}$/.test(textOf(cell));
+
 const isVaried = ({ cells }) =>
     new Set(cells.map(textOf)).size > (cells.length > 1 ? Math.max(1, cells.length / 3) : 0);
 
@@ -127,7 +129,8 @@ function widenName(name, columns, options) {
             return column.role === 'description' || (column.role === 'item' && column.holdsWords);
         }
         return column.left < name.left
-            ? name.isTight
+            ? columns[columns.indexOf(column) + 1].isTight &&
+                  !(option.fill === 1 && option.cells.length > 2 && option.cells.every(isBareCount))
             : column.isTight || isWordy(option) || option.fill < 1 / 3;
     };
     const at = columns.indexOf(name);

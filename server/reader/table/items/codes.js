@@ -106,7 +106,8 @@ export function isNaming(tokens) {
     return lettersIn(tokens.filter((token) => !labelled.includes(token))) > 2;
 }
 
-/** Whether a row opens with a code that stands alone, or holds a labelled one. */
+/** Whether a row opens with a code that stands alone, or holds a barcode or a labelled code. */
 export const holdsCode = (tokens) =>
     (looksLikeCode(tokens[0].text) && tokens[0].text.length > 3 && !tokens[1]?.tight) ||
+    tokens.some(({ text }) => text.length > 11 && isGtin(text)) ||
     labelledValues(tokens).some(({ role }) => role !== 'aside');

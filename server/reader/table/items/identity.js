@@ -98,7 +98,10 @@ function readParts(parts) {
         .map((line) => line.filter((token) => !taken.has(token)))
         .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
     const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
-    const inCell = cell && { ...asCode(cell), source: parts.codeSource };
+    const inCell = cell && {
+        ...asCode(cell),
+        source: /^\d\d?$/.test(textOf(cell)) ? 'placed' : parts.codeSource,
+    };
     const isSure =
         cell &&
         !parts.isCodeWeak &&

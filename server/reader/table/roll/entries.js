@@ -1,3 +1,4 @@
+import { holdsCode, isNaming } from '../items/codes.js';
 import { findTimes, isMoney, isTimesSign } from '../items/times.js';
 import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
@@ -113,7 +114,8 @@ export function readEntries(rows) {
             (at < first - MOST_ROWS_ABOVE_AN_AMOUNT ||
                 openingOf(entry.row.tokens) === 'note' ||
                 entry.name.slice(0, MOST_WORDS_IN_A_LABEL).some(({ text }) => /:|^\p{L}{2}#$/u.test(text)));
-        entry.hasName = !entry.isNote && hasText(entry.name);
+        entry.hasName = !entry.isNote && isNaming(entry.name);
+        entry.hasCode = !entry.isNote && holdsCode(entry.row.tokens);
     });
     return entries;
 }

@@ -59,8 +59,8 @@ export const HEADING_WORDS = new Lexicon({
         razem suma`,
     discount: `discount disc dis allowance έκπτωση έκπτωσης έκπτ rabatt rab nachlass remise rem rse réduction réduc
         descuento dto dtos dcto dscto dte bonif desconto sconto sconti sc korting kort rabat upust discounts dsc
-        rebate promo savings εκπτώσεις rabatte remises ristourne descuentos descto bonificación descontos opust
-        εκπ`,
+        rebate promo savings εκπτώσεις rabatte remises ristourne descuentos descto bonificación descontos opust εκπ
+        desc-línea desc-linha`,
     tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu duty excise pst qst εφκ
         mehrwertsteuer umsatzsteuer accise accises ieps igv itbis ivu accisa accijns akcyza`,
