@@ -3,29 +3,8 @@ import { cause, failedReading } from './causes.js';
 import { contentTypeOf, PDF } from './fileSet.js';
 import { fromPdf } from './fromPdf.js';
 import { fromPhotos } from './fromPhotos.js';
-import { mergeHeaders } from './header/index.js';
+import { headerOf } from './header/sources.js';
 import { inspectFiles } from './inspect.js';
-
-/** The most exact source of each field wins. */
-function headerOf({ pages, headers: { embedded, taxCode, printed } }) {
-    // A text layer is exact too, and spells the number as people see it on the paper.
-    const spelled =
-        pages[0]?.origin === 'text' && agree(printed, taxCode)
-            ? { invoiceNumber: printed.invoiceNumber }
-            : null;
-    return mergeHeaders([
-        embedded,
-        spelled,
-        taxCode && { ...taxCode, isCreditNote: taxCode.isCreditNote || null },
-        printed,
-    ]);
-}
-
-/** Whether two invoice numbers end in the same serial, as "000.012.345" and "1-12345" do. */
-function agree(printed, taxCode) {
-    const serial = taxCode?.invoiceNumber?.match(/[1-9]\d*(?=\D*$)/)?.[0];
-    return Boolean(serial && printed.invoiceNumber?.replace(/\D/g, '').endsWith(serial));
-}
 
 function faultOf({ pages, table }) {
     if (table.lines.length > LIMITS.linesPerReceipt) return 'too-many-lines';

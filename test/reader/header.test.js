@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { LIMITS } from '@tallybay/rules';
 import { findDates } from '@tallybay/server/reader/header/calendar.js';
 import { readHeader } from '@tallybay/server/reader/header/index.js';
+import { headerOf as fromSources } from '@tallybay/server/reader/header/sources.js';
 import fc from 'fast-check';
 import { HEADER_EXAMPLES, typedPage } from '../fixtures/headers/index.js';
 import { LANGUAGES, makeInvoice } from '../fixtures/invoices/index.js';
@@ -144,4 +145,13 @@ test('any jumble of words gives fields within the limits', () => {
         }),
         { seed: 4, numRuns: 200 },
     );
+});
+
+test('a photo spells the number only where its tax code bears out every digit', () => {
+    const numberWith = (invoiceNumber) =>
+        fromSources({
+            pages: [{ origin: 'ocr' }],
+            headers: { taxCode: { invoiceNumber: '1-4412' }, printed: { invoiceNumber } },
+        }).invoiceNumber;
+    assert.deepEqual(['000.004.412', '080.004.412'].map(numberWith), ['000.004.412', '1-4412']);
 });

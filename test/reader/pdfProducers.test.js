@@ -1,16 +1,20 @@
 // The habits of report writers, office programs, printer drivers and scanners.
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { crossChecked } from '@tallybay/server/reader/pdf/crossCheck.js';
 import { readTextPages } from '@tallybay/server/reader/pdf/index.js';
 import { isGarbled } from '@tallybay/server/reader/pdf/legibility.js';
 import PDFDocument from 'pdfkit';
-import { drawInvoice, drawPdf, GOODS, pagePicture, typedPdf } from '../fixtures/documents/index.js';
+import sharp from 'sharp';
+import { drawInvoice, drawPdf, GOODS, typedPdf } from '../fixtures/documents/index.js';
 
 const pageOf = async (pdf) => (await readTextPages(await pdf))[0];
 const textOf = async (pdf) => (await pageOf(pdf)).words.map(({ text }) => text).join(' ');
 const at = (x, y, text, settings = '') => `q BT /F 10 Tf ${settings} ${x} ${y} Td (${text}) Tj ET Q `;
 const TEA = at(40, 700, 'Green tea in tins');
-const picture = await pagePicture(await drawPdf((pdf) => pdf.rect(0, 0, 600, 900).fill('navy')));
+const picture = await sharp({ create: { width: 6, height: 9, channels: 3, background: 'navy' } })
+    .jpeg()
+    .toBuffer();
 
 const helvetica = new PDFDocument().fontSize(10);
 const SENTENCE = 'Vanilla rolls in a small tin 1100';
@@ -55,6 +59,10 @@ const TYPED = {
         `${TEA} ${at(200, 700, '12')} 195 696 30 14 re 196 697 28 12 re f*`,
         'Green tea in tins 12',
     ],
+    'a frame that is filled through a clip': [
+        `${TEA} ${at(200, 700, '12')} 195 696 30 14 re 196 697 28 12 re W* n 0 0 500 800 re f`,
+        'Green tea in tins 12',
+    ],
     'invisible OCR over real text': [TEA + at(41, 701, 'Creen tee in tlns', '3 Tr'), 'Green tea in tins'],
     'barcode fonts, unless they alone give the code': [
         at(40, 700, 'T-40') +
@@ -64,6 +72,7 @@ const TYPED = {
         'T-40 *J-7*',
         { fonts: { F: {}, B: { ...allOfWidth(600).fonts.F, BaseFont: 'Free3of9' } } },
     ],
+    'an EAN-13 font': [at(40, 700, '2AAKKAK*aaaabf+'), '2000000000015'],
     'a cropped page in large units': [
         TEA + at(400, 700, 'Proof'),
         'Green tea in tins',
@@ -91,6 +100,46 @@ test('ligatures give their letters', async () => {
         await textOf(drawPdf((pdf) => pdf.text('QuanƟty BuƩer ﬁgs', 40, 40))),
         'Quantity Butter figs',
     );
+});
+
+test('letters named by the Mac’s code page are mended', async () => {
+    assert.equal(await textOf(drawPdf((pdf) => pdf.text('N∫ C”DIGO AÒo', 40, 40))), 'Nº CÓDIGO Año');
+});
+
+test('text in a turned form object is placed, and cut off at the form’s edge', async () => {
+    const pdf = drawPdf((page) => {
+        const Font = { F: { Type: 'Font', Subtype: 'Type1', BaseFont: 'Helvetica' } };
+        const form = page.ref({
+            Subtype: 'Form',
+            BBox: [0, 0, 200, 99],
+            Matrix: [0, 1, 1, 0, 50, 50],
+            Resources: { Font },
+        });
+        form.end(at(9, 9, 'Green tea') + at(300, 9, 'Proof'));
+        page.page.xobjects.Form = form;
+        page.addContent('/Form Do');
+    });
+    assert.equal(await textOf(pdf), 'Green tea');
+});
+
+test('a Type 3 font that is measured in printer dots gives whole words', async () => {
+    const pdf = drawPdf((page) => {
+        const blot = page.ref({});
+        blot.end('50 0 0 0 45 70 d1 0 0 45 70 re f');
+        page.page.fonts.T = {
+            Type: 'Font',
+            Subtype: 'Type3',
+            FontMatrix: [1, 0, 0, 1, 0, 0],
+            FontBBox: [0, 0, 0, 0],
+            FirstChar: 97,
+            LastChar: 98,
+            Widths: [50, 50],
+            Encoding: { Differences: [97, 'a', 'b'] },
+            CharProcs: { a: blot, b: blot },
+        };
+        page.addContent('BT /T 0.12 Tf 1 0 0 -1 40 40 Tm [(ab) -2000 (ba) -30000 (ba)] TJ ET');
+    });
+    assert.equal(await textOf(pdf), 'abba ba');
 });
 
 test('the values of form fields are read', async () => {
@@ -125,5 +174,14 @@ test('text is a scanner’s if it is invisible or under a picture of the whole p
     assert.deepEqual(
         pages.map(({ isScan }) => isScan),
         [true, true, false],
+    );
+});
+
+test('a line that another reading of the scan has otherwise is highlighted', () => {
+    const tableOf = (goods) => ({ lines: goods.map((line) => ({ ...line, confidence: 1, doubts: [] })) });
+    const { lines } = crossChecked(tableOf(GOODS), tableOf(GOODS.with(1, { ...GOODS[1], code: 'JAM-466' })));
+    assert.deepEqual(
+        lines.map(({ confidence }) => confidence),
+        [1, 0.5, 1],
     );
 });

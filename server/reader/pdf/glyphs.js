@@ -5,8 +5,9 @@ import { isWithin } from './visible.js';
 const IDENTITY = [1, 0, 0, 1, 0, 0];
 const THOUSANDTHS = [0.001, 0, 0, 0.001, 0, 0];
 const INVISIBLE_MODES = [3, 7];
+const FIRST_CLIPPING_MODE = 4;
 // Their letters come out as bars or icons.
-const PICTURE_FONT = /barcode|code.?(39|128)|[23].?(of|de).?[59]|idautomation|dings|dingbat|awesome/i;
+const PICTURE_FONT = /barcode|code.?(39|128)|[23].?of.?[59]|idautomation|(wing|web)dings|dingbat|awesome/i;
 
 /**
  * Follows a page's drawing operations as far as they move text (ISO 32000, 9.3 and 9.4). pdf.js's own text
@@ -107,7 +108,8 @@ const OPERATIONS = {
     [OPS.setHScale]: (pen, [percent]) => pen.set({ stretch: percent / 100 }),
     [OPS.setLeading]: (pen, [leading]) => pen.set({ leading }),
     [OPS.setTextRise]: (pen, [rise]) => pen.set({ rise }),
-    [OPS.setTextRenderingMode]: (pen, [mode]) => pen.set({ mode }),
+    [OPS.setTextRenderingMode]: (pen, [mode]) =>
+        pen.set({ mode, ...(mode >= FIRST_CLIPPING_MODE && { isSeeThrough: true }) }),
     [OPS.moveText]: (pen, [x, y]) => pen.moveLine(x, y),
     [OPS.setLeadingMoveText]: (pen, [x, y]) => {
         pen.set({ leading: -y });

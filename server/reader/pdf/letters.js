@@ -31,6 +31,8 @@ const LIGATURES = { Ɵ: 'ti', Ʃ: 'tt', ƫ: 'tti', ƞ: 'tf', Ō: 'ft' };
 // Browsers give none to a font's optional forms, of which these two matter: in "Quantity" and in "AB12-0007".
 const NAMELESS_TI = /(?<=an|[aA]r|ip|na)[\0\uFFFD](?=[ctdko])/g;
 const NAMELESS_HYPHEN = /(?<=[A-Z\d]{3})\0(?=[A-Z\d]{2})/g;
+// The usual EAN-13 font draws a digit with its bars for each of A to J, K to T and a to j.
+const EAN_FONT = /^\d[A-T]{6}\*[a-j]{6}\+$/;
 
 /** Many fonts share one glyph between Δ and the increment sign, or the hyphen and the soft hyphen. */
 export const lettersOf = (glyphs) =>
@@ -42,15 +44,7 @@ export const lettersOf = (glyphs) =>
         .replace(/[ƟƩƫƞ]|(?<=\p{Ll})Ō/gu, (sign) => LIGATURES[sign])
         .replace(NAMELESS_TI, 'ti')
         .replace(NAMELESS_HYPHEN, '-')
+        .replace(EAN_FONT, (bars) =>
+            bars.replace(/[*+]/g, '').replace(/\D/g, (bar) => parseInt(bar, 36) % 10),
+        )
         .normalize('NFC');
-
-const WINDOWS_GREEK = new TextDecoder('windows-1253');
-// "ΦΠΑ" and "ΑΦΜ", one of which every Greek invoice has.
-const GREEK_AS_LATIN = /Ö\.?Ð\.?Á|Á\.?Ö\.?Ì/;
-
-/** Old Greek fonts keep their letters in the places of the accented Latin ones. */
-export function inGreekIfMeant(words) {
-    if (!words.some(({ text }) => GREEK_AS_LATIN.test(text))) return words;
-    const inGreek = (letters) => WINDOWS_GREEK.decode(Buffer.from(letters, 'latin1'));
-    return words.map((word) => ({ ...word, text: word.text.replace(/[¢¸-þ]+/g, inGreek) }));
-}

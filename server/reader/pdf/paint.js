@@ -69,7 +69,11 @@ export class Brush {
     endPath(operation, steps, bounds) {
         const { isClipping, isWhite, isPlain, isSeeThrough, lineWidth, matrix } = this.state;
         if (isClipping) {
-            this.set({ isClipping: false });
+            // Only the bounds of a clip are kept, and a fill inside a ring or a curve covers less than those.
+            this.set({
+                isClipping: false,
+                isSeeThrough: isSeeThrough || (bounds && !isRectangle(steps, bounds)),
+            });
             this.clipTo(bounds);
         }
         if (!bounds || operation === OPS.endPath) return;

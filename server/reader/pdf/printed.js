@@ -3,14 +3,14 @@ import { greatest } from 'd3-array';
 import sharp from 'sharp';
 import { recognise } from '../fromPhotos.js';
 import { mergeHeaders, namesSupplier, readHeader } from '../header/index.js';
-import { compareLines, isTrusted } from '../repeats/compareLines.js';
+import { isTrusted } from '../repeats/compareLines.js';
 import { readDistinctPages, worthOf } from '../repeats/index.js';
+import { crossChecked } from './crossCheck.js';
 import { hasUnreadInk, isGarbled, isPartlyGarbled, isSparse } from './legibility.js';
 import { withSeenWords } from './overlay.js';
 
 // Pixels along a page's longer side: about 200 to the inch on A4.
 const OCR_EDGE = 2400;
-const DISAGREEMENT = 'The scan’s own text reads this line differently.';
 
 async function scanOf(pdf, index, { turns }) {
     const picture = await pdf.pictureOf(index, { longEdge: OCR_EDGE, turns });
@@ -41,18 +41,6 @@ async function lookAgain(pdf, pages, { count, onPageRead }) {
         if (!page.isScan && !showsMore(again[index], page)) break;
     }
     return again;
-}
-
-/** Highlights the lines that a second reading of the same scan is sure about, and has otherwise. */
-function crossChecked(table, rival) {
-    const { alike } = compareLines(table.lines, rival.lines);
-    const disputed = new Set(alike.filter(([, other]) => isTrusted(other)).map(([line]) => line));
-    const doubted = (line) => ({
-        ...line,
-        confidence: Math.min(line.confidence, 0.5),
-        doubts: [...line.doubts, DISAGREEMENT],
-    });
-    return { ...table, lines: table.lines.map((line) => (disputed.has(line) ? doubted(line) : line)) };
 }
 
 // A text page's figures pass for exact, so the table gets only OCR's words.
@@ -90,7 +78,7 @@ export async function readPrinted(pdf, { onPageRead, ...known }) {
         return {
             ...best,
             table: crossChecked(best.table, other.table),
-            header: mergeHeaders([best.header, other.header]),
+            header: mergeHeaders([seen.header, text.header]),
         };
     }
     const joined = readingOf(

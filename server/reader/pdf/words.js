@@ -1,4 +1,5 @@
-import { inGreekIfMeant, lettersOf, withAccentsJoined } from './letters.js';
+import { inTrueCodePage } from './codePages.js';
+import { lettersOf, withAccentsJoined } from './letters.js';
 import { withTrueWidths } from './widths.js';
 
 // Distances are shares of the font size.
@@ -152,5 +153,5 @@ function withoutWatermarks(words) {
 /** Upright glyphs as words with their boxes, from top to bottom and left to right. */
 export function wordsOf(glyphs) {
     const letters = withoutOverprint(withoutHidden(withAccentsJoined(withTrueWidths(glyphs))));
-    return inGreekIfMeant(withoutWatermarks(runsOf(letters).flatMap(splitRun).map(toWord)));
+    return inTrueCodePage(withoutWatermarks(runsOf(letters).flatMap(splitRun).map(toWord)));
 }
