@@ -31,6 +31,9 @@ export const namingHabitsOf = (items) => ({
     usualTextRows: median(items.map(textRowsOf)),
     sharedCodes: sharedCodes(items),
     oddCodes: oddCodes(items),
+    hasOneName:
+        new Set(items.map((item) => item.description)).size <=
+        new Set(items.map((item) => item.code)).size / 3,
     isMostlyCoded: shareOf(items, (item) => item.code) >= 0.5,
     isMostlyBarcoded: mostOf(items, (item) => item.barcode),
 });
@@ -75,6 +78,11 @@ export const IDENTITY_CHECKS = [
         applies: (item, table) => table.sharedCodes.has(item.code),
         confidence: 0.75,
         doubt: () => 'Other goods have the same code.',
+    },
+    {
+        applies: (item, table) => item.description && table.hasOneName,
+        confidence: 0.75,
+        doubt: () => 'Other goods have the same description.',
     },
     { applies: (item) => !item.description, confidence: 0.4, doubt: () => 'No description was found.' },
     {

@@ -1,4 +1,5 @@
 import { isProven } from '../credible.js';
+import { isMoney } from '../items/times.js';
 import { mostOf } from '../lists.js';
 import { IDENTITY_CHECKS, namingHabitsOf } from './identity.js';
 import { PHOTO_CHECKS } from './photo.js';
@@ -21,7 +22,7 @@ export function judgeFor(table, { total, isCredit }) {
         total,
         addsUp,
         isCredit,
-        hasProof: items.some(isProven),
+        hasProof: items.some((item) => isProven(item) && (addsUp || item.row.tokens.some(isMoney))),
         isMostlyProven: mostOf(charged, isProven),
     };
     return (item) => {

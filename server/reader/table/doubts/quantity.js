@@ -1,4 +1,5 @@
 import { LIMITS } from '@tallybay/rules';
+import { isRead } from '../credible.js';
 import { absenceIn } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 
@@ -32,12 +33,12 @@ export const QUANTITY_CHECKS = [
     },
     {
         applies: (item, table) =>
-            item.evidence === 'printed' &&
+            isRead(item) &&
             !table.isCountHeaded &&
             !table.isRoll &&
             !table.hasProof &&
             !item.count.timesBefore &&
-            !item.count.token.isMultiplier,
+            !item.count.token?.isMultiplier,
         confidence: 0.7,
         doubt: () => 'No heading or price shows that this is the quantity.',
     },

@@ -12,6 +12,8 @@ const lacksMark = ({ text }, decimals) => /^\d+$/.test(text) && text.length > de
 function nearness(token, column, row) {
     const shared = overlap(column, token);
     if (column.isEmpty) return shared - row.characterWidth;
+    // Before a short unit, a count stands where the longer units start.
+    if (token.kind === 'number' && column.holdsUnits && column.isTight && !token.tight) return -Infinity;
     const suits = token.kind === 'number' && column.holdsFigures && column.fill > 0.5;
     return shared > 0 && suits ? shared + widthOf(token) : shared;
 }

@@ -6,7 +6,7 @@ import { lettersIn, withoutMarks } from '../page/tokens.js';
 
 // The share of rows that may run across a gutter, as an overlong name does.
 const MOST_CROSSING_SHARE = 0.15;
-const LEAST_ROWS_TO_SHOW_A_COLUMN = 3;
+export const LEAST_ROWS_TO_SHOW_A_COLUMN = 3;
 const UNIFORM_SHARE = 0.8;
 // In character widths.
 const EDGE_ERROR = { text: 0.05, ocr: 0.3 };

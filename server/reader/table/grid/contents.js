@@ -64,7 +64,12 @@ export function settledRole(column, cells, columns) {
     ) {
         return undefined;
     }
-    if (!holdsFigures) return holdsUnits || (!role && mostOf(cells, isMeasure)) ? 'unit' : role;
+    const isUnitTimes = ([unit, sign, more]) => unit.kind === 'unit' && sign && isTimesSign(sign) && !more;
+    if (!holdsFigures) {
+        return holdsUnits || mostOf(cells, isUnitTimes) || (!role && mostOf(cells, isMeasure))
+            ? 'unit'
+            : role;
+    }
     const hasOtherCount = columns.some(
         (other, at) =>
             ['quantity', 'shipped'].includes(other.role) ||

@@ -81,7 +81,7 @@ function countLikeness(column, columns, rows) {
 }
 
 const holdsMoney = (column, rows) =>
-    rows.some((numbers) => numbers.has(column) && looksLikeMoney(numbers.get(column)));
+    shareOf(rows, (numbers) => numbers.has(column) && looksLikeMoney(numbers.get(column))) > 1 / 3;
 
 const isFactor = (column, rows) => shareOf(rows, (numbers) => numbers.get(column)?.token.isFactor) >= 0.4;
 
@@ -166,7 +166,8 @@ function byLooks(columns, rows) {
     const options = spare.filter(
         (column) => countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS || isOnlyWhole(column),
     );
-    return best(options, (column) => countLikeness(column, columns, rows));
+    // What was delivered follows what was ordered, and pieces follow cases.
+    return best(options.toReversed(), (column) => countLikeness(column, columns, rows));
 }
 
 const twinOf = (quantity, columns, rows) =>

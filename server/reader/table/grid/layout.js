@@ -2,7 +2,7 @@ import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
 import { countOf, mostOf, sample, shareOf } from '../lists.js';
 import { hasText, textOf } from '../page/tokens.js';
 import { cellsOf, decimalsOf, filledCells, fixedDecimalsOf, numbersOf } from './cells.js';
-import { findColumns } from './columns.js';
+import { findColumns, LEAST_ROWS_TO_SHOW_A_COLUMN } from './columns.js';
 import { settledRole } from './contents.js';
 import { chooseFigureColumns } from './figures.js';
 import { labelColumns } from './labels.js';
@@ -84,6 +84,7 @@ export function learnLayout(section) {
         ...figures,
         ...naming,
         ...habitsOf(seedNumbers, { columns, ...figures }),
+        hasFewRows: seeds.length < LEAST_ROWS_TO_SHOW_A_COLUMN,
         hasIdentifiers: [naming.code, naming.barcode, naming.position].some((one) => usual.includes(one)),
         lacksPositions:
             !usual.includes(naming.position) && columns.some(({ meanings }) => meanings.includes('position')),

@@ -10,7 +10,7 @@ const MOST_WORDS_IN_A_CODE = 3;
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
 const NEVER_NAMES = ['unit', 'aside'];
 // The wordiest column is the name, as far as its heading allows.
-const NAME_WEIGHT = { item: 2, code: 0.2, supplierCode: 0.2, buyerCode: 0.2, makerCode: 0.2 };
+const NAME_WEIGHT = { item: 2, description: 1, undefined: 1, other: 0.3 };
 
 // How readily a column of each role is taken for the supplier's codes, and what its fill and place add.
 const CODE_PREFERENCE = {
@@ -25,7 +25,7 @@ const CODE_PREFERENCE = {
     position: 1,
     buyerCode: 0.5,
 };
-const PREFERENCE = { filled: 3.5, late: -2, unknownWord: -0.5, clearLead: 0.75 };
+const PREFERENCE = { filled: 3.5, distinct: 0.6, late: -2, unknownWord: -0.5, clearLead: 0.75 };
 
 const isBareCount = (cell) => /^\d{1,3}$/.test(textOf(cell));
 
@@ -42,14 +42,16 @@ function chooseName(options) {
         (option) =>
             isWordy(option) &&
             !NEVER_NAMES.includes(option.column.role) &&
-            (!FIGURE_ROLES.includes(option.column.role) || option.column.meanings.includes('description')),
+            (option.column.role in NAME_WEIGHT ||
+                option.column.meanings.some((meaning) => meaning in NAME_WEIGHT)),
     );
     const unheaded = wordy.filter(
         ({ column }) => !column.isHeaded && headed.every((one) => one.column.isEmpty),
     );
     return best(
         headed.length ? [...headed, ...unheaded] : wordy,
-        ({ column, letters }) => letters * (NAME_WEIGHT[column.role] ?? 1),
+        ({ column, letters }) =>
+            letters * (column.role in NAME_WEIGHT ? NAME_WEIGHT[column.role] : NAME_WEIGHT.other),
     )?.column;
 }
 
@@ -83,7 +85,8 @@ function holdsCodes(option, name) {
         isCoded ||
         (Boolean(name) &&
             ((column.isEmpty && column.role === 'item') ||
-                mostOf(cells, (cell) => isShortName(cell) && !/^\d\d?$/.test(textOf(cell)))))
+                (isVaried(option) &&
+                    mostOf(cells, (cell) => isShortName(cell) && !/^\d\d?$/.test(textOf(cell))))))
     );
 }
 
@@ -94,11 +97,12 @@ function rankCodes(options, name, isLate) {
             (option) =>
                 option.column !== name && option.column.role in CODE_PREFERENCE && holdsCodes(option, name),
         )
-        .map(({ column, fill }) => ({
+        .map(({ column, fill, cells }) => ({
             column,
             score:
                 CODE_PREFERENCE[column.role] +
                 PREFERENCE.filled * fill +
+                PREFERENCE.distinct * (new Set(cells.map(textOf)).size / cells.length || 0) +
                 (isLate(column) ? PREFERENCE.late : 0) +
                 (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0),
         }))

@@ -31,12 +31,26 @@ function competes(other, { count, evidence }, { code, names, twin }) {
     return MAKESHIFT_ROLES.includes(count.role) && other.value <= LARGEST_USUAL_COUNT;
 }
 
-function rivalsIn({ row, numbers, countsBelow = [] }, choice, layout) {
+function rivalsIn({ row, cells, numbers, countsBelow = [] }, choice, layout) {
     const { count, pack } = choice;
     // Timber is billed as "20 @ 4.8m".
     const at = row.tokens.indexOf(count.token);
     if (row.tokens[at - 1]?.text === '@') return [row.tokens[at - 2]?.number ?? []].flat();
     if (pack) return maySwap(count, pack) && Number.isInteger(pack.value) ? [pack] : [];
+    // "2.000" at a price for a thousand multiplies out as 2 just as well.
+    if (
+        count.decimals === 3 &&
+        count.token?.number?.decimals === 0 &&
+        !row.isOcr &&
+        count.column?.leaders?.some(({ text }) => /^\d+$/.test(text))
+    ) {
+        return [count.token.number];
+    }
+    const inName = layout.names
+        .flatMap((column) => cells.get(column))
+        .slice(1)
+        .filter(({ kind, tight }) => kind === 'number' && !tight);
+    if (inName.length > 1 && !count.role) return [inName[0].number];
     const isStacked = ['ordered', 'shipped'].every((meaning) => count.column?.meanings.includes(meaning));
     if (isStacked && choice.evidence !== 'proven' && countsBelow.length) return countsBelow;
     const price = numbers.get(layout.price);

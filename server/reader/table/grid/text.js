@@ -1,5 +1,5 @@
 import { findTimes, isFigure, isMoney } from '../items/times.js';
-import { splitRuns } from '../lists.js';
+import { splitRuns, takeWhile } from '../lists.js';
 import { boxAround, overlap } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf } from '../page/tokens.js';
 
@@ -52,10 +52,19 @@ export function isRemark({ tokens }, { quantity }) {
     );
 }
 
+/** One or two rows cannot show a gutter, so there a name runs on for as long as its phrase does. */
+function mainName({ row, cells }, { names, quantity, price, amount, code, barcode, hasFewRows }) {
+    const name = names.flatMap((column) => cells.get(column));
+    if (!hasFewRows || !name.length) return name;
+    const rest = takeWhile(row.tokens.slice(row.tokens.indexOf(name.at(-1)) + 1), ({ tight }) => tight);
+    const used = [quantity, price, amount, code, barcode].flatMap((column) => cells.get(column) ?? []);
+    return rest.some((token) => used.includes(token)) ? name : [...name, ...rest];
+}
+
 /** The tokens of a row that are part of an item's name. */
 export function nameIn(entry, layout) {
     const name = entry.isItem
-        ? layout.names.flatMap((column) => entry.cells.get(column))
+        ? mainName(entry, layout)
         : loosePhrases(entry, layout)
               .filter((phrase) => isName(phrase, entry, layout))
               .flat();

@@ -1,5 +1,6 @@
 import { multiplies } from '../arithmetic.js';
-import { median } from '../lists.js';
+import { countOf, median } from '../lists.js';
+import { markFooters } from './footers.js';
 import { boxAround, heightOf, middleOf } from './geometry.js';
 import { groupWords } from './grouping.js';
 import { unfoldHalves } from './halves.js';
@@ -48,10 +49,23 @@ function toRow(words, page, isOcr) {
     };
 }
 
+/** Where money has no cents, only the arithmetic shows that "4.555" is thousands and so the decimal mark a comma. */
+function markThatMultiplies(rows) {
+    const isUnclear = ({ number }) => number?.otherwise;
+    const asThousands = (token) =>
+        isUnclear(token) ? { ...token, number: readOtherwise(token.number) } : token;
+    const unclear = rows.map((row) => row.tokens).filter((tokens) => tokens.some(isUnclear));
+    const worksOut = (tokens) => multiplies(tokens, { plainly: true });
+    if (countOf(unclear, (tokens) => worksOut(tokens.map(asThousands))) <= countOf(unclear, worksOut)) {
+        return null;
+    }
+    return unclear[0].find(isUnclear).number.mark === '.' ? ',' : '.';
+}
+
 /** Reads numbers such as "3.180" by the decimal mark that the rest of the document uses. */
 function settleNumbers(rows) {
     const tokens = rows.flatMap((row) => row.tokens).filter((token) => token.number);
-    const mark = decimalMarkOf(tokens.map((token) => token.number));
+    const mark = decimalMarkOf(tokens.map((token) => token.number)) ?? markThatMultiplies(rows);
     for (const token of tokens.filter(({ number }) => number.otherwise)) {
         if (mark && token.number.mark !== mark) token.number = readOtherwise(token.number);
         token.number.guessed = !mark;
@@ -69,5 +83,6 @@ export function readRows(pages) {
         for (const token of factors) token.isFactor = true;
         Object.assign(row, { index, multiplies: factors.length > 0 });
     });
+    markFooters(rows, pages);
     return rows;
 }
