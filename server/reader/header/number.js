@@ -1,6 +1,6 @@
 import { findDates } from './calendar.js';
 import { findLabels, namesOrder, opensCode } from './labels.js';
-import { isBesideDate, isNear, scoreLabel } from './numberLabel.js';
+import { answersOtherLabel, isBesideDate, isNear, scoreLabel } from './numberLabel.js';
 import { leadingNumber, startsWithDate, withoutAside, withoutLookalikes } from './numberText.js';
 import { bestOf, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
@@ -12,17 +12,6 @@ const LONE_CODE = /^(?=.*\d{3})(?=.*[\p{Lu}/])[\p{Lu}\d/-]{5,24}$/u;
 function isInOtherBlock(phrase, label, sheet) {
     const above = sheet.lineAbove(phrase);
     return Boolean(above) && !(sheet.leftOf(above)?.right > label.phrase.left) && !sheet.captionOf(phrase);
-}
-
-/** Whether a value has a label of its own, such as "Customer" or "Order", to its left or over it. */
-function answersOtherLabel(phrase, sheet) {
-    const isOther = (near) =>
-        near &&
-        !/\d/.test(near.text) &&
-        near.words.length <= 3 &&
-        near.labels.some(({ of, field }) => of === 'other' || field === 'party');
-    const left = sheet.leftOf(phrase);
-    return (isOther(left) && phrase.left - left.right < 0.4 * sheet.width) || isOther(sheet.above(phrase));
 }
 
 function doubtBelow({ value, phrase }, label, sheet) {

@@ -19,6 +19,39 @@ export const isBesideDate = (phrase, sheet) =>
         neighbour?.labels.some(({ field, of }) => field === 'date' && !of),
     );
 
+/** Whether a phrase stands in one column with the date's label, as the header's other labels do. */
+const isUnderOrOverDate = (phrase, sheet) =>
+    sheet.labels.some(
+        ({ field, phrase: date }) =>
+            field === 'date' &&
+            Math.abs(date.left - phrase.left) < phrase.size / 2 &&
+            Math.abs(date.top - phrase.top) < 8 * phrase.size,
+    );
+
+function isOtherLabel(phrase, sheet) {
+    const { text, words, labels } = phrase;
+    if (/\d/.test(text) || words.length > 3) return false;
+    if (labels.some(({ of, field }) => of === 'other' || field === 'party')) return true;
+    const isOwn = labels.some(
+        ({ field, of, isVague }) =>
+            field === 'title' || (field === 'number' && !isVague && (of || words.length === 1)),
+    );
+    // OCR may have garbled the number's own label.
+    return (
+        !isOwn && sheet.origin === 'text' && (isUnderOrOverDate(phrase, sheet) || sheet.isInTableRow(phrase))
+    );
+}
+
+/** Whether a value has a label of its own, such as "Customer" or "Route", to its left or over it. */
+export function answersOtherLabel(phrase, sheet) {
+    const isOther = (near) => near && isOtherLabel(near, sheet);
+    const left = sheet.leftOf(phrase);
+    return (
+        (isOther(left) && phrase.left - left.right < 0.4 * sheet.width) ||
+        isOther(sheet.above({ ...phrase, right: phrase.words[0].right }))
+    );
+}
+
 /** Whether a word is a title's initials, or its main word or short for that: "D/N", "Proforma" or "Ft.". */
 function echoes(noun, { words }) {
     const spelled = words.map(({ text }) => spelling(text)).filter((word) => word.length > 2);
@@ -79,15 +112,19 @@ export function scoreLabel(label, sheet, title) {
         const followsStreet =
             phrase.labels[0].start === label.start &&
             /^(?!s[eé]ri)\p{L}+\.? \d+\p{L}? $/iu.test(phrase.text.slice(0, label.start));
+        const isAmongLabels = isBesideDate(phrase, sheet) || isUnderOrOverDate(phrase, sheet);
         if (!label.isVague && repeatsHeadline(label, sheet, title)) return 9.5 + standing;
         return (
-            (label.isVague ? 3.8 : 6) +
+            (label.isVague ? 3.8 + (isAmongLabels ? 1.2 : 0) : 6) +
             (isNear(phrase, title, sheet) || isBesideDate(phrase, sheet) ? 1.5 : 0) +
             standing -
             (strayWords || followsStreet || nounAfter(label) ? 4.6 : 0)
         );
     }
     return (
-        (field === 'title' ? 2 : 4) + 7 * relevanceOf(paper, title) + standing - Math.min(3, 1.5 * strayWords)
+        (field === 'title' ? 2 : 4) +
+        7 * relevanceOf(paper, title) +
+        standing -
+        Math.min(3.5, (of === 'document' ? 3.5 : 1.5) * strayWords)
     );
 }

@@ -17,9 +17,21 @@ export function findTitle(sheet) {
             const size = Math.min(3, phrase.size / sheet.usualSize);
             // An invoice often cites its delivery note, and a credit note its invoice, but seldom the other way round.
             const rank = { credit: 1.2, invoice: 1, delivery: 0 }[of];
+            // A bare "Delivery note" may instead label the number of one that is cited.
+            const standsAlone =
+                field === 'title' &&
+                phrase.text.length === label.end - label.start &&
+                phrase.text === phrase.text.toUpperCase() &&
+                !sheet.rightOf(phrase) &&
+                !/^\S*\d/.test(sheet.below(phrase, 1)?.text);
             return {
                 ...label,
-                score: 3 * size + rank + (field === 'title' ? 0.5 : 0) - 4 * sheet.depthOf(phrase),
+                score:
+                    3 * size +
+                    rank +
+                    (field === 'title' ? 0.5 : 0) +
+                    (standsAlone ? 0.8 : 0) -
+                    4 * sheet.depthOf(phrase),
             };
         });
     return bestOf(candidates, 2.5);
@@ -30,5 +42,5 @@ export function relevanceOf({ of }, title) {
     if (of === (title?.of ?? 'invoice')) return 1;
     // Some papers are two in one: "Delivery note / Invoice".
     if (title?.phrase.labels.some((label) => label.of === of) && !/\d/.test(title.phrase.text)) return 0.8;
-    return { document: 0.85, invoice: 0.6, credit: 0.3, delivery: title ? 0.25 : 0.6 }[of] ?? 0;
+    return { document: 0.85, invoice: 0.4, credit: 0.3, delivery: title ? 0.15 : 0.6 }[of] ?? 0;
 }
