@@ -33,7 +33,7 @@ const SPELLINGS = {
         codes: 'XBX XCT XCS XCR XPU BX CT CS CR',
         en: 'case cases cse box boxes ctn ctns carton cartons crate crates tray trays outer outers bxs cas',
         el: 'κιβ κβ κιβώτιο κιβώτια κούτα κούτες κουτί κουτιά χαρτοκιβώτιο τελάρο τελάρα',
-        de: 'karton kartons kart krt kt ktn kiste kisten kasten kästen kst gebinde geb kolli steige',
+        de: 'karton kartons kart kar ka ki krt kt ktn kiste kisten kasten kästen kst gebinde geb kolli steige',
         fr: 'colis col caisse caisses crt cart cagette plateau fardeau',
         es: 'caja cajas caj cja cj cjs cjn bulto bultos cartones bandeja fardo fardos',
         pt: 'caixa caixas cx cxa cxs fd grade engradado',

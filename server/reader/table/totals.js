@@ -55,12 +55,13 @@ export function withoutFoot(table, rows) {
     const last = items.findLastIndex(isSurelyGoods);
     if (last < 0) return table;
     const totalOf = (some) => sum(some, ({ amount }) => amount ?? 0);
-    const amounts = new Map(items.map(({ row, amount }) => [row, amount]));
+    const itemIn = new Map(items.map((item) => [item.row, item]));
     const end = items.at(-1).row;
     let soFar = totalOf(items.slice(0, last + 1));
     const foot = rows.slice(items[last].rows.at(-1).index + 1, end.index + 1).find((row) => {
-        const isSum = (last > 0 || row.sumKind) && printsCents(row, toCents(soFar));
-        soFar += amounts.get(row) ?? 0;
+        const mayBeSum = row.sumKind || (last > 0 && itemIn.get(row)?.evidence !== 'proven');
+        const isSum = mayBeSum && printsCents(row, toCents(soFar));
+        soFar += itemIn.get(row)?.amount ?? 0;
         return isSum && row.page === end.page;
     });
     if (!foot) return table;

@@ -87,7 +87,9 @@ export const QUANTITY_CHECKS = [
         applies: (item, table) =>
             !Number.isInteger(item.quantity) &&
             !['kg', 'l', 'other'].includes(item.measure) &&
-            (item.evidence !== 'proven' || mayBePrice(item.count, table)),
+            (item.evidence !== 'proven' ||
+                mayBePrice(item.count, table) ||
+                (item.row.isOcr && item.count.decimals === 1)),
         confidence: 0.7,
         doubt: () => 'The quantity is not a whole number, so it is taken as kg.',
     },

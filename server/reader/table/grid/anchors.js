@@ -2,7 +2,6 @@ import { isDate } from '../items/codes.js';
 import { countOf, shareOf } from '../lists.js';
 import { isNote, openingOf } from '../page/openings.js';
 import { hasText, isWord, lettersIn, textOf } from '../page/tokens.js';
-import { ROW_WORDS } from '../vocabulary/rowWords.js';
 import { countsIn, provenCount } from './proof.js';
 
 // The share of the usual columns that an item fills: with no quantity, as a rule, and after the table has ended.
@@ -26,11 +25,13 @@ function isFlush({ row, cells }, { names: [name] }) {
     return Boolean(first) && first.kind !== 'mark' && Math.abs(first.left - name.start) < slack;
 }
 
-/** Whether a row says "free" in place of its price or amount. */
-const isFree = ({ row, cells }, { price, amount }) =>
-    [price, amount].some(
-        (column) => ROW_WORDS.opening((cells.get(column) ?? []).map(({ spelling }) => spelling)) === 'free',
-    ) && countOf(row.tokens, isWord) > 1;
+/** Whether a row says "free": in place of its price or amount, or at the end of a name that has neither. */
+function isFree({ row, cells, numbers }, { price, amount, names }) {
+    const says = (tokens = []) => openingOf(tokens) === 'free';
+    const name = numbers.has(amount) ? [] : names.flatMap((column) => cells.get(column));
+    const places = [cells.get(price), cells.get(amount), name.slice(-1), name.slice(-2)];
+    return places.some(says) && countOf(row.tokens, isWord) > 1 && !says(name);
+}
 
 function traitsOf(entry, layout) {
     const { cells, numbers } = entry;
@@ -68,7 +69,12 @@ function hasItemShape(entry, layout, isOpen) {
     const traits = traitsOf(entry, layout);
     const { fill, overrun, flush, isCounted, hasMoney } = traits;
     const isLot = !hasMoney && !row.tokens.some(isWord) && row.tokens.some(({ text }) => isDate(text));
-    if (!identified && (isLot || row.sumKind || isNote(row.tokens))) return false;
+    if (
+        !identified &&
+        (isLot || row.sumKind || (isNote(row.tokens) && !(hasMoney && isCounted && fill === 1)))
+    ) {
+        return false;
+    }
     if (!isOpen || row.sumKind) {
         return (
             isCounted && fill >= LEAST_FILL.closed && !overrun && (layout.hasIdentifiers ? identified : flush)

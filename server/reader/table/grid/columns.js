@@ -49,7 +49,7 @@ function boxesOf(rows) {
 /** Cuts the rows at every gutter that runs through nearly all of them, however narrow. */
 function findStrips(rows) {
     const boxes = boxesOf(rows);
-    const busy = coveredSpans(boxes, Math.floor(rows.length * MOST_CROSSING_SHARE));
+    const busy = coveredSpans(boxes, Math.round(rows.length * MOST_CROSSING_SHARE));
     const strays = boxes.filter((box) => !busy.some((span) => overlap(span, box) >= 0));
     const strips = [...busy, ...coveredSpans(strays, 0)].sort((a, b) => a.left - b.left);
     for (const box of boxes) best(strips, (strip) => overlap(strip, box)).boxes.push(box);
@@ -96,7 +96,8 @@ function haveOwnHeadings(pair, rows, terms) {
     const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
     if (!second || second === first) return false;
     const isOnePhrase = second.tokens[0].tight;
-    if (!isOnePhrase && Math.abs(second.left - pair[1].left) < rows[0].characterWidth / 2) return true;
+    const startsUnderIt = ({ left }) => Math.abs(second.left - left) < rows[0].characterWidth / 2;
+    if (!isOnePhrase && shareOf(pair[1].leaders, startsUnderIt) >= 0.5) return true;
     if (
         !first ||
         (isOnePhrase &&
@@ -114,6 +115,11 @@ function haveOwnHeadings(pair, rows, terms) {
 function partsColumns(before, strip, rows, terms) {
     if (!strip.isTight) return !areStaggered(before, strip, rows);
     const pair = [before, strip];
+    const crossing = countOf(
+        [...before.boxes, ...strip.boxes],
+        ({ left, right }) => left <= before.right && right >= strip.left,
+    );
+    if (crossing > rows.length * MOST_CROSSING_SHARE) return false;
     const areFigures =
         pair.every((one) => one.isNumeric) && strip.tokens.every(({ number }) => number?.decimals >= 2);
     return areFigures || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);

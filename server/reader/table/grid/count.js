@@ -79,6 +79,15 @@ function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
     return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
 }
 
+/** "3 x 2.5 kg" at a price for one kg. */
+function countOfContents({ numbers, cells }, layout) {
+    const [first, sign, second, unit] = cells.get(layout.quantity) ?? [];
+    if (!isFigure(first) || !isFigure(second) || !isTimesSign(sign)) return undefined;
+    const value = first.number.value * second.number.value;
+    const count = { ...numbers.get(layout.quantity), value, unit: second.number.unit ?? unit?.text ?? 'pcs' };
+    return explainRow(numbers, count, layout)?.proof > LEAST_PROOF && { count, evidence: 'proven' };
+}
+
 /** Under a count may stand what was shipped of it, or the counts of further lots at the same amount. */
 function stackedCount({ numbers, countsBelow = [] }, layout) {
     const first = numbers.get(layout.quantity);
@@ -106,7 +115,10 @@ function chooseCount(entry, layout) {
         return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
     }
     const scattered =
-        spelledOutCount(entry, layout) || casesWithLoose(entry, layout) || stackedCount(entry, layout);
+        spelledOutCount(entry, layout) ||
+        casesWithLoose(entry, layout) ||
+        countOfContents(entry, layout) ||
+        stackedCount(entry, layout);
     if (scattered) return scattered;
 
     const isCharged = amount?.value > 0;

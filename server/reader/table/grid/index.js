@@ -2,19 +2,37 @@ import { COUNT_ROLES } from '../headings/roles.js';
 import { entriesOf, findBlocks } from '../items/blocks.js';
 import { readIdentities, withoutPositions } from '../items/identity.js';
 import { isWord, textOf } from '../page/tokens.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { readCount } from './count.js';
 import { readEntries } from './entries.js';
 import { learnLayout } from './layout.js';
 import { partsOf } from './parts.js';
+import { numberWithRole } from './proof.js';
 import { readStrokedCounts } from './strokes.js';
 
 /** An item's main row, with any price, discount or amount that is printed on another of its rows. */
 function withStrayFigures({ item, above, below }, { columns, quantity, price, amount }) {
     const numbers = new Map(item.numbers);
     const others = [...below, ...above].filter((entry) => !entry.isCharge);
-    for (const column of [price, amount, ...columns.filter(({ role }) => role === 'discount')]) {
+    for (const column of [
+        price,
+        amount,
+        ...columns.filter(({ role }) => role === 'discount' || role === 'tax'),
+    ]) {
         const holder = [item, ...others].find((entry) => entry.numbers.has(column));
         if (holder) numbers.set(column, holder.numbers.get(column));
+    }
+    const rate = others
+        .flatMap(({ row }) => row.tokens)
+        .find(
+            ({ number }, at, all) =>
+                number?.percent &&
+                [all[at - 1], all[at + 1]].some(
+                    (word) => HEADING_WORDS.meaningOf(word?.spelling) === 'discount',
+                ),
+        );
+    if (rate && !numberWithRole(numbers, 'discount')) {
+        numbers.set(rate, { ...rate.number, token: rate, column: rate, role: 'discount' });
     }
     const countsBelow = below.flatMap((entry) => entry.numbers.get(quantity) ?? []);
     return {

@@ -40,9 +40,14 @@ function habitsOf(seedNumbers, figures) {
 }
 
 /** Labels in the letterhead can pass for headings, but they do not name the goods or reach all the columns. */
-const isHeadedWell = (usual, { names }) =>
-    names.some(({ role }) => role === 'description' || role === 'item') ||
-    mostOf(usual, (column) => column.isHeaded);
+function isHeadedWell(usual, { names, quantity, price, amount }) {
+    const missesFigures = ![quantity, price, amount].some((column) => column?.isHeaded);
+    if (missesFigures && usual.some(({ role }) => COUNT_ROLES.includes(role))) return false;
+    return (
+        names.some(({ role }) => ['description', 'item'].includes(role)) ||
+        mostOf(usual, (column) => column.isHeaded)
+    );
+}
 
 /**
  * Learns from the surest rows of a section where its `columns` are, which of them are `usual`ly filled, and

@@ -8,9 +8,8 @@ import { countsUp } from './contents.js';
 const MOST_WORDS_IN_A_CODE = 3;
 // Letters a row: enough to be a name at all, and to be one even if every row says the same.
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
-const NEVER_NAMES = ['unit', 'aside'];
 // The wordiest column is the name, as far as its heading allows.
-const NAME_WEIGHT = { item: 2, description: 1, undefined: 1, other: 0.3 };
+const NAME_WEIGHT = { item: 2, description: 1, undefined: 1, code: 0.3, other: 0.3 };
 
 // How readily a column of each role is taken for the supplier's codes, and what its fill and place add.
 const CODE_PREFERENCE = {
@@ -25,7 +24,7 @@ const CODE_PREFERENCE = {
     position: 1,
     buyerCode: 0.5,
 };
-const PREFERENCE = { filled: 3.5, distinct: 0.6, late: -2, unknownWord: -0.5, clearLead: 0.75 };
+const PREFERENCE = { filled: 3.5, shared: -1.2, late: -2, unknownWord: -0.5, clearLead: 0.75 };
 
 const isBareCount = (cell) => /^\d{1,3}$/.test(textOf(cell));
 
@@ -38,13 +37,16 @@ const isWordy = (option) =>
 
 function chooseName(options) {
     const headed = options.filter(({ column }) => column.role === 'description' && !column.holdsFigures);
-    const wordy = options.filter(
-        (option) =>
-            isWordy(option) &&
-            !NEVER_NAMES.includes(option.column.role) &&
-            (option.column.role in NAME_WEIGHT ||
-                option.column.meanings.some((meaning) => meaning in NAME_WEIGHT)),
-    );
+    // Long and varied text is a name whatever stands over it, unless names have a heading elsewhere.
+    const isHeadedElsewhere = options.some(({ column }) => column.role === 'item' && column.isEmpty);
+    const mayName = (option) =>
+        option.column.role in NAME_WEIGHT ||
+        option.column.meanings.includes('description') ||
+        (!isHeadedElsewhere &&
+            option.cells.length > 1 &&
+            isVaried(option) &&
+            option.letters >= LEAST_LETTERS.repeated);
+    const wordy = options.filter((option) => isWordy(option) && mayName(option));
     const unheaded = wordy.filter(
         ({ column }) => !column.isHeaded && headed.every((one) => one.column.isEmpty),
     );
@@ -67,7 +69,10 @@ function holdsCodes(option, name) {
         shareOf(
             cells,
             (cell) =>
-                (isShort(cell) && looksLikeCode(withoutPunctuation(cell[0].text)) && !isBarcode(cell)) ||
+                (isShort(cell) &&
+                    looksLikeCode(withoutPunctuation(cell[0].text)) &&
+                    !/^\d+[.,]0+$/.test(cell[0].text) &&
+                    !isBarcode(cell)) ||
                 (column.isHeaded && /^(?=.{7})\d+( \d+)+$/.test(textOf(cell))),
         ) >= 0.5;
     if (!['item', 'number'].includes(column.role)) {
@@ -90,19 +95,26 @@ function holdsCodes(option, name) {
     );
 }
 
+/** The share of rows whose cell stands beside another name too, as an order number or a tax class does. */
+function sharedAmongGoods(column, name, seeds) {
+    const pairs = seeds.map((cells) => [column, name].map((one) => textOf(cells.get(one) ?? [])));
+    const names = new Map(pairs);
+    return shareOf(pairs, ([cell, own]) => cell && names.get(cell) !== own);
+}
+
 /** The columns that may hold the supplier's codes, the likeliest first, with how much speaks for each. */
-function rankCodes(options, name, isLate) {
+function rankCodes(options, name, isLate, seeds) {
     return options
         .filter(
             (option) =>
                 option.column !== name && option.column.role in CODE_PREFERENCE && holdsCodes(option, name),
         )
-        .map(({ column, fill, cells }) => ({
+        .map(({ column, fill }) => ({
             column,
             score:
                 CODE_PREFERENCE[column.role] +
                 PREFERENCE.filled * fill +
-                PREFERENCE.distinct * (new Set(cells.map(textOf)).size / cells.length || 0) +
+                PREFERENCE.shared * sharedAmongGoods(column, name, seeds) +
                 (isLate(column) ? PREFERENCE.late : 0) +
                 (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0),
         }))
@@ -110,9 +122,9 @@ function rankCodes(options, name, isLate) {
 }
 
 /** Whether a column gives the code only if the name holds none. */
-const isWeak = ({ role, left }, name, { price }) =>
+const isWeak = ({ role, isHeaded, isTight, left }, name, { price }) =>
     ['buyerCode', 'makerCode', 'position'].includes(role) ||
-    (!role && left > name?.left) ||
+    ((isHeaded || isTight) && !role && left > name?.left) ||
     left > price?.left;
 
 function sourceOf({ role, left, hasUnknownWord }, name) {
@@ -126,9 +138,10 @@ function widenName(name, columns, options) {
         const option = options.find((one) => one.column === column);
         if (!option) return false;
         // Words cannot be figures: the name has run on under their heading.
-        if (column.isTight && column.holdsWords && FIGURE_ROLES.includes(column.role)) {
+        if (column.isTight && !column.holdsFigures && FIGURE_ROLES.includes(column.role)) {
             return column.left > name.left;
         }
+        if (column.role === 'unit' && column.isTight && !column.isHeaded) return column.left > name.left;
         if (column.isHeaded || column.role) {
             return column.role === 'description' || (column.role === 'item' && column.holdsWords);
         }
@@ -170,6 +183,7 @@ export function chooseNameColumns(columns, seeds, figures) {
         columns.some((column) => column.isHeaded) ? options : spare,
         name,
         isLate,
+        seeds,
     );
     const code = first?.column;
     const others = columns.filter((column) => column !== code);

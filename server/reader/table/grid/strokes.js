@@ -4,10 +4,11 @@ import { isPackSize, packSizeIn } from '../items/packSize.js';
 import { overlap } from '../page/geometry.js';
 import { parseNumber } from '../page/numbers.js';
 import { textOf } from '../page/tokens.js';
+import { measureOf } from '../vocabulary/measures.js';
 import { numberWithRole } from './proof.js';
 
 const FRACTIONS = { '1/4': 0.25, '1/2': 0.5, '3/4': 0.75, '¼': 0.25, '½': 0.5, '¾': 0.75 };
-const STROKED = /^(?:(\d{1,3})\/(\d{1,2})|(\d*)([¼½¾]))$/;
+const STROKED = /^(?:(\d{1,3})\/(\d{1,2}|\p{L}+)|(\d*)([¼½¾]))$/u;
 
 function readStroked(row, token, countsCases) {
     const [, cases, loose, whole, sign] = STROKED.exec(token.text);
@@ -19,7 +20,10 @@ function readStroked(row, token, countsCases) {
         row.tokens.splice(row.tokens.indexOf(token), 1);
     } else if (fraction && (sign || !countsCases)) {
         Object.assign(token, asNumber(Number(whole ?? 0) + fraction));
-    } else if (!token.tight) Object.assign(token, asNumber(cases)).number.loose = Number(loose);
+    } else if (measureOf(loose)) Object.assign(token, asNumber(cases + loose));
+    else if (!token.tight && Number(loose)) {
+        Object.assign(token, asNumber(cases)).number.loose = Number(loose);
+    }
 }
 
 /** Under a heading for quantities, reads "1 1/2" as a fraction and "2/6" as two cases and six `loose` pieces. */

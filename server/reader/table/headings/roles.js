@@ -1,3 +1,4 @@
+import { isCurrency } from '../page/numbers.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { MOST_WORDS_IN_A_TERM, SHORTEST_MISREAD_TERM, spell } from '../vocabulary/lexicon.js';
 
@@ -56,6 +57,7 @@ function meaningsOfWord({ text, spelling }) {
     // "Cases/Units" counts both, while "Units/Case" is the size of a pack.
     const [over, under] = text.split('/').map((part) => HEADING_WORDS.meaningOf(spell(part)));
     if (over === 'cases' && ['pieces', 'each'].includes(under)) return [over];
+    if (text.includes('/') && isCurrency(text.split('/')[0])) return ['price'];
     const whole = HEADING_WORDS.guess(spelling);
     if (text.includes('/') && whole[1] === 'cases') return [...whole, 'each'];
     if (whole.length || /\d{2}/.test(text)) return whole;

@@ -2,6 +2,7 @@ import { isGtin } from '@tallybay/rules';
 import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
 import { takeWhile } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
+import { openingOf } from '../page/openings.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
@@ -13,7 +14,7 @@ const SIZE =
     /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$|^\d{1,3}\/[a-z]{2,4}$/i;
 
 export const isYear = (text) => /^20[1-3]\d$/.test(text);
-export const isDate = (text) => DATE.test(text);
+export const isDate = (text) => DATE.test(text) || text.split('-').every((end) => DATE.test(end));
 
 /** Whether a word could be an article code, as against a word, a size, a price or a date. */
 export const looksLikeCode = (text) =>
@@ -60,7 +61,7 @@ function labelBefore(tokens, at) {
     const fillsRun =
         at <= MOST_WORDS_IN_A_LABEL && at === tokens.length - 1 && tokens[at - 1].text.endsWith(':');
     return fillsRun && /^(?=.*\d{2})[^\p{Ll}]{4,}$/u.test(tokens[at].text)
-        ? { role: 'unknown', label: tokens.slice(0, at) }
+        ? { role: openingOf(tokens) ? 'aside' : 'unknown', label: tokens.slice(0, at) }
         : null;
 }
 

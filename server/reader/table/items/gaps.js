@@ -1,4 +1,5 @@
 import { countOf, sum, takeWhile } from '../lists.js';
+import { distanceBetween } from '../page/geometry.js';
 import { phrasesOf, textOf } from '../page/tokens.js';
 
 // Distances between rows, in text heights.
@@ -6,7 +7,7 @@ const WIDEST_PITCH = 2.3;
 const WIDEST_PITCH_TO_A_NAME = 3;
 const CLEARLY_WIDER = 0.15;
 
-export const pitch = (a, b) => Math.abs(a.row.middle - b.row.middle) / Math.max(a.row.height, b.row.height);
+export const pitch = (a, b) => distanceBetween(a.row, b.row) / Math.max(a.row.height, b.row.height);
 
 /** Those of `entries` that follow on from `start` with no break between them. */
 export const chainFrom = (start, entries) =>
@@ -68,7 +69,7 @@ export function aboveBySpace({ upper, lower, between, up, isShared }) {
     const chain = [upper, ...between, lower];
     const pitches = chain
         .slice(1)
-        .map((entry, at) => (entry.row.middle - chain[at].row.middle) / lower.row.height);
+        .map((entry, at) => distanceBetween(entry.row, chain[at].row) / lower.row.height);
     const widest = pitches.indexOf(Math.max(...pitches));
     const margin = CLEARLY_WIDER * (lower.row.isOcr ? 2 : 1);
     return pitches.every((other, at) => at === widest || other < pitches[widest] - margin)

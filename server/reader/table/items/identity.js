@@ -1,10 +1,10 @@
 import { best, shareOf } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
-import { isNote } from '../page/openings.js';
+import { isNote, openingOf } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { findBareCodes, isPositionOrFlag } from './bareCodes.js';
-import { gtinIn, isNaming, labelledValues, withoutPunctuation } from './codes.js';
+import { gtinIn, isNaming, labelledValues, looksLikeCode, withoutPunctuation } from './codes.js';
 import { findSpareCodes } from './spareCodes.js';
 
 const CODE_ROLES = ['supplierCode', 'code', 'item', 'unknown'];
@@ -75,12 +75,17 @@ function unexplainedIn({ runs, nameLines, explained = [] }, labelled) {
     const name = new Set(
         nameLines.flatMap((line) => line.filter((_, at) => !/[:#]$/.test(line[at - 1]?.text))),
     );
-    const others = runs.flat().filter((token) => !known.has(token));
+    const others = runs
+        .filter((run) => !openingOf(run))
+        .flat()
+        .filter((token) => !known.has(token));
     return {
         beside: others.filter((token) => !name.has(token)),
         inName: others.filter((token) => name.has(token)),
     };
 }
+
+const loneCode = ([token, more] = []) => !more && looksLikeCode(token?.text ?? '') && token;
 
 function readParts(parts) {
     const labelled = parts.runs.flatMap(labelledValues);
@@ -127,7 +132,9 @@ function readParts(parts) {
         ...barcode,
         code,
         lastResort: inCell ?? (barcodeAsCode && { ...barcodeAsCode, source: 'placed' }),
-        otherCode: isSure ? labelledAs('supplierCode', 'code') : parts.codeSource === 'guessed' && inCell,
+        otherCode: isSure
+            ? labelledAs('supplierCode', 'code')
+            : named && ((parts.codeSource === 'guessed' && inCell) || loneCode(lines[0])),
         hasLabelledValue: Boolean(labelledAs('unknown')),
         unexplained: unexplainedIn(parts, labelled),
         lines: statedName(lines) ?? lines,
@@ -165,7 +172,7 @@ export function readIdentities(items) {
             badBarcode,
             code: code?.text ?? '',
             codeSource: code?.source,
-            rivalCode: (code?.source === 'stated' ? otherCode : codes[at] && spareCodes[at])?.text,
+            rivalCode: (otherCode || (codes[at] && code.source !== 'stated' && spareCodes[at]))?.text,
             codeConfidence: code?.confidence ?? 1,
             description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,\s]+$/g, ''),
             nameTokens,

@@ -1,7 +1,7 @@
 import { countOf } from '../lists.js';
 import { gtinIn, isYear, looksLikeCode, withoutPunctuation } from './codes.js';
 
-const LEAST_SHARE_WITH_ONE = 0.5;
+const LEAST_SHARE_WITH_ONE = 0.2;
 const MOST_SHARE_OF_REPEATS = 1 / 3;
 
 /** Whether a word that nothing marks as a code is still more like one than like a figure, a size or a model. */
@@ -27,7 +27,9 @@ export function findSpareCodes(items) {
         [
             ...beside.filter((token) => isCodeLike(token, false)),
             ...inName.filter(
-                (token) => (!code || code.isInText || token === inName[0]) && isCodeLike(token, true),
+                (token) =>
+                    (!code || code.isInText || token === inName[0]) &&
+                    isCodeLike(token, Boolean(code || token.number) || token !== inName[0]),
             ),
         ]
             .map((token) => ({ ...token, text: withoutPunctuation(token.text) }))
@@ -39,5 +41,7 @@ export function findSpareCodes(items) {
     }
     const mostUses = Math.max(1, MOST_SHARE_OF_REPEATS * items.length);
     const spare = found.map((tokens) => tokens.find(({ text }) => uses.get(text) <= mostUses));
-    return countOf(spare, Boolean) >= LEAST_SHARE_WITH_ONE * items.length ? spare : [];
+    return countOf(spare, Boolean) >= Math.min(items.length, 1 + LEAST_SHARE_WITH_ONE * items.length)
+        ? spare
+        : [];
 }

@@ -1,4 +1,4 @@
-import { best } from '../lists.js';
+import { best, median } from '../lists.js';
 
 export const centreOf = (box) => (box.left + box.right) / 2;
 export const middleOf = (box) => (box.top + box.bottom) / 2;
@@ -19,6 +19,14 @@ export function boxAround(boxes) {
         around.bottom = Math.max(around.bottom, box.bottom);
     }
     return around;
+}
+
+/** How far one row of print is from another. Rows in a photo slope, so they are compared where both have words. */
+export function distanceBetween(a, b) {
+    const levelOf = (row, other) =>
+        (row.isOcr && median(row.tokens.filter((token) => overlap(token, other) > 0).map(middleOf))) ||
+        row.middle;
+    return Math.abs(levelOf(a, b) - levelOf(b, a));
 }
 
 /** The one of `others` that overlaps a box most, if any does. */

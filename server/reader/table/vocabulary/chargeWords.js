@@ -59,7 +59,7 @@ export const CHARGE_FILLERS = new Set(
         et y e en de di via per by packing packaging verpackung emballage dhl dpd ups gls fedex usps tnt post
         working business same overnight saturday tracked signed economy priority local mainland domestic uk service
         royal mail hermes colissimo chronopost seur mrw correos ctt postnl inpost acs elta brt inland ausland
-        participation forfait pauschale anteil`),
+        con corriere participation forfait pauschale anteil`),
 );
 
 /** Words that make a charge part of a product's price, as in "Cola incl. deposit". */

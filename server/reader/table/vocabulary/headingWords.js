@@ -64,10 +64,10 @@ export const HEADING_WORDS = new Lexicon({
     tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu duty excise pst qst εφκ
         mehrwertsteuer umsatzsteuer accise accises ieps igv itbis ivu accisa accijns akcyza`,
-    taxCode: `hsn sac hs hts tariff commodity taric cpv zolltarif warennummer douane douanier arancel ncm sh cfop
-        cst csosn cest sat clave-prod clave-prod-serv clave-del-producto nomenclatura goederencode pkwiu pkwu pkob
-        cn gtu sww customs intrastat unspsc eccn htsus zolltarifnummer nomenclature fracción arancelaria doganale
-        warennr cabys`,
+    taxCode: `hsn sac hs hts tariff taric cpv zolltarif warennummer douane douanier arancel ncm sh cfop cst csosn
+        cest sat clave-prod clave-prod-serv clave-del-producto nomenclatura goederencode pkwiu pkwu pkob cn gtu sww
+        customs intrastat unspsc eccn htsus zolltarifnummer nomenclature fracción arancelaria doganale warennr cabys
+        commodity-code commodity-no`,
     barcode: `barcode ean ean13 gtin upc isbn γραμμωτός strichcode gencod gencode code-barre code-barres barres
         barras cbarras barre streepjescode kreskowy barcodes ean8 ean14 gtin13 gtin14 eancode apn dun dun14 itf14
         cean kreskowe`,
@@ -75,14 +75,15 @@ export const HEADING_WORDS = new Lexicon({
         ονομασία bezeichnung bez beschreibung benennung text leistung désignation libellé intitulé dénomination nom
         descripción descripció concepto conceptos concepte detalle denominación nombre descrição designação
         discriminação nome descrizione denominazione omschrijving beschrijving benaming naam nazwa opis desciption
-        specification artikeltext kurztext produktname détail glosa especificação descriz
-        omschr wyszczególnienie`,
+        specification artikeltext kurztext produktname détail glosa especificação descriz omschr wyszczególnienie
+        dati-prodotto`,
     item: `item items product products prod article articles art goods material part model stock service services
         είδος είδους ειδών προϊόν προϊόντος artikel produkt ware produit produits marchandise artículo artículos
         producto productos mercancía modelo artigo produto produtos serviço serviços articolo articoli prodotto
         merce beni towar towaru produktu usługi usługa asortyment itm parts merchandise είδη προϊόντα εμπόρευμα
         εμπορεύματος produkte marchandises mercadería mercancías mercadoria mercadorias artigos prodotti artikelen
-        producten goederen towary towarów artykuł artykułu teil teile`,
+        producten goederen towary towarów artykuł artykułu teil teile commodity espèce species variety variedad
+        sorte`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no
