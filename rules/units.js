@@ -8,7 +8,7 @@ export const UNITS = ['pcs', 'case', 'kg', 'l'];
 const SPELLINGS = {
     pcs: {
         codes: 'H87 C62 EA NIU PCE NAR NMP NPR PR SET XPP XUN XPK XPA XBO XBG XSA XRO XCA XCX XJR XTU XBA XKG XBJ',
-        en: `pcs pc piece pieces each unit units unt item items no nos pack packs pk pck pkg pkt packet packets
+        en: `pcs pc piece pieces each unit units unt item items no nos pack packs pk pck pkg pkt pkts packet packets
             bottle bottles btl btls can cans tin tins jar jars bag bags bg sack sacks roll rolls rl pair pairs
             prs sets kit tub tubs tube tubes keg kegs drum pail bunch ream reams sheet sheets eaches bundle bdl punnet sleeve
             reel coil vial loaf drums pails bunches`,

@@ -10,6 +10,13 @@ export const mostOf = (items, passes) => shareOf(items, passes) > 0.5;
 
 export const median = (values) => values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) / 2)];
 
+/** How often each value occurs. */
+export function tally(values) {
+    const counts = new Map();
+    for (const value of values) counts.set(value, (counts.get(value) ?? 0) + 1);
+    return counts;
+}
+
 /** The first item with the highest score. */
 export function best(items, scoreOf) {
     let winner;

@@ -1,4 +1,4 @@
-import { countOf, median, mostOf, shareOf } from '../lists.js';
+import { countOf, median, mostOf, shareOf, tally } from '../lists.js';
 import { hasText, shapeOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
@@ -18,8 +18,7 @@ function sharedCodes(items) {
 /** The codes whose shape no other has, in a table where most have the same. */
 function oddCodes(items) {
     const codes = items.flatMap(({ code }) => code || []);
-    const counts = new Map();
-    for (const shape of codes.map(shapeOf)) counts.set(shape, (counts.get(shape) ?? 0) + 1);
+    const counts = tally(codes.map(shapeOf));
     const isUniform =
         Math.max(...counts.values()) >=
         Math.max(LEAST_CODES_ALIKE.count, LEAST_CODES_ALIKE.share * codes.length);

@@ -2,7 +2,7 @@ import { MONEY_ROLES } from '../headings/roles.js';
 import { best, countOf, shareOf } from '../lists.js';
 import { centreOf, overlap, widthOf } from '../page/geometry.js';
 import { asDigits, parseNumber, readingsOf, readOtherwise } from '../page/numbers.js';
-import { isWord, withoutMarks } from '../page/tokens.js';
+import { isWord, textOf, withoutMarks } from '../page/tokens.js';
 
 const ROUND_THOUSANDS = 1000;
 const LEAST_SHARE_WITH_THREE_DECIMALS = 0.3;
@@ -37,6 +37,9 @@ export function cellsOf(row, columns) {
 /** What a column holds in those of the seed rows that fill it. */
 export const filledCells = (column, seeds) =>
     seeds.map((cells) => withoutMarks(cells.get(column))).filter((cell) => cell.length);
+
+export const isVaried = (cells) =>
+    new Set(cells.map(textOf)).size > (cells.length > 1 ? Math.max(1, cells.length / 3) : 0);
 
 /** A token of a column of figures that OCR gave as "l2", "1O" or "3:50", read as a number. */
 function repaired(token) {

@@ -11,6 +11,7 @@ const UNIFORM_SHARE = 0.8;
 // In character widths.
 const EDGE_ERROR = { text: 0.05, ocr: 0.3 };
 const WIDEST_STAGGER = 1.5;
+const WIDE_GUTTER = 2;
 
 /** The spans that more than `floor` of the boxes cover. */
 function coveredSpans(boxes, floor) {
@@ -46,10 +47,29 @@ function boxesOf(rows) {
     );
 }
 
+/** What nearly no gutter runs through. In a short table one row may cross a gutter too, if it is a wide one. */
+function busySpans(boxes, rows) {
+    const [spans, fewer] = [Math.floor, Math.round].map((round) =>
+        coveredSpans(boxes, round(rows.length * MOST_CROSSING_SHARE)),
+    );
+    return spans.flatMap((span) => {
+        const parts = splitRuns(
+            fewer.filter((part) => overlap(part, span) > 0),
+            (part, before) => part.left - before.right > WIDE_GUTTER * rows[0].characterWidth,
+        );
+        if (parts.length < 2) return span;
+        return parts.map((run, at) => ({
+            left: at === 0 ? span.left : run[0].left,
+            right: at === parts.length - 1 ? span.right : run.at(-1).right,
+            boxes: [],
+        }));
+    });
+}
+
 /** Cuts the rows at every gutter that runs through nearly all of them, however narrow. */
 function findStrips(rows) {
     const boxes = boxesOf(rows);
-    const busy = coveredSpans(boxes, Math.round(rows.length * MOST_CROSSING_SHARE));
+    const busy = busySpans(boxes, rows);
     const strays = boxes.filter((box) => !busy.some((span) => overlap(span, box) >= 0));
     const strips = [...busy, ...coveredSpans(strays, 0)].sort((a, b) => a.left - b.left);
     for (const box of boxes) best(strips, (strip) => overlap(strip, box)).boxes.push(box);
@@ -92,12 +112,21 @@ function standsOnItsOwn({ isUniform, tokens, leaders }, rows) {
     );
 }
 
+function startsUnderOwnHeading(pair, rows, terms) {
+    const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
+    const startsUnderIt = ({ left }) => Math.abs(second.left - left) < rows[0].characterWidth / 2;
+    return (
+        second &&
+        second !== first &&
+        !second.tokens[0].tight &&
+        shareOf(pair[1].leaders, startsUnderIt) >= 0.5
+    );
+}
+
 function haveOwnHeadings(pair, rows, terms) {
     const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
     if (!second || second === first) return false;
     const isOnePhrase = second.tokens[0].tight;
-    const startsUnderIt = ({ left }) => Math.abs(second.left - left) < rows[0].characterWidth / 2;
-    if (!isOnePhrase && shareOf(pair[1].leaders, startsUnderIt) >= 0.5) return true;
     if (
         !first ||
         (isOnePhrase &&
@@ -115,11 +144,7 @@ function haveOwnHeadings(pair, rows, terms) {
 function partsColumns(before, strip, rows, terms) {
     if (!strip.isTight) return !areStaggered(before, strip, rows);
     const pair = [before, strip];
-    const crossing = countOf(
-        [...before.boxes, ...strip.boxes],
-        ({ left, right }) => left <= before.right && right >= strip.left,
-    );
-    if (crossing > rows.length * MOST_CROSSING_SHARE) return false;
+    if (startsUnderOwnHeading(pair, rows, terms)) return true;
     const areFigures =
         pair.every((one) => one.isNumeric) && strip.tokens.every(({ number }) => number?.decimals >= 2);
     return areFigures || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);

@@ -53,7 +53,9 @@ export function settledRole(column, cells, columns) {
     const mayBePosition = role
         ? meanings.every((meaning) => ['item', 'number'].includes(meaning))
         : column === columns[0];
-    if (mayBePosition && !holdsWords && countsUp(cells, column)) return 'position';
+    const startsAsCodes =
+        role === 'item' && cells[0][0].confidence === 1 && /^[1-9][1-9]$/.test(cells[0][0].text);
+    if (mayBePosition && !holdsWords && !startsAsCodes && countsUp(cells, column)) return 'position';
     if (COUNT_ROLES.includes(role) && mostOf(cells, isNoCount)) return undefined;
     // Two letters can stand for anything, and unlike codes that open their rows are more likely the articles'.
     if (

@@ -1,4 +1,4 @@
-import { holdsCode, isNaming } from '../items/codes.js';
+import { holdsCode, isLoneCapitals, isNaming } from '../items/codes.js';
 import { chargeNamed } from '../items/notGoods.js';
 import { isMoney } from '../items/times.js';
 import { countOf } from '../lists.js';
@@ -32,7 +32,7 @@ const completes = (entry, above, { isNamedInRow, amount }) =>
 
 const isInnerTitle = ({ row }, above) =>
     row.top - above.row.bottom > row.height &&
-    row.tokens.length <= MOST_WORDS_IN_AN_INNER_TITLE &&
+    (row.tokens.length <= MOST_WORDS_IN_AN_INNER_TITLE || row.tokens.at(-1).text.endsWith(':')) &&
     Boolean(reasonInTitle(row));
 
 function markItems(entries, layout, startsOpen) {
@@ -70,11 +70,13 @@ function describeText(entry, layout) {
         !isMain &&
         ([layout.quantity, layout.amount].some(standsAlone) ||
             (countOf(row.tokens, isMoney) > 1 && entry.name.some(isMoney)));
-    entry.hasName = !entry.isNote && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
+    const isCode = layout.hasCodesInNames && entry.name.length > 0 && isLoneCapitals(entry.name);
+    entry.hasName =
+        !entry.isNote && !isCode && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
     // Where codes stand in the main rows, more in their column is only the rest of one.
     const isInCodeColumn =
         layout.usual.includes(layout.code) && entry.cells.get(layout.code)[0] === row.tokens[0];
-    entry.hasCode = !isMain && !isInCodeColumn && holdsCode(row.tokens);
+    entry.hasCode = !isMain && (isCode || (!isInCodeColumn && holdsCode(row.tokens)));
     entry.startsSmall = /^\p{Ll}/u.test(entry.name[0]?.text ?? '');
 }
 

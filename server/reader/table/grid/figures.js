@@ -2,7 +2,7 @@ import { looksLikeMoney } from '../arithmetic.js';
 import { COUNT_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
-import { measureOf } from '../vocabulary/measures.js';
+import { byLooks, countLikeness, twinOf } from './looks.js';
 import { explainRow } from './proof.js';
 
 const MOST_ROWS_TRIED = 16;
@@ -10,8 +10,6 @@ const MOST_COLUMNS_TRIED = 14;
 const ARITHMETIC_WEIGHT = 6;
 const USUAL_ORDER = 0.35;
 const LEAST_PROOF = 0.25;
-const LEAST_COUNT_LIKENESS = 0.55;
-const LARGEST_USUAL_COUNT = 1000;
 // One times a price proves little about which column holds the one.
 const PROOF_OF_ONE = 0.75;
 // Among small whole numbers, as in a grid of sizes, some product fits by chance.
@@ -59,24 +57,6 @@ function proofOf(rows, figures) {
                 (count.value === 1 || numbers.get(figures.price)?.value === 1 ? PROOF_OF_ONE : 1)
             );
         }) / rows.length
-    );
-}
-
-/** How much a column's cells look like counts and unlike money, from about -1 to 1. */
-function countLikeness(column, columns, rows) {
-    const numbers = rows.flatMap((row) => row.get(column) ?? []);
-    const at = columns.indexOf(column);
-    const units = [columns[at + 1], columns[at - 1]].find((other) => other?.role === 'unit');
-    const weighed = shareOf(units?.leaders ?? [], ({ text }) => ['kg', 'other'].includes(measureOf(text)));
-    const fractionsTo = (places) =>
-        shareOf(numbers, ({ value, decimals }) => decimals === places && (2 * value) % 1);
-    return (
-        (units ? (units.left > column.left ? 0.3 : 0.2) : 0) +
-        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
-        0.3 * shareOf(numbers, (number) => number.decimals !== 2) +
-        0.6 * Math.min(weighed, fractionsTo(3)) -
-        0.6 * Math.max(0, fractionsTo(2) - weighed) -
-        2 * shareOf(numbers, (number) => number.money || number.percent)
     );
 }
 
@@ -150,37 +130,6 @@ function byHeadings(columns, rows) {
         score: quantity ? support(quantity) + (price ? 1 : 0) + (amount ? 1 : 0) : -Infinity,
     };
 }
-
-/** The unheaded column that looks most like counts, where neither headings nor arithmetic name one. */
-function byLooks(columns, rows) {
-    const holdsCounts = (column) =>
-        shareOf(
-            rows,
-            (numbers) => numbers.get(column)?.value > 0 && numbers.get(column).value < LARGEST_USUAL_COUNT,
-        ) > 0.7;
-    const spare = columns.filter((column) => !column.role && holdsCounts(column));
-    // With no money beside it, "3.00" is a count too.
-    const isOnlyWhole = (column) =>
-        spare.length === 1 &&
-        rows.every((numbers) => !(numbers.get(column)?.value % 1) && !numbers.get(column)?.money);
-    const options = spare.filter(
-        (column) => countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS || isOnlyWhole(column),
-    );
-    // What was delivered follows what was ordered, and pieces follow cases.
-    return best(options.toReversed(), (column) => countLikeness(column, columns, rows));
-}
-
-const twinOf = (quantity, columns, rows) =>
-    columns.find(
-        (column) =>
-            column !== quantity &&
-            [undefined, 'quantity'].includes(column.role) &&
-            shareOf(
-                rows,
-                (numbers) =>
-                    numbers.has(column) && numbers.get(column).value === numbers.get(quantity)?.value,
-            ) >= 0.5,
-    );
 
 /**
  * Picks the columns of quantity, price and amount: the three for which the arithmetic works best, given what

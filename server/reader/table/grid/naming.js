@@ -1,39 +1,19 @@
 import { FIGURE_ROLES } from '../headings/roles.js';
-import { isYear, looksLikeCode, withoutPunctuation } from '../items/codes.js';
-import { best, mostOf, shareOf, sum, takeWhile } from '../lists.js';
+import { best, mostOf, sum, takeWhile } from '../lists.js';
 import { lettersIn, textOf } from '../page/tokens.js';
-import { filledCells } from './cells.js';
-import { countsUp } from './contents.js';
+import { filledCells, isVaried } from './cells.js';
+import { chooseCodeColumn } from './codeColumn.js';
 
-const MOST_WORDS_IN_A_CODE = 3;
 // Letters a row: enough to be a name at all, and to be one even if every row says the same.
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
 // The wordiest column is the name, as far as its heading allows.
 const NAME_WEIGHT = { item: 2, description: 1, undefined: 1, code: 0.3, other: 0.3 };
 
-// How readily a column of each role is taken for the supplier's codes, and what its fill and place add.
-const CODE_PREFERENCE = {
-    supplierCode: 6,
-    code: 5,
-    item: 4,
-    number: 3,
-    description: 2,
-    undefined: 2,
-    barcode: 1.5,
-    makerCode: 1.5,
-    position: 1,
-    buyerCode: 0.5,
-};
-const PREFERENCE = { filled: 3.5, shared: -1.2, late: -2, unknownWord: -0.5, clearLead: 0.75 };
-
 const isBareCount = (cell) => /^\d{1,3}$/.test(textOf(cell));
-
-const isVaried = ({ cells }) =>
-    new Set(cells.map(textOf)).size > (cells.length > 1 ? Math.max(1, cells.length / 3) : 0);
 
 const isWordy = (option) =>
     option.column.holdsWords &&
-    option.letters >= (isVaried(option) ? LEAST_LETTERS.varied : LEAST_LETTERS.repeated);
+    option.letters >= (isVaried(option.cells) ? LEAST_LETTERS.varied : LEAST_LETTERS.repeated);
 
 function chooseName(options) {
     const headed = options.filter(({ column }) => column.role === 'description' && !column.holdsFigures);
@@ -44,7 +24,7 @@ function chooseName(options) {
         option.column.meanings.includes('description') ||
         (!isHeadedElsewhere &&
             option.cells.length > 1 &&
-            isVaried(option) &&
+            isVaried(option.cells) &&
             option.letters >= LEAST_LETTERS.repeated);
     const wordy = options.filter((option) => isWordy(option) && mayName(option));
     const unheaded = wordy.filter(
@@ -55,81 +35,6 @@ function chooseName(options) {
         ({ column, letters }) =>
             letters * (column.role in NAME_WEIGHT ? NAME_WEIGHT[column.role] : NAME_WEIGHT.other),
     )?.column;
-}
-
-function holdsCodes(option, name) {
-    const { column, cells } = option;
-    const isFlag = (cell) => textOf(cell).length <= 2 && (!isVaried(option) || !/\d/.test(textOf(cell)));
-    const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
-    if (['supplierCode', 'code'].includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
-    if (column.role === 'buyerCode' && column.isEmpty) return true;
-    const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
-    const isBarcode = ([{ text }]) => column.role === 'barcode' && /^\d{8}/.test(text);
-    const isCoded =
-        shareOf(
-            cells,
-            (cell) =>
-                (isShort(cell) &&
-                    looksLikeCode(withoutPunctuation(cell[0].text)) &&
-                    !/^\d+[.,]0+$/.test(cell[0].text) &&
-                    !isBarcode(cell)) ||
-                (column.isHeaded && /^(?=.{7})\d+( \d+)+$/.test(textOf(cell))),
-        ) >= 0.5;
-    if (!['item', 'number'].includes(column.role)) {
-        return (
-            isCoded &&
-            (cells.length <= 2 || isVaried(option)) &&
-            !countsUp(cells, column) &&
-            !mostOf(cells, ([{ text }]) => isYear(text))
-        );
-    }
-
-    // Beside a description, "Item" heads the seller's short names, which serve as codes.
-    const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
-    return (
-        isCoded ||
-        (Boolean(name) &&
-            ((column.isEmpty && column.role === 'item') ||
-                (isVaried(option) &&
-                    mostOf(cells, (cell) => isShortName(cell) && !/^\d\d?$/.test(textOf(cell))))))
-    );
-}
-
-/** The share of rows whose cell stands beside another name too, as an order number or a tax class does. */
-function sharedAmongGoods(column, name, seeds) {
-    const pairs = seeds.map((cells) => [column, name].map((one) => textOf(cells.get(one) ?? [])));
-    const names = new Map(pairs);
-    return shareOf(pairs, ([cell, own]) => cell && names.get(cell) !== own);
-}
-
-/** The columns that may hold the supplier's codes, the likeliest first, with how much speaks for each. */
-function rankCodes(options, name, isLate, seeds) {
-    return options
-        .filter(
-            (option) =>
-                option.column !== name && option.column.role in CODE_PREFERENCE && holdsCodes(option, name),
-        )
-        .map(({ column, fill }) => ({
-            column,
-            score:
-                CODE_PREFERENCE[column.role] +
-                PREFERENCE.filled * fill +
-                PREFERENCE.shared * sharedAmongGoods(column, name, seeds) +
-                (isLate(column) ? PREFERENCE.late : 0) +
-                (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0),
-        }))
-        .sort((a, b) => b.score - a.score);
-}
-
-/** Whether a column gives the code only if the name holds none. */
-const isWeak = ({ role, isHeaded, isTight, left }, name, { price }) =>
-    ['buyerCode', 'makerCode', 'position'].includes(role) ||
-    ((isHeaded || isTight) && !role && left > name?.left) ||
-    left > price?.left;
-
-function sourceOf({ role, left, hasUnknownWord }, name) {
-    if (['supplierCode', 'code'].includes(role) && !hasUnknownWord) return 'stated';
-    return role === 'position' || (!role && left > name?.left) ? 'guessed' : 'placed';
 }
 
 /** The name's column with those beside it that are only more of its words, lined up by chance. */
@@ -178,21 +83,18 @@ export function chooseNameColumns(columns, seeds, figures) {
         });
     const options = spare.filter(({ column }) => !isPastFigures(column));
     const name = chooseName(options);
-    const isLate = ({ left }) => left > figures.quantity?.left && left > name?.left;
-    const [first, second] = rankCodes(
-        columns.some((column) => column.isHeaded) ? options : spare,
+    const coding = chooseCodeColumn(columns.some((column) => column.isHeaded) ? options : spare, seeds, {
         name,
-        isLate,
-        seeds,
-    );
-    const code = first?.column;
-    const others = columns.filter((column) => column !== code);
+        ...figures,
+    });
+    const others = columns.filter((column) => column !== coding.code);
     return {
         names: name ? widenName(name, others, options) : [],
-        code,
-        codeSource: code && sourceOf(code, name),
-        isCodeWeak: Boolean(code) && isWeak(code, name, figures),
-        rivalCode: first?.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
+        ...coding,
+        hasCodesInNames:
+            !coding.code &&
+            ['code', 'number'].some((meaning) => name?.meanings.includes(meaning)) &&
+            name.meanings.length > 1,
         barcode: others.find(({ role }) => role === 'barcode'),
         position: others.find((column) => column.role === 'position' && column !== figures.quantity),
     };

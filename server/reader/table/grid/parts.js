@@ -64,6 +64,12 @@ function codeLinesOf(entries, layout) {
     const isCode = ([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text);
     if (!layout.code) return linesIn(layout.barcode, entries).filter(isCode);
     const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutStrays);
+    const { meanings } = layout.code;
+    const isOwnSecond = ['buyer', 'maker'].some(
+        (other) => meanings.includes(other) && meanings.indexOf('supplier') > meanings.indexOf(other),
+    );
+    const codes = lines.filter(([{ text }]) => looksLikeCode(text) && !gtinIn(text));
+    if (isOwnSecond && codes.length > 1) return codes.slice(1);
     const rests = takeWhile(lines.slice(1), (line, at) => continuesCode([lines[at], line], layout));
     if (!rests.length) return lines;
     const [first] = lines;
@@ -98,10 +104,10 @@ function strayedName(entries) {
 }
 
 /** The tokens of a row that their column accounts for. */
-function explainedIn({ cells, isItem }, { quantity, price, amount, position }) {
+function explainedIn({ cells, isItem }, { quantity, price, amount, position, code }) {
     const explains = (column) =>
         [quantity, price, amount].includes(column) ||
-        (column === position ? isItem : !OPEN_ROLES.includes(column.role));
+        (column === position ? isItem : column !== code && !OPEN_ROLES.includes(column.role));
     return [...cells].flatMap(([column, cell]) => (explains(column) ? cell : []));
 }
 
@@ -121,6 +127,7 @@ export function partsOf(entries, layout) {
         codeCell: barcodesAreCodes ? barcodeCell : codeCell,
         isCodeWeak,
         codeSource,
+        expectsCode: layout.hasCodesInNames,
         explained: entries.flatMap((entry) => explainedIn(entry, layout)),
         barcodeCell,
         runs: [

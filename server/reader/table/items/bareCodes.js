@@ -1,7 +1,6 @@
 import { best, countOf } from '../lists.js';
-import { textOf, withoutMarks } from '../page/tokens.js';
-import { isYear, looksLikeCode, withoutPunctuation } from './codes.js';
-import { chargeNamed } from './notGoods.js';
+import { withoutMarks } from '../page/tokens.js';
+import { isLoneCapitals, isYear, looksLikeCode, withoutPunctuation } from './codes.js';
 
 const LEAST_SHARE_WITH_CODES = 0.6;
 const MOST_WORDS_IN_BRACKETS = 3;
@@ -15,7 +14,7 @@ export const isPositionOrFlag = (token) => /^(\d{1,3}[.)]?|\p{Lu})$/u.test(token
 
 function leadingCode([first, second]) {
     if (isPositionOrFlag(first) && bare(second).length > 3 && ifCode(second)) return second;
-    return /^\p{Lu}{2,}$/u.test(first.text) && second?.text === '-' ? first : ifCode(first);
+    return /^\p{Lu}[\p{Lu}\d]+$/u.test(first.text) && second?.text === '-' ? first : ifCode(first);
 }
 
 // Where suppliers put a code that has neither column nor label, the likeliest first.
@@ -52,14 +51,15 @@ function markedCode([line, ...more]) {
  */
 export function findBareCodes(items) {
     const codesAt = (place) =>
-        items.map(({ lines, code, hasLabelledValue }) => {
+        items.map(({ lines, code, hasLabelledValue, expectsCode }) => {
             if (code || !lines.length || (hasLabelledValue && place !== PLACES[0])) return undefined;
-            const tokens = markedCode(lines) ?? [place(lines)];
+            const tokens = markedCode(lines) ??
+                lines.find((line) => expectsCode && isLoneCapitals(line)) ?? [place(lines)];
             return tokens[0] && tokens.length < withoutMarks(lines.flat()).length ? tokens : undefined;
         });
     const found = best(PLACES.map(codesAt), (codes) => countOf(codes, Boolean));
     const areUsual =
         countOf(items, ({ code }, at) => code ?? found[at]) >=
-        LEAST_SHARE_WITH_CODES * countOf(items, ({ lines }) => !chargeNamed(textOf(lines.flat())));
+        LEAST_SHARE_WITH_CODES * countOf(items, ({ isCharge }) => !isCharge);
     return areUsual ? found : codesAt(() => undefined);
 }

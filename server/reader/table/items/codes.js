@@ -24,6 +24,10 @@ export const looksLikeCode = (text) =>
     !isDate(text) &&
     !SIZE.test(text);
 
+/** Under a heading that promises codes, one word in capitals with a row to itself is one. */
+export const isLoneCapitals = ([{ text }, more]) =>
+    !more && /^[\p{Lu}\d][\p{Lu}\d._/-]+$/u.test(text) && !SIZE.test(text);
+
 export const withoutPunctuation = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '');
 
 /** The GTIN that a word spells, or null. Its check digit vouches for any letters read back as digits. */

@@ -1,145 +1,11 @@
-import { best, shareOf } from '../lists.js';
-import { asDigits } from '../page/numbers.js';
-import { isNote, openingOf } from '../page/openings.js';
+import { isGtin } from '@tallybay/rules';
+import { mostOf, shareOf } from '../lists.js';
 import { textOf } from '../page/tokens.js';
-import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { findBareCodes, isPositionOrFlag } from './bareCodes.js';
-import { gtinIn, isNaming, labelledValues, looksLikeCode, withoutPunctuation } from './codes.js';
 import { findSpareCodes } from './spareCodes.js';
+import { asCode, readStated } from './stated.js';
 
-const CODE_ROLES = ['supplierCode', 'code', 'item', 'unknown'];
-const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
 const LEAST_SHARE_NUMBERED = 0.75;
-const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
-
-const asOne = (tokens) => ({
-    text: textOf(tokens),
-    confidence: Math.min(...tokens.map((token) => token.confidence)),
-});
-
-function asCode(tokens) {
-    const { text, confidence } = asOne(tokens);
-    return {
-        text: text
-            .replace(/ ?_ ?/g, '_')
-            .replace(NOTE_ON_KIND, '')
-            .replace(/^[[(*]([^)]+)[\])*]$| [-–.]$|[:,]$/, '$1'),
-        confidence,
-    };
-}
-
-function findBarcode({ barcodeCell = [], runs }, labelled) {
-    const claimed = new Set(
-        labelled.filter(({ role }) => ['aside', 'taxCode'].includes(role)).flatMap(({ tokens }) => tokens),
-    );
-    const stated = [
-        ...barcodeCell,
-        ...(barcodeCell.length > 1 ? [asOne(barcodeCell)] : []),
-        ...labelled.filter(({ role }) => role === 'barcode').map(({ value }) => value),
-    ];
-    const bare = runs
-        .flat()
-        .filter(
-            (token) =>
-                !claimed.has(token) &&
-                token.text.length >= LEAST_DIGITS_OF_A_BARE_GTIN &&
-                gtinIn(token.text)?.length >= LEAST_DIGITS_OF_A_BARE_GTIN,
-        );
-    const token = [...stated, ...bare].find(({ text }) => gtinIn(text));
-    return {
-        token,
-        barcode: token ? gtinIn(token.text) : null,
-        badBarcode: token
-            ? undefined
-            : stated.map(({ text }) => asDigits(withoutPunctuation(text))).find((text) => /\d{7}/.test(text)),
-    };
-}
-
-/** In a cell where each line has a label, the line that is labelled as the description. */
-function statedName(lines) {
-    const labelLength = (line) => line.slice(0, 2).findIndex(({ text }) => text.endsWith(':')) + 1;
-    if (!lines.length || !labelLength(lines[0])) return undefined;
-    const stated = lines.find(
-        (line) => labelLength(line) && HEADING_WORDS.meaningOf(line[0].spelling) === 'description',
-    );
-    return stated && [stated.slice(labelLength(stated))];
-}
-
-/** The tokens of an item that neither a heading nor a label explains, beside its name and in it. */
-function unexplainedIn({ runs, nameLines, explained = [] }, labelled) {
-    const known = new Set([
-        ...explained,
-        ...labelled.filter(({ role }) => !CODE_ROLES.includes(role)).flatMap(({ tokens }) => tokens),
-    ]);
-    // What follows a label is no part of the name, even if the label is unknown.
-    const name = new Set(
-        nameLines.flatMap((line) => line.filter((_, at) => !/[:#]$/.test(line[at - 1]?.text))),
-    );
-    const others = runs
-        .filter((run) => !openingOf(run))
-        .flat()
-        .filter((token) => !known.has(token));
-    return {
-        beside: others.filter((token) => !name.has(token)),
-        inName: others.filter((token) => name.has(token)),
-    };
-}
-
-const loneCode = ([token, more] = []) => !more && looksLikeCode(token?.text ?? '') && token;
-
-function readParts(parts) {
-    const labelled = parts.runs.flatMap(labelledValues);
-    const { token: barcodeToken, ...barcode } = findBarcode(parts, labelled);
-    const taken = new Set([
-        barcodeToken,
-        ...labelled.filter(({ role }) => role !== 'aside').flatMap(({ tokens }) => tokens),
-    ]);
-    const labelledAs = (...roles) =>
-        best(
-            labelled.filter(({ role }) => roles.includes(role)),
-            ({ value }) => Number(value.text !== barcodeToken?.text),
-        )?.value;
-    const cell = (parts.codeLines ?? [])
-        .map((line) => line.filter((token) => !taken.has(token)))
-        .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
-    const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
-    const inCell = cell && {
-        ...asCode(cell),
-        source: /^\d\d?$/.test(textOf(cell)) ? 'placed' : parts.codeSource,
-    };
-    const isSure =
-        cell &&
-        !parts.isCodeWeak &&
-        !(named && (taken.has(parts.codeLines[0][0]) || /^\d{1,3}$/.test(inCell.text)));
-    const code = isSure ? inCell : named && { ...named, source: 'stated' };
-    const lines = parts.nameLines
-        .filter((line) => line.length)
-        .filter((line, at) => at === 0 || !isNote(line))
-        .map((line, at) =>
-            line.filter(
-                (token) =>
-                    token !== barcodeToken &&
-                    (!taken.has(token) ||
-                        (isSure &&
-                            at === 0 &&
-                            (isNaming(line) || parts.nameLines.flat().length === line.length))),
-            ),
-        )
-        .filter((line) => line.some((token) => token.kind !== 'mark'));
-    // A supplier may use the barcode as its code, and one long code in ten passes for a barcode.
-    const barcodeAsCode = parts.codeCell?.includes(barcodeToken) ? barcodeToken : undefined;
-    return {
-        ...barcode,
-        code,
-        lastResort: inCell ?? (barcodeAsCode && { ...barcodeAsCode, source: 'placed' }),
-        otherCode: isSure
-            ? labelledAs('supplierCode', 'code')
-            : named && ((parts.codeSource === 'guessed' && inCell) || loneCode(lines[0])),
-        hasLabelledValue: Boolean(labelledAs('unknown')),
-        unexplained: unexplainedIn(parts, labelled),
-        lines: statedName(lines) ?? lines,
-    };
-}
 
 /**
  * Reads the code, barcode and description of each item of a table. `codeSource` says how a code is known: `stated`
@@ -148,7 +14,7 @@ function readParts(parts) {
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */
 export function readIdentities(items) {
-    const read = items.map(readParts);
+    const read = items.map(readStated);
     const bareCodes = findBareCodes(read);
     const codes = read.map(
         ({ code, lastResort }, at) =>
@@ -158,7 +24,12 @@ export function readIdentities(items) {
                 : lastResort),
     );
     const spareCodes = findSpareCodes(
-        read.map(({ unexplained }, at) => ({ ...unexplained, code: codes[at] })),
+        read.map(({ unexplained, isCharge }, at) => ({ ...unexplained, isCharge, code: codes[at] })),
+    );
+    // Eight digits may pass for a barcode by chance, but hardly where the other items have theirs.
+    const listsBarcodes = mostOf(
+        read,
+        ({ barcode }, at) => barcode && [undefined, barcode].includes(codes[at]?.text),
     );
     return read.map(({ lines, barcode, badBarcode, otherCode }, at) => {
         const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source: 'guessed' });
@@ -168,7 +39,7 @@ export function readIdentities(items) {
             .flat()
             .filter((token, ...place) => !bareCodes[at]?.includes(token) && !precedesCode(token, ...place));
         return {
-            barcode,
+            barcode: barcode ?? (listsBarcodes && code && isGtin(code.text) ? code.text : null),
             badBarcode,
             code: code?.text ?? '',
             codeSource: code?.source,

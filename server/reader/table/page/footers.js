@@ -1,4 +1,4 @@
-import { splitRuns, takeWhile } from '../lists.js';
+import { splitRuns, takeWhile, tally } from '../lists.js';
 import { textOf } from './tokens.js';
 
 const HIGHEST_FOOTER = 0.88;
@@ -8,8 +8,7 @@ const withoutPageNumber = ({ tokens }) => textOf(tokens).replace(/(?<!\d)\d\d?(?
 /** Marks the rows that stand word for word at the foot of several pages, such as the bank details. */
 export function markFooters(rows, pages) {
     const keyOf = (row) => `${Math.round(row.top)} ${withoutPageNumber(row)}`;
-    const uses = new Map();
-    for (const key of rows.map(keyOf)) uses.set(key, (uses.get(key) ?? 0) + 1);
+    const uses = tally(rows.map(keyOf));
     for (const page of splitRuns(rows, (row, above) => row.page !== above.page)) {
         const repeated = takeWhile(page.toReversed(), (row) => uses.get(keyOf(row)) > 1 && !row.multiplies);
         // A second copy of a page repeats its items too.

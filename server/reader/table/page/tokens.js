@@ -11,7 +11,7 @@ const asOneCount = (text) => text.replace(/^([1-9]\d{0,2})\/00?$/, '$1').replace
 function kindOf(text, number) {
     if (number) return /^\d+$/.test(text) && text.length >= LEAST_DIGITS_OF_A_CODE ? 'code' : 'number';
     if (isCurrency(text) || !/[\p{L}\p{Nd}]/u.test(text)) return 'mark';
-    if (text.length <= LONGEST_UNIT && measureOf(text)) return 'unit';
+    if (text.length <= LONGEST_UNIT && measureOf(text) && !/^item$/i.test(text)) return 'unit';
     const isWorded = /\p{Ll}{4}/u.test(text) || (/\p{L}{4}/u.test(text) && /[,;"+]/.test(text));
     return /\d/.test(text) && !isWorded ? 'code' : 'word';
 }

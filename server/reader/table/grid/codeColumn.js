@@ -1,0 +1,99 @@
+import { isYear, looksLikeCode, withoutPunctuation } from '../items/codes.js';
+import { mostOf, shareOf } from '../lists.js';
+import { textOf } from '../page/tokens.js';
+import { isVaried } from './cells.js';
+import { countsUp } from './contents.js';
+
+const MOST_WORDS_IN_A_CODE = 3;
+const OWN_ROLES = ['supplierCode', 'code'];
+
+// How readily a column of each role is taken for the supplier's codes, and what its cells and place add.
+const CODE_PREFERENCE = {
+    supplierCode: 6,
+    code: 5,
+    item: 4,
+    number: 3,
+    description: 2,
+    undefined: 2,
+    barcode: 1.5,
+    makerCode: 1.5,
+    position: 1,
+    buyerCode: 0.5,
+};
+const PREFERENCE = { filled: 3.5, shared: -1.2, late: -2, unknownWord: -0.5, clearLead: 0.75 };
+
+const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
+const isSmallNumber = (cell) => /^\d\d?$/.test(textOf(cell));
+
+function isCode(cell, { role, isHeaded }) {
+    if (isHeaded && /^(?=.{7})\d+( \d+)+$/.test(textOf(cell))) return true;
+    const [{ text }] = cell;
+    const isFigure = /^\d+[.,]0+$/.test(text) || (role === 'barcode' && /^\d{8}/.test(text));
+    return isShort(cell) && looksLikeCode(withoutPunctuation(text)) && !isFigure;
+}
+
+function holdsCodes({ column, cells }, name) {
+    const isFlag = (cell) => textOf(cell).length <= 2 && (!isVaried(cells) || !/\d/.test(textOf(cell)));
+    const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
+    if (OWN_ROLES.includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
+    if (column.role === 'buyerCode' && column.isEmpty) return true;
+    const isCoded = shareOf(cells, (cell) => isCode(cell, column)) >= 0.5;
+    if (!['item', 'number'].includes(column.role)) {
+        return (
+            isCoded &&
+            (cells.length <= 2 || isVaried(cells)) &&
+            !countsUp(cells, column) &&
+            !mostOf(cells, ([{ text }]) => isYear(text))
+        );
+    }
+    if (isCoded || !name) return isCoded;
+    if (column.isEmpty) return column.role === 'item';
+
+    // Beside a description, "Item" heads the seller's short names, which serve as codes.
+    const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
+    return (
+        isVaried(cells) &&
+        mostOf(cells, (cell) => isShortName(cell) && (column.role === 'item' || !isSmallNumber(cell)))
+    );
+}
+
+/** The share of rows whose cell stands beside another name too, as an order number or a tax class does. */
+function sharedAmongGoods(column, name, seeds) {
+    const pairs = seeds.map((cells) => [column, name].map((one) => textOf(cells.get(one) ?? [])));
+    const names = new Map(pairs);
+    return shareOf(pairs, ([cell, own]) => cell && names.get(cell) !== own);
+}
+
+/** Whether a column gives the code only if the name holds none. */
+const isWeak = ({ column: { role, isHeaded, isTight, left }, cells }, name, price) =>
+    ['buyerCode', 'makerCode', 'position'].includes(role) ||
+    (role === 'item' && mostOf(cells, isSmallNumber)) ||
+    ((isHeaded || isTight) && !role && left > name?.left) ||
+    left > price?.left;
+
+function sourceOf({ role, left, hasUnknownWord }, name) {
+    if (OWN_ROLES.includes(role) && !hasUnknownWord) return 'stated';
+    return role === 'position' || (!role && left > name?.left) ? 'guessed' : 'placed';
+}
+
+/** Picks the column of the supplier's codes, and a `rivalCode` column if nearly as much speaks for it. */
+export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
+    const scoreOf = ({ column, fill }) =>
+        CODE_PREFERENCE[column.role] +
+        PREFERENCE.filled * fill +
+        PREFERENCE.shared * sharedAmongGoods(column, name, seeds) +
+        (column.left > quantity?.left && column.left > name?.left ? PREFERENCE.late : 0) +
+        (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
+    const [first, second] = options
+        .filter(({ column }) => column !== name && column.role in CODE_PREFERENCE)
+        .filter((option) => holdsCodes(option, name))
+        .map((option) => ({ ...option, score: scoreOf(option) }))
+        .sort((a, b) => b.score - a.score);
+    if (!first) return {};
+    return {
+        code: first.column,
+        codeSource: sourceOf(first.column, name),
+        isCodeWeak: isWeak(first, name, price),
+        rivalCode: first.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
+    };
+}
