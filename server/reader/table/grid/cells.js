@@ -71,14 +71,11 @@ export function decimalsOf(column, seeds, isOcr) {
         return 3;
     }
     if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
-    // "12,000" and "50,000" among "3,004" are pieces among weights.
-    if (
-        !clear.length &&
-        countOf(unclear, ({ value }) => Number.isInteger(value)) > 1 &&
-        unclear.every(hasThree)
-    ) {
-        return 3;
-    }
+    // Where every cell reads like "12,000", few are thousands.
+    const round = countOf(unclear, (number) =>
+        readingsOf(number).every(({ value }) => Number.isInteger(value)),
+    );
+    if (!clear.length && unclear.length > 2 && round > 1 && !MONEY_ROLES.includes(column.role)) return 3;
     if (!clear.length || clear.some(({ decimals }) => decimals)) return undefined;
     // Among whole numbers it is a whole number too, unless it may be a weight.
     const areRound = unclear.every(
@@ -105,7 +102,10 @@ function numberIn(token, { decimals, fixedDecimals }) {
     }
     const reading = readingsOf(number).find((one) => one.decimals === decimals) ?? number;
     if (token.confidence < 1) return reading === number ? number : { ...reading, guessed: true };
-    return reading.decimals === decimals ? { ...reading, guessed: false } : reading;
+    // A column settles what the document leaves open, but may be wrong to overrule its decimal mark.
+    return reading.decimals === decimals
+        ? { ...reading, guessed: reading !== number && !number.guessed && decimals > 0 }
+        : reading;
 }
 
 /** The number in each of a row's cells that holds one, by column. */

@@ -1,13 +1,11 @@
-import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
-import { sum } from '../lists.js';
+import { isFigure, isTimesSign } from '../items/times.js';
 import { signed } from '../page/numbers.js';
 import { isOneSlipFrom } from '../slips.js';
 import { readMeasure } from './measure.js';
 import { countsIn, explainRow, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
 import { rivalCountOf } from './rivals.js';
-import { casesWithLoose } from './strokes.js';
+import { countOfContents, scatteredCount } from './scattered.js';
 
-const LEAST_PROOF = 0.8;
 const CLEAR_LEAD_IN_SCORE = 0.05;
 
 /** The count that price and amount imply. Some fraction always fits, so one must also look like what was read. */
@@ -68,35 +66,6 @@ function withoutStrayDigit(count, numbers, layout) {
         : count.value;
 }
 
-/** The count of a "2 x 1.50" that keeps to no column. A 1 makes any amount, so it overrules no printed quantity. */
-function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
-    const amount = numbers.get(layout.amount);
-    const all = [row, ...otherRows].flatMap(({ tokens }) => findTimes(tokens) ?? []);
-    const telling = all.filter(({ count }) => count.number.value !== 1 || !numbers.has(layout.quantity));
-    const times = telling.find((one) => countMaking(one, amount));
-    if (times) return { count: { ...countMaking(times, amount), unit: times.unit }, evidence: 'proven' };
-    const free = amount?.value === 0 && all.find(({ price }) => price.number.value === 0);
-    return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
-}
-
-/** "3 x 2.5 kg" at a price for one kg. */
-function countOfContents({ numbers, cells }, layout) {
-    const [first, sign, second, unit] = cells.get(layout.quantity) ?? [];
-    if (!isFigure(first) || !isFigure(second) || !isTimesSign(sign)) return undefined;
-    const value = first.number.value * second.number.value;
-    const count = { ...numbers.get(layout.quantity), value, unit: second.number.unit ?? unit?.text ?? 'pcs' };
-    return explainRow(numbers, count, layout)?.proof > LEAST_PROOF && { count, evidence: 'proven' };
-}
-
-/** Under a count may stand what was shipped of it, or the counts of further lots at the same amount. */
-function stackedCount({ numbers, countsBelow = [] }, layout) {
-    const first = numbers.get(layout.quantity);
-    if (!first || !countsBelow.length) return undefined;
-    const all = { ...first, value: sum([first, ...countsBelow], ({ value }) => value) };
-    const count = [countsBelow[0], all].find((one) => explainRow(numbers, one, layout)?.proof > LEAST_PROOF);
-    return count && { count, evidence: 'proven' };
-}
-
 /** Whether a row prints the 100 or 1000 that its price is for. */
 const statesBase = (numbers, { quantity, price, amount }) =>
     [...numbers].some(
@@ -104,6 +73,8 @@ const statesBase = (numbers, { quantity, price, amount }) =>
     );
 
 function chooseCount(entry, layout) {
+    const contents = countOfContents(entry, layout);
+    if (contents) return contents;
     const { row, numbers } = entry;
     const amount = numbers.get(layout.amount);
     const proven = provenCount(numbers, layout);
@@ -114,11 +85,7 @@ function chooseCount(entry, layout) {
         const value = row.isOcr ? withoutStrayDigit(proven.count, numbers, layout) : proven.count.value;
         return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
     }
-    const scattered =
-        spelledOutCount(entry, layout) ||
-        casesWithLoose(entry, layout) ||
-        countOfContents(entry, layout) ||
-        stackedCount(entry, layout);
+    const scattered = scatteredCount(entry, layout);
     if (scattered) return scattered;
 
     const isCharged = amount?.value > 0;

@@ -11,6 +11,8 @@ import { cellsOf, numbersOf } from './cells.js';
 import { isRemark, nameIn } from './text.js';
 
 const MOST_WORDS_IN_AN_INNER_TITLE = 2;
+// In text heights: the empty space that ends a table.
+const WIDEST_GAP = 8;
 
 function toEntry(row, layout) {
     const cells = cellsOf(row, layout.columns);
@@ -41,7 +43,9 @@ function markItems(entries, layout, startsOpen) {
     entries.forEach((entry, at) => {
         const { row, numbers } = entry;
         const above = entries[at - 1];
-        if (above && row.page !== above.row.page) isOpen = false;
+        if (above && (row.page !== above.row.page || row.top - above.row.bottom > WIDEST_GAP * row.height)) {
+            isOpen = false;
+        }
         entry.isTitle = Boolean(above) && isInnerTitle(entry, above);
         entry.reason = entry.isTitle ? reasonInTitle(row) : above?.reason;
         entry.isItem = isItem(entry, layout, isOpen);

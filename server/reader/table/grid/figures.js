@@ -1,7 +1,8 @@
 import { looksLikeMoney } from '../arithmetic.js';
-import { COUNT_ROLES } from '../headings/roles.js';
+import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
 import { best, sample, shareOf, sum } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
+import { isVaried } from './cells.js';
 import { byLooks, countLikeness, twinOf } from './looks.js';
 import { explainRow } from './proof.js';
 
@@ -87,7 +88,9 @@ function byArithmetic(columns, rows) {
                     const figures = { quantity, price, amount };
                     const proof =
                         proofOf(rows, figures) *
-                        (price.role || holdsMoney(amount, rows) ? 1 : PROOF_OF_SMALL_NUMBERS);
+                        (MONEY_ROLES.includes(price.role) || holdsMoney(amount, rows)
+                            ? 1
+                            : PROOF_OF_SMALL_NUMBERS);
                     const support = sum(
                         Object.entries(figures),
                         ([name, column]) => HEADING_SUPPORT[name][column.role],
@@ -113,7 +116,9 @@ function byArithmetic(columns, rows) {
 function byHeadings(columns, rows) {
     const filled = (column) => shareOf(rows, (numbers) => numbers.has(column));
     const support = (column) =>
-        HEADING_SUPPORT.quantity[column.role] * filled(column) + countLikeness(column, columns, rows);
+        HEADING_SUPPORT.quantity[column.role] * filled(column) +
+        countLikeness(column, columns, rows) +
+        (column.meanings.includes('total') ? 0.1 : 0);
     const quantity = best(
         columns.filter((column) => column.holdsFigures && COUNT_ROLES.includes(column.role)),
         support,
@@ -134,7 +139,7 @@ function byHeadings(columns, rows) {
 /**
  * Picks the columns of quantity, price and amount: the three for which the arithmetic works best, given what
  * their headings say, or by headings alone in a table with no arithmetic. Any of them may be undefined.
- * A `twin` is another column that mostly repeats the quantity.
+ * A `twin` is another column that could as well be the quantity.
  */
 export function chooseFigureColumns(columns, seedNumbers) {
     const rows = sample(seedNumbers, MOST_ROWS_TRIED);
@@ -145,6 +150,9 @@ export function chooseFigureColumns(columns, seedNumbers) {
     // What was delivered, under a heading that is not known, mostly repeats what was ordered.
     const twin = twinOf(quantity, columns, rows);
     if (quantity?.role === 'ordered' && twin) return { ...headed.figures, quantity: twin, twin: quantity };
-    const isMakeshift = !quantity || (quantity.role === 'weight' && byLooks(columns, rows)?.isHeaded);
-    return { ...headed.figures, twin, quantity: isMakeshift ? byLooks(columns, rows) : quantity };
+    const looked = byLooks(columns, rows);
+    if (quantity?.role === 'weight' && looked?.isHeaded && isVaried(looked.leaders.map((token) => [token]))) {
+        return { ...headed.figures, quantity: looked, twin: quantity };
+    }
+    return { ...headed.figures, twin, quantity: quantity ?? looked };
 }

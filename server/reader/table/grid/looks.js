@@ -14,9 +14,9 @@ export function countLikeness(column, columns, rows) {
         shareOf(numbers, ({ value, decimals }) => decimals === places && (2 * value) % 1);
     return (
         (units ? (units.left > column.left ? 0.3 : 0.2) : 0) +
-        0.4 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
+        0.7 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
         0.3 * shareOf(numbers, (number) => number.decimals !== 2) +
-        0.6 * Math.min(weighed, fractionsTo(3)) -
+        0.9 * Math.min(weighed, fractionsTo(3)) -
         0.6 * Math.max(0, fractionsTo(2) - weighed) -
         2 * shareOf(numbers, (number) => number.money || number.percent)
     );
@@ -30,13 +30,7 @@ export function byLooks(columns, rows) {
             (numbers) => numbers.get(column)?.value > 0 && numbers.get(column).value < LARGEST_USUAL_COUNT,
         ) > 0.7;
     const spare = columns.filter((column) => !column.role && holdsCounts(column));
-    // With no money beside it, "3.00" is a count too.
-    const isOnlyWhole = (column) =>
-        spare.length === 1 &&
-        rows.every((numbers) => !(numbers.get(column)?.value % 1) && !numbers.get(column)?.money);
-    const options = spare.filter(
-        (column) => countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS || isOnlyWhole(column),
-    );
+    const options = spare.filter((column) => countLikeness(column, columns, rows) >= LEAST_COUNT_LIKENESS);
     // What was delivered follows what was ordered, and pieces follow cases.
     return best(options.toReversed(), (column) => countLikeness(column, columns, rows));
 }

@@ -26,7 +26,9 @@ function competes(other, { count, evidence }, { code, names, twin }) {
     }
     if (count.role === 'shipped' || (isProven && count.role)) return false;
     if (other.column === twin) return true;
-    if (other.role === 'quantity') return !isMultiple(other, count);
+    if (other.role === 'quantity' || (other.role && other.role === count.role)) {
+        return !isMultiple(other, count);
+    }
     if (other.role || isProven || [code, ...names].includes(other.column)) return false;
     return MAKESHIFT_ROLES.includes(count.role) && other.value <= LARGEST_USUAL_COUNT;
 }

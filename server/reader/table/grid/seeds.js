@@ -75,7 +75,10 @@ function findCandidates({ heading, stretches }) {
         return rows.flatMap((row, at) => {
             const figures = figuresOf(row);
             const isUnderHeading =
-                at < open.length && row.tokens.length > 1 && !row.endsItems && !isNote(row.tokens);
+                at < open.length &&
+                (row.tokens.length > 1 || row.top < rows[at - 1]?.bottom) &&
+                !row.endsItems &&
+                !isNote(row.tokens);
             const fills = (areas) =>
                 isUnderHeading &&
                 areas.some((area) => figures.some((one) => overlap(area, one) > widthOf(one) / 2));

@@ -60,7 +60,9 @@ export function casesWithLoose({ row, numbers }, layout) {
         (size) =>
             billed && [piecesAt(size), piecesAt(size) / size].some((one) => isProduct(one, price, amount)),
     );
-    const packSize = proven ?? (billed || cases === pieces ? undefined : stated[0]);
+    // Columns that are both always filled give the same goods twice.
+    const saysBoth = !own?.loose && [cases, pieces].every(({ column }) => layout.usual.includes(column));
+    const packSize = proven ?? (billed || cases === pieces || saysBoth ? undefined : stated[0]);
     return (
         packSize && {
             count: { ...cases, value: piecesAt(packSize), unit: 'pcs', loose: undefined, isSum: true },

@@ -28,6 +28,9 @@ function isFigure({ kind, number, text, tight }) {
     return !number.percent && !/^10+$/.test(text) && !(tight && /^[1-3]$/.test(text));
 }
 
+const isCount = (token, at, tokens) =>
+    isFigure(token) && !token.tight && tokens[at + 1]?.kind === 'unit' && tokens[at + 1].tight;
+
 function knownShare(terms) {
     const words = terms.filter((term) => term.meanings.length || term.tokens[0].spelling.length > 2);
     return words.length ? shareOf(words, (term) => term.meanings.length) : 1;
@@ -37,7 +40,7 @@ const isLabelAndValue = (terms) => terms.slice(0, -1).some((term) => term.tokens
 
 /** A row with its phrases as lists of terms, if it is made of heading words. */
 function toLine(row) {
-    if (shareOf(row.tokens, isFigure) > MOST_SHARE_OF_FIGURES) return [];
+    if (shareOf(row.tokens, isFigure) > MOST_SHARE_OF_FIGURES || row.tokens.some(isCount)) return [];
     const withBox = (term) => ({ ...term, ...boxAround(term.tokens) });
     const phrases = phrasesOf(row.tokens).map((phrase) => termsOf(phrase).map(withBox));
     return shareOf(phrases, isLabelAndValue) >= 0.5 || knownShare(phrases.flat()) < LEAST_KNOWN_SHARE.row
@@ -62,6 +65,13 @@ const isInCells = ({ phrases }) =>
             (phrases.length > 1 && terms.length <= MOST_TERMS_IN_A_CELL),
     );
 
+/** "Your ref" beside "Our order" is no code beside an ordered quantity. */
+const areReferences = (lines) =>
+    !meaningsIn(lines.flatMap((line) => line.phrases.flat())).some(
+        (meaning) =>
+            [...TOPICS.name, ...TOPICS.count].includes(meaning) && !['code', 'ordered'].includes(meaning),
+    );
+
 /** Makes a heading of the fullest of a run of lines, with those around it that complete its cells. */
 function toHeading(run) {
     const main = best(run, (line) => 2 * topicsOf([line]).size + termCount(line));
@@ -83,7 +93,7 @@ function toHeading(run) {
     const topics = topicsOf(lines);
     const hasMoney = topics.has('price') || topics.has('amount');
     const opensItems = topics.has('name')
-        ? topics.has('count') || hasMoney
+        ? (topics.has('count') && !areReferences(lines)) || hasMoney
         : hasMoney && topics.has('count') && topics.size > 2;
     return {
         rows: lines.map((line) => line.row),

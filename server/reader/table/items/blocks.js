@@ -15,6 +15,7 @@ const MERIT = {
     strandedTitle: -0.4,
     startsMidSentence: -0.8,
     breaksPattern: -0.8,
+    shifted: -1,
 };
 
 export const entriesOf = ({ above, item, below }) => [...above, item, ...below];
@@ -93,6 +94,16 @@ function strandedIn(gap, claimed) {
     return !gap.isShared && above?.hasName && !overleaf(gap, claimed).includes(above) ? above : undefined;
 }
 
+/** If only the first item lacks a kind of row above it and only the last has one below, each took its neighbour's. */
+const isShifted = (blocks) =>
+    blocks.length > 2 &&
+    ['hasName', 'hasCode', 'isIdentified'].some((trait) => {
+        const has = (entries) => entries.some((entry) => entry[trait]);
+        return blocks.every(
+            ({ above, below }, at) => has(above) === at > 0 && has(below) === (at === blocks.length - 1),
+        );
+    });
+
 /** An arrangement is good if it cuts at wide spaces, strands no text, and gives each item a name and a code. */
 function meritOf(gaps, { counts, bias, breaks = () => false }) {
     const blocks = toBlocks(gaps, counts);
@@ -111,7 +122,8 @@ function meritOf(gaps, { counts, bias, breaks = () => false }) {
         stranding * countOf(gaps, strandsName) +
         MERIT.startsMidSentence *
             countOf(items, (entries) => entries.find((entry) => entry.hasName)?.startsSmall) +
-        MERIT.breaksPattern * countOf(blocks, breaks)
+        MERIT.breaksPattern * countOf(blocks, breaks) +
+        (isShifted(blocks) ? MERIT.shifted * blocks.length : 0)
     );
 }
 

@@ -32,14 +32,19 @@ export function readIdentities(items) {
         ({ barcode }, at) => barcode && [undefined, barcode].includes(codes[at]?.text),
     );
     return read.map(({ lines, barcode, badBarcode, otherCode }, at) => {
+        const short =
+            !barcode && listsBarcodes && [codes[at] ?? [], ...lines].flat().find(({ text }) => isGtin(text));
         const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source: 'guessed' });
         const precedesCode = (token, index, all) =>
             index === 0 && isPositionOrFlag(token) && bareCodes[at]?.includes(all[1]);
         const nameTokens = lines
             .flat()
-            .filter((token, ...place) => !bareCodes[at]?.includes(token) && !precedesCode(token, ...place));
+            .filter(
+                (token, ...place) =>
+                    token !== short && !bareCodes[at]?.includes(token) && !precedesCode(token, ...place),
+            );
         return {
-            barcode: barcode ?? (listsBarcodes && code && isGtin(code.text) ? code.text : null),
+            barcode: short ? short.text : barcode,
             badBarcode,
             code: code?.text ?? '',
             codeSource: code?.source,

@@ -2,9 +2,10 @@ import { median } from '../lists.js';
 import { heightOf, middleOf, sharesWidth } from './geometry.js';
 import { partGlued } from './glued.js';
 
-// How far apart the middles of words in one row can be, in text heights. Rows in a photo are never quite level.
+// How far apart the middles of words in one row can be, in text heights. Cells with nothing above or below
+// each other may drift further: they differ in padding, and rows in a photo are never quite level.
 const SAME_ROW = 0.45;
-const SAME_ROW_IN_A_PHOTO = 0.8;
+const MOST_DRIFT = { text: 0.6, ocr: 0.8 };
 const MOST_WORDS_IN_A_ROW = 120;
 
 const standsOver = (a, b) =>
@@ -25,22 +26,22 @@ function levelGroups(words) {
 }
 
 /** How far apart two groups are if they could be parts of one row, and else Infinity. */
-function stepBetween(upper, lower) {
+function stepBetween(upper, lower, origin) {
     if (!upper || !lower || upper.words.length + lower.words.length > MOST_WORDS_IN_A_ROW) return Infinity;
     const step = (lower.middle - upper.middle) / median([...upper.words, ...lower.words].map(heightOf));
     const fits =
-        step <= SAME_ROW_IN_A_PHOTO && !upper.words.some((a) => lower.words.some((b) => sharesWidth(a, b)));
+        step <= MOST_DRIFT[origin] && !upper.words.some((a) => lower.words.some((b) => sharesWidth(a, b)));
     return fits ? step : Infinity;
 }
 
 /** Joins the parts of rows that drift. Figures that stand midway between two lines of a name are left there. */
-function joinDrifted(groups) {
+function joinDrifted(groups, origin) {
     const joined = [];
     groups.forEach((group, at) => {
         const upper = joined.at(-1);
-        const step = stepBetween(upper, group);
+        const step = stepBetween(upper, group, origin);
         const isRival = (a, b, [top, bottom]) =>
-            stepBetween(a, b) < 1.4 * step &&
+            stepBetween(a, b, origin) < 1.4 * step &&
             top.words.some((one) => bottom.words.some((other) => sharesWidth(one, other)));
         const [before, after] = [joined.at(-2), groups[at + 1]];
         if (
@@ -57,6 +58,6 @@ function joinDrifted(groups) {
 /** A page's words as rows from top to bottom, each from left to right. */
 export function groupWords({ words, origin }) {
     const inOrder = (group) => group.words.sort((a, b) => a.left - b.left);
-    const groups = levelGroups(words);
-    return origin === 'ocr' ? partGlued(joinDrifted(groups).map(inOrder)) : groups.map(inOrder);
+    const rows = joinDrifted(levelGroups(words), origin).map(inOrder);
+    return origin === 'ocr' ? partGlued(rows) : rows;
 }

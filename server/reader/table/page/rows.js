@@ -66,9 +66,10 @@ function markThatMultiplies(rows) {
 function settleNumbers(rows) {
     const tokens = rows.flatMap((row) => row.tokens).filter((token) => token.number);
     const mark = decimalMarkOf(tokens.map((token) => token.number)) ?? markThatMultiplies(rows);
+    const isThin = countOf(tokens, ({ number }) => number.mark && !number.otherwise) === 1;
     for (const token of tokens.filter(({ number }) => number.otherwise)) {
         if (mark && token.number.mark !== mark) token.number = readOtherwise(token.number);
-        token.number.guessed = !mark;
+        token.number.guessed = !mark || isThin;
     }
 }
 

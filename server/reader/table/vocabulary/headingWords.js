@@ -37,7 +37,7 @@ export const HEADING_WORDS = new Lexicon({
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx
         volumes colli collo cartoni ct dozen doos kartony crates outers trays kartonów kartonnen kratten kästen ktn
-        κιβωτίων κούτες cjs cajs fardos cxs casse scatole zgrzewki`,
+        κιβωτίων κούτες cjs cajs fardos cxs casse scatole zgrzewki κόλα κόλλα`,
     pack: `pack packing packsize pk size inner συσκευασία συσκ inhalt inh vpe ve vke colisage pcb conditionnement
         cond cdt uc uxc cont contenido formato embalagem emb confezione conf imballo inhoud verpakking opakowanie
         opak packaging content contents format packung gebindegröße packungsgröße contenance contenu condit
@@ -63,7 +63,7 @@ export const HEADING_WORDS = new Lexicon({
         desc-línea desc-linha`,
     tax: `vat tax taxes gst cgst sgst igst hst cess φπα mwst ust steuer steuersatz tva taxe iva igic impuesto
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu duty excise pst qst εφκ
-        mehrwertsteuer umsatzsteuer accise accises ieps igv itbis ivu accisa accijns akcyza`,
+        mehrwertsteuer umsatzsteuer accise accises ieps igv itbis ivu accisa accijns akcyza φόρος φόροι`,
     taxCode: `hsn sac hs hts tariff taric cpv zolltarif warennummer douane douanier arancel ncm sh cfop cst csosn
         cest sat clave-prod clave-prod-serv clave-del-producto nomenclatura goederencode pkwiu pkwu pkob cn gtu sww
         customs intrastat unspsc eccn htsus zolltarifnummer nomenclature fracción arancelaria doganale warennr cabys
@@ -76,14 +76,14 @@ export const HEADING_WORDS = new Lexicon({
         descripción descripció concepto conceptos concepte detalle denominación nombre descrição designação
         discriminação nome descrizione denominazione omschrijving beschrijving benaming naam nazwa opis desciption
         specification artikeltext kurztext produktname détail glosa especificação descriz omschr wyszczególnienie
-        dati-prodotto`,
+        dati-prodotto τίτλος título titel titolo tytuł`,
     item: `item items product products prod article articles art goods material part model stock service services
         είδος είδους ειδών προϊόν προϊόντος artikel produkt ware produit produits marchandise artículo artículos
         producto productos mercancía modelo artigo produto produtos serviço serviços articolo articoli prodotto
         merce beni towar towaru produktu usługi usługa asortyment itm parts merchandise είδη προϊόντα εμπόρευμα
         εμπορεύματος produkte marchandises mercadería mercancías mercadoria mercadorias artigos prodotti artikelen
         producten goederen towary towarów artykuł artykułu teil teile commodity espèce species variety variedad
-        sorte`,
+        sorte género`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no

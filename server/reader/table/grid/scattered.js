@@ -1,0 +1,52 @@
+import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
+import { sum } from '../lists.js';
+import { explainRow } from './proof.js';
+import { casesWithLoose } from './strokes.js';
+
+const LEAST_PROOF = 0.8;
+
+const ifProven = (count, { numbers }, layout) =>
+    explainRow(numbers, count, layout)?.proof > LEAST_PROOF && { count, evidence: 'proven' };
+
+/** The count of a "2 x 1.50" that keeps to no column. A 1 makes any amount, so it overrules no printed quantity. */
+function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
+    const amount = numbers.get(layout.amount);
+    const isPriceFirst = ({ count }) =>
+        count === numbers.get(layout.price)?.token && count.number.decimals > 1;
+    const all = [row, ...otherRows]
+        .flatMap(({ tokens }) => findTimes(tokens) ?? [])
+        .map((one) => (isPriceFirst(one) && !one.unit ? { count: one.price, price: one.count } : one));
+    const telling = all.filter(({ count }) => count.number.value !== 1 || !numbers.has(layout.quantity));
+    const times = telling.find((one) => countMaking(one, amount));
+    if (times) return { count: { ...countMaking(times, amount), unit: times.unit }, evidence: 'proven' };
+    const free = amount?.value === 0 && all.find(({ price }) => price.number.value === 0);
+    return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
+}
+
+/** Under a count may stand what was shipped of it, or the counts of further lots at the same amount. */
+function stackedCount(entry, layout) {
+    const { numbers, countsBelow = [] } = entry;
+    const first = numbers.get(layout.quantity);
+    if (!first || !countsBelow.length) return undefined;
+    const all = { ...first, value: sum([first, ...countsBelow], ({ value }) => value) };
+    return ifProven(countsBelow[0], entry, layout) || ifProven(all, entry, layout);
+}
+
+/** The count of an item whose quantity cell does not give it alone. */
+export const scatteredCount = (entry, layout) =>
+    spelledOutCount(entry, layout) || casesWithLoose(entry, layout) || stackedCount(entry, layout);
+
+/** The 7.5 kg of "3 x 2.5 kg", if the price is for one kg. */
+export function countOfContents(entry, layout) {
+    const { row, numbers } = entry;
+    const own = numbers.get(layout.quantity);
+    const at = row.tokens.findIndex(
+        (token, index, all) =>
+            isTimesSign(token) && own && [all[index - 1], all[index + 1]].includes(own.token),
+    );
+    const [packs, , content, next] = at > 0 ? row.tokens.slice(at - 1) : [];
+    if (!isFigure(packs) || !isFigure(content)) return undefined;
+    const unit = content.number.unit ?? (next?.kind === 'unit' && next.text);
+    const count = { ...own, value: packs.number.value * content.number.value, unit };
+    return unit && !explainRow(numbers, count, layout)?.pack && ifProven(count, entry, layout);
+}

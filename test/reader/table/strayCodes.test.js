@@ -1,0 +1,181 @@
+import { reads } from './typedPage.js';
+
+reads(
+    'a code after a label that it does not know, doubted',
+    `
+Description             Qty     Price    Amount
+Garden twine              6      1.50      9.00
+Quickfind: GT-2041
+Plant labels              2      3.00      6.00
+Quickfind: PL-0077`,
+    ['GT-2041 | Garden twine | 6 pcs?', 'PL-0077 | Plant labels | 2 pcs?'],
+);
+
+reads(
+    'no code in a serial number or a span of dates',
+    `
+Description             Qty     Price    Amount
+Label printer             1     90.00     90.00
+S/N: AC40F895733
+Card reader               2     30.00     60.00
+S/N: GP84H258503
+01.05.24-31.05.24`,
+    ['Label printer | 1 pcs', 'Card reader | 2 pcs'],
+);
+
+reads(
+    'codes beyond the amounts under a heading that it does not know, doubted',
+    `
+Description        Qty     Price    Amount    Tunnus
+Copy paper          12      4.00     48.00    AC-6149
+Wall paint           2     19.00     38.00    TL-1280`,
+    ['AC-6149 | Copy paper | 12 pcs?', 'TL-1280 | Wall paint | 2 pcs?'],
+);
+
+reads(
+    'codes that only some names begin with, doubted',
+    `
+Description              Qty     Price    Amount
+CHA-01 Oak chair           4     45.00    180.00
+Round table                1    120.00    120.00
+STO-22 Bar stool           2     25.00     50.00
+Desk lamp                  2     15.00     30.00
+Wool rug                   1     90.00     90.00`,
+    [
+        'CHA-01 | CHA-01 Oak chair | 4 pcs?',
+        'Round table | 1 pcs',
+        'STO-22 | STO-22 Bar stool | 2 pcs?',
+        'Desk lamp | 2 pcs',
+        'Wool rug | 1 pcs',
+    ],
+);
+
+reads(
+    'codes with a check digit under two letters that could mean a tariff',
+    `
+C.N.       Descripción        Cant    Precio   Importe
+141105.7   Crema dental          3      1,30      3,90
+103862.3   Jabón neutro          2      2,10      4,20`,
+    ['141105.7 | Crema dental | 3 pcs', '103862.3 | Jabón neutro | 2 pcs'],
+);
+
+reads(
+    'the column whose codes keep to their goods, rather than the delivery numbers',
+    `
+Ref       Product         Code      Qty    Price    Amount
+D44120    White loaf      WL800      10     1.00     10.00
+D44120    Brown loaf      BL800       5     1.20      6.00
+D44188    White loaf      WL800      12     1.00     12.00`,
+    ['WL800 | White loaf | 10 pcs?', 'BL800 | Brown loaf | 5 pcs?', 'WL800 | White loaf | 12 pcs?'],
+);
+
+reads(
+    'codes with more letters than the names',
+    `
+Product      SKU               Price    Qty    Subtotal
+Hoodie       MH01-XS-Black     52.00      2      104.00
+Tee          MS04-M-Orange     29.00      3       87.00`,
+    ['MH01-XS-Black | Hoodie | 2 pcs', 'MS04-M-Orange | Tee | 3 pcs'],
+);
+
+reads(
+    'labelled codes in small letters or with spaces',
+    `
+Product                 Quantity     Total
+Logo shirt                     2     36.00
+SKU: shirt-logo
+Baseball cap                   3     48.00
+SKU: CAP BLUE 01`,
+    ['shirt-logo | Logo shirt | 2 pcs', 'CAP BLUE 01 | Baseball cap | 3 pcs'],
+);
+
+reads(
+    'a labelled code and a unit in one row, which is no heading',
+    `
+#   Description          Qty      Rate     Amount
+1   Basmati rice       10.00      4.50      45.00
+    SKU : RICE-5         bag
+2   Sugar              50.00      0.40      20.00
+    SKU : SUG-1           kg`,
+    ['RICE-5 | Basmati rice | 10 pcs', 'SUG-1 | Sugar | 50 kg'],
+);
+
+reads(
+    'codes without digits where the heading promises codes',
+    `
+SKU / Product           Qty      Price      Total
+TEAGRN
+Green tea                10       2.00      20.00
+COFARB
+Arabica beans             4       6.00      24.00`,
+    ['TEAGRN | Green tea | 10 pcs', 'COFARB | Arabica beans | 4 pcs'],
+);
+
+reads(
+    "the supplier's code under the buyer's, doubted",
+    `
+Pos.  Ihre Art.-Nr.     Bezeichnung       Menge    Preis    Gesamt
+      Unsere Art.-Nr.
+1     K-7781            Dichtung flach       10     1,00     10,00
+      500.123
+2     K-7790            Dichtung rund        20     1,20     24,00
+      500.124`,
+    ['500.123 | Dichtung flach | 10 pcs?', '500.124 | Dichtung rund | 20 pcs?'],
+);
+
+reads(
+    'a labelled code beside the position of the only item',
+    `
+      Description           Quantity     Price      Total
+001   Docking station              2     60.00     120.00
+      Item Code: C10009`,
+    ['C10009 | Docking station | 2 pcs'],
+);
+
+const HEADINGS = 'Code         Description          Qty    Price    Amount\n';
+const GLOVES = `${HEADINGS}GLV-NIT-     Nitrile gloves         4     8.00     32.00
+BLU-M
+GLV-NIT-     Nitrile gloves         2     9.00     18.00
+
+
+
+Page 1 of 2`;
+const OVERLEAF = `BLK-L        large
+APR-200      Apron                  3     2.00      6.00`;
+
+for (const [what, top] of [
+    ['with', HEADINGS],
+    ['without', ''],
+]) {
+    reads(
+        `a code that a page break cuts in two, ${what} headings overleaf`,
+        [GLOVES, top + OVERLEAF],
+        [
+            'GLV-NIT-BLU-M | Nitrile gloves | 4 pcs',
+            'GLV-NIT-BLK-L | Nitrile gloves large | 2 pcs',
+            'APR-200 | Apron | 3 pcs',
+        ],
+    );
+}
+
+reads('a code whose end is on a missing page, doubted', GLOVES, [
+    'GLV-NIT-BLU-M | Nitrile gloves | 4 pcs',
+    'GLV-NIT- | Nitrile gloves | 2 pcs?',
+]);
+
+reads(
+    'a short barcode where the other items have long ones',
+    `
+Product            Qty    Price     Total
+Whole milk          12     0.90     10.80
+9520000000011
+Rye bread            5     1.50      7.50
+9520000000028
+Chewing gum         10     0.50      5.00
+95200002`,
+    [
+        '9520000000011 | Whole milk | 12 pcs',
+        '9520000000028 | Rye bread | 5 pcs',
+        '95200002 | Chewing gum | 10 pcs',
+    ],
+);
