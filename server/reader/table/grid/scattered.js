@@ -47,6 +47,6 @@ export function countOfContents(entry, layout) {
     const [packs, , content, next] = at > 0 ? row.tokens.slice(at - 1) : [];
     if (!isFigure(packs) || !isFigure(content)) return undefined;
     const unit = content.number.unit ?? (next?.kind === 'unit' && next.text);
-    const count = { ...own, value: packs.number.value * content.number.value, unit };
+    const count = { ...own, value: packs.number.value * content.number.value, unit, role: 'quantity' };
     return unit && !explainRow(numbers, count, layout)?.pack && ifProven(count, entry, layout);
 }

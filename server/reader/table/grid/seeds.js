@@ -116,8 +116,10 @@ export function findSeeds(section) {
     const candidates = findCandidates(section);
     if (!candidates.length) return [];
     const compared = sample(candidates, MOST_ROWS_COMPARED);
-    const support = (one, other) =>
-        likeness(one, other) >= LEAST_LIKENESS ? other.weight ** 2 * likeness(one, other) : 0;
+    const support = (one, other) => {
+        const alike = likeness(one, other);
+        return alike >= LEAST_LIKENESS ? other.weight ** 2 * alike : 0;
+    };
     const model = best(compared, (one) => one.weight * sum(compared, (other) => support(one, other)));
     const amount = model.figures.findLast((figure) => figure.isFactor);
     const isLikeAmount = ({ number }) => number.decimals === amount.number.decimals && !number.unit;

@@ -15,7 +15,7 @@ function readStroked(row, token, countsCases) {
     const before = row.tokens[row.tokens.indexOf(token) - 1];
     const asNumber = (value) => ({ kind: 'number', number: parseNumber(String(value)) });
     const fraction = FRACTIONS[sign ?? token.text];
-    if (fraction && !whole && token.tight && /^\d+$/.test(before.text)) {
+    if (fraction && !whole && token.tight && /^\d{1,4}$/.test(before.text)) {
         Object.assign(before, asNumber(before.number.value + fraction), { right: token.right });
         row.tokens.splice(row.tokens.indexOf(token), 1);
     } else if (fraction && (sign || !countsCases)) {
