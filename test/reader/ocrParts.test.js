@@ -3,12 +3,9 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { findCells } from '../../server/reader/ocr/cells/index.js';
 import { withoutProse } from '../../server/reader/ocr/cells/prose.js';
-import { chooseScript } from '../../server/reader/ocr/greek/scripts.js';
 import { findBlobs } from '../../server/reader/ocr/image/blobs.js';
 import { resample, turnedView } from '../../server/reader/ocr/image/resample.js';
 import { ShiftField } from '../../server/reader/ocr/straighten/shiftField.js';
-import { textOf } from '../../server/reader/ocr/text/glyphs.js';
-import { mendSpelling } from '../../server/reader/ocr/text/spelling.js';
 
 const RUNS = { seed: 4, numRuns: 60 };
 
@@ -100,77 +97,4 @@ describe('ShiftField', () => {
             RUNS,
         );
     });
-});
-
-describe('mendSpelling', () => {
-    const mend = (text) => textOf(mendSpelling([...text].map((sign) => ({ sign, chance: 1, options: {} }))));
-
-    it('corrects look-alikes that the word rules out', () => {
-        const slips = {
-            T0MATO: 'TOMATO',
-            MICR0: 'MICRO',
-            Alc00l: 'Alcool',
-            '1O,5O': '10,50',
-            '50Oml': '500ml',
-            '330m1': '330ml',
-            'l2,40': '12,40',
-            lmporte: 'Importe',
-            StraBe: 'Straße',
-        };
-        assert.deepEqual(Object.keys(slips).map(mend), Object.values(slips));
-    });
-
-    it('leaves codes alone', () => {
-        const codes = [
-            '0LT0032',
-            'JOG103',
-            'A0B12',
-            '12O45',
-            'X10',
-            'AB-10-C',
-            '8OZ',
-            'XA000XX',
-            'AB0C',
-            'ABC0',
-            'SKU0-A',
-        ];
-        assert.deepEqual(codes.map(mend), codes);
-    });
-
-    it('never changes a number', () => {
-        const numbers = fc.stringMatching(/^-?\d{1,13}([.,]\d{1,4})?%?$/);
-        fc.assert(
-            fc.property(numbers, (number) => mend(number) === number),
-            RUNS,
-        );
-    });
-
-    it('takes an accent that the recogniser only thought of', () => {
-        assert.equal(textOf(mendSpelling([{ sign: 'e', chance: 0.98, options: { e: 0.98, é: 0.02 } }])), 'é');
-    });
-});
-
-describe('chooseScript', () => {
-    const words = (scores) => scores.map(([text, confidence]) => ({ text, confidence, left: 0, right: 9 }));
-    const cases = [
-        ['a Greek word', [['KAPOTEE', 0.5]], [['ΚΑΡΟΤΕΣ', 0.9]], 'ΚΑΡΟΤΕΣ'],
-        ['a Latin brand', [['GIANT', 0.97]], [['ΟΙΑΝΤ', 0.6]], 'GIANT'],
-        ['a code with a Greek letter', [['A-1042', 0.6]], [['Δ-1042', 0.5]], 'Δ-1042'],
-        ['a doubtful number', [['16,40', 0.6]], [['18,40', 0.9]], '16,40'],
-        [
-            'a quantity glued to its unit',
-            [
-                ['12', 1],
-                ['Tux', 0.5],
-            ],
-            [['Ί2τμχ', 0.4]],
-            '12 τμχ',
-        ],
-    ];
-    for (const [name, latin, greek, wanted] of cases) {
-        it(`reads ${name}`, () => {
-            const chosen = chooseScript({ latin: words(latin), greek: words(greek) });
-            assert.equal(chosen.map(({ text }) => text).join(' '), wanted);
-        });
-    }
 });

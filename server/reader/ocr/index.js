@@ -1,7 +1,6 @@
 import { findCells } from './cells/index.js';
 import { releaseDetector } from './engines/detector.js';
 import { releaseRecogniser, warmUpRecogniser } from './engines/recogniser.js';
-import { releaseTesseract } from './engines/tesseract.js';
 import { decodeRaster, shadeQuantiles, toSharp, wholeOf } from './image/raster.js';
 import { straighten } from './straighten/index.js';
 import { readCells } from './text/index.js';
@@ -33,5 +32,5 @@ export async function readPicture(bytes) {
 
 /** Releases the engines. The next picture loads them again. */
 export async function closeOcr() {
-    await Promise.all([releaseDetector(), releaseRecogniser(), releaseTesseract()]);
+    await Promise.all([releaseDetector(), releaseRecogniser()]);
 }

@@ -5,24 +5,30 @@ const LONGEST_STROKE = { across: 4, down: 2 };
 /** A rule is this much darker than the paper a few pixels above and below it. */
 const RULE = { shade: 0.8, reach: 4 };
 
-/** Each pixel becomes the lightest, or the darkest, of itself and the one `distance` further on in memory. */
+const HIGH_BITS = 0x80808080 | 0;
+
+/** Compares the four bytes of two words at once: 255 for each that is no less in `a` than in `b`, and else 0. */
+function notLess(a, b) {
+    const inLowBits = (a | HIGH_BITS) - (b & ~HIGH_BITS);
+    return Math.imul((((a & ~b) | (~(a ^ b) & inLowBits)) & HIGH_BITS) >>> 7, 255);
+}
+
+/** Each pixel becomes the lightest of itself and the one `distance` after it in memory, or the darkest with the one before. */
 function mix(data, distance, lightest) {
-    if (lightest) {
-        for (let at = 0, end = data.length - distance; at < end; at++) {
-            const difference = data[at] - data[at + distance];
-            data[at] -= difference & (difference >> 31);
-        }
-    } else {
-        for (let at = data.length - 1; at >= distance; at--) {
-            const difference = data[at - distance] - data[at];
-            data[at] += difference & (difference >> 31);
-        }
+    const words = new DataView(data.buffer);
+    const [first, step, offset, choice] = lightest
+        ? [0, 4, distance, -1]
+        : [data.length - 4, -4, -distance, 0];
+    for (let at = first, left = (data.length - distance) >> 2; left > 0; left--, at += step) {
+        const own = words.getInt32(at, true);
+        const other = words.getInt32(at + offset, true);
+        words.setInt32(at, own ^ ((own ^ other) & (notLess(own, other) ^ choice)), true);
     }
 }
 
 /** A morphological closing: what is left when every dark mark less than `length` pixels tall is painted over. */
 function withoutShortMarks({ width, height, data }, length) {
-    const closed = Uint8Array.from(data);
+    const closed = data.slice();
     for (const lightest of [true, false]) {
         for (let reach = 1; reach < length; reach *= 2) {
             mix(closed, Math.min(reach, Math.ceil(length) - reach) * width, lightest);

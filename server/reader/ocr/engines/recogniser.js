@@ -2,8 +2,6 @@ import { Piscina } from 'piscina';
 import { onDemand } from './onDemand.js';
 import { THREADS } from './threads.js';
 
-export const STRIP_HEIGHT = 48;
-
 // One strip is too small a job to share out, so each thread has a network of its own and reads whole strips.
 const pool = onDemand(
     () =>
@@ -17,9 +15,8 @@ const pool = onDemand(
 );
 
 /**
- * Reads a raster, STRIP_HEIGHT high, that shows one line of text. Each glyph has its `sign`, that sign's
- * `chance`, the chances of all its `options`, and `x`, roughly its middle. `skipped` holds the chances of signs,
- * the space among them, that were nearly read just before it.
+ * Reads a raster, 32 or 48 pixels high, that shows one line of text. Gives a step for every few pixels: its `x`,
+ * and the chances of the signs (`options`) and `accents` that may stand there.
  */
 export const recognise = ({ width, height, data }) => pool.get().run({ width, height, data });
 

@@ -5,7 +5,7 @@ export function blankRaster(width, height) {
     return { width, height, data: new Uint8ClampedArray(width * height) };
 }
 
-async function fromSharp(pipeline) {
+export async function fromSharp(pipeline) {
     const { data, info } = await pipeline.greyscale().raw().toBuffer({ resolveWithObject: true });
     return { width: info.width, height: info.height, data: new Uint8ClampedArray(data) };
 }
@@ -24,8 +24,8 @@ export async function decodeRaster(bytes, maxPixels) {
     return fromSharp(picture.flatten({ background: 'white' }).resize(Math.ceil(width * scale)));
 }
 
-export function resize(raster, width, height) {
-    return fromSharp(toSharp(raster).resize(width, height, { fit: 'fill' }));
+export function resize(raster, width, height, kernel = 'lanczos3') {
+    return fromSharp(toSharp(raster).resize(width, height, { fit: 'fill', kernel }));
 }
 
 /** Swaps x and y, so that code written for rows serves columns too. */

@@ -1,12 +1,12 @@
 import { extent, sort, sum } from 'd3-array';
 import { mapText, textCores } from '../engines/detector.js';
-import { recognise, STRIP_HEIGHT } from '../engines/recogniser.js';
+import { recognise } from '../engines/recogniser.js';
 import { barOf } from '../image/blobs.js';
 import { resample, turnedView } from '../image/resample.js';
 import { measureLines } from './lines.js';
 
 /** This many lines are read both ways up. Their length and their strip's height are in letter heights. */
-const TRIAL = { lines: 5, length: 9, height: 1.8 };
+const TRIAL = { lines: 5, length: 9, height: 1.5, pixels: 32 };
 /** Upside-down text is read as something too, but hardly ever with certainty. */
 const LEGIBLE = 0.9;
 /** What is kept around the text, as a share of the photo's long edge, for small print that the glance missed. */
@@ -16,11 +16,11 @@ async function legibleGlyphs(photo, lines, turn) {
     const strips = lines.map((line) => {
         const height = TRIAL.height * line.letterHeight;
         const width = Math.min(line.length + height, TRIAL.length * line.letterHeight);
-        const view = turnedView({ ...line, angle: line.angle + turn, width, height }, STRIP_HEIGHT / height);
+        const view = turnedView({ ...line, angle: line.angle + turn, width, height }, TRIAL.pixels / height);
         return resample(photo, view);
     });
-    const readings = await Promise.all(strips.map(recognise));
-    return sum(readings.flat(), ({ chance }) => chance > LEGIBLE);
+    const steps = (await Promise.all(strips.map(recognise))).flat();
+    return sum(steps, ({ signs }) => Object.keys(signs).some((sign) => sign.trim() && signs[sign] > LEGIBLE));
 }
 
 async function isUpsideDown(photo, { lines, letterHeight }) {

@@ -1,4 +1,4 @@
-import { CholeskyDecomposition, Matrix } from 'ml-matrix';
+import { leastSquares } from './leastSquares.js';
 
 /** Finite differences of order 0, 1 and 2. */
 const DIFFERENCES = [[1], [-1, 1], [1, -2, 1]];
@@ -92,18 +92,4 @@ export class ShiftField {
             weight: ANCHOR_WEIGHT,
         }));
     }
-}
-
-function leastSquares(equations, size) {
-    const normal = Array.from({ length: size }, () => new Float64Array(size));
-    const sums = new Float64Array(size);
-    for (const { terms, value, weight } of equations) {
-        for (const { node, factor } of terms) {
-            sums[node] += weight * factor * value;
-            for (const other of terms) normal[node][other.node] += weight * (factor * other.factor);
-        }
-    }
-    // Rounding differs between the two halves, and the decomposition insists on exact symmetry.
-    normal.forEach((row, i) => row.subarray(0, i).forEach((value, j) => (normal[j][i] = value)));
-    return Float64Array.from(new CholeskyDecomposition(normal).solve(Matrix.columnVector(sums)).to1DArray());
 }

@@ -1,39 +1,47 @@
-import { min } from 'd3-array';
-import { withGreek } from '../greek/index.js';
-import { baselineOf } from './baseline.js';
-import { settleCommas } from './commas.js';
-import { restoreDecimalMarks } from './decimalMarks.js';
-import { certaintyOf, textOf } from './glyphs.js';
-import { learnTypeface, settleLookalikes } from './lookalikes.js';
-import { readGlyphs } from './looks.js';
-import { wordsWithoutNoise } from './noise.js';
-import { splitIntoWords } from './spacing.js';
-import { mendSpelling } from './spelling.js';
+import { sort } from 'd3-array';
+import { lengthOf } from '../cells/boxes.js';
+import { settleLookalikes } from './lookalikes.js';
+import { firstLook, secondLook } from './looks.js';
+import { withoutNoise } from './noise.js';
+import { isGreekPage, spell } from './scripts.js';
+import { confidenceOf, pooled } from './verdict.js';
+import { printedBox } from './wordBoxes.js';
 
-/** In letter heights: what a PDF's word boxes have above the tall letters and below the baseline. */
-const BOX = { above: 0.05, below: 0.25 };
+/** Sums check prices and amounts, but nothing checks a code or a bare count. */
+const SURE = { code: 0.99, other: 0.8 };
+const MAY_BE_CODE = /^(?!.*\d[.,]\d\d\D*$).*\d/;
+/** In letter heights: how much of a page is read again at most. */
+const SECOND_LOOK_LENGTH = 300;
+const LONGEST_HEADING = 11;
 
-function toWord(ink, glyphs) {
-    const [{ left, top }] = glyphs;
-    const baseline = baselineOf(ink, glyphs);
-    return {
-        text: textOf(glyphs),
-        left,
-        top: top - BOX.above * (baseline - top),
-        right: glyphs.at(-1).right,
-        bottom: baseline + BOX.below * (baseline - top),
-        confidence: min(glyphs, certaintyOf),
-    };
+/** A slip in a long name is not worth the time, unlike one in a code, a number or a heading. */
+const matters = ({ cell, candidates }) =>
+    lengthOf(cell) < LONGEST_HEADING ||
+    candidates.some(({ text, chance }) => chance > 0.1 && /\d/.test(text));
+
+function worthSecondLook(words) {
+    let allowance = SECOND_LOOK_LENGTH;
+    const isUnsure = (word) =>
+        confidenceOf(word) < (MAY_BE_CODE.test(word.candidates[0].text) ? SURE.code : SURE.other);
+    const doubtful = words.filter((word) => isUnsure(word) && matters(word));
+    return sort(doubtful, confidenceOf).filter(({ room }) => (allowance -= lengthOf(room) + 1) >= 0);
 }
 
 /** Reads the cells of a page into words, `{ text, left, top, right, bottom, confidence }`. */
 export async function readCells({ ink, cells }) {
-    const spelt = (await readGlyphs(ink, cells))
-        .filter(({ glyphs }) => glyphs.length)
-        .map((run) => ({ ...run, words: splitIntoWords(restoreDecimalMarks(ink, run.glyphs)) }));
-    const allWords = spelt.flatMap(({ words }) => words);
-    const typeface = learnTypeface(ink, allWords);
-    const finish = (word) => toWord(ink, settleCommas(ink, mendSpelling(settleLookalikes(word, typeface))));
-    const latin = spelt.map((run) => ({ ...run, words: run.words.map(finish) }));
-    return wordsWithoutNoise(await withGreek(ink, latin));
+    const found = await firstLook(ink, cells);
+    const isGreek = isGreekPage(found.map(({ looks }) => looks[0].own[0]));
+    const once = found.map((word) => pooled(word, isGreek));
+    const again = await secondLook(ink, worthSecondLook(once));
+    const twice = once.map((word) =>
+        again.has(word) ? pooled({ ...word, looks: [...word.looks, again.get(word)] }, isGreek) : word,
+    );
+    return withoutNoise(
+        settleLookalikes(ink, twice).map((word) => ({
+            cell: word.cell,
+            text: spell(word.candidates[0], isGreek),
+            ...printedBox(ink, word.box, word.candidates[0]),
+            confidence: confidenceOf(word),
+        })),
+    );
 }

@@ -1,63 +1,48 @@
-import { greatest, sum } from 'd3-array';
-import { textOf } from './glyphs.js';
+import { sum } from 'd3-array';
 import { Typeface } from './typeface.js';
+import { weighed } from './verdict.js';
+import { boxesOfGlyphs } from './wordBoxes.js';
 
-/** The recogniser tells these apart by their neighbours more than by their looks, which misleads it in codes. */
-const TWINS = ['0Oo', '1Il'];
-const TWIN_CHANCE = 0.06;
-/** A glyph read with this chance shows what its sign looks like; one above SETTLED needs no comparing. */
-const EXEMPLARY = 0.9;
-const SETTLED = 0.99;
-/** The weight of a glyph's looks is (misfit + leeway) to the power of -power. Only a `close` fit adds certainty. */
-const MISFIT = { leeway: 0.7, power: 6, close: 3 };
-/** The odds of a letter against a digit: for each letter beside it, and in a word that was read as a number. */
-const LETTER_ODDS = { perNeighbour: 3, inNumber: 0.3 };
+/** A glyph read with this chance shows what its sign looks like; a word above SETTLED needs no comparing. */
+const EXEMPLARY = 0.97;
+const SETTLED = 0.995;
+/** The weight of a glyph's looks is (misfit + leeway) to the power of -power. */
+const MISFIT = { leeway: 0.7, power: 4 };
 
-const twinsOf = (sign) => [...(TWINS.find((twins) => twins.includes(sign)) ?? [])];
-const hasDigit = (text) => /\d/.test(text);
-const hasLetter = (text) => /\p{L}/u.test(text);
-const isLetterOrDigit = (sign) => /[0-9a-z]/i.test(sign);
-const givesNoContext = (text) => text.length < 3 || (hasDigit(text) && hasLetter(text));
+const hasDigit = ({ text }) => /\d/.test(text);
+const areAligned = (a, b) => a.text.length === b.text.length;
 
-export function learnTypeface(ink, words) {
-    const examples = words.flatMap((word) => {
-        const mayMislead = givesNoContext(textOf(word));
-        return word.filter(({ sign, chance }) => chance > EXEMPLARY && !(mayMislead && twinsOf(sign).length));
-    });
-    return new Typeface(ink, examples);
+function glyphsOf(ink, { box, candidates }) {
+    const [best] = candidates;
+    return boxesOfGlyphs(ink, box, best).map((glyph, at) => ({
+        ...glyph,
+        sign: best.text[at],
+        chance: sum(
+            candidates,
+            (other) => (areAligned(best, other) && other.text[at] === best.text[at]) * other.chance,
+        ),
+    }));
 }
 
-/** Letters and digits come in runs, so the nearest sign on each side that has no twin is evidence. */
-function letterOddsAt(text, at) {
-    const sides = [[...text.slice(0, at)].reverse(), [...text.slice(at + 1)]];
-    const neighbours = sides.map((signs) => signs.find((sign) => !twinsOf(sign).length) ?? '');
-    const lead = sum(neighbours, (sign) => hasLetter(sign) - hasDigit(sign));
-    return LETTER_ODDS.perNeighbour ** lead * (hasLetter(text) && text.length > 1 ? 1 : LETTER_ODDS.inNumber);
-}
-
-function reconsider(glyph, { twins, letterOdds, typeface }) {
-    const signs = [...new Set([...Object.keys(glyph.options), ...twins])].filter(isLetterOrDigit);
-    const candidates = signs.map((sign) => {
-        const [read, misfit] = [glyph.options[sign] ?? 0, typeface.misfit(glyph, sign)];
-        const prior = (read + twins.includes(sign) * TWIN_CHANCE) * (hasDigit(sign) ? 1 : letterOdds);
-        return { sign, read, misfit, weight: prior * (misfit + MISFIT.leeway) ** -MISFIT.power };
-    });
-    // Some doubt remains when the recogniser also thought of marks, which are not compared.
-    const scale = Math.sqrt(sum(candidates, ({ read }) => read)) / sum(candidates, ({ weight }) => weight);
-    const chanceOf = ({ read, misfit, weight }) =>
-        Math.min(weight * scale, misfit < MISFIT.close ? 1 : Math.max(read, 0.5));
-    const options = Object.fromEntries(candidates.map((candidate) => [candidate.sign, chanceOf(candidate)]));
-    const { sign } = greatest(candidates, ({ weight }) => weight);
-    return { ...glyph, sign, chance: options[sign], options };
-}
-
-/** Settles the doubtful glyphs of a code or number (0 or O, 6 or 8) by comparing them with the rest of the page. */
-export function settleLookalikes(word, typeface) {
-    const text = textOf(word);
-    if (!givesNoContext(text) && !hasDigit(text)) return word;
-    return word.map((glyph, at) => {
-        const twins = hasLetter(text) ? twinsOf(glyph.sign) : [];
-        const isOpen = isLetterOrDigit(glyph.sign) && (twins.length || glyph.chance < SETTLED);
-        return isOpen ? reconsider(glyph, { twins, letterOdds: letterOddsAt(text, at), typeface }) : glyph;
+/** Weighs the readings of each code and number (0 or O, 6 or 8) by how the rest of the page prints those signs. */
+export function settleLookalikes(ink, words) {
+    const glyphs = words.map((word) => glyphsOf(ink, word));
+    const typeface = new Typeface(
+        ink,
+        glyphs.flat().filter(({ chance }) => chance > EXEMPLARY),
+    );
+    return words.map((word, index) => {
+        const [best] = word.candidates;
+        if (best.chance > SETTLED || !word.candidates.slice(0, 2).some(hasDigit)) return word;
+        const fit = (glyph, sign) => (typeface.misfit(glyph, sign) + MISFIT.leeway) ** -MISFIT.power;
+        const oddsOf = (other) =>
+            glyphs[index].reduce((odds, glyph, at) => {
+                const isCompared =
+                    areAligned(best, other) &&
+                    other.text[at] !== glyph.sign &&
+                    /^[\p{L}\d]+$/u.test(glyph.sign + other.text[at]);
+                return isCompared ? (odds * fit(glyph, other.text[at])) / fit(glyph, glyph.sign) : odds;
+            }, 1);
+        return { ...word, candidates: weighed(word.candidates, (other) => other.chance * oddsOf(other)) };
     });
 }

@@ -1,83 +1,70 @@
-import { groups, pairs, sort, zip } from 'd3-array';
-import { lengthOf, widthOf } from '../cells/boxes.js';
+import { group, sort } from 'd3-array';
+import { heightOf } from '../cells/boxes.js';
 import { recognise } from '../engines/recogniser.js';
-import { withEdges } from './glyphEdges.js';
-import { certaintyOf, textOf } from './glyphs.js';
-import { splitIntoWords } from './spacing.js';
+import { opensInvoiceWord } from './plausibility.js';
+import { readingsOf, splitAtSpaces } from './readings.js';
 import { setOnStrips } from './strips.js';
+import { boxesOfWords } from './wordBoxes.js';
 
 /** Cells share a strip with the rest of their row, because a lone "1" is only known for a digit among others. */
-const FIRST_LOOK = { fill: 0.62, stretch: 1, gap: 28, length: 440 };
-const SECOND_LOOK = { fill: 0.56, stretch: 1.3, gap: 36, length: 240 };
-const SURE = 0.8;
-const SUSPECT_BULK = 1.22;
-/** Each glyph earns a bonus, or a reading that drops a hard one would be surer for the wrong reason. */
-const GLYPH_BONUS = 1.6;
-/** In letter heights: how much text of a page is read again at most, and how much of it in one piece. */
-const SECOND_LOOK_LENGTH = 170;
-const PASSAGE_LENGTH = 11;
+const FIRST_LOOK = { height: 32, fill: 0.66, stretch: 1.25, gap: 20, length: 480 };
+const SECOND_LOOK = { height: 48, fill: 0.6, stretch: 1.1, gap: 28, length: 440 };
+const CLEAR = 0.9;
+const FAR_FETCHED = 0.0001;
 
-async function look(ink, cells, setting) {
-    const strips = setOnStrips(ink, cells, setting);
-    const readings = await Promise.all(strips.map(recognise));
-    const read = new Map(cells.map((cell) => [cell, []]));
-    for (const [strip, glyphs] of zip(strips, readings)) {
-        for (const glyph of glyphs) {
-            const { cell, toPageX } = strip.placeAt(glyph.x);
-            read.get(cell).push({ ...glyph, x: toPageX(glyph.x) });
-        }
-    }
-    return cells.map((cell) => ({ cell, glyphs: withEdges(ink, cell, read.get(cell)) }));
+/** A heading can be too blurred to be among the likeliest readings, and a whole table hangs on it. */
+function readingsWithInvoiceWords(steps, head) {
+    const readings = readingsOf(steps, head);
+    if (readings[0].chance > CLEAR || !/\p{L}{3}/u.test(readings[0].text)) return readings;
+    const isNew = ({ text, chance }) =>
+        chance > FAR_FETCHED * readings[0].chance && !readings.some((other) => other.text === text);
+    return [...readings, ...readingsOf(steps, head, opensInvoiceWord).filter(isNew)];
 }
 
-const certainty = (glyphs) =>
-    glyphs.reduce((product, glyph) => product * certaintyOf(glyph), Math.sign(glyphs.length));
+const opinionsOf = (steps) => ({
+    own: readingsWithInvoiceWords(steps, 'signs'),
+    plain: readingsWithInvoiceWords(steps, 'plainSigns'),
+});
 
-const merit = (glyphs) => certainty(glyphs) * GLYPH_BONUS ** glyphs.length;
+/** The recogniser's steps along each box, placed on the page. */
+async function look(ink, boxes, setting, interpret) {
+    const read = async (strip) => {
+        const steps = group(await recognise(strip), ({ x }) => strip.placeAt(x));
+        return [...steps].flatMap(([{ cell, toPageX }, own]) =>
+            interpret(
+                cell,
+                own.map((step) => ({ ...step, x: toPageX(step.x) })),
+            ),
+        );
+    };
+    return (await Promise.all(setOnStrips(ink, boxes, setting).map(read))).flat();
+}
 
-/** A cell's words, the long ones cut into even parts, each as a box with its glyphs. */
-function passagesOf({ cell, glyphs }) {
-    if (!glyphs.length) return [{ ...cell, glyphs }];
-    const around = (some) => ({ ...cell, left: some[0].left, right: some.at(-1).right, glyphs: some });
-    return splitIntoWords(glyphs)
-        .map(around)
-        .flatMap((word) => {
-            const partWidth = widthOf(word) / Math.ceil(lengthOf(word) / PASSAGE_LENGTH);
-            return groups(word.glyphs, ({ left }) => Math.floor((left - word.left) / partWidth)).map(
-                ([, part]) => around(part),
+/** Reads cells into words, each with its `cell`, its `box` and its possible `readings`. */
+export function firstLook(ink, cells) {
+    return look(
+        ink,
+        sort(cells, ({ bottom }) => bottom),
+        FIRST_LOOK,
+        (cell, steps) => {
+            const words = splitAtSpaces(steps, heightOf(cell))
+                .map(opinionsOf)
+                .filter(({ own }) => own[0].text);
+            const boxes = boxesOfWords(
+                ink,
+                cell,
+                words.map(({ own }) => own[0]),
             );
-        });
-}
-
-/** Set tightly, "7777" is read as "777", and with full confidence. */
-const mayHideRepeat = (glyphs) =>
-    pairs(glyphs).some(
-        ([a, b]) => a.sign === b.sign && /\d/.test(a.sign) && Math.max(a.bulk, b.bulk) > SUSPECT_BULK,
+            return words.map((look, index) => ({ cell, ...boxes[index], looks: [look] }));
+        },
     );
-
-/** A slip in a plain word is not worth the time, unless letters have gone missing from it. */
-function needsSecondLook({ left, right, glyphs }) {
-    const matters =
-        glyphs.length <= 2 || /\d/.test(textOf(glyphs)) || glyphs.some(({ hidesInk }) => hidesInk);
-    return matters && right > left && (certainty(glyphs) < SURE || mayHideRepeat(glyphs));
 }
 
-/** Reads cells into runs, `{ cell, glyphs }`. Doubtful passages are read again, wider and beside their column. */
-export async function readGlyphs(ink, cells) {
-    const byRow = sort(cells, ({ bottom }) => bottom);
-    const runs = (await look(ink, byRow, FIRST_LOOK)).map((run) => ({ ...run, passages: passagesOf(run) }));
-
-    // Short cells come first, since they are the table's and long ones are prose.
-    let allowance = SECOND_LOOK_LENGTH;
-    const doubtful = sort(runs, ({ cell }) => lengthOf(cell))
-        .flatMap(({ passages }) => passages.filter(needsSecondLook))
-        .filter((passage) => (allowance -= lengthOf(passage) + 1) >= 0);
-    const byColumn = sort(doubtful, ({ right }) => right);
-    for (const { cell: passage, glyphs } of await look(ink, byColumn, SECOND_LOOK)) {
-        if (merit(glyphs) <= merit(passage.glyphs)) continue;
-        // Only the first look saw what stands before the passage.
-        glyphs[0].skipped = passage.glyphs[0]?.skipped ?? {};
-        passage.glyphs = glyphs;
-    }
-    return runs.map(({ cell, passages }) => ({ cell, glyphs: passages.flatMap(({ glyphs }) => glyphs) }));
+/** Reads words again, larger and beside their column. Gives a map from each to its new readings. */
+export async function secondLook(ink, words) {
+    const boxes = sort(
+        words.map((word) => ({ ...word.room, word })),
+        ({ right }) => right,
+    );
+    return new Map(await look(ink, boxes, SECOND_LOOK, ({ word }, steps) => [[word, opinionsOf(steps)]]));
 }

@@ -1,19 +1,17 @@
-import { mean, sum } from 'd3-array';
-import { certaintyOf, textOf } from './glyphs.js';
-import { TYPED_RULE } from './spacing.js';
+import { groups, sum } from 'd3-array';
 
-/** A cell read with less certainty is a logo, a scribble or another script. Lone marks must be clearer still. */
+/** A cell whose signs are each less certain is a logo, a scribble or another script. Lone marks must be clearer still. */
 const LEAST_CERTAINTY = { usual: 0.5, lone: 0.7 };
 /** A picture with fewer clear signs than this shows something other than a page. */
 const PAGE_PROOF = { signs: 12, wordLength: 3, confidence: 0.7 };
+const TYPED_RULE = '|';
 
-function isText({ cell, glyphs, words }) {
-    const text = textOf(glyphs);
+function isText([cell, words]) {
+    const text = words.map((word) => word.text).join('');
     if (cell.isStray && !/[\p{L}\d]/u.test(text)) return false;
-    const asLatin = mean(glyphs, (glyph) => (glyph.hidesInk ? 0 : certaintyOf(glyph)));
-    const asGreek = mean(words, (word) => (/\p{Script=Greek}/u.test(word.text) ? word.confidence : 0));
+    const certainty = Math.exp(sum(words, ({ confidence }) => Math.log(confidence)) / text.length);
     const isLone = cell.isStray || /^\D$/.test(text);
-    return Math.max(asLatin, asGreek) > (isLone ? LEAST_CERTAINTY.lone : LEAST_CERTAINTY.usual);
+    return certainty > (isLone ? LEAST_CERTAINTY.lone : LEAST_CERTAINTY.usual);
 }
 
 function showsPage(words) {
@@ -23,8 +21,11 @@ function showsPage(words) {
     return sum(clear, ({ text }) => text.length) >= PAGE_PROOF.signs;
 }
 
-/** The words of those runs that hold text, or none at all when the picture is not of a page. */
-export function wordsWithoutNoise(runs) {
-    const words = runs.filter(isText).flatMap((run) => run.words.filter(({ text }) => text !== TYPED_RULE));
+/** The words whose `cell` holds text, or none at all when the picture is not of a page. */
+export function withoutNoise(found) {
+    const words = groups(found, ({ cell }) => cell)
+        .filter(isText)
+        .flatMap(([, own]) => own.filter(({ text }) => text !== TYPED_RULE))
+        .map(({ cell, ...word }) => word);
     return showsPage(words) ? words : [];
 }

@@ -1,5 +1,4 @@
 import { heightOf, widthOf } from '../cells/boxes.js';
-import { STRIP_HEIGHT } from '../engines/recogniser.js';
 import { blankRaster, shadeQuantiles } from '../image/raster.js';
 import { resample } from '../image/resample.js';
 import { wideningOf } from './widening.js';
@@ -16,14 +15,14 @@ const PAPER = 245;
 function draw(strip, ink, { cell, start, zoomX, zoomY }) {
     const height = heightOf(cell);
     const beside = Math.floor(BESIDE * height * zoomX);
-    const toPageY = (y) => cell.top + MIDDLE * height + (y - STRIP_HEIGHT / 2) / zoomY;
+    const toPageY = (y) => cell.top + MIDDLE * height + (y - strip.height / 2) / zoomY;
     const { width, data } = resample(ink, {
         width: Math.ceil(widthOf(cell) * zoomX) + 2 * beside,
-        height: STRIP_HEIGHT,
+        height: strip.height,
         toSource: (x, y) => ({ x: cell.left + (x - beside) / zoomX, y: toPageY(y) }),
     });
     const [darkest] = shadeQuantiles(ink, cell, [0.01]);
-    for (let y = 0; y < STRIP_HEIGHT; y++) {
+    for (let y = 0; y < strip.height; y++) {
         if (toPageY(y) < cell.top - ACCENTS * height || toPageY(y) > cell.bottom + TAILS * height) continue;
         for (let x = 0; x < width; x++) {
             strip.data[y * strip.width + start - beside + x] =
@@ -37,25 +36,23 @@ function draw(strip, ink, { cell, start, zoomX, zoomY }) {
  * strip. Their letters take up `fill` of the strip's height and are `stretch` times as wide as printed. A strip
  * is a raster whose `placeAt(x)` gives the `cell` set there and `toPageX`, which leads back to the page.
  */
-export function setOnStrips(ink, cells, { fill, stretch, gap, length }) {
+export function setOnStrips(ink, cells, { height, fill, stretch, gap, length }) {
     const lines = [];
     for (const cell of cells) {
-        const zoomY = (fill * STRIP_HEIGHT) / heightOf(cell);
-        const zoomX = zoomY * stretch * wideningOf(ink, cell, zoomY);
+        const zoomY = (fill * height) / heightOf(cell);
+        const zoomX = zoomY * stretch * wideningOf(ink, cell);
         const width = Math.ceil(widthOf(cell) * zoomX) + gap;
         if (!lines.length || lines.at(-1).width + width > length) lines.push({ width: 0, places: [] });
         const line = lines.at(-1);
-        line.places.push({ cell, start: line.width + gap / 2, zoomX, zoomY });
+        const start = line.width + gap / 2;
+        line.places.push({ cell, start, zoomX, zoomY, toPageX: (x) => cell.left + (x - start) / zoomX });
         line.width += width;
     }
     return lines.map(({ width, places }) => {
-        const strip = blankRaster(width, STRIP_HEIGHT);
+        const strip = blankRaster(width, height);
         strip.data.fill(255);
         for (const place of places) draw(strip, ink, place);
-        const placeAt = (stripX) => {
-            const { cell, start, zoomX } = places.findLast((place) => place.start - gap / 2 <= stripX);
-            return { cell, toPageX: (x) => cell.left + (x - start) / zoomX };
-        };
-        return { ...strip, placeAt };
+        const placeAt = (x) => places.findLast(({ start }) => start - gap / 2 <= x);
+        return { ...strip, cells: places.map(({ cell }) => cell), placeAt };
     });
 }

@@ -1,7 +1,7 @@
-import { group, median, min } from 'd3-array';
+import { median, min, rollup } from 'd3-array';
 import { shapeOf, unlikeness } from './shapes.js';
 
-const MAX_EXAMPLES = 120;
+const MAX_EXAMPLES = 48;
 const FEW_EXAMPLES = 3;
 /** Past these a misfit tells no more, as the page may lack that sign in the glyph's own typeface. */
 const WORST_MISFIT = { fewExamples: 4, manyExamples: 10 };
@@ -21,7 +21,7 @@ export class Typeface {
 
     constructor(ink, examples) {
         this.#ink = ink;
-        this.#examples = group(examples, ({ sign }) => sign);
+        this.#examples = rollup(examples, thinOut, ({ sign }) => sign);
         const digits = thinOut(examples.filter(({ sign }) => /\d/.test(sign)));
         const usual = median(digits, (digit) => this.#nearest(digit, digit.sign)) ?? 0;
         this.#usual = Math.max(LEAST_USUAL_UNLIKENESS, usual);
@@ -35,7 +35,7 @@ export class Typeface {
     }
 
     #nearest(glyph, sign) {
-        const others = thinOut(this.#examples.get(sign) ?? []).filter((example) => example !== glyph);
+        const others = (this.#examples.get(sign) ?? []).filter((example) => example !== glyph);
         return min(others, (example) => unlikeness(this.#shape(glyph), this.#shape(example)));
     }
 

@@ -1,13 +1,13 @@
 import { max } from 'd3-array';
-import { heightOf, lengthOf, widthOf } from '../cells/boxes.js';
+import { heightOf, lengthOf } from '../cells/boxes.js';
 
-/** In strip pixels. The recogniser drops letters set tighter than this, and looser ones only cost time. */
-const STROKE_PITCH = 10.5;
+/** In letter heights. The recogniser drops letters set tighter than this, and looser ones only cost time. */
+const STROKE_PITCH = 0.385;
 /** By a cell's length in letter heights. Short cells have few strokes to go by, and hold the figures that count. */
 const LIMITS = [
     { upTo: 2.5, least: 1, most: 1 },
-    { upTo: 12, least: 0.85, most: 1.3 },
-    { upTo: Infinity, least: 0.72, most: 1.3 },
+    { upTo: 12, least: 0.85, most: 1.4 },
+    { upTo: Infinity, least: 0.76, most: 1.4 },
 ];
 /** The rows along which strokes are counted, as shares of the cell's height. */
 const COUNTING_ROWS = [0.35, 0.55, 0.75];
@@ -24,10 +24,10 @@ function strokesAlong(ink, { left, right }, y) {
     return strokes;
 }
 
-/** How much wider to draw a cell that is enlarged by `zoom`: more for condensed print, less for wide print. */
-export function wideningOf(ink, cell, zoom) {
+/** How much wider to draw a cell: more for condensed print, less for wide print. */
+export function wideningOf(ink, cell) {
     const rows = COUNTING_ROWS.map((share) => Math.floor(cell.top + share * heightOf(cell)));
     const strokes = max(rows, (y) => strokesAlong(ink, cell, y));
     const { least, most } = LIMITS.find(({ upTo }) => lengthOf(cell) < upTo);
-    return Math.min(most, Math.max(least, (strokes * STROKE_PITCH) / (widthOf(cell) * zoom)));
+    return Math.min(most, Math.max(least, (strokes * STROKE_PITCH) / lengthOf(cell)));
 }

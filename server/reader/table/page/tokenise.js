@@ -1,11 +1,12 @@
 import { multiplies } from '../arithmetic.js';
-import { countOf, sum } from '../lists.js';
+import { countOf, median, sum } from '../lists.js';
 import { boxAround, widthOf } from './geometry.js';
 import { sliceWord } from './glued.js';
-import { textOf, toToken } from './tokens.js';
+import { isWord, textOf, toToken } from './tokens.js';
 
 // Gaps are measured in the row's mean character width, which suits every font and every source of boxes.
 const WIDEST_SPACE = { text: 1.35, ocr: 1.65, proportional: 0.9 };
+const ROOM_BESIDE_A_DIGIT = 0.55;
 const MOST_FIXED_WIDTH_ERROR = 0.05;
 const MOST_CUTS_TRIED = 4;
 const LONGEST_WORD = 400;
@@ -138,7 +139,12 @@ export function tokenise(rowWords, isOcr) {
     const isFixedWidth = words.every(
         (word) => Math.abs(widthOf(word) / word.text.length / characterWidth - 1) <= MOST_FIXED_WIDTH_ERROR,
     );
-    const widestGap = isOcr || isFixedWidth ? widestSpace : WIDEST_SPACE.proportional * characterWidth;
+    const spaces = tokens.flatMap((token, at) =>
+        token.tight && isWord(token) ? token.left - tokens[at - 1].right : [],
+    );
+    const widestInText = isFixedWidth ? widestSpace : WIDEST_SPACE.proportional * characterWidth;
+    const widestInPhoto = spaces.length ? median(spaces) + ROOM_BESIDE_A_DIGIT * characterWidth : widestSpace;
+    const widestGap = isOcr ? widestInPhoto : widestInText;
     const joined = joinThousands(joinEndings(tokens, isOcr), widestGap);
     return { tokens: isOcr ? partFigures(joined) : joined, characterWidth };
 }

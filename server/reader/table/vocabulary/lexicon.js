@@ -46,6 +46,10 @@ export class Lexicon {
         }
     }
 
+    get terms() {
+        return [...this.#exact.keys()];
+    }
+
     meaningOf(spelling) {
         return this.#exact.get(spelling);
     }

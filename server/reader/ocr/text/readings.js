@@ -1,0 +1,62 @@
+import { greatest, pairs, range, sum } from 'd3-array';
+
+/** How many readings are followed up, and down to what share of the likeliest's chance. */
+const KEPT = { count: 10, share: 0.0005 };
+const SPACE_CHANCE = 0.45;
+/** In letter heights. A digit further from its neighbour is in another word, though a pen's tick may join them. */
+const WIDEST_PITCH = 1.8;
+
+const chanceOfInk = ({ signs }) => 1 - (signs[''] ?? 0) - (signs[' '] ?? 0);
+
+const showsDigit = ({ signs }) => sum(Object.keys(signs), (sign) => /\d/.test(sign) * signs[sign]) > 0.5;
+
+/** Parts the recogniser's steps into those of each word. The chance of one space may be spread over several. */
+export function splitAtSpaces(steps, letterHeight) {
+    const inked = range(steps.length).filter((at) => chanceOfInk(steps[at]) > 0.5);
+    const cuts = pairs([-1, ...inked, steps.length]).flatMap(([from, to]) => {
+        const between = range(from + 1, to);
+        const chanceOfSpace = (at) => steps[at].signs[' '] ?? 0;
+        if (sum(between, chanceOfSpace) > SPACE_CHANCE) return greatest(between, chanceOfSpace);
+        const isFar = steps[to]?.x - steps[from]?.x > WIDEST_PITCH * letterHeight;
+        return isFar && [steps[from], steps[to]].some(showsDigit) ? Math.ceil((from + to) / 2) : [];
+    });
+    return pairs([0, ...cuts, steps.length], (from, to) => steps.slice(from, to)).filter(
+        (word) => sum(word, chanceOfInk) > 0.5,
+    );
+}
+
+/** A sign that lasts several steps counts once, so a reading's chance is kept apart by how its last step ended. */
+function advance(readings, step, signs, isWanted) {
+    const next = new Map();
+    function add(text, glyphs, ending, chance) {
+        if (!next.has(text)) next.set(text, { text, onSign: 0, onBlank: 0, chance: 0 });
+        const reading = next.get(text);
+        if (chance > reading.chance) reading.glyphs = glyphs;
+        reading[ending] += chance;
+        reading.chance += chance;
+    }
+    const options = Object.entries(signs);
+    for (const { text, glyphs, onSign, onBlank, chance } of readings) {
+        for (const [sign, here] of options) {
+            const isRepeat = sign === text.at(-1);
+            if (isRepeat) add(text, glyphs, 'onSign', onSign * here);
+            if (!sign.trim()) add(text, glyphs, 'onBlank', chance * here);
+            else {
+                add(text + sign, [...glyphs, { sign, step }], 'onSign', (isRepeat ? onBlank : chance) * here);
+            }
+        }
+    }
+    const possible = [...next.values()]
+        .filter(({ text }) => isWanted(text))
+        .sort((a, b) => b.chance - a.chance);
+    return possible.filter(
+        ({ chance }, rank) => rank < KEPT.count && chance > KEPT.share * possible[0].chance,
+    );
+}
+
+/** What a word's steps may spell, likeliest first: `{ text, chance, glyphs }`, each glyph a `sign` at a `step`. */
+export const readingsOf = (steps, head, isWanted = () => true) =>
+    steps.reduce(
+        (readings, step) => advance(readings, step, step[head], isWanted),
+        [{ text: '', glyphs: [], onSign: 0, onBlank: 1, chance: 1 }],
+    );

@@ -1,0 +1,113 @@
+import assert from 'node:assert/strict';
+import { describe, it } from 'node:test';
+import fc from 'fast-check';
+import { readingsOf, splitAtSpaces } from '../../server/reader/ocr/text/readings.js';
+import { isGreekPage, spell } from '../../server/reader/ocr/text/scripts.js';
+import { confidenceOf, pooled } from '../../server/reader/ocr/text/verdict.js';
+
+const stepsOf = (...chances) => chances.map((signs, x) => ({ x, signs, accents: { '': 1 } }));
+/** One sure step for each character, where "_" is nothing new. */
+const sureSteps = (text) => stepsOf(...[...text].map((sign) => ({ [sign.replace('_', '')]: 1 })));
+const likeliest = (steps) => readingsOf(steps, 'signs')[0];
+
+describe('readings', () => {
+    it('counts a sign that lasts several steps once, and one after a pause again', () => {
+        assert.equal(likeliest(sureSteps('_11_100_')).text, '110');
+    });
+
+    it('finds a sign whose chance is spread over its steps', () => {
+        const { text, chance } = likeliest(
+            stepsOf({ 1: 1 }, { ',': 0.4, '': 0.6 }, { ',': 0.4, '': 0.6 }, { 5: 1 }),
+        );
+        assert.deepEqual([text, chance.toFixed(2)], ['1,5', '0.64']);
+    });
+
+    it('parts words at a space that no single step is sure of', () => {
+        const steps = stepsOf({ 6: 1 }, { ' ': 0.3, '': 0.7 }, { ' ': 0.3, '': 0.7 }, { l: 1 });
+        assert.deepEqual(
+            splitAtSpaces(steps).map((word) => likeliest(word).text),
+            ['6', 'l'],
+        );
+    });
+
+    it('gives distinct readings whose chances add up to one at most', () => {
+        const step = fc
+            .tuple(fc.nat(50), fc.nat(50))
+            .map(([a, b]) => ({ 6: a / 100, 8: b / 100, '': 1 - (a + b) / 100 }));
+        const addsUp = (chances) => {
+            const readings = readingsOf(stepsOf(...chances), 'signs');
+            assert.equal(new Set(readings.map(({ text }) => text)).size, readings.length);
+            assert.ok(readings.reduce((total, { chance }) => total + chance, 0) < 1.000001);
+            assert.ok(readings.every(({ text, glyphs }) => glyphs.map(({ sign }) => sign).join('') === text));
+        };
+        fc.assert(fc.property(fc.array(step), addsUp), { seed: 4, numRuns: 60 });
+    });
+});
+
+describe('the verdict on a word', () => {
+    const readings = (chances) => Object.entries(chances).map(([text, chance]) => ({ text, chance }));
+    function verdictOn(looks, isGreek = false) {
+        const word = pooled(
+            { looks: looks.map(([own, plain]) => ({ own: readings(own), plain: readings(plain) })) },
+            isGreek,
+        );
+        return [word.candidates[0].text, confidenceOf(word) > 0.95 ? 'sure' : 'unsure'];
+    }
+
+    it('is sure only when both heads and both looks agree', () => {
+        const [six, eight] = [{ A46: 0.99 }, { A48: 0.99 }];
+        assert.deepEqual(
+            verdictOn([
+                [six, six],
+                [six, six],
+            ]),
+            ['A46', 'sure'],
+        );
+        assert.deepEqual(verdictOn([[six, eight]]), ['A46', 'unsure']);
+        assert.deepEqual(
+            verdictOn([
+                [six, six],
+                [eight, eight],
+            ]),
+            ['A48', 'unsure'],
+        );
+    });
+
+    it('leaves 0 against O, and marks, to our own head', () => {
+        assert.deepEqual(verdictOn([[{ 'B0.8X': 0.99 }, { BO8X: 0.99 }]]), ['B0.8X', 'sure']);
+    });
+
+    it('prefers the barcode whose check digit fits', () => {
+        const digits = { 4008381333931: 0.7, 4006381333931: 0.3 };
+        assert.equal(verdictOn([[digits, digits]])[0], '4006381333931');
+    });
+
+    it('keeps a word to one script', () => {
+        assert.equal(verdictOn([[{ ωrapper: 0.7, wrapper: 0.3 }, { wrapper: 1 }]])[0], 'wrapper');
+        assert.equal(verdictOn([[{ vερo: 0.7, νερo: 0.3 }, { vepo: 1 }]], true)[0], 'νερo');
+    });
+});
+
+describe('scripts', () => {
+    const spelt = (text, isGreek) => spell(likeliest(sureSteps([...text].join('_'))), isGreek);
+
+    it('gives shared letters in Greek in Greek words, and in Latin in brands and codes', () => {
+        const words = ['ΠATATEΣ', 'KAPOTA', 'SPUNTA', 'AB-12', 'ΔA-12'];
+        assert.deepEqual(
+            words.map((word) => spelt(word, true)),
+            ['ΠΑΤΑΤΕΣ', 'ΚΑΡΟΤΑ', 'SPUNTA', 'AB-12', 'ΔΑ-12'],
+        );
+        assert.equal(spelt('KAPOTA', false), 'KAPOTA');
+    });
+
+    it('puts an accent only on a letter that can carry it', () => {
+        const steps = sureSteps('zt').map((step) => ({ ...step, accents: { '': 0.1, '\u0307': 0.9 } }));
+        assert.equal(spell(likeliest(steps), false), 'żt');
+    });
+
+    it('takes no page for Greek because of its units', () => {
+        const page = (...texts) => texts.map((text) => ({ text, chance: 1 }));
+        assert.equal(isGreekPage(page('Resistor', '10kΩ', 'Capacitor', '22μF')), false);
+        assert.equal(isGreekPage(page('ΠATATEΣ', 'SPUNTA', 'NAΞOY')), true);
+    });
+});
