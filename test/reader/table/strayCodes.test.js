@@ -179,3 +179,37 @@ Chewing gum         10     0.50      5.00
         '95200002 | Chewing gum | 10 pcs',
     ],
 );
+
+reads(
+    'barcodes that are printed in groups',
+    `
+Description       UPC                  Qty    Price    Amount
+Glass cleaner     0 12345 67890 5        6     2.00     12.00
+Facial tissue     0 12345 00001 0       12     1.00     12.00`,
+    ['012345678905 | Glass cleaner | 6 pcs', '012345000010 | Facial tissue | 12 pcs'],
+);
+
+reads(
+    'short codes in brackets',
+    `
+Produkt                   Anzahl   Preis    Summe
+Filterkaffee (10-B)            4    6,00    24,00
+Entkalker (EK1)                2    5,00    10,00`,
+    ['10-B | Filterkaffee | 4 pcs', 'EK1 | Entkalker | 2 pcs'],
+);
+
+reads(
+    'further sizes of an item under its code and name, doubted',
+    `
+SKU      Product       Size    Colour     Qty    Price    Total
+TS-1     Tee shirt     S       Black        2     5.00    10.00
+                       M       Black        4     5.00    20.00
+                       L       White        3     5.00    15.00
+HD-2     Hoodie        M       Grey         3    14.00    42.00`,
+    [
+        'TS-1 | Tee shirt | 2 pcs',
+        'TS-1 | Tee shirt Black | 4 pcs?',
+        'TS-1 | Tee shirt White | 3 pcs?',
+        'HD-2 | Hoodie | 3 pcs',
+    ],
+);

@@ -64,6 +64,11 @@ export const IDENTITY_CHECKS = [
         doubt: () => 'No code was found, though other lines have one.',
     },
     {
+        applies: (item) => item.isDitto,
+        confidence: 0.75,
+        doubt: () => 'This row has no name, so it takes the one above.',
+    },
+    {
         applies: (item) => item.isNameUnsure,
         confidence: 0.7,
         doubt: () => 'The description may belong to the line above or below.',

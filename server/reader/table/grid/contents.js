@@ -28,6 +28,8 @@ export function countsUp(cells, { isHeaded }) {
     );
 }
 
+// Unlike M and L, these are no units.
+const isClothingSize = ([{ text }]) => /^(X*S|X+L)$/.test(text);
 const isMeasure = ([token, more]) => !more && !token.number && likelyMeasureOf(token.text);
 const isContent = ([first, next]) =>
     ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
@@ -47,7 +49,10 @@ export function settledRole(column, cells, columns) {
     if (cells.every(isLabel)) return 'aside';
 
     // One code of eight digits in ten passes for a GTIN, so it takes several to show anything.
-    const isBarcode = ([{ text }]) => isGtin(text) && (text.length > 8 || cells.length > 2);
+    const isBarcode = (cell) =>
+        [cell[0].text, textOf(cell).replaceAll(' ', '')].some(
+            (text) => isGtin(text) && (text.length > 8 || cells.length > 2),
+        );
     if (role !== 'taxCode' && !holdsWords && mostOf(cells, isBarcode)) return 'barcode';
 
     const mayBePosition = role
@@ -65,6 +70,9 @@ export function settledRole(column, cells, columns) {
         areUnlikeCodes(cells)
     ) {
         return undefined;
+    }
+    if (cells.some(isClothingSize) && !holdsFigures && cells.every((cell) => textOf(cell).length <= 3)) {
+        return 'aside';
     }
     const isUnitTimes = ([unit, sign, more]) => unit.kind === 'unit' && sign && isTimesSign(sign) && !more;
     if (!holdsFigures) {

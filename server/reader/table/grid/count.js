@@ -116,9 +116,10 @@ export function readCount(entry, layout) {
     const choice = chooseCount(entry, layout);
     const { count, evidence, mendedAmount } = choice;
     const amount = entry.numbers.has(layout.amount) ? signed(entry.numbers.get(layout.amount)) : undefined;
-    // In a photo, a dash beside a quantity, or brackets around it, are a pen's unless the amount agrees.
-    const isStroke =
-        entry.row.isOcr && (amount > 0 || (amount === undefined && /[-)]$/.test(count.token?.text)));
+    // Brackets around a quantity, or in a photo a pen's dash beside it, make no return unless the amount agrees.
+    const isStroke = entry.row.isOcr
+        ? amount > 0 || (amount === undefined && /[-)]$/.test(count.token?.text))
+        : amount > 0 && count.token?.text.endsWith(')');
     const measured = readMeasure(entry, choice, layout);
     // One pack that "holds 4.812 kg" was weighed.
     const content = numberWithRole(entry.numbers, 'pack')?.value;

@@ -1,6 +1,6 @@
 import { COUNT_ROLES } from '../headings/roles.js';
 import { entriesOf, findBlocks } from '../items/blocks.js';
-import { readIdentities, withoutPositions } from '../items/identity.js';
+import { readIdentities, withDittos, withoutPositions } from '../items/identity.js';
 import { isWord, textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { readCount } from './count.js';
@@ -45,6 +45,12 @@ function withStrayFigures({ item, above, below }, { columns, quantity, price, am
     };
 }
 
+/** Whether an item is counted but leaves its name blank. In a photo, the name may only have been missed. */
+const isVariant = (block, { quantity, names }) =>
+    names.length > 0 &&
+    block.item.numbers.get(quantity)?.value > 0 &&
+    entriesOf(block).every(({ name, row }) => !name.length && !row.isOcr);
+
 const toExtra = (entry, layout) => ({
     code: '',
     barcode: null,
@@ -65,7 +71,8 @@ export function readGrid(section) {
     const entries = section.stretches.flatMap((rows) => readEntries(rows, layout, Boolean(section.heading)));
     const blocks = findBlocks(entries);
     const read = readIdentities(blocks.map((block) => partsOf(entriesOf(block), layout)));
-    const identities = layout.lacksPositions ? withoutPositions(read) : read;
+    const areVariants = blocks.map((block) => isVariant(block, layout));
+    const identities = withDittos(layout.lacksPositions ? withoutPositions(read) : read, areVariants);
     const items = blocks.map((block, at) => ({
         row: block.item.row,
         rows: entriesOf(block).map((entry) => entry.row),

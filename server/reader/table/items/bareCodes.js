@@ -25,7 +25,10 @@ const PLACES = [
             .slice(1)
             .map(withoutMarks)
             .find(([first, more]) => !more && bare(first).length > 3 && ifCode(first))?.[0],
-    (lines) => lines.flat().findLast((token) => /^[[(].+[\])]$/.test(token.text) && ifLongCode(token)),
+    (lines) =>
+        lines
+            .flat()
+            .findLast((token) => /^[[(](?!\d{1,4}.$)[^\p{Ll}]+[\])]$/u.test(token.text) && ifCode(token)),
     (lines) =>
         lines
             .slice(1)

@@ -50,8 +50,27 @@ export function readIdentities(items) {
             codeSource: code?.source,
             rivalCode: (otherCode || (codes[at] && code.source !== 'stated' && spareCodes[at]))?.text,
             codeConfidence: code?.confidence ?? 1,
-            description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,\s]+$/g, ''),
+            description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,@\s]+$/g, ''),
             nameTokens,
+        };
+    });
+}
+
+/** A row with neither code nor name, as for a further size, is more of the item above it. */
+export function withDittos(identities, areVariants) {
+    let above;
+    return identities.map((one, at) => {
+        if (areVariants[0] || one.code || !areVariants[at]) {
+            above = one;
+            return one;
+        }
+        const { barcode, badBarcode, description } = one;
+        return {
+            ...above,
+            barcode,
+            badBarcode,
+            description: `${above.description} ${description}`,
+            isDitto: true,
         };
     });
 }

@@ -64,9 +64,10 @@ function statedName(lines) {
 }
 
 /** The tokens of an item that neither a heading nor a label explains, beside its name and in it. */
-function unexplainedIn({ runs, nameLines, explained = [] }, labelled) {
+function unexplainedIn({ runs, nameLines, barcodeCell = [], explained = [] }, labelled) {
     const known = new Set([
         ...explained,
+        ...(gtinIn(textOf(barcodeCell)) ? barcodeCell : []),
         ...labelled.filter(({ role }) => !CODE_ROLES.includes(role)).flatMap(({ tokens }) => tokens),
     ]);
     // What follows a label is no part of the name, even if the label is unknown.

@@ -37,7 +37,7 @@ export const HEADING_WORDS = new Lexicon({
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx
         volumes colli collo cartoni ct dozen doos kartony crates outers trays kartonów kartonnen kratten kästen ktn
-        κιβωτίων κούτες cjs cajs fardos cxs casse scatole zgrzewki κόλα κόλλα`,
+        κιβωτίων κούτες cjs cajs fardos cxs casse scatole zgrzewki κόλα κόλλα packs`,
     pack: `pack packing packsize pk size inner συσκευασία συσκ inhalt inh vpe ve vke colisage pcb conditionnement
         cond cdt uc uxc cont contenido formato embalagem emb confezione conf imballo inhoud verpakking opakowanie
         opak packaging content contents format packung gebindegröße packungsgröße contenance contenu condit
