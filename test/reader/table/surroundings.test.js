@@ -133,3 +133,13 @@ SKU: LNN-310`);
         'LNN-310 | Linen napkin | 4 pcs',
     ]);
 });
+
+reads(
+    'no item in the terms of payment',
+    `
+Description                    Qty    Price    Amount
+Blue widget                      1    30.00     30.00
+
+Payable by 14 May, less 2%             0.71     34.99`,
+    ['Blue widget | 1 pcs'],
+);

@@ -11,6 +11,10 @@ const CHECKS = [...QUANTITY_CHECKS, ...PHOTO_CHECKS, ...IDENTITY_CHECKS];
 export const UNDOUBTED = { confidence: 0.85, doubts: [] };
 const EARNED = { byArithmetic: 0.1, byTotal: 0.04 };
 
+/** Small whole numbers multiply out by chance, and a rate does so like a count at a price per 100. */
+const isTelling = (item, addsUp) =>
+    isProven(item) && item.form !== 'based' && (addsUp || item.row.tokens.some(isMoney));
+
 /** Makes the function that says how far an item of this table can be trusted, with a sentence for each doubt. */
 export function judgeFor(table, { total, isCredit }) {
     const { items } = table;
@@ -22,7 +26,7 @@ export function judgeFor(table, { total, isCredit }) {
         total,
         addsUp,
         isCredit,
-        hasProof: items.some((item) => isProven(item) && (addsUp || item.row.tokens.some(isMoney))),
+        hasProof: items.some((item) => isTelling(item, addsUp)),
         isMostlyProven: mostOf(charged, isProven),
     };
     return (item) => {

@@ -1,6 +1,6 @@
 import { isDate } from '../items/codes.js';
 import { countOf, shareOf } from '../lists.js';
-import { isNote, openingOf } from '../page/openings.js';
+import { isNote, openingOf, speaksOfPayment } from '../page/openings.js';
 import { hasText, isWord, lettersIn, textOf } from '../page/tokens.js';
 import { countsIn, provenCount } from './proof.js';
 
@@ -75,6 +75,7 @@ function hasItemShape(entry, layout, isOpen) {
     ) {
         return false;
     }
+    if (speaksOfPayment(row) && numbers.get(layout.quantity)?.token.tight !== false) return false;
     if (!isOpen || row.sumKind) {
         return (
             isCounted && fill >= LEAST_FILL.closed && !overrun && (layout.hasIdentifiers ? identified : flush)

@@ -68,7 +68,7 @@ function sharedAmongGoods(column, name, seeds) {
 const isWeak = ({ column: { role, isHeaded, isTight, left }, cells }, name, price) =>
     ['buyerCode', 'makerCode', 'position'].includes(role) ||
     (role === 'item' && mostOf(cells, isSmallNumber)) ||
-    ((isHeaded || isTight) && !role && left > name?.left) ||
+    ((isHeaded || (isTight && cells.length <= 2)) && !role && left > name?.left) ||
     left > price?.left;
 
 function sourceOf({ role, left, hasUnknownWord }, name) {

@@ -62,9 +62,9 @@ export function settledRole(column, cells, columns) {
         role === 'item' && cells[0][0].confidence === 1 && /^[1-9][1-9]$/.test(cells[0][0].text);
     if (mayBePosition && !holdsWords && !startsAsCodes && countsUp(cells, column)) return 'position';
     if (COUNT_ROLES.includes(role) && mostOf(cells, isNoCount)) return undefined;
-    // Two letters can stand for anything, and unlike codes that open their rows are more likely the articles'.
+    // Under two letters or "Lot / Item", unlike codes that open their rows are more likely the articles'.
     if (
-        column.isTerse &&
+        (column.isTerse || meanings.join() === 'aside,item') &&
         columns.indexOf(column) < 2 &&
         !['code', 'number'].includes(role) &&
         areUnlikeCodes(cells)
@@ -88,6 +88,9 @@ export function settledRole(column, cells, columns) {
     if (role === 'cases' && hasOtherCount && mostOf(cells, ([token]) => token.isMultiplier)) return 'pack';
     const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
+    if (isLastOfMoney && meanings.length && !role && !columns.some((one) => one.role === 'amount')) {
+        return 'amount';
+    }
     if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';
     // "Size" may head how many a case holds, or how big each is.
     if (role === 'pack' && mostOf(cells, isContent)) return 'aside';

@@ -83,7 +83,12 @@ function chooseCount(entry, layout) {
         row.isOcr && proven?.form === 'based' && !layout.forms.has('based') && !statesBase(numbers, layout);
     if (proven && !isSlip) {
         const value = row.isOcr ? withoutStrayDigit(proven.count, numbers, layout) : proven.count.value;
-        return { count: { ...proven.count, value }, pack: proven.pack, evidence: 'proven' };
+        return {
+            count: { ...proven.count, value },
+            pack: proven.pack,
+            form: proven.form,
+            evidence: 'proven',
+        };
     }
     const scattered = scatteredCount(entry, layout);
     if (scattered) return scattered;
@@ -138,6 +143,7 @@ export function readCount(entry, layout) {
             .at(-1),
         count,
         evidence,
+        form: choice.form,
         rivalCount: rivalCountOf(entry, choice, layout),
         ...measured,
     };

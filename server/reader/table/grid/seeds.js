@@ -38,16 +38,15 @@ function territories(heading, roles) {
     );
 }
 
+const hasBarcode = ({ tokens }) => tokens.some(({ text }) => text.length > 8 && isGtin(text));
+
 /** A barcode, or a number with a unit that stands apart from the text, hints at goods even with no heading. */
 function hintsAtGoods({ tokens }) {
     const isCount = (token, at) =>
         token.kind === 'number' &&
         !token.tight &&
         [tokens[at - 1], tokens[at + 1]].some((other) => other?.kind === 'unit');
-    return (
-        tokens.length > 2 &&
-        (tokens.some(isCount) || tokens.some(({ text }) => text.length > 8 && isGtin(text)))
-    );
+    return tokens.length > 2 && (tokens.some(isCount) || hasBarcode({ tokens }));
 }
 
 /** A code, a name and a figure in cells of their own are all that shows a delivery note whose headings are lost. */
@@ -83,8 +82,8 @@ function findCandidates({ heading, stretches }) {
                 isUnderHeading &&
                 areas.some((area) => figures.some((one) => overlap(area, one) > widthOf(one) / 2));
             const weight =
-                (row.multiplies ? WEIGHT.arithmetic : 0) +
-                (fills(counts) ? WEIGHT.count : 0) +
+                (countOf(figures, ({ isFactor }) => isFactor) > 2 ? WEIGHT.arithmetic : 0) +
+                (fills(counts) || (!heading && hasBarcode(row)) ? WEIGHT.count : 0) +
                 (fills(money) || hintsAtGoods(row) || (!heading && isListing(row, figures))
                     ? WEIGHT.hint
                     : 0);

@@ -39,10 +39,11 @@ const PLACES = [
     (lines) => ifLongCode(withoutMarks(lines.at(-1)).at(-1)),
 ];
 
-/** A code that square brackets, or a row of its own, set apart at the start of a name. */
+/** A code that square brackets, its many digits or a row of its own set apart at the start of a name. */
 function markedCode([line, ...more]) {
     const closing = line.slice(0, MOST_WORDS_IN_BRACKETS).findIndex(({ text }) => text.endsWith(']'));
     if (line[0].text.startsWith('[') && closing >= 0) return line.slice(0, closing + 1);
+    if (/^\d{6,11}$/.test(line[0].text)) return line.slice(0, 1);
     return line.length === 1 && more.length && ifCode(line[0]) ? line : undefined;
 }
 

@@ -90,7 +90,8 @@ export function labelledValues(run) {
         const found = (isCoded || (followsColon && !rest.length)) && labelBefore(tokens, at);
         // A code that has a phrase to itself may be in small letters or hold spaces.
         const fillsPhrase = found && ['code', 'supplierCode'].includes(found.role) && !found.label[0].tight;
-        if (!found || !(isCoded || fillsPhrase)) return [];
+        const isOnlyLetters = found?.role === 'code' && !/\d/.test(text) && text.length <= 3;
+        if (!found || !(fillsPhrase || (isCoded && !isOnlyLetters))) return [];
         const more =
             fillsPhrase &&
             rest.length <= MOST_WORDS_IN_A_LABEL &&

@@ -1,10 +1,12 @@
 import { findLabels } from '../../header/labels.js';
+import { countOf } from '../lists.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { ROW_WORDS } from '../vocabulary/rowWords.js';
-import { phrasesOf, textOf, withoutMarks } from './tokens.js';
+import { PAYMENT_WORDS, ROW_WORDS } from '../vocabulary/rowWords.js';
+import { isWord, phrasesOf, textOf, withoutMarks } from './tokens.js';
 
 const MOST_WORDS_IN_A_TITLE = 5;
 const MOST_WORDS_IN_A_BARE_NOTE = 3;
+const LEAST_WORDS_IN_A_SENTENCE = 4;
 const SHORTEST_NAME_OF_A_PAPER = 5;
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
@@ -61,6 +63,10 @@ export const absenceIn = (rows) =>
     rows
         .flatMap(({ tokens }) => phrasesOf(tokens))
         .find((phrase) => !/\d/.test(textOf(phrase)) && openingOf(phrase) === 'outstanding');
+
+export const speaksOfPayment = ({ tokens }) =>
+    countOf(tokens, isWord) >= LEAST_WORDS_IN_A_SENTENCE &&
+    tokens.some(({ spelling }) => PAYMENT_WORDS.has(spelling));
 
 /** Whether a row calls the paper an invoice or a delivery note, by its title or beside its number. */
 export function namesPaper({ tokens, isOcr }) {

@@ -2,7 +2,7 @@ import { holdsCode, isNaming } from '../items/codes.js';
 import { findTimes, isMoney, isTimesSign } from '../items/times.js';
 import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
-import { openingOf } from '../page/openings.js';
+import { openingOf, speaksOfPayment } from '../page/openings.js';
 import { hasText } from '../page/tokens.js';
 import { bareCount, isSmallCount, labelledCount } from './count.js';
 
@@ -104,7 +104,7 @@ export function readEntries(rows) {
         ) >= LEAST_SHARE_COUNTED_FIRST;
     entries.forEach((entry, at) => {
         entry.at = at;
-        entry.isItem &&= !entry.row.sumKind;
+        entry.isItem &&= !entry.row.sumKind && Boolean(entry.times || !speaksOfPayment(entry.row));
         const next = entries[at + 1];
         const labelledBelow = entry.isItem && !next?.isItem ? next?.labelled : undefined;
         entry.count = entry.labelled ?? labelledBelow ?? bareCount(entry, isCountedFirst);

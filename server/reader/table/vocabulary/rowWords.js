@@ -1,4 +1,4 @@
-import { Lexicon } from './lexicon.js';
+import { Lexicon, spellAll } from './lexicon.js';
 
 // Words that begin a row which is no item: a sum, a note on an item, or the title of a list of returns.
 // Those for `free` stand in place of a price.
@@ -54,3 +54,11 @@ export const ROW_WORDS = new Lexicon({
         devolução resi reso zwroty zwrot επιστρεφόμενα rücknahmen rücklieferung rückgaben retournés déconsignes
         devueltos abonos devolvidos geretourneerd retourgoederen zwrócone`,
 });
+
+/** Words of the sentences that say how or when to pay. */
+export const PAYMENT_WORDS = new Set(
+    spellAll(`pay payable payment paid due remit iban πληρωμή πληρωμής πληρωτέο εξόφληση κατάθεση zahlbar zahlung zahlen
+        bezahlt überweisen überweisung skonto fällig abzug konto payer paiement règlement régler virement échéance acompte pagar pago
+        pagado pagadero transferencia vencimiento pagamento vencimento pagare pagato bonifico betalen betaling betaald
+        overmaken zapłaty zapłacono płatność płatności przelew`),
+);
