@@ -43,13 +43,24 @@ function meritOf(tables, rows) {
 
 /** Reads under the headings. If that leaves much unexplained, the other ways of reading compete. */
 function readSheet(rows, sections) {
-    const headed = withoutOverlaps(sections.map(readGrid).filter((table) => table?.items.length));
+    const trimmed = (table) => table && withoutFoot(table, rows);
+    const headed = withoutOverlaps(
+        sections
+            .map(readGrid)
+            .filter((table) => table?.items.length)
+            .map(trimmed),
+    );
     const sound = itemsOf(headed.filter(isSound));
     const explained = rowsOf(sound);
     if (sound.length > countOf(rows, (row) => row.multiplies && !explained.has(row))) {
         return headed.filter((table) => table.isCountHeaded);
     }
-    const readings = [headed, [readGrid({ stretches: [rows] })], [readRoll(rows)], [readRecords(rows)]];
+    const readings = [
+        headed,
+        ...[readGrid({ stretches: [rows] }), readRoll(rows), readRecords(rows)].map((table) => [
+            trimmed(table),
+        ]),
+    ];
     const credible = readings.map((tables) => tables.filter((table) => isCredible(table, rows)));
     return best(credible, (tables) => meritOf(tables, rows));
 }
@@ -92,5 +103,5 @@ export function chooseTables(rows, headings) {
     const sheets = splitRuns(rows, (row, above) => row.page !== above.page && (row.isOcr || above.isOcr));
     return withoutSideTables(
         sheets.flatMap((sheet) => rereadPages(sheet, readSheet(sheet, findSections(sheet, headings)))),
-    ).map((table) => withoutFoot(table, rows));
+    );
 }

@@ -11,7 +11,7 @@ export const isProven = (item) => item.evidence === 'proven';
 export const isRead = (item) => isProven(item) || item.evidence === 'printed';
 export const isNamed = (item) => /\p{L}{2}/u.test(item.description);
 
-const isNarrow = ({ row }) => widthOf(row) <= MOST_CHARACTERS_ACROSS_A_ROLL * row.characterWidth;
+export const isNarrow = ({ row }) => widthOf(row) <= MOST_CHARACTERS_ACROSS_A_ROLL * row.characterWidth;
 
 /** A till prints no count for a single piece, so on its roll a few sums that work out vouch for the rest. */
 function multipliesOut({ items, isRoll }, rows) {

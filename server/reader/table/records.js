@@ -1,6 +1,6 @@
 import { explainAmount } from './arithmetic.js';
 import { meaningsIn, roleOf, termsOf } from './headings/roles.js';
-import { looksLikeCode } from './items/codes.js';
+import { gtinIn, looksLikeCode } from './items/codes.js';
 import { readIdentities } from './items/identity.js';
 import { isFigure } from './items/times.js';
 import { splitRuns } from './lists.js';
@@ -31,7 +31,8 @@ function findRecords(fields) {
     const opener =
         leading.find(({ role }) => role === 'position') ??
         leading.findLast(({ role }) => OPENERS.includes(role));
-    return opener ? splitRuns(fields.slice(fields.indexOf(opener)), ({ role }) => role === opener.role) : [];
+    const startsRecord = ({ role }, before) => role === opener.role && before.role !== role;
+    return opener ? splitRuns(fields.slice(fields.indexOf(opener)), startsRecord) : [];
 }
 
 function toItem(fields) {
@@ -54,7 +55,8 @@ function toItem(fields) {
             /\D/.test(value[0].text) &&
             looksLikeCode(value[0].text),
     );
-    const code = field('supplierCode', 'code') ?? bareCodes[0];
+    const codes = ['supplierCode', 'code'].flatMap((wanted) => fields.filter(({ role }) => role === wanted));
+    const code = codes.find(({ value }) => !gtinIn(value[0].text)) ?? bareCodes[0];
     const [identity] = readIdentities([
         { nameLines: [name], codeLines: code ? [code.value] : [], runs: fields.map(({ row }) => row.tokens) },
     ]);

@@ -57,18 +57,23 @@ export function withoutFoot(table, rows) {
     const totalOf = (some) => sum(some, ({ amount }) => amount ?? 0);
     const itemIn = new Map(items.map((item) => [item.row, item]));
     const end = items.at(-1).row;
+    const charges = totalOf(items.slice(0, last + 1).filter(reasonToLeaveOut));
     let soFar = totalOf(items.slice(0, last + 1));
-    const foot = rows.slice(items[last].rows.at(-1).index + 1, end.index + 1).find((row) => {
-        const mayBeSum = row.sumKind || (last > 0 && itemIn.get(row)?.evidence !== 'proven');
-        const isSum = mayBeSum && printsCents(row, toCents(soFar));
-        soFar += itemIn.get(row)?.amount ?? 0;
-        return isSum && row.page === end.page;
-    });
+    const foot = rows
+        .filter(({ index }) => index > items[last].rows.at(-1).index && index <= end.index)
+        .find((row) => {
+            const mayBeSum = row.sumKind || (last > 0 && itemIn.get(row)?.evidence !== 'proven');
+            const isSum =
+                mayBeSum && [soFar, soFar - charges].some((total) => printsCents(row, toCents(total)));
+            soFar += itemIn.get(row)?.amount ?? 0;
+            return isSum && row.page === end.page;
+        });
     if (!foot) return table;
     const kept = items.filter(({ row }) => row.index < foot.index);
     const cents = toCents(totalOf(items));
     const isSubtotal =
-        cents !== toCents(totalOf(kept)) && rows.slice(end.index + 1).some((row) => printsCents(row, cents));
+        cents !== toCents(totalOf(kept)) &&
+        rows.some((row) => row.index > end.index && printsCents(row, cents));
     return isSubtotal ? table : { ...table, items: kept };
 }
 

@@ -126,3 +126,34 @@ Jambon blanc       8,56 x1,57     13,44
 TOTAL                             22,12`,
     ['Beurre doux | 2 pcs', 'Lait entier | 4 pcs', 'Jambon blanc | 1.57 kg'],
 );
+
+reads(
+    'what was delivered under an abbreviation, beside the contents of a case',
+    `
+Art.      best.   gel.  Gebinde        Bezeichnung
+410228        3      3  6 x 1 l        Vollmilch
+163380        4      2  6 x 250 g      Mandelmus`,
+    ['410228 | Vollmilch | 3 case of 6', '163380 | Mandelmus | 2 case of 6'],
+);
+
+reads(
+    'a count under the name of its unit',
+    `
+Clave    Descripción          Sacos     Kilos
+G-21     Harina ponedoras        40      1000
+MZ-3     Maíz partido            20       600`,
+    ['G-21 | Harina ponedoras | 40 pcs', 'MZ-3 | Maíz partido | 20 pcs'],
+);
+
+reads(
+    'no count in the pack size that ends a name on a roll',
+    `
+>> CREMERIE
+CAMEMBERT 250G
+     6 x 2,84             17,04
+OEUF PLEIN AIR X90        21,50
+SEL FIN 1KG
+    10 x 1,32             13,20
+TOTAL                     51,74`,
+    ['CAMEMBERT 250G | 6 pcs', 'OEUF PLEIN AIR X90 | 1 pcs', 'SEL FIN 1KG | 10 pcs'],
+);

@@ -213,3 +213,12 @@ HD-2     Hoodie        M       Grey         3    14.00    42.00`,
         'HD-2 | Hoodie | 3 pcs',
     ],
 );
+
+reads(
+    'codes in groups that share a heading with barcodes',
+    `
+Artikelnummer / EAN             Bezeichnung     Menge    Preis     Wert
+0057 8 40      9520000000011    Schraube          600     0,10    60,00
+0317 8         9520000000028    Mutter            500     0,04    20,00`,
+    ['0057 8 40 | 9520000000011 | Schraube | 600 pcs', '0317 8 | 9520000000028 | Mutter | 500 pcs'],
+);

@@ -143,3 +143,22 @@ Blue widget                      1    30.00     30.00
 Payable by 14 May, less 2%             0.71     34.99`,
     ['Blue widget | 1 pcs'],
 );
+
+reads(
+    'a list in a letter',
+    `
+Veuillez trouver le détail des vins déposés ce jour :
+– 36 Sancerre blanc à 11,20 €                     403,20 €
+– 6 Sancerre rouge vieilles vignes à 31,00 €      186,00 €`,
+    ['Sancerre blanc | 36 pcs', 'Sancerre rouge vieilles vignes | 6 pcs'],
+);
+
+reads(
+    'a heading whose two rows are one term',
+    `
+Cantidad   Clave        Código    Concepto          Precio    Importe
+           Prod/Serv
+       5   50151513     AC0112    Aceite vegetal     40.00     200.00
+       2   50161509     AZ0050    Azúcar             10.00      20.00`,
+    ['AC0112 | Aceite vegetal | 5 pcs', 'AZ0050 | Azúcar | 2 pcs'],
+);

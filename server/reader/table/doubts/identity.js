@@ -30,6 +30,7 @@ export const namingHabitsOf = (items) => ({
     usualTextRows: median(items.map(textRowsOf)),
     sharedCodes: sharedCodes(items),
     oddCodes: oddCodes(items),
+    stacksCodes: mostOf(items, (item) => item.hasMoreInCodeCell),
     hasOneName:
         new Set(items.map((item) => item.description)).size <=
         new Set(items.map((item) => item.code)).size / 3,
@@ -44,7 +45,7 @@ export const IDENTITY_CHECKS = [
         doubt: (item) => `The code could also be ${item.rivalCode}.`,
     },
     {
-        applies: ({ code }) => /[-_/]$/.test(code),
+        applies: (item, table) => /[-_/]$/.test(item.code) || (item.hasMoreInCodeCell && !table.stacksCodes),
         confidence: 0.7,
         doubt: () => 'The end of the code may be missing.',
     },

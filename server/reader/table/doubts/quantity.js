@@ -1,11 +1,11 @@
 import { LIMITS } from '@tallybay/rules';
-import { isRead } from '../credible.js';
+import { isNarrow, isRead } from '../credible.js';
 import { absenceIn } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 
 /** A till prints no count for one piece. */
 const isSinglePiece = (item, table) =>
-    table.isRoll && table.addsUp && table.items.length > 1 && !item.mayHaveCount;
+    table.isRoll && isNarrow(item) && table.addsUp && table.items.length > 1 && !item.mayHaveCount;
 
 const mayBePrice = ({ token }, table) => !table.isCountHeaded && /^\d+[.,]\d\d0?$/.test(token?.text);
 

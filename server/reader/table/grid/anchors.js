@@ -97,7 +97,11 @@ function hasItemShape(entry, layout, isOpen) {
             ? numbers.has(layout.position)
             : flush && (identified || !layout.hasIdentifiers);
     }
-    return identified || (fill >= LEAST_FILL.open && (hasText(row.tokens) || !layout.isNamedInRow));
+    const endsSentence = numbers.get(layout.quantity)?.token.tight && !layout.quantity.isTight && !flush;
+    return (
+        identified ||
+        (!endsSentence && fill >= LEAST_FILL.open && (hasText(row.tokens) || !layout.isNamedInRow))
+    );
 }
 
 /** Whether a row is the main one of an item. It takes more evidence once a total or a page end has closed the table. */

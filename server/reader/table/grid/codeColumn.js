@@ -5,6 +5,7 @@ import { isVaried } from './cells.js';
 import { countsUp } from './contents.js';
 
 const MOST_WORDS_IN_A_CODE = 3;
+const MOST_SHARED = 0.3;
 const OWN_ROLES = ['supplierCode', 'code'];
 
 // How readily a column of each role is taken for the supplier's codes, and what its cells and place add.
@@ -86,6 +87,7 @@ export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
         (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
     const [first, second] = options
         .filter(({ column }) => column !== name && column.role in CODE_PREFERENCE)
+        .filter(({ column }) => column.role || sharedAmongGoods(column, name, seeds) <= MOST_SHARED)
         .filter((option) => holdsCodes(option, name))
         .map((option) => ({ ...option, score: scoreOf(option) }))
         .sort((a, b) => b.score - a.score);

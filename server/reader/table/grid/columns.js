@@ -167,7 +167,7 @@ function toColumn(strips, rows) {
         isTight: strips[0].isTight,
         holdsFigures: leadsWithFigures || share('number') > 2 * share('word', 'code'),
         holdsWords: share('word') > 1 / 3,
-        holdsDigitGroups: boxes.every(({ token }) => /^\d{2,}$/.test(token.text) && !token.isFactor),
+        holdsDigitGroups: boxes.every(({ token }) => /^\d{1,7}$/.test(token.text) && !token.isFactor),
         holdsUnits: share('unit') > 1 / 2,
         leaders: cells.map(([first]) => first),
     };

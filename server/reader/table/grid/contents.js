@@ -1,6 +1,7 @@
 import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, FIGURE_ROLES, roleOf } from '../headings/roles.js';
 import { looksLikeCode } from '../items/codes.js';
+import { packSizeIn } from '../items/packSize.js';
 import { isTimesSign } from '../items/times.js';
 import { mostOf, shareOf } from '../lists.js';
 import { textOf } from '../page/tokens.js';
@@ -55,6 +56,10 @@ export function settledRole(column, cells, columns) {
         );
     if (role !== 'taxCode' && !holdsWords && mostOf(cells, isBarcode)) return 'barcode';
 
+    const sharesHeading =
+        role === 'barcode' && columns[columns.indexOf(column) + 1]?.leaders?.some(({ text }) => isGtin(text));
+    if (sharesHeading) return roleOf(meanings.filter((meaning) => meaning !== role));
+
     const mayBePosition = role
         ? meanings.every((meaning) => ['item', 'number'].includes(meaning))
         : column === columns[0];
@@ -74,6 +79,12 @@ export function settledRole(column, cells, columns) {
     if (cells.some(isClothingSize) && !holdsFigures && cells.every((cell) => textOf(cell).length <= 3)) {
         return 'aside';
     }
+    if (
+        role === 'cases' &&
+        mostOf(cells, (cell) => /^\d+ ?[x×]/.test(textOf(cell)) && packSizeIn(textOf(cell)))
+    ) {
+        return 'pack';
+    }
     const isUnitTimes = ([unit, sign, more]) => unit.kind === 'unit' && sign && isTimesSign(sign) && !more;
     if (!holdsFigures) {
         return holdsUnits || mostOf(cells, isUnitTimes) || (!role && mostOf(cells, isMeasure))
@@ -88,7 +99,12 @@ export function settledRole(column, cells, columns) {
     if (role === 'cases' && hasOtherCount && mostOf(cells, ([token]) => token.isMultiplier)) return 'pack';
     const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
     const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
-    if (isLastOfMoney && meanings.length && !role && !columns.some((one) => one.role === 'amount')) {
+    if (
+        isLastOfMoney &&
+        meanings.length &&
+        [undefined, 'position'].includes(role) &&
+        !columns.some((one) => one.role === 'amount')
+    ) {
         return 'amount';
     }
     if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';

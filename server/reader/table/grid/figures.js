@@ -145,14 +145,21 @@ export function chooseFigureColumns(columns, seedNumbers) {
     const rows = sample(seedNumbers, MOST_ROWS_TRIED);
     const headed = byHeadings(columns, rows);
     const worked = byArithmetic(columns, rows);
-    if (worked?.score > headed.score) return worked.figures;
-    const { quantity } = headed.figures;
+    const isWorked = worked?.score > headed.score;
+    const { figures } = isWorked ? worked : headed;
+    const { quantity } = figures;
+
     // What was delivered, under a heading that is not known, mostly repeats what was ordered.
-    const twin = twinOf(quantity, columns, rows);
-    if (quantity?.role === 'ordered' && twin) return { ...headed.figures, quantity: twin, twin: quantity };
+    const ordered = columns.find(({ role }) => role === 'ordered');
+    const isMakeshift =
+        quantity === ordered || !(isWorked || ['shipped', 'quantity'].includes(quantity?.role));
+    const delivered = ordered && isMakeshift && twinOf(ordered, columns, rows);
+    if (delivered) return { ...figures, quantity: delivered, twin: ordered };
+    if (isWorked) return figures;
+
     const looked = byLooks(columns, rows);
     if (quantity?.role === 'weight' && looked?.isHeaded && isVaried(looked.leaders.map((token) => [token]))) {
-        return { ...headed.figures, quantity: looked, twin: quantity };
+        return { ...figures, quantity: looked, twin: quantity };
     }
-    return { ...headed.figures, twin, quantity: quantity ?? looked };
+    return { ...figures, twin: twinOf(quantity, columns, rows), quantity: quantity ?? looked };
 }

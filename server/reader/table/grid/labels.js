@@ -1,4 +1,3 @@
-import { isGtin } from '@tallybay/rules';
 import { headingCells } from '../headings/cells.js';
 import { COUNT_ROLES, FIGURE_ROLES, MONEY_ROLES } from '../headings/roles.js';
 import { best, shareOf, splitRuns } from '../lists.js';
@@ -76,18 +75,13 @@ function pairUp(cells, columns, height, shift) {
     return above.at(-1);
 }
 
-const spellsGtin = (columns) => isGtin(columns.map(({ leaders }) => leaders[0].text).join(''));
-
 /** Makes one column of a code such as "10 234 56", whose groups line up as columns of their own. */
 function joinCodeGroups(columns) {
     return splitRuns(columns, (column) => !column.isTight).flatMap((run) => {
         const [first, ...others] = run;
         const isOneCode =
             ['code', 'supplierCode', 'barcode'].includes(first.role) &&
-            others.every(
-                ({ holdsDigitGroups, isHeaded }) =>
-                    !isHeaded && (first.role === 'barcode' ? spellsGtin(run) : holdsDigitGroups),
-            );
+            others.every((column) => column.holdsDigitGroups && !column.isHeaded);
         return isOneCode ? { ...first, right: run.at(-1).right } : run;
     });
 }

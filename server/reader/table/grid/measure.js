@@ -42,6 +42,7 @@ export function readMeasure(entry, choice, layout) {
     const measure =
         (unit && likelyMeasureOf(unit)) ??
         count.column?.meanings.map((meaning) => MEASURE_BY_MEANING[meaning]).find(Boolean) ??
+        (layout.price?.meanings.includes('weight') && count.value % 1 ? 'kg' : undefined) ??
         (layout.countsPacks && isPackSize(valueOf('pack')) ? 'case' : undefined);
     const ratio =
         measure === 'case' ? valueOf('pieces', 'quantity') / count.value : count.value / valueOf('cases');

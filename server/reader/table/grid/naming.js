@@ -82,7 +82,10 @@ export function chooseNameColumns(columns, seeds, figures) {
             };
         });
     const options = spare.filter(({ column }) => !isPastFigures(column));
-    const name = chooseName(options);
+    const name =
+        chooseName(options) ??
+        options.find(({ column, letters }) => column.role === 'item' && letters >= LEAST_LETTERS.varied)
+            ?.column;
     const coding = chooseCodeColumn(columns.some((column) => column.isHeaded) ? options : spare, seeds, {
         name,
         ...figures,

@@ -3,7 +3,7 @@ import { best, takeWhile } from '../lists.js';
 import { widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 
-const LEAST_LENGTH_TO_WRAP = 14;
+const LEAST_LENGTH_TO_WRAP = 10;
 const LEAST_ROOM_IN_CHARACTERS = 3;
 const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
 
@@ -36,6 +36,7 @@ function continuesCode([first, second], { code, columns }) {
     if (
         rest.length > start.length ||
         rest === start ||
+        second[0].number?.decimals > 0 ||
         /\p{Ll}/u.test(rest) ||
         code.meanings.some((one) => STACKED_WITH_CODES.includes(one))
     ) {
@@ -45,7 +46,7 @@ function continuesCode([first, second], { code, columns }) {
     const next = columns[columns.indexOf(code) + 1];
     return (
         charactersTo(next?.left) < LEAST_ROOM_IN_CHARACTERS ||
-        (start.length >= LEAST_LENGTH_TO_WRAP && charactersTo(code.right) <= 1)
+        (start.length >= LEAST_LENGTH_TO_WRAP && charactersTo(code.right) <= 2)
     );
 }
 

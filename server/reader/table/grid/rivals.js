@@ -48,13 +48,13 @@ function swappedPrice({ numbers }, { count, pack }, layout) {
 const isMultiple = (a, b) => Number.isInteger(Math.max(a.value, b.value) / Math.min(a.value, b.value));
 
 /** Whether a number's heading, or the lack of one, leaves it as good a claim as the count has. */
-function competes(other, { count, evidence }, { code, names, twin }) {
+function competes(other, { count, evidence }, { code, names, quantity, twin }) {
     const isProven = evidence === 'proven';
     if (other.role === 'shipped') {
         return Number.isInteger(count.value) && !(isProven && isMultiple(other, count));
     }
-    if (count.role === 'shipped' || (isProven && count.role)) return false;
-    if (other.column === twin) return true;
+    if (count.role === 'shipped' || (isProven && count.role && count.role !== 'ordered')) return false;
+    if (twin && [quantity, twin].includes(other.column)) return true;
     if (other.role) return ['quantity', count.role].includes(other.role) && !isMultiple(other, count);
     if (isProven || [code, ...names].includes(other.column)) return false;
     return MAKESHIFT_ROLES.includes(count.role) && other.value <= LARGEST_USUAL_COUNT;

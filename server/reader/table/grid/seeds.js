@@ -83,7 +83,7 @@ function findCandidates({ heading, stretches }) {
                 areas.some((area) => figures.some((one) => overlap(area, one) > widthOf(one) / 2));
             const weight =
                 (countOf(figures, ({ isFactor }) => isFactor) > 2 ? WEIGHT.arithmetic : 0) +
-                (fills(counts) || (!heading && hasBarcode(row)) ? WEIGHT.count : 0) +
+                (fills(counts) || (!heading && hasBarcode(row) && hasText(row.tokens)) ? WEIGHT.count : 0) +
                 (fills(money) || hintsAtGoods(row) || (!heading && isListing(row, figures))
                     ? WEIGHT.hint
                     : 0);

@@ -1,4 +1,5 @@
 import { boxAround, mostOverlapping, sharesWidth } from '../page/geometry.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { meaningsIn, roleOf } from './roles.js';
 
 // Meanings that are never part of one heading, however close they stand.
@@ -61,10 +62,19 @@ function roleOfCell({ terms, topTerms }) {
     return roleOf(isWhole || others?.includes(roleOf(lower)) ? upper : [...upper, ...lower]);
 }
 
+/** "Back" over "order" is one term. */
+function withWrappedTerm(cell) {
+    const tokens = cell.terms.flatMap((term) => term.tokens);
+    const meaning = HEADING_WORDS.meaningOf(tokens.map(({ spelling }) => spelling).join(''));
+    const terms = [{ tokens, meanings: [meaning] }];
+    return meaning && cell.terms.length > cell.topTerms.length ? { ...cell, terms, topTerms: terms } : cell;
+}
+
 /** A heading's cells from left to right, each with its `terms`, `meanings` and `role`. */
 export const headingCells = (heading, columns) =>
     heading.lines
         .map((phrases) => phrases.flatMap((terms) => splitPhrase(terms, columns)))
         .reduce(stack)
         .sort((a, b) => a.left - b.left)
+        .map(withWrappedTerm)
         .map((cell) => ({ ...cell, meanings: meaningsIn(cell.terms), role: roleOfCell(cell) }));

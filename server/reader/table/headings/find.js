@@ -98,7 +98,7 @@ function toHeading(run) {
     return {
         rows: lines.map((line) => line.row),
         lines: lines.map(({ row, phrases }) =>
-            row.isOcr ? phrases.map((terms) => terms.map(readLoosely)) : phrases,
+            phrases.map((terms) => terms.map((term) => readLoosely(term, row.isOcr))),
         ),
         topics,
         opensItems,

@@ -1,6 +1,11 @@
 import { isCurrency } from '../page/numbers.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { MOST_WORDS_IN_A_TERM, SHORTEST_MISREAD_TERM, spell } from '../vocabulary/lexicon.js';
+import { measureOf } from '../vocabulary/measures.js';
+
+const SHORTEST_ABBREVIATION = 3;
+const STEM_LETTERS = 6;
+const MEANING_BY_MEASURE = { pcs: 'pieces', case: 'cases', kg: 'weight', l: 'weight' };
 
 /** The roles of columns that say how much arrived, the most telling first. */
 export const COUNT_ROLES = ['shipped', 'quantity', 'pieces', 'cases', 'ordered', 'weight'];
@@ -57,7 +62,7 @@ function meaningsOfWord({ text, spelling }) {
     // "Cases/Units" counts both, while "Units/Case" is the size of a pack.
     const [over, under] = text.split('/').map((part) => HEADING_WORDS.meaningOf(spell(part)));
     if (over === 'cases' && ['pieces', 'each'].includes(under)) return [over];
-    if (text.includes('/') && isCurrency(text.split('/')[0])) return ['price'];
+    if (text.includes('/') && isCurrency(text.split('/')[0])) return ['price', under ?? 'each'];
     const whole = HEADING_WORDS.guess(spelling);
     if (text.includes('/') && whole[1] === 'cases') return [...whole, 'each'];
     if (whole.length || /\d{2}/.test(text)) return whole;
@@ -92,10 +97,18 @@ export function termsOf(tokens) {
 
 export const meaningsIn = (terms) => terms.flatMap((term) => term.meanings);
 
-/** Gives even a short or badly misread word a meaning, which is safe only once its row is known to be a heading. */
-export function readLoosely(term) {
-    if (term.meanings.length) return term;
-    const [{ spelling }] = term.tokens;
-    const meaning = HEADING_WORDS.misread(spelling, SHORTEST_MISREAD_TERM) ?? HEADING_WORDS.garbled(spelling);
+/**
+ * Gives a meaning even to a unit, an abbreviation, a word that only shares its stem with a known one, or one that OCR
+ * misread badly. That is safe only once its row is known to be a heading.
+ */
+export function readLoosely(term, isOcr) {
+    const [{ text, spelling }] = term.tokens;
+    if (term.meanings.length || spelling.length < SHORTEST_ABBREVIATION) return term;
+    const meaning =
+        (spelling.length > SHORTEST_ABBREVIATION && MEANING_BY_MEASURE[measureOf(text)]) ||
+        (isOcr &&
+            (HEADING_WORDS.misread(spelling, SHORTEST_MISREAD_TERM) ?? HEADING_WORDS.garbled(spelling))) ||
+        ((text.endsWith('.') || spelling.length > STEM_LETTERS) &&
+            HEADING_WORDS.beginning(spelling.slice(0, STEM_LETTERS)));
     return { ...term, meanings: meaning ? [meaning] : [] };
 }

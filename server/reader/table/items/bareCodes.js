@@ -55,11 +55,15 @@ function markedCode([line, ...more]) {
  */
 export function findBareCodes(items) {
     const codesAt = (place) =>
-        items.map(({ lines, code, hasLabelledValue, expectsCode }) => {
+        items.map(({ lines, code, asides, hasLabelledValue, expectsCode }) => {
             if (code || !lines.length || (hasLabelledValue && place !== PLACES[0])) return undefined;
             const tokens = markedCode(lines) ??
                 lines.find((line) => expectsCode && isLoneCapitals(line)) ?? [place(lines)];
-            return tokens[0] && tokens.length < withoutMarks(lines.flat()).length ? tokens : undefined;
+            return tokens[0] &&
+                !asides.includes(tokens[0]) &&
+                tokens.length < withoutMarks(lines.flat()).length
+                ? tokens
+                : undefined;
         });
     const found = best(PLACES.map(codesAt), (codes) => countOf(codes, Boolean));
     const areUsual =

@@ -69,7 +69,7 @@ function labelBefore(tokens, at) {
         : null;
 }
 
-const isInCapitals = ({ text }) => text === text.toUpperCase();
+const isInCapitals = ({ text }) => text === text.toUpperCase() && !text.startsWith('(');
 const isPartOfCode = (token) =>
     isInCapitals(token) &&
     /^(\p{L}{1,2}|[\p{L}\d./-]*\d\p{L}?)$/u.test(token.text) &&

@@ -31,7 +31,7 @@ export function readIdentities(items) {
         read,
         ({ barcode }, at) => barcode && [undefined, barcode].includes(codes[at]?.text),
     );
-    return read.map(({ lines, barcode, badBarcode, otherCode }, at) => {
+    return read.map(({ lines, barcode, badBarcode, otherCode, hasMoreInCodeCell }, at) => {
         const short =
             !barcode && listsBarcodes && [codes[at] ?? [], ...lines].flat().find(({ text }) => isGtin(text));
         const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source: 'guessed' });
@@ -48,6 +48,7 @@ export function readIdentities(items) {
             badBarcode,
             code: code?.text ?? '',
             codeSource: code?.source,
+            hasMoreInCodeCell,
             rivalCode: (otherCode || (codes[at] && code.source !== 'stated' && spareCodes[at]))?.text,
             codeConfidence: code?.confidence ?? 1,
             description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,@\s]+$/g, ''),

@@ -2,7 +2,7 @@ import { countOf, tally } from '../lists.js';
 import { gtinIn, isYear, looksLikeCode, withoutPunctuation } from './codes.js';
 
 const LEAST_SHARE_WITH_ONE = 0.2;
-const MOST_SHARE_OF_REPEATS = 1 / 3;
+const MOST_SHARE_OF_REPEATS = 0.1;
 
 // What tells a code from a figure, a position, a size or a model. Amid a name's words it takes more.
 const FORMS = {
@@ -38,7 +38,7 @@ function candidatesIn({ beside, inName: [first, ...rest], code }) {
 export function findSpareCodes(items) {
     const found = items.map(candidatesIn);
     const uses = tally(found.flatMap((tokens) => [...new Set(tokens.map((token) => token.text))]));
-    const mostUses = Math.max(1, MOST_SHARE_OF_REPEATS * items.length);
+    const mostUses = Math.ceil(MOST_SHARE_OF_REPEATS * items.length);
     const spare = found.map((tokens) => tokens.find(({ text }) => uses.get(text) <= mostUses));
     const goods = countOf(items, ({ isCharge }) => !isCharge);
     const areMany = countOf(spare, Boolean) >= Math.min(goods, 1 + LEAST_SHARE_WITH_ONE * goods);

@@ -134,6 +134,12 @@ export function readStated(parts) {
         otherCode: isSure
             ? labelledAs('supplierCode', 'code')
             : named && ((parts.codeSource === 'guessed' && inCell) || loneCode(lines[0])),
+        asides: labelled.filter(({ role }) => role === 'aside').flatMap(({ tokens }) => tokens),
+        hasMoreInCodeCell:
+            isSure &&
+            parts.codeLines
+                .slice(1)
+                .some(([token, more]) => !more && !taken.has(token) && !cell.includes(token)),
         isCharge: Boolean(chargeNamed(textOf(lines.flat()))),
         expectsCode: parts.expectsCode,
         hasLabelledValue: Boolean(labelledAs('unknown')),

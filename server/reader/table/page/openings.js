@@ -2,7 +2,7 @@ import { findLabels } from '../../header/labels.js';
 import { countOf } from '../lists.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { PAYMENT_WORDS, ROW_WORDS } from '../vocabulary/rowWords.js';
-import { isWord, phrasesOf, textOf, withoutMarks } from './tokens.js';
+import { phrasesOf, textOf, withoutMarks } from './tokens.js';
 
 const MOST_WORDS_IN_A_TITLE = 5;
 const MOST_WORDS_IN_A_BARE_NOTE = 3;
@@ -10,7 +10,7 @@ const LEAST_WORDS_IN_A_SENTENCE = 4;
 const SHORTEST_NAME_OF_A_PAPER = 5;
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
-const BANNER = /^[-*=#]{2}.*[-*=#]{2}$/;
+const BANNER = /^[-*=#]{2}.*[-*=#]{2}$|^>>/;
 const LABELLED_SUM = /: -?[\d.,]+[.,]\d\d( \p{Sc})?$/u;
 const LABELLED_REFERENCE = /^(\S{1,4} ){0,2}\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
 
@@ -65,7 +65,7 @@ export const absenceIn = (rows) =>
         .find((phrase) => !/\d/.test(textOf(phrase)) && openingOf(phrase) === 'outstanding');
 
 export const speaksOfPayment = ({ tokens }) =>
-    countOf(tokens, isWord) >= LEAST_WORDS_IN_A_SENTENCE &&
+    countOf(tokens, ({ number }) => !number) >= LEAST_WORDS_IN_A_SENTENCE &&
     tokens.some(({ spelling }) => PAYMENT_WORDS.has(spelling));
 
 /** Whether a row calls the paper an invoice or a delivery note, by its title or beside its number. */

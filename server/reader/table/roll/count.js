@@ -14,8 +14,11 @@ export function labelledCount(tokens) {
     return at < 0 ? {} : { label: tokens[at], labelled: tokens[at + 1] };
 }
 
-/** A count with no price beside it: at the start of the row, or just before the amount. */
-export function bareCount({ row, amount }, isCountedFirst) {
+/**
+ * A count with no price beside it: at the start of the row, or just before the amount.
+ * On a roll that prints "2 x 1.50", the "x12" that ends a name is the size of its pack.
+ */
+export function bareCount({ row, amount }, { isCountedFirst, printsTimes }) {
     const tokens = takeWhile(row.tokens, (token) => token !== amount).filter(
         (token) => token.kind !== 'mark' || isTimesSign(token),
     );
@@ -26,7 +29,9 @@ export function bareCount({ row, amount }, isCountedFirst) {
     ) {
         return first;
     }
-    return isSmallCount(last) && sign && (!last.tight || last.number.timesBefore || isTimesSign(sign))
+    return isSmallCount(last) &&
+        sign &&
+        (!last.tight || (!printsTimes && (last.number.timesBefore || isTimesSign(sign))))
         ? last
         : undefined;
 }

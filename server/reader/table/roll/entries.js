@@ -2,7 +2,7 @@ import { holdsCode, isNaming } from '../items/codes.js';
 import { findTimes, isMoney, isTimesSign } from '../items/times.js';
 import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
-import { openingOf, speaksOfPayment } from '../page/openings.js';
+import { isNote, speaksOfPayment } from '../page/openings.js';
 import { hasText } from '../page/tokens.js';
 import { bareCount, isSmallCount, labelledCount } from './count.js';
 
@@ -71,7 +71,8 @@ function beforeTotal(entries) {
 }
 
 /** What is left of a row without its figures. */
-function nameIn({ row: { tokens }, times, label, labelled, count, price, amount }) {
+function nameIn({ row, times, label, labelled, count, price, amount }) {
+    const tokens = row.tokens.slice(row.tokens[0].kind === 'mark' ? 1 : 0);
     const figures = [times?.count, times?.price, label, labelled, count, price, amount];
     const after = (figure) =>
         takeWhile(tokens.slice(tokens.indexOf(figure) + 1), (token) => !figures.includes(token));
@@ -102,17 +103,18 @@ export function readEntries(rows) {
             named.filter((entry) => entry.isItem),
             ({ row }) => isSmallCount(row.tokens[0]),
         ) >= LEAST_SHARE_COUNTED_FIRST;
+    const printsTimes = entries.slice(first).some(({ times }) => times);
     entries.forEach((entry, at) => {
         entry.at = at;
         entry.isItem &&= !entry.row.sumKind && Boolean(entry.times || !speaksOfPayment(entry.row));
         const next = entries[at + 1];
         const labelledBelow = entry.isItem && !next?.isItem ? next?.labelled : undefined;
-        entry.count = entry.labelled ?? labelledBelow ?? bareCount(entry, isCountedFirst);
+        entry.count = entry.labelled ?? labelledBelow ?? bareCount(entry, { isCountedFirst, printsTimes });
         entry.name = nameIn(entry);
         entry.isNote =
             !entry.isItem &&
             (at < first - MOST_ROWS_ABOVE_AN_AMOUNT ||
-                openingOf(entry.row.tokens) === 'note' ||
+                isNote(entry.row.tokens) ||
                 entry.name.slice(0, MOST_WORDS_IN_A_LABEL).some(({ text }) => /:|^\p{L}{2}#$/u.test(text)));
         entry.hasName = !entry.isNote && isNaming(entry.name);
         entry.hasCode = !entry.isNote && holdsCode(entry.row.tokens);

@@ -37,7 +37,7 @@ export const CHARGE_OPENINGS = new Lexicon({
 export const CHARGE_ENDINGS = new Lexicon({
     deposit: 'deposit deposits',
     discount: 'discount rebate',
-    fee: 'fee fees surcharge charges levy',
+    fee: 'fee fees surcharge charges levy umsatzsteuer mehrwertsteuer',
 });
 
 /** Terms that name a charge only when they stand alone: "Shipping" does, "Shipping box" does not. */

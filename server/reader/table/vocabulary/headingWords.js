@@ -17,7 +17,7 @@ export const HEADING_WORDS = new Lexicon({
         fakturiert livr expédié expédiés expédiées servie servies facturé préparée envoyée reçue despachado
         despachada suministrado suministrada remitida surtida recibida entreg enviadas facturado entregues expedida
         expedido atendida fornecido consegnati consegn spedito sped evaso fatturata gelev verzonden gefactureerd
-        uitgeleverd dostarczona wysłana wysłano zrealizowana zrealizowano wydane`,
+        uitgeleverd dostarczona wysłana wysłano zrealizowana zrealizowano wydane gel`,
     ordered: `ordered order ord ordr requested παραγγελία παραγγελθείσα bestellt bestell best commandé commandée
         commandés cdée cde cmd pedido pedida pedidas solicitada encomendado encomendada ordinata ordinato besteld
         zamówiono zamówiona ordd required reqd req παραγγ παραγγέλθηκαν soll sollmenge beauftragt commandées
@@ -76,14 +76,14 @@ export const HEADING_WORDS = new Lexicon({
         descripción descripció concepto conceptos concepte detalle denominación nombre descrição designação
         discriminação nome descrizione denominazione omschrijving beschrijving benaming naam nazwa opis desciption
         specification artikeltext kurztext produktname détail glosa especificação descriz omschr wyszczególnienie
-        dati-prodotto τίτλος título titel titolo tytuł`,
+        dati-prodotto τίτλος título titel titolo tytuł especialidad`,
     item: `item items product products prod article articles art goods material part model stock service services
         είδος είδους ειδών προϊόν προϊόντος artikel produkt ware produit produits marchandise artículo artículos
         producto productos mercancía modelo artigo produto produtos serviço serviços articolo articoli prodotto
         merce beni towar towaru produktu usługi usługa asortyment itm parts merchandise είδη προϊόντα εμπόρευμα
         εμπορεύματος produkte marchandises mercadería mercancías mercadoria mercadorias artigos prodotti artikelen
         producten goederen towary towarów artykuł artykułu teil teile commodity espèce species variety variedad
-        sorte género`,
+        sorte género medicamento médicament`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no
@@ -111,7 +111,7 @@ export const HEADING_WORDS = new Lexicon({
         vencimiento venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza
         annata gradi colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii
         ważności kraj pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo
-        codice-tipo`,
+        codice-tipo ubicazione qualität qualité calidad qualità kwaliteit quality grade`,
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
         brutto inkl exkl ohne mit ht htva ttc brut de du des ou et la neto neta bruto con sin del líquido liq

@@ -89,6 +89,14 @@ export class Lexicon {
         return this.#exact.get(terms.find((term) => term?.length >= shortest && isClose(term)));
     }
 
+    /** The meaning of the terms that begin with these letters, if they all have the same. */
+    beginning(letters) {
+        const meanings = new Set(
+            [...this.#exact].flatMap(([term, meaning]) => (term.startsWith(letters) ? meaning : [])),
+        );
+        return meanings.size === 1 ? [...meanings][0] : undefined;
+    }
+
     /** The meaning of a long word in which a few of the letters are wrong. */
     garbled(spelling) {
         const letters = [...spelling];

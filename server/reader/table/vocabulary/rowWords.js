@@ -15,7 +15,7 @@ export const ROW_WORDS = new Lexicon({
         αξία-προ-έκπτωσης υποσύνολο summen bruttobetrag bruttosumme zahlbetrag nettowarenwert gesamtwert gesamtnetto
         auftragswert montant-ttc montant-net net-ht net-commercial base-ht importe-neto importe-bruto neto-gravado
         monto-neto monto-total total-a-pagar mercadoria-serviços valor-líquido netto-a-pagare netto-merce
-        factuurbedrag factuurtotaal eindtotaal wartość-netto wartość-brutto podsumowanie`,
+        factuurbedrag factuurtotaal eindtotaal wartość-netto wartość-brutto podsumowanie sumas`,
     carried: `carried-forward brought-forward carry-over balance-forward page-total continued σε-μεταφορά
         από-μεταφορά εκ-μεταφοράς übertrag à-reporter report suma-y-sigue suma-anterior a-transportar transportado
         a-riportare riporto transporteren do-przeniesienia z-przeniesienia carry-forward balance-bf balance-cf
