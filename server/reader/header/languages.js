@@ -55,7 +55,7 @@ export const LANGUAGES = {
     },
     de: {
         invoice:
-            'rechnung, rechnungs, handelsrechnung, warenrechnung, sammelrechnung, teilrechnung, schlussrechnung, abschlagsrechnung, ausgangsrechnung, proformarechnung, rechnungskopie, rechnungsduplikat, barrechnung, rechn, rech, rg, re',
+            'rechnung, rechnungs, handelsrechnung, warenrechnung, sammelrechnung, wochenrechnung, monatsrechnung, teilrechnung, schlussrechnung, abschlagsrechnung, ausgangsrechnung, proformarechnung, rechnungskopie, rechnungsduplikat, barrechnung, rechn, rech, rg, re',
         credit: 'gutschrift, gutschrifts, rechnungskorrektur, korrekturrechnung, stornorechnung',
         delivery: 'lieferschein, liefer, ls',
         document: 'beleg, dokument, dokumenten, quittung, kassenbon, kassenbeleg',

@@ -156,7 +156,11 @@ export function findNumber(sheet, title) {
         bestOf(
             candidates.map((one) => ({
                 ...one,
-                score: one.score + (isRepeated(one) ? 0.5 : 0) + (isKeyed(one) ? 8 : 0),
+                score:
+                    one.score +
+                    (isRepeated(one) ? 0.5 : 0) +
+                    (isKeyed(one) ? 8 : 0) -
+                    (sheet.isAmongFigures(one.phrase) ? 5 : 0),
             })),
             3,
         ) ?? bestOf(orderCandidates(sheet, title), -1.5)

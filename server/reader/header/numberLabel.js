@@ -6,6 +6,7 @@ import { spelling } from './spelling.js';
 import { relevanceOf } from './title.js';
 
 const MOST_HEADLINE_WORDS = 4;
+const MOST_CHARACTERS_TO_A_TITLE = 60;
 
 export function isNear(phrase, title, sheet) {
     if (!title) return false;
@@ -58,7 +59,7 @@ function echoes(noun, { words }) {
     const initials = spelled.map(([first]) => first).join('');
     const shortens = new RegExp(`^${[...noun].join('.{0,3}')}`);
     return (
-        noun === initials ||
+        [initials, spelled.at(-1)].includes(noun) ||
         (noun.length > 1 && shortens.test(greatest(spelled, (word) => word.length) ?? ''))
     );
 }
@@ -103,7 +104,12 @@ export function scoreLabel(label, sheet, title) {
     // "Invoice (copy) no. 12" names the paper earlier in the phrase.
     const paper = of
         ? label
-        : phrase.labels.find((other) => other.field === 'title' && other.end <= label.start);
+        : phrase.labels.find(
+              (other) =>
+                  other.field === 'title' &&
+                  other.end <= label.start &&
+                  label.start - other.end < MOST_CHARACTERS_TO_A_TITLE,
+          );
     const strayWords = wordsBefore({ phrase, start: (paper ?? label).start }).length;
     const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);
     if (!paper) {

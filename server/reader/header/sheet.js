@@ -1,3 +1,4 @@
+import { findDates } from './calendar.js';
 import { heightOf, overlapOf, phrasesOf, shareRow } from './phrases.js';
 
 const MOST_HEADLINES = 5;
@@ -58,6 +59,17 @@ export class Sheet {
         return (
             row.length >= 5 &&
             !row.some(({ labels }) => labels.some(({ field }) => ['date', 'party', 'title'].includes(field)))
+        );
+    }
+
+    /** Whether a phrase stands in a row with a name, many figures and no date, as goods do. */
+    isAmongFigures(phrase) {
+        const row = this.phrases.filter((other) => shareRow(other, phrase));
+        return (
+            row.length >= 6 &&
+            row.filter(({ text }) => /^[\d.,]+$/.test(text)).length >= 3 &&
+            row.some(({ words }) => words.length > 2) &&
+            !row.some(({ text }) => findDates(text).length)
         );
     }
 

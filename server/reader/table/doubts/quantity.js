@@ -35,7 +35,7 @@ export const QUANTITY_CHECKS = [
         applies: (item, table) =>
             isRead(item) &&
             !table.isCountHeaded &&
-            !table.isRoll &&
+            !(table.isRoll && isNarrow(item)) &&
             !table.hasProof &&
             !item.count.timesBefore &&
             !item.count.token?.isMultiplier,

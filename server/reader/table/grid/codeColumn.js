@@ -27,7 +27,7 @@ const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
 const isSmallNumber = (cell) => /^\d\d?$/.test(textOf(cell));
 
 function isCode(cell, { role, isHeaded }) {
-    if (isHeaded && /^(?=.{7})\d+( \d+)+$/.test(textOf(cell))) return true;
+    if (isHeaded && role !== 'barcode' && /^(?=.{7})\d+( \d+)+$/.test(textOf(cell))) return true;
     const [{ text }] = cell;
     const isFigure = /^\d+[.,]0+$/.test(text) || (role === 'barcode' && /^\d{8}/.test(text));
     return isShort(cell) && looksLikeCode(withoutPunctuation(text)) && !isFigure;
@@ -94,7 +94,7 @@ export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
     if (!first) return {};
     return {
         code: first.column,
-        codeSource: sourceOf(first.column, name),
+        codeSource: sourceOf(first.column, name ?? quantity),
         isCodeWeak: isWeak(first, name, price),
         rivalCode: first.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
     };

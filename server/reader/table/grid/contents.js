@@ -14,7 +14,9 @@ const HIGHEST_FIRST_POSITION = 99;
 
 /** Whether cells number their rows, as 1, 2, 3 or 10, 20, 30. Two rows show that only under a heading or as 001, 002. */
 export function countsUp(cells, { isHeaded }) {
-    const values = cells.map(([{ text }]) => (/^\d{1,6}\D?$/.test(text) ? parseInt(text, 10) : NaN));
+    const values = cells.map(([{ text }, next]) =>
+        /^\d{1,6}\D?$/.test(text) && !next?.number ? parseInt(text, 10) : NaN,
+    );
     if (values.length < 3) {
         return isHeaded
             ? values.every((value) => value <= HIGHEST_FIRST_POSITION)
@@ -70,7 +72,7 @@ export function settledRole(column, cells, columns) {
     // Under two letters or "Lot / Item", unlike codes that open their rows are more likely the articles'.
     if (
         (column.isTerse || meanings.join() === 'aside,item') &&
-        columns.indexOf(column) < 2 &&
+        columns.indexOf(column) < 3 &&
         !['code', 'number'].includes(role) &&
         areUnlikeCodes(cells)
     ) {

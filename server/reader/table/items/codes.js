@@ -63,8 +63,10 @@ function labelBefore(tokens, at) {
         }
     }
     const fillsRun =
-        at <= MOST_WORDS_IN_A_LABEL && at === tokens.length - 1 && tokens[at - 1].text.endsWith(':');
-    return fillsRun && /^(?=.*\d{2})[^\p{Ll}]{4,}$/u.test(tokens[at].text)
+        at <= MOST_WORDS_IN_A_LABEL &&
+        [undefined, 'mark'].includes(tokens[at + 1]?.kind) &&
+        tokens[at - 1].text.endsWith(':');
+    return fillsRun && /^(?=.*(\d{2}|.-.))[^\p{Ll}]{4,}$/u.test(tokens[at].text)
         ? { role: openingOf(tokens) ? 'aside' : 'unknown', label: tokens.slice(0, at) }
         : null;
 }
