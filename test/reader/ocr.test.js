@@ -3,7 +3,7 @@ import { after, describe, it } from 'node:test';
 import sharp from 'sharp';
 import { closeOcr, readPicture } from '../../server/reader/ocr/index.js';
 import { photograph } from '../fixtures/photos/index.js';
-import { COLUMN_EDGES, printTable, ROW_HEIGHT, TABLE_TOP } from '../fixtures/photos/printedTable.js';
+import { COLUMN_EDGES, FONTS, printTable, ROW_HEIGHT, TABLE_TOP } from '../fixtures/photos/printedTable.js';
 
 const GOODS = [
     ['Code', 'Description', 'Qty', 'Amount'],
@@ -139,7 +139,7 @@ describe('readPicture', () => {
     });
 
     it('keeps numbers whole in a typewriter face', async () => {
-        await assertReads(await printTable(GOODS, { font: 'DejaVuSansMono' }), GOODS);
+        await assertReads(await printTable(GOODS, { font: FONTS.typewriter }), GOODS);
     });
 
     it('tells 0 from O in codes by the rest of the page', async () => {
@@ -148,7 +148,7 @@ describe('readPicture', () => {
             ['0LT0032', 'ONION SOUP', '10', '20,00'],
             ['JOG103', 'ORANGE JUICE', '0', '0,00'],
         ];
-        await assertReads(await photograph(await printTable(rows, { font: 'DejaVuSerif' })), rows);
+        await assertReads(await photograph(await printTable(rows, { font: FONTS.serif })), rows);
     });
 
     it('reads Greek, and keeps the Latin brands and codes among it', async () => {
@@ -159,6 +159,17 @@ describe('readPicture', () => {
             ['30015', 'ΦΑΣΟΛΙΑ ΓΙΓΑΝΤΕΣ', '24', '62,68'],
         ];
         await assertReads(await photograph(await printTable(rows), { turn: 180 }), rows);
+    });
+
+    it('keeps accents, in a face that it was not trained on', async () => {
+        const rows = [
+            ['Kod', 'Nazwa', 'Ilość', 'Wartość'],
+            ['48213', 'Mąka żytnia', '1', '12,60'],
+            ['70956', 'Pierś z kurczaka', '12', '8,40'],
+            ['31087', 'Jamón de España', '3', '3,05'],
+            ['20649', 'Große Brötchen', '7', '9,80'],
+        ];
+        await assertReads(await photograph(await printTable(rows, { font: FONTS.unseenInTraining })), rows);
     });
 
     it('finds no words on a blank page, a drawing or a single pixel', async () => {

@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { alphabetOf, withAccents } from '../../server/reader/ocr/text/accents.js';
 import { readingsOf, splitAtSpaces } from '../../server/reader/ocr/text/readings.js';
-import { isGreekPage, spell } from '../../server/reader/ocr/text/scripts.js';
+import { isBrand, isGreekPage, spell } from '../../server/reader/ocr/text/scripts.js';
 import { confidenceOf, pooled } from '../../server/reader/ocr/text/verdict.js';
 
 const stepsOf = (...chances) => chances.map((signs, x) => ({ x, signs, accents: { '': 1 } }));
@@ -30,6 +31,14 @@ describe('readings', () => {
         );
     });
 
+    it('parts numbers that a tick has joined', () => {
+        const words = splitAtSpaces(sureSteps('4______1_2_9_,_2_0'), 5);
+        assert.deepEqual(
+            words.map((word) => likeliest(word).text),
+            ['4', '129,20'],
+        );
+    });
+
     it('gives distinct readings whose chances add up to one at most', () => {
         const step = fc
             .tuple(fc.nat(50), fc.nat(50))
@@ -49,7 +58,7 @@ describe('the verdict on a word', () => {
     function verdictOn(looks, isGreek = false) {
         const word = pooled(
             { looks: looks.map(([own, plain]) => ({ own: readings(own), plain: readings(plain) })) },
-            isGreek,
+            { isGreek, alphabet: '' },
         );
         return [word.candidates[0].text, confidenceOf(word) > 0.95 ? 'sure' : 'unsure'];
     }
@@ -82,6 +91,19 @@ describe('the verdict on a word', () => {
         assert.equal(verdictOn([[digits, digits]])[0], '4006381333931');
     });
 
+    for (const [slip, meant] of [
+        ['Butos', 'Bultos'],
+        ['T0MATO', 'TOMATO'],
+        ['2O8.50', '208.50'],
+        ['lced', 'Iced'],
+        ['famiLy', 'family'],
+    ]) {
+        it(`prefers ${meant} to a somewhat likelier ${slip}`, () => {
+            const chances = { [slip]: 0.65, [meant]: 0.35 };
+            assert.equal(verdictOn([[chances, chances]])[0], meant);
+        });
+    }
+
     it('keeps a word to one script', () => {
         assert.equal(verdictOn([[{ ωrapper: 0.7, wrapper: 0.3 }, { wrapper: 1 }]])[0], 'wrapper');
         assert.equal(verdictOn([[{ vερo: 0.7, νερo: 0.3 }, { vepo: 1 }]], true)[0], 'νερo');
@@ -89,7 +111,8 @@ describe('the verdict on a word', () => {
 });
 
 describe('scripts', () => {
-    const spelt = (text, isGreek) => spell(likeliest(sureSteps([...text].join('_'))), isGreek);
+    const spelt = (text, isGreek) =>
+        spell(likeliest(sureSteps([...text].join('_'))), { isGreek, alphabet: '' });
 
     it('gives shared letters in Greek in Greek words, and in Latin in brands and codes', () => {
         const words = ['ΠATATEΣ', 'KAPOTA', 'SPUNTA', 'AB-12', 'ΔA-12'];
@@ -100,9 +123,23 @@ describe('scripts', () => {
         assert.equal(spelt('KAPOTA', false), 'KAPOTA');
     });
 
+    it('knows a brand in shared letters by its spelling and its neighbours', () => {
+        assert.equal(isBrand('HEINEKEN', ['HEINEKEN', '33CL']), true);
+        assert.equal(isBrand('KAPOTA', ['KAPOTA', '1KG']), false);
+        assert.equal(isBrand('NEKTAP', ['NEKTAP', 'POΔAKINO']), false);
+    });
+
     it('puts an accent only on a letter that can carry it', () => {
         const steps = sureSteps('zt').map((step) => ({ ...step, accents: { '': 0.1, '\u0307': 0.9 } }));
-        assert.equal(spell(likeliest(steps), false), 'żt');
+        assert.equal(spell(likeliest(steps), { alphabet: 'ż' }), 'żt');
+    });
+
+    it('settles an unclear accent by the clear ones on its page', () => {
+        const glyph = (sign, accents) => ({ sign, step: { accents } });
+        const unclear = glyph('n', { '\u0301': 0.55, '\u0303': 0.45 });
+        const beside = (clear) => withAccents('n', [unclear], alphabetOf([unclear, clear]));
+        assert.equal(beside(glyph('i', { '\u0301': 1 })), 'ñ');
+        assert.equal(beside(glyph('e', { '\u0328': 1 })), 'ń');
     });
 
     it('takes no page for Greek because of its units', () => {

@@ -1,13 +1,12 @@
-import { isGtin } from '@tallybay/rules';
-import { best, countOf, sample } from './lists.js';
+import { countOf, sample } from './lists.js';
 
 // The digits that OCR takes each digit for, the likeliest first.
 const MISTAKEN_FOR = ['869', '74', '7', '85', '1', '638', '850', '12', '6039', '80'];
-const COMPANY_PREFIX_DIGITS = 7;
 const DIGIT_TWINS = { O: '0', o: '0', I: '1', l: '1' };
 const LETTER_TWINS = { 0: 'O', 1: 'I' };
 // What a table's rules and a pen leave at the ends of a code.
 const EDGE_MARKS = /^[[{'‘`_]+|[\]}'’`✓]+$/g;
+const SCORE = { unsure: 0.8, sure: 0.98 };
 const MOST_CODES_COMPARED = 40;
 
 /** Every text that one misread digit would have turned into this one, with how unusual that slip is. */
@@ -41,17 +40,16 @@ export function isOneSlipFrom(number, value) {
     return isOneDigitOff || digitsOf(read) === digitsOf(String(value));
 }
 
-const companyPrefix = (barcode) => barcode.slice(0, COMPANY_PREFIX_DIGITS);
+/** Whether OCR is sure of one number of a row and unsure of another, which is then the likelier to be wrong. */
+export const isClearestOf = ({ token }, numbers) =>
+    token.confidence > SCORE.sure &&
+    [...numbers.values()].some((other) => other.token.confidence < SCORE.unsure);
 
-/** The GTIN that misread digits were, if one slip is likelier than any other to explain the check digit. */
-function mendBarcode(digits, knownPrefixes) {
-    const likelihood = ({ text, rarity }) => (knownPrefixes.has(companyPrefix(text)) ? 10 : 0) - rarity;
-    const options = slipsOf(digits).filter(({ text }) => isGtin(text));
-    const likeliest = best(options, likelihood);
-    return options.some((other) => other !== likeliest && likelihood(other) === likelihood(likeliest))
-        ? undefined
-        : likeliest?.text;
-}
+/** An unclear dash after an amount is more likely a pen's tick than a minus, which would leave the goods out. */
+export const withoutPenMinus = (number) =>
+    number.token.text.endsWith('-') && number.token.confidence < SCORE.unsure
+        ? { ...number, negative: false }
+        : number;
 
 /** Tells O from 0 and I from 1 by what the table's other codes of that length have in the same place. */
 function mendCode(code, codes) {
@@ -68,13 +66,10 @@ function mendCode(code, codes) {
     });
 }
 
-/** Mends the codes and barcodes that OCR read, by comparing each with the others of its document. */
+/** Mends the codes that OCR read, by comparing each with the others of its document. */
 export function mendIdentifiers(items) {
-    const prefixes = new Set(items.flatMap(({ barcode }) => (barcode ? companyPrefix(barcode) : [])));
     const codes = sample(items, MOST_CODES_COMPARED).map(({ code }) => code);
-    return items.map((item) => {
-        if (!item.row.isOcr) return item;
-        const barcode = item.badBarcode ? (mendBarcode(item.badBarcode, prefixes) ?? null) : item.barcode;
-        return { ...item, barcode, code: mendCode(item.code.replace(EDGE_MARKS, ''), codes) };
-    });
+    return items.map((item) =>
+        item.row.isOcr ? { ...item, code: mendCode(item.code.replace(EDGE_MARKS, ''), codes) } : item,
+    );
 }

@@ -31,7 +31,16 @@ for (const [what, printed, read, expected, scores] of [
     ['a quantity run into its price', '1.00      1.95', '   1.001.95   ', '44723 | Salted butter | 1 pcs'],
     ['a code with a bit of a rule', '44723 ', '44723]', '44723 | Salted butter | 1 pcs'],
     ['a code unlike the others', '44723', '4423 ', '4423 | Salted butter | 1 pcs?'],
-    ['a code with a middling score', '44723', '44728', '44728 | Salted butter | 1 pcs?', { 44728: 0.9 }],
+    ['a code with a middling score', '44723', '44728', '44728 | Salted butter | 1 pcs?', { 44728: 0.88 }],
+    ['a price with a tick before it', ' 1.95 ', 'V1.95 ', '44723 | Salted butter | 1 pcs'],
+    ['an amount with a tick after it', /1.95$/m, '1.95-', '44723 | Salted butter | 1 pcs', { '1.95-': 0.6 }],
+    [
+        'a clear quantity beside an unclear amount',
+        /1.95$/m,
+        '7.80',
+        '44723 | Salted butter | 1 pcs?',
+        { '7.80': 0.5 },
+    ],
     ['a name of which little is left', 'Salted butter', 'Sa           ', '44723 | Sa | 1 pcs?'],
 ]) {
     test(`reads ${what}`, () => assert.equal(inShort(withSlip(printed, read, scores)[1]), expected));
@@ -49,6 +58,43 @@ test('doubts a line that took in another row when the total is not met', () => {
         lines.map(({ doubts }) => doubts),
         [['This may be two lines read as one.'], [], []],
     );
+});
+
+test('doubts every line of a page on which many words are unclear', () => {
+    const scores = Object.fromEntries(
+        ['1.30', '23.40', '1.95', '10.00', '23.50', '0.55'].map((text) => [text, 0.7]),
+    );
+    assert.deepEqual(
+        withSlip('', '', scores).map(({ doubts }) => doubts),
+        Array(4).fill(['Much of this page was hard to read.']),
+    );
+});
+
+test('doubts a quantity that stands between two rows', () => {
+    const page = typedPage(INVOICE.replaceAll('\n', '\n\n'), 'ocr');
+    const { top } = page.words.find(({ text }) => text === 'Salted');
+    const sunk = (word) => ({ ...word, top: word.top + 7, bottom: word.bottom + 7 });
+    const words = page.words.map((word) => (word.top === top && /\./.test(word.text) ? sunk(word) : word));
+    assert.deepEqual(
+        readTable([{ ...page, words }]).lines.map(({ doubts }) => doubts),
+        [[], ['The quantity may belong to the line above or below.'], [], []],
+    );
+});
+
+test('does not take a quantity for the thousands of the price beside it', () => {
+    const page = typedPage(
+        `
+Code   Description    Qty Price  Allowance  Amount
+44107  Dark rum         2 104.36      4.17  204.55
+44723  Dry gin          3  82.70     12.40  235.70
+45038  Red bitter       1  93.35      0.00   93.35`,
+        'ocr',
+    );
+    // In a proportional face, a space is half as wide as a digit.
+    const words = page.words.map((word) =>
+        /^[a-z]/.test(word.text) ? { ...word, left: word.left - 4 } : word,
+    );
+    assert.equal(inShort(readTable([{ ...page, words }]).lines[0]), '44107 | Dark rum | 2 pcs');
 });
 
 const LIST = `

@@ -7,7 +7,7 @@ const MAX_WIDTH = 0.45;
 const BREAK = { usual: 0.8, longest: 4 };
 const MIN_ROW_LENGTH = 3;
 const MIN_COUNT = { bars: 4, dashes: 10 };
-const MAX_UNEVENNESS_PIXELS = 1.5;
+const MAX_UNEVENNESS = { pixels: 1.5, share: 0.12 };
 const MIN_EVEN = 0.7;
 const MAX_SIDESTEP_PIXELS = 2;
 /** A column of ones or of any other thin letter keeps within the rows of text. This share of a rule does not. */
@@ -34,12 +34,13 @@ function chainsOf(dashes, letterHeight) {
 function isRule(chain, rows, letterHeight) {
     const height = median(chain, heightOf);
     if (chain.length < (height > letterHeight ? MIN_COUNT.bars : MIN_COUNT.dashes)) return false;
+    const leeway = Math.max(MAX_UNEVENNESS.pixels, MAX_UNEVENNESS.share * height);
     const keepsInRow = (dash) => {
         const beside = rows.filter((row) => sharedRows(row, dash) > 0);
         return mean(beside, ({ top, bottom }) => dash.top >= top - 1 && dash.bottom <= bottom + 1) > 0.5;
     };
     return (
-        mean(chain, (dash) => Math.abs(heightOf(dash) - height) <= MAX_UNEVENNESS_PIXELS) >= MIN_EVEN &&
+        mean(chain, (dash) => Math.abs(heightOf(dash) - height) <= leeway) >= MIN_EVEN &&
         median(pairs(chain, (above, below) => below.top - above.bottom)) <= BREAK.usual * letterHeight &&
         1 - mean(chain, keepsInRow) >= MIN_OUT_OF_ROW
     );

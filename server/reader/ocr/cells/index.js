@@ -4,7 +4,6 @@ import { eraseDashedRules } from './dashedRules.js';
 import { restoreHeading } from './headings.js';
 import { joinIntoRuns, partIntoCells } from './joinAndPart.js';
 import { letterBoxes } from './letterBoxes.js';
-import { erasePenRings } from './penRings.js';
 import { withoutProse } from './prose.js';
 import { findSidewaysText } from './sideways.js';
 import { findMarks, findStrays } from './strays.js';
@@ -30,8 +29,7 @@ export function findCells(straightened) {
     const { page, cores, letterHeight } = straightened;
     const ink = withoutBackground(page, letterHeight);
     const first = survey(ink, straightened);
-    const erased = [eraseDashedRules, erasePenRings].map((erase) => erase(ink, first, letterHeight));
-    const { boxes, marks } = erased.includes(true) ? survey(ink, straightened) : first;
+    const { boxes, marks } = eraseDashedRules(ink, first, letterHeight) ? survey(ink, straightened) : first;
 
     const sideways = findSidewaysText(cores, boxes, letterHeight);
     const isSideways = (cell) =>

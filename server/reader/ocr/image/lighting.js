@@ -5,7 +5,8 @@ import { blankRaster, resize, shadeQuantiles } from './raster.js';
 const SQUARE = 32;
 /** Anything darker than this share of the brightest paper is not paper in a shadow. */
 const DEEPEST_SHADOW = 0.3;
-const CONTRAST = 1.5;
+const CONTRAST = 1.8;
+const PAPER = 225;
 
 /** A picture with its shadows lifted and its faint print darkened. */
 export async function evenlyLit(picture) {
@@ -22,7 +23,7 @@ export async function evenlyLit(picture) {
     const darkest = DEEPEST_SHADOW * max(coarse.data);
     const lit = await resize(coarse, width, height, 'linear');
     for (let at = 0; at < data.length; at++) {
-        lit.data[at] = 320 * (1 - CONTRAST * (1 - data[at] / Math.max(darkest, lit.data[at])));
+        lit.data[at] = PAPER * (1 - CONTRAST * (1 - data[at] / Math.max(darkest, lit.data[at])));
     }
     return lit;
 }

@@ -1,17 +1,19 @@
-import { sort } from 'd3-array';
+import { groups, sort } from 'd3-array';
 import { lengthOf } from '../cells/boxes.js';
+import { alphabetOf } from './accents.js';
 import { settleLookalikes } from './lookalikes.js';
 import { firstLook, secondLook } from './looks.js';
 import { withoutNoise } from './noise.js';
-import { isGreekPage, spell } from './scripts.js';
+import { isBarcode } from './plausibility.js';
+import { isBrand, isGreekPage, spell } from './scripts.js';
 import { confidenceOf, pooled } from './verdict.js';
 import { printedBox } from './wordBoxes.js';
 
-/** Sums check prices and amounts, but nothing checks a code or a bare count. */
-const SURE = { code: 0.99, other: 0.8 };
-const MAY_BE_CODE = /^(?!.*\d[.,]\d\d\D*$).*\d/;
+/** Sums check prices, and a barcode checks itself, but nothing checks a code or a bare count. */
+const SURE = { unchecked: 0.98, other: 0.8 };
+const PRICE_OR_DATE = /\d[.,]\d\d\D*$|^\d\d?([./-])\d\d\1\d{2,4}$/;
 /** In letter heights: how much of a page is read again at most. */
-const SECOND_LOOK_LENGTH = 300;
+const SECOND_LOOK_LENGTH = 360;
 const LONGEST_HEADING = 11;
 
 /** A slip in a long name is not worth the time, unlike one in a code, a number or a heading. */
@@ -19,29 +21,44 @@ const matters = ({ cell, candidates }) =>
     lengthOf(cell) < LONGEST_HEADING ||
     candidates.some(({ text, chance }) => chance > 0.1 && /\d/.test(text));
 
+function isUnsure(word) {
+    const [{ text }] = word.candidates;
+    const isUnchecked = /\d/.test(text) && !PRICE_OR_DATE.test(text) && !isBarcode(text);
+    return confidenceOf(word) < (isUnchecked ? SURE.unchecked : SURE.other);
+}
+
 function worthSecondLook(words) {
     let allowance = SECOND_LOOK_LENGTH;
-    const isUnsure = (word) =>
-        confidenceOf(word) < (MAY_BE_CODE.test(word.candidates[0].text) ? SURE.code : SURE.other);
     const doubtful = words.filter((word) => isUnsure(word) && matters(word));
     return sort(doubtful, confidenceOf).filter(({ room }) => (allowance -= lengthOf(room) + 1) >= 0);
+}
+
+const languageOf = (readings) => ({
+    isGreek: isGreekPage(readings),
+    alphabet: alphabetOf(readings.flatMap(({ glyphs }) => glyphs)),
+});
+
+function asPrinted(ink, wordsOfCell, language) {
+    const texts = wordsOfCell.map(({ candidates }) => candidates[0].text);
+    return wordsOfCell.map((word, at) => ({
+        text: spell(word.candidates[0], {
+            ...language,
+            isGreek: language.isGreek && !isBrand(texts[at], texts),
+        }),
+        ...printedBox(ink, word.box, word.candidates[0]),
+        confidence: confidenceOf(word),
+    }));
 }
 
 /** Reads the cells of a page into words, `{ text, left, top, right, bottom, confidence }`. */
 export async function readCells({ ink, cells }) {
     const found = await firstLook(ink, cells);
-    const isGreek = isGreekPage(found.map(({ looks }) => looks[0].own[0]));
-    const once = found.map((word) => pooled(word, isGreek));
+    const language = languageOf(found.map(({ looks }) => looks[0].own[0]));
+    const once = found.map((word) => pooled(word, language));
     const again = await secondLook(ink, worthSecondLook(once));
     const twice = once.map((word) =>
-        again.has(word) ? pooled({ ...word, looks: [...word.looks, again.get(word)] }, isGreek) : word,
+        again.has(word) ? pooled({ ...word, looks: [...word.looks, again.get(word)] }, language) : word,
     );
-    return withoutNoise(
-        settleLookalikes(ink, twice).map((word) => ({
-            cell: word.cell,
-            text: spell(word.candidates[0], isGreek),
-            ...printedBox(ink, word.box, word.candidates[0]),
-            confidence: confidenceOf(word),
-        })),
-    );
+    const settled = groups(settleLookalikes(ink, twice), ({ cell }) => cell);
+    return withoutNoise(settled.map(([cell, words]) => ({ cell, words: asPrinted(ink, words, language) })));
 }

@@ -43,6 +43,7 @@ export function settleLookalikes(ink, words) {
                     /^[\p{L}\d]+$/u.test(glyph.sign + other.text[at]);
                 return isCompared ? (odds * fit(glyph, other.text[at])) / fit(glyph, glyph.sign) : odds;
             }, 1);
-        return { ...word, candidates: weighed(word.candidates, (other) => other.chance * oddsOf(other)) };
+        const candidates = weighed(word.candidates, (other) => other.chance * oddsOf(other));
+        return { ...word, candidates, isOverruled: candidates[0].text !== best.text };
     });
 }

@@ -40,27 +40,30 @@ async function look(ink, boxes, setting, interpret) {
     return (await Promise.all(setOnStrips(ink, boxes, setting).map(read))).flat();
 }
 
-/** Reads cells into words, each with its `cell`, its `box` and its possible `readings`. */
-export function firstLook(ink, cells) {
-    return look(
+function wordsIn(ink, cell, steps) {
+    const looks = splitAtSpaces(steps, heightOf(cell))
+        .map(opinionsOf)
+        .filter(({ own }) => own[0].text);
+    if (!looks.length) {
+        // Our head passes over pen marks, and now and then over a lone digit among them.
+        const whole = opinionsOf(steps);
+        if (/^\d+$/.test(whole.plain[0].text) && whole.plain[0].chance > CLEAR) looks.push(whole);
+    }
+    const boxes = boxesOfWords(
         ink,
-        sort(cells, ({ bottom }) => bottom),
-        FIRST_LOOK,
-        (cell, steps) => {
-            const words = splitAtSpaces(steps, heightOf(cell))
-                .map(opinionsOf)
-                .filter(({ own }) => own[0].text);
-            const boxes = boxesOfWords(
-                ink,
-                cell,
-                words.map(({ own }) => own[0]),
-            );
-            return words.map((look, index) => ({ cell, ...boxes[index], looks: [look] }));
-        },
+        cell,
+        looks.map(({ own, plain }) => (own[0].text ? own[0] : plain[0])),
     );
+    return looks.map((first, index) => ({ cell, ...boxes[index], looks: [first] }));
 }
 
-/** Reads words again, larger and beside their column. Gives a map from each to its new readings. */
+/** Reads cells into words. Each has its `cell`, its `box`, the `room` that it has to itself, and one of its `looks`. */
+export function firstLook(ink, cells) {
+    const byRow = sort(cells, ({ bottom }) => bottom);
+    return look(ink, byRow, FIRST_LOOK, (cell, steps) => wordsIn(ink, cell, steps));
+}
+
+/** Reads words again, larger and beside their column. Gives a map from each to that look. */
 export async function secondLook(ink, words) {
     const boxes = sort(
         words.map((word) => ({ ...word.room, word })),

@@ -1,4 +1,4 @@
-import { groups, sum } from 'd3-array';
+import { sum } from 'd3-array';
 
 /** A cell whose signs are each less certain is a logo, a scribble or another script. Lone marks must be clearer still. */
 const LEAST_CERTAINTY = { usual: 0.5, lone: 0.7 };
@@ -6,7 +6,7 @@ const LEAST_CERTAINTY = { usual: 0.5, lone: 0.7 };
 const PAGE_PROOF = { signs: 12, wordLength: 3, confidence: 0.7 };
 const TYPED_RULE = '|';
 
-function isText([cell, words]) {
+function isText({ cell, words }) {
     const text = words.map((word) => word.text).join('');
     if (cell.isStray && !/[\p{L}\d]/u.test(text)) return false;
     const certainty = Math.exp(sum(words, ({ confidence }) => Math.log(confidence)) / text.length);
@@ -21,11 +21,10 @@ function showsPage(words) {
     return sum(clear, ({ text }) => text.length) >= PAGE_PROOF.signs;
 }
 
-/** The words whose `cell` holds text, or none at all when the picture is not of a page. */
-export function withoutNoise(found) {
-    const words = groups(found, ({ cell }) => cell)
+/** The words of those cells that hold text, or none at all when the picture is not of a page. */
+export function withoutNoise(cells) {
+    const words = cells
         .filter(isText)
-        .flatMap(([, own]) => own.filter(({ text }) => text !== TYPED_RULE))
-        .map(({ cell, ...word }) => word);
+        .flatMap((cell) => cell.words.filter(({ text }) => text !== TYPED_RULE));
     return showsPage(words) ? words : [];
 }

@@ -16,14 +16,20 @@ export const opensInvoiceWord = (text) => /^\p{L}*\p{P}?$/u.test(text) && OPENIN
 const invoiceWordOf = (letters) => (text) =>
     /^(\p{L}+)\p{P}?$/u.exec(text)?.[1].length >= letters && (TERMS.has(spell(text)) || measureOf(text));
 
+export const isBarcode = (text) => /^\d{12,14}$/.test(text) && isGtin(text);
+
 const matching = (pattern) => (text) => pattern.test(text);
 
 const TRAITS = [
-    { odds: 20, has: (text) => /^\d{12,14}$/.test(text) && isGtin(text) },
+    { odds: 20, has: isBarcode },
     // The longer a word, the less it can be one of ours by chance.
-    ...[3, 5, 7].map((letters) => ({ odds: 4.5, has: invoiceWordOf(letters) })),
+    ...[3, 4, 6].map((letters) => ({ odds: 6, has: invoiceWordOf(letters) })),
+    { odds: 6, has: (text) => measureOf(/\d(\p{L}{2,3})$/u.exec(text)?.[1] ?? '') },
+    // A blurred "ł" and "t" are one shape.
+    { odds: 0.2, has: matching(/ł/i) },
+    { odds: 25, has: (text, { alphabet }) => /ł/i.test(text) && alphabet.includes('ł') },
     // "T0MATO" and "PR1CE"
-    { odds: 0.05, has: matching(/^(?=(.*\p{L}){3})(\p{L}*[01]\p{L}+|\p{L}{4,}0)\p{P}?$/u) },
+    { odds: 0.05, has: matching(/^(?=(.*\p{L}){3})(\p{L}*[01]\p{L}+|\p{L}{4,}00?)\p{P}?$/u) },
     // "2O8.50" and "l6.84"
     { odds: 0.05, has: matching(/^\p{Sc}?(\d*[OoIl]\d*[.,]\d\d|\d+[.,]\d*[Ooi]\d*)$/u) },
     // A minus that is more likely a pen's tick.
@@ -34,5 +40,8 @@ const TRAITS = [
 ];
 
 /** How much likelier a text is than any other of its length to stand on an invoice. */
-export const plausibilityOf = (text, isGreek) =>
-    TRAITS.reduce((total, { odds, has }) => (has(text) ? total * odds : total), oddsOfScripts(text, isGreek));
+export const plausibilityOf = (text, language) =>
+    TRAITS.reduce(
+        (total, { odds, has }) => (has(text, language) ? total * odds : total),
+        oddsOfScripts(text, language.isGreek),
+    );

@@ -1,10 +1,11 @@
-import { greatest, pairs, range, sum } from 'd3-array';
+import { greatest, median, pairs, range, sum } from 'd3-array';
 
 /** How many readings are followed up, and down to what share of the likeliest's chance. */
 const KEPT = { count: 10, share: 0.0005 };
 const SPACE_CHANCE = 0.45;
 /** In letter heights. A digit further from its neighbour is in another word, though a pen's tick may join them. */
 const WIDEST_PITCH = 1.8;
+const DIGIT_PITCH = 0.77;
 
 const chanceOfInk = ({ signs }) => 1 - (signs[''] ?? 0) - (signs[' '] ?? 0);
 
@@ -13,12 +14,19 @@ const showsDigit = ({ signs }) => sum(Object.keys(signs), (sign) => /\d/.test(si
 /** Parts the recogniser's steps into those of each word. The chance of one space may be spread over several. */
 export function splitAtSpaces(steps, letterHeight) {
     const inked = range(steps.length).filter((at) => chanceOfInk(steps[at]) > 0.5);
+    // A tick makes its cell taller, but the digits' own pitch still tells their size.
+    const pitches = pairs(inked.filter((at) => showsDigit(steps[at]))).filter(([from, to]) => to - from > 1);
+    const digitHeight = median(pitches, ([from, to]) => steps[to].x - steps[from].x) / DIGIT_PITCH;
     const cuts = pairs([-1, ...inked, steps.length]).flatMap(([from, to]) => {
         const between = range(from + 1, to);
         const chanceOfSpace = (at) => steps[at].signs[' '] ?? 0;
         if (sum(between, chanceOfSpace) > SPACE_CHANCE) return greatest(between, chanceOfSpace);
-        const isFar = steps[to]?.x - steps[from]?.x > WIDEST_PITCH * letterHeight;
-        return isFar && [steps[from], steps[to]].some(showsDigit) ? Math.ceil((from + to) / 2) : [];
+        if (from < 0 || to === steps.length) return [];
+        const digits = sum([steps[from], steps[to]], showsDigit);
+        const isFar = (height) => steps[to].x - steps[from].x > WIDEST_PITCH * height;
+        return (digits && isFar(letterHeight)) || (digits === 2 && isFar(digitHeight))
+            ? Math.ceil((from + to) / 2)
+            : [];
     });
     return pairs([0, ...cuts, steps.length], (from, to) => steps.slice(from, to)).filter(
         (word) => sum(word, chanceOfInk) > 0.5,

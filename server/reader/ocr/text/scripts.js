@@ -1,17 +1,20 @@
-import { greatest } from 'd3-array';
 import { TWINS } from '../networks/signs.js';
+import { withAccents } from './accents.js';
 
 const GREEK = /\p{Script=Greek}/gu;
 const ONLY_LATIN = new RegExp(`(?![${TWINS.latin}])\\p{Script=Latin}`, 'gu');
 /** A page is Greek when this many of its words clearly are, and this share of those with letters. */
 const GREEK_PAGE = { words: 2, share: 0.05, chance: 0.6 };
-/** What is left of a reading's chance for each letter in the wrong script. */
-const OUT_OF_PLACE = 0.02;
-/** A speck is more easily forgiven as no accent than as one. */
-const NO_ACCENT_ODDS = 1.5;
-const ACCENTED = /[à-ÿąćęńśźżčšžΐά-ΰϊ-ώ]/i;
+/** What is left of a reading's chance for each letter in the wrong script, and for the Greek in "10kΩ" or "22μF". */
+const OUT_OF_PLACE = { letter: 0.004, unit: 0.05 };
+/** In Greek, H is a vowel, and few words end in a consonant that Latin has too. */
+const UNLIKE_GREEK = /^H[AEIO]|[A-Z]{3}[BKMNPTXZ]$/;
 
 const countIn = (text, letters) => text.match(letters)?.length ?? 0;
+
+/** Whether a word of a Greek page stands in a cell with no Greek, and looks like "HEINEKEN" more than like "KAPOTA". */
+export const isBrand = (text, textsOfCell) =>
+    UNLIKE_GREEK.test(text) && !textsOfCell.some((other) => countIn(other, GREEK));
 
 export function isGreekPage(readings) {
     const worded = readings.filter(({ text }) => /\p{L}{4}/u.test(text));
@@ -29,7 +32,7 @@ export function oddsOfScripts(text, isGreek) {
             countIn(letters, GREEK),
             isGreek ? countIn(letters, ONLY_LATIN) : Infinity,
         );
-        return odds * OUT_OF_PLACE ** strangers;
+        return odds * OUT_OF_PLACE[/^(.?Ω|μ.)$/.test(letters) ? 'unit' : 'letter'] ** strangers;
     }, 1);
 }
 
@@ -43,12 +46,6 @@ function inOwnScript(text, isGreek) {
     );
 }
 
-function withAccent(letter, accents) {
-    const accented = (accent) => (letter + accent).normalize('NFC');
-    const known = Object.keys(accents).filter((accent) => !accent || ACCENTED.test(accented(accent)));
-    return accented(greatest(known, (accent) => accents[accent] * (accent ? 1 : NO_ACCENT_ODDS)) ?? '');
-}
-
 /** A reading as it is printed: in its own script, with its accents. */
-export const spell = ({ text, glyphs }, isGreek) =>
-    [...inOwnScript(text, isGreek)].map((letter, at) => withAccent(letter, glyphs[at].step.accents)).join('');
+export const spell = ({ text, glyphs }, { isGreek, alphabet }) =>
+    withAccents(inOwnScript(text, isGreek), glyphs, alphabet);

@@ -1,6 +1,5 @@
-import { greatest, max, min, rollup, sort, sum } from 'd3-array';
+import { greatest, min, rollup, sort, sum } from 'd3-array';
 import { plausibilityOf } from './plausibility.js';
-import { oddsOfScripts } from './scripts.js';
 
 /** How much each head's opinion counts in one look, and in each of two. They err alike, so none counts in full. */
 const SAY = [
@@ -12,8 +11,9 @@ const SAY = [
 ];
 /** No opinion can rule a reading out altogether. */
 const LEAST_CHANCE = 0.0005;
-/** What is left of a reading's chance when one opinion sees nothing of it, and when all do. */
-const UNSUPPORTED = 0.75;
+/** What a reading loses when one opinion sees nothing of it, or when it won only by the page's typeface. */
+const DISSENT = 0.25;
+/** Only a PDF's own text is certain. */
 const SUREST = 0.999;
 const NEGLIGIBLE = 0.0002;
 
@@ -44,14 +44,18 @@ function opinion(readings, keyOf, say) {
         (same) => sum(same, ({ chance }) => chance),
         ({ text }) => keyOf(text),
     );
-    return { readings, say, chanceOf: (text) => chances.get(keyOf(text)) ?? 0 };
+    return {
+        readings,
+        say,
+        chanceOf: (...texts) => sum(new Set(texts.map(keyOf)), (key) => chances.get(key)),
+    };
 }
 
 /** Pools what both heads made of a word in each of its looks into `candidates`, which are weighed readings. */
-export function pooled(word, isGreek) {
+export function pooled(word, language) {
     const likeliest = greatest(
         word.looks[0].own,
-        ({ text, chance }) => chance * oddsOfScripts(text, isGreek),
+        ({ text, chance }) => chance * plausibilityOf(text, language),
     );
     const isPlain = !/[^ -~€£°]/.test(likeliest.text);
     const opinions = word.looks.flatMap(({ own, plain }, at) => [
@@ -60,7 +64,7 @@ export function pooled(word, isGreek) {
     ]);
     const weightOf = ({ text }) =>
         Math.exp(sum(opinions, ({ say, chanceOf }) => say * Math.log(chanceOf(text) + LEAST_CHANCE))) *
-        plausibilityOf(text, isGreek);
+        plausibilityOf(text, language);
     const distinct = rollup(
         opinions.flatMap(({ readings }) => readings),
         ([first]) => first,
@@ -71,8 +75,8 @@ export function pooled(word, isGreek) {
 }
 
 /** How sure a word's best reading is in all that matters. It is never sure unless every opinion bears it out. */
-export function confidenceOf({ candidates, opinions }) {
+export function confidenceOf({ candidates, opinions, isOverruled }) {
     const alike = candidates.filter(({ text }) => gist(text) === gist(candidates[0].text));
-    const support = min(opinions, ({ chanceOf }) => max(alike, ({ text }) => chanceOf(text)));
-    return sum(alike, ({ chance }) => chance) * Math.min(SUREST, UNSUPPORTED + support);
+    const support = min(opinions, ({ chanceOf }) => chanceOf(...alike.map(({ text }) => text)));
+    return sum(alike, ({ chance }) => chance) * (SUREST - DISSENT * (isOverruled ? 1 : (1 - support) ** 2));
 }

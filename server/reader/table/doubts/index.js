@@ -2,7 +2,7 @@ import { isProven } from '../credible.js';
 import { isMoney } from '../items/times.js';
 import { mostOf } from '../lists.js';
 import { IDENTITY_CHECKS, namingHabitsOf } from './identity.js';
-import { PHOTO_CHECKS } from './photo.js';
+import { PHOTO_CHECKS, photoTraitsOf } from './photo.js';
 import { QUANTITY_CHECKS } from './quantity.js';
 
 // Each check has the confidence that is left when it applies, and what the receiver is told.
@@ -23,6 +23,7 @@ export function judgeFor(table, { total, isCredit }) {
     const context = {
         ...table,
         ...namingHabitsOf(items),
+        ...photoTraitsOf(items),
         total,
         addsUp,
         isCredit,

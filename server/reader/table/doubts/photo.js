@@ -1,10 +1,56 @@
-import { sum } from '../lists.js';
+import { shareOf, sum } from '../lists.js';
+import { middleOf, overlap } from '../page/geometry.js';
 
 // OCR scores below which a field is doubted.
-const LEAST_SCORE = { count: 0.97, code: 0.95, name: 0.72 };
+const LEAST_SCORE = { count: 0.97, code: 0.9, name: 0.65, word: 0.85 };
+const MOST_SHARE_UNCLEAR = 0.25;
+// In text heights, between a line's quantity and the start of its name.
+const MOST_DRIFT = 0.55;
+const CODE_MEANINGS = ['code', 'item', 'number', 'description', 'supplier', 'qualifier'];
 
 const meanScore = (tokens) =>
     sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);
+
+/** What opens a row like a code, though it was taken for nothing. */
+const spareCodeOf = ({ row, barcode, count, nameTokens }) =>
+    row.tokens
+        .slice(0, 2)
+        .find(
+            (token) =>
+                /^(?!.*[.,]\d\d\d?$)(\D*\d){4}/.test(token.text) &&
+                token.left < nameTokens[0]?.left &&
+                token !== count.token &&
+                !barcode?.endsWith(token.text.slice(-4)),
+        );
+
+const isHeadedOtherwise = (token, heading) =>
+    heading?.lines
+        .flat(2)
+        .some(
+            ({ meanings, ...box }) =>
+                overlap(box, token) > 0 && meanings.some((one) => !CODE_MEANINGS.includes(one)),
+        );
+
+const driftOf = ({ row, count: { token }, nameTokens: [name] }) =>
+    [token, name].every((one) => row.tokens.includes(one))
+        ? Math.abs(middleOf(token) - middleOf(name)) / row.height
+        : 0;
+
+/** What a table shows of its photo as a whole. Figures that slipped by a row leave the first or last without a name. */
+export function photoTraitsOf(items) {
+    const tokens = items.flatMap(({ row }) => row.tokens).filter(({ kind }) => kind !== 'mark');
+    return {
+        isBlurred: shareOf(tokens, ({ confidence }) => confidence < LEAST_SCORE.word) > MOST_SHARE_UNCLEAR,
+        hasMixedMarks: items.some(
+            (item) => item.row.isOcr && item.evidence !== 'proven' && item.count.guessed,
+        ),
+        mayHaveSlipped:
+            items.length > 2 &&
+            [items[0], items.at(-1)].some(
+                (item) => item.row.isOcr && !item.description && !item.code && item.count.token,
+            ),
+    };
+}
 
 /** The doubts that rest on what OCR saw. */
 export const PHOTO_CHECKS = [
@@ -16,15 +62,42 @@ export const PHOTO_CHECKS = [
     },
     {
         applies: (item, table) =>
-            item.row.isOcr && (item.badBarcode || (!item.barcode && table.isMostlyBarcoded)),
+            item.row.isOcr &&
+            (item.badBarcode || (!item.barcode && table.isMostlyBarcoded && item.measure !== 'kg')),
         confidence: 0.6,
         doubt: (item) =>
-            item.barcode ? 'One digit of the barcode was unclear.' : 'The barcode could not be read.',
+            item.badBarcode
+                ? 'The barcode could not be read.'
+                : 'No barcode was found, though other lines have one.',
+    },
+    {
+        applies: ({ evidence, count }, table) =>
+            table.hasMixedMarks && evidence === 'printed' && count.otherwise && !count.guessed,
+        confidence: 0.6,
+        doubt: ({ count }) => `The quantity could also mean ${count.otherwise.value}.`,
     },
     {
         applies: (item) => item.codeConfidence < LEAST_SCORE.code,
         confidence: 0.7,
         doubt: () => 'The code was hard to read.',
+    },
+    {
+        applies: (_, table) => table.isBlurred,
+        confidence: 0.75,
+        doubt: () => 'Much of this page was hard to read.',
+    },
+    {
+        applies: (item, { heading }) => {
+            const token = item.row.isOcr && !item.code && spareCodeOf(item);
+            return token && !isHeadedOtherwise(token, heading);
+        },
+        confidence: 0.75,
+        doubt: (item) => `The code may be ${spareCodeOf(item).text}.`,
+    },
+    {
+        applies: (item, table) => table.mayHaveSlipped || (item.row.isOcr && driftOf(item) > MOST_DRIFT),
+        confidence: 0.7,
+        doubt: () => 'The quantity may belong to the line above or below.',
     },
     {
         applies: (item) => item.description && meanScore(item.nameTokens) < LEAST_SCORE.name,

@@ -5,7 +5,7 @@ import { asDigits, parseNumber, readingsOf, readOtherwise } from '../page/number
 import { isWord, textOf, withoutMarks } from '../page/tokens.js';
 
 const ROUND_THOUSANDS = 1000;
-const LEAST_SHARE_WITH_THREE_DECIMALS = 0.3;
+const LEAST_SHARE_WITH_THREE_DECIMALS = 0.4;
 
 const lacksMark = ({ text }, decimals) => /^\d+$/.test(text) && text.length > decimals;
 

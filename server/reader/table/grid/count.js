@@ -1,6 +1,6 @@
 import { isFigure, isTimesSign } from '../items/times.js';
 import { signed } from '../page/numbers.js';
-import { isOneSlipFrom } from '../slips.js';
+import { isClearestOf, isOneSlipFrom, withoutPenMinus } from '../slips.js';
 import { readMeasure } from './measure.js';
 import { countsIn, explainRow, impliedCount, numberWithRole, provenCount, slipIn } from './proof.js';
 import { rivalCountOf } from './rivals.js';
@@ -44,7 +44,9 @@ function reconcile(numbers, printed, layout) {
         return asImplied;
     }
     const [price, amount] = money.map((column) => slipIn(column, numbers, printed, layout));
-    if (!price && !amount) return asImplied ?? { count: printed, evidence: 'contradicted' };
+    if (!price && !amount) {
+        return (!isClearestOf(printed, numbers) && asImplied) || { count: printed, evidence: 'contradicted' };
+    }
     const isCertain = !implied || amount?.decimals > numbers.get(layout.amount).decimals;
     return { count: printed, evidence: isCertain ? 'proven' : 'contradicted', mendedAmount: amount?.value };
 }
@@ -67,7 +69,8 @@ function withoutStrayDigit(count, numbers, layout) {
 }
 
 /** Whether a row prints the 100 or 1000 that its price is for. */
-const statesBase = (numbers, { quantity, price, amount }) =>
+const statesBase = (numbers, { columns, quantity, price, amount }) =>
+    columns.some((column) => column.isPerThousand) ||
     [...numbers].some(
         ([column, { token }]) => ![quantity, price, amount].includes(column) && /^1000?$/.test(token.text),
     );
@@ -120,7 +123,9 @@ function freeWith(count, { numbers }) {
 export function readCount(entry, layout) {
     const choice = chooseCount(entry, layout);
     const { count, evidence, mendedAmount } = choice;
-    const amount = entry.numbers.has(layout.amount) ? signed(entry.numbers.get(layout.amount)) : undefined;
+    const amount = entry.numbers.has(layout.amount)
+        ? signed(withoutPenMinus(entry.numbers.get(layout.amount)))
+        : undefined;
     // Brackets around a quantity, or in a photo a pen's dash beside it, make no return unless the amount agrees.
     const isStroke = entry.row.isOcr
         ? amount > 0 || (amount === undefined && /[-)]$/.test(count.token?.text))

@@ -11,7 +11,7 @@ const MOST_FIXED_WIDTH_ERROR = 0.05;
 const MOST_CUTS_TRIED = 4;
 const LONGEST_WORD = 400;
 
-const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]{1,2}$|^[✓✔√'‘`](?=[\d.,]+$)/;
+const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]{1,2}$|^[✓✔√'‘`](?=[\d.,]+$)|^[vV](?=\d+[.,]\d\d$)/;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│║┃]/g;
 // Line printers draw a table's rules with these, too.
 const PRINTED_RULES = [/(?<!!)!(?!!)/g, /(?<!\S):(?!\S)/g, /(?<!\S)I(?!\S)/g];
