@@ -1,5 +1,6 @@
 import { tidyText } from '@tallybay/rules';
-import { gtinIn, labelledValues, looksLikeCode } from '../table/items/codes.js';
+import { gtinIn, looksLikeCode } from '../table/items/codes.js';
+import { labelledValues } from '../table/items/labelled.js';
 import { spell } from '../table/vocabulary/lexicon.js';
 
 const MARKED_CODE = /^[[(*{]((?=\S*[\d_-])[\p{L}\d._/+-]{3,})[\])*}] (?=.)/u;

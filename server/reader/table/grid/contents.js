@@ -11,8 +11,10 @@ const STACKABLE = ['description', 'barcode', 'code', 'item'];
 const POSITION_STEPS = [1, 10, 100];
 const LEAST_SHARE_IN_STEP = 0.7;
 const HIGHEST_FIRST_POSITION = 99;
+const OPENING_COLUMNS = 3;
+const NO_ROLE = 'none';
 
-/** Whether cells number their rows, as 1, 2, 3 or 10, 20, 30. Two rows show that only under a heading or as 001, 002. */
+/** Whether cells number their rows, as 1, 2, 3 or 10, 20, 30. Two show that only under a heading or as 001, 002. */
 export function countsUp(cells, { isHeaded }) {
     const values = cells.map(([{ text }, next]) =>
         /^\d{1,6}\D?$/.test(text) && !next?.number ? parseInt(text, 10) : NaN,
@@ -31,95 +33,102 @@ export function countsUp(cells, { isHeaded }) {
     );
 }
 
-// Unlike M and L, these are no units.
-const isClothingSize = ([{ text }]) => /^(X*S|X+L)$/.test(text);
-const isMeasure = ([token, more]) => !more && !token.number && likelyMeasureOf(token.text);
-const isContent = ([first, next]) =>
-    ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
-const isNoCount = ([{ kind, text }]) => kind === 'code' || /^(?!00)\d{3,4}(?!00)\d\d$/.test(text);
-const isNoWholeCount = ([{ number }]) => number?.money || number?.value % 1;
-const areUnlikeCodes = (cells) =>
-    new Set(cells.map(textOf)).size === cells.length &&
-    cells.every(([{ text, isFactor }]) => text.length > 4 && looksLikeCode(text) && !isFactor);
-
-/** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
-export function settledRole(column, cells, columns) {
-    const { role, meanings, holdsFigures, holdsWords, holdsUnits } = column;
-    if (!cells.length) return role;
+/** Signs, labels and clothing sizes, of which M and L would pass for units. */
+function byMarks({ role }, cells) {
     const isLabel = ([token, more]) =>
         !more &&
         (isTimesSign(token) || /^\(\p{L}+\)$/u.test(token.text) || (!role && token.text.endsWith(':')));
-    if (cells.every(isLabel)) return 'aside';
+    const texts = cells.map(textOf);
+    const areSizes =
+        texts.every((text) => /^(X*[SL]|M)$/.test(text)) && texts.some((text) => /[SX]/.test(text));
+    return (cells.every(isLabel) || areSizes) && 'aside';
+}
 
+function byBarcodes(column, cells, columns) {
+    const { role, meanings, holdsWords } = column;
     // One code of eight digits in ten passes for a GTIN, so it takes several to show anything.
     const isBarcode = (cell) =>
         [cell[0].text, textOf(cell).replaceAll(' ', '')].some(
             (text) => isGtin(text) && (text.length > 8 || cells.length > 2),
         );
     if (role !== 'taxCode' && !holdsWords && mostOf(cells, isBarcode)) return 'barcode';
+    // "Code / EAN" may head two columns.
+    const areNext = columns[columns.indexOf(column) + 1]?.leaders?.some(({ text }) => isGtin(text));
+    return role === 'barcode' && areNext && (roleOf(meanings.filter((one) => one !== role)) ?? NO_ROLE);
+}
 
-    const sharesHeading =
-        role === 'barcode' && columns[columns.indexOf(column) + 1]?.leaders?.some(({ text }) => isGtin(text));
-    if (sharesHeading) return roleOf(meanings.filter((meaning) => meaning !== role));
-
-    const mayBePosition = role
-        ? meanings.every((meaning) => ['item', 'number'].includes(meaning))
+function byPositions(column, cells, columns) {
+    const mayBePosition = column.role
+        ? column.meanings.every((meaning) => ['item', 'number'].includes(meaning))
         : column === columns[0];
-    const startsAsCodes =
-        role === 'item' && cells[0][0].confidence === 1 && /^[1-9][1-9]$/.test(cells[0][0].text);
-    if (mayBePosition && !holdsWords && !startsAsCodes && countsUp(cells, column)) return 'position';
-    if (COUNT_ROLES.includes(role) && mostOf(cells, isNoCount)) return undefined;
-    // Under two letters or "Lot / Item", unlike codes that open their rows are more likely the articles'.
-    if (
-        (column.isTerse || meanings.join() === 'aside,item') &&
-        columns.indexOf(column) < 3 &&
-        !['code', 'number'].includes(role) &&
-        areUnlikeCodes(cells)
-    ) {
-        return undefined;
-    }
-    if (cells.some(isClothingSize) && !holdsFigures && cells.every((cell) => textOf(cell).length <= 3)) {
-        return 'aside';
-    }
-    if (
-        role === 'cases' &&
-        mostOf(cells, (cell) => /^\d+ ?[x×]/.test(textOf(cell)) && packSizeIn(textOf(cell)))
-    ) {
-        return 'pack';
-    }
-    const isUnitTimes = ([unit, sign, more]) => unit.kind === 'unit' && sign && isTimesSign(sign) && !more;
-    if (!holdsFigures) {
-        return holdsUnits || mostOf(cells, isUnitTimes) || (!role && mostOf(cells, isMeasure))
-            ? 'unit'
-            : role;
-    }
+    return mayBePosition && !column.holdsWords && countsUp(cells, column) && 'position';
+}
+
+/** Codes are no counts. And two letters can stand for anything, but unlike codes that open rows are the articles'. */
+function byCodes(column, cells, columns) {
+    const isNoCount = ([{ kind, text }]) => kind === 'code' || /^(?!00)\d{3,4}(?!00)\d\d$/.test(text);
+    if (COUNT_ROLES.includes(column.role) && mostOf(cells, isNoCount)) return NO_ROLE;
+    const isVague = column.isTerse && !['code', 'number'].includes(column.role);
+    const areUnlikeCodes =
+        new Set(cells.map(textOf)).size === cells.length &&
+        cells.every(([{ text, isFactor }]) => text.length > 4 && looksLikeCode(text) && !isFactor);
+    return isVague && areUnlikeCodes && columns.indexOf(column) < OPENING_COLUMNS && NO_ROLE;
+}
+
+/** "Case" may head what one holds, as "6 x 1 l" or "6 x" after a count, and "Size" how big each piece is. */
+function byPacks(column, cells, columns) {
+    const isContent = ([first, next]) =>
+        ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
+    if (column.role === 'pack') return column.holdsFigures && mostOf(cells, isContent) && 'aside';
     const hasOtherCount = columns.some(
         (other, at) =>
             ['quantity', 'shipped'].includes(other.role) ||
             (!other.role && other.holdsFigures && columns[at + 1] === column),
     );
-    if (role === 'cases' && hasOtherCount && mostOf(cells, ([token]) => token.isMultiplier)) return 'pack';
-    const isBareTotal = meanings.length === 1 && meanings[0] === 'total';
-    const isLastOfMoney = columns.some((other) => other.role === 'price' && other.left < column.left);
-    if (
-        isLastOfMoney &&
-        meanings.length &&
-        [undefined, 'position'].includes(role) &&
-        !columns.some((one) => one.role === 'amount')
-    ) {
-        return 'amount';
+    const isPack = (cell) =>
+        (hasOtherCount && cell[0].isMultiplier) ||
+        (/^\d+ ?[x×]/.test(textOf(cell)) && packSizeIn(textOf(cell)));
+    return column.role === 'cases' && mostOf(cells, isPack) && 'pack';
+}
+
+function byUnits({ role, holdsFigures, holdsUnits }, cells) {
+    const isNoWholeCount = ([{ number }]) => number?.money || number?.value % 1;
+    if (holdsFigures) return role === 'unit' && (cells.some(isNoWholeCount) ? NO_ROLE : 'pieces');
+    const isUnit = ([token, ...more]) =>
+        more.length
+            ? token.kind === 'unit' && more.every(isTimesSign)
+            : !role && !token.number && likelyMeasureOf(token.text);
+    return (holdsUnits || mostOf(cells, isUnit)) && 'unit';
+}
+
+/** After a price, "Net" or "Line" heads the amounts. With none before it, "Total" may head the pieces. */
+function byPlace({ role, meanings, holdsFigures, left }, cells, columns) {
+    if (!holdsFigures || !meanings.length) return undefined;
+    if (columns.some((other) => other.role === 'price' && other.left < left)) {
+        return (
+            [undefined, 'position'].includes(role) &&
+            !columns.some((one) => one.role === 'amount') &&
+            'amount'
+        );
     }
-    if (isBareTotal && !isLastOfMoney && cells.every(([{ text }]) => /^\d{1,3}$/.test(text))) return 'pieces';
-    // "Size" may head how many a case holds, or how big each is.
-    if (role === 'pack' && mostOf(cells, isContent)) return 'aside';
-    if (role === 'unit') return cells.some(isNoWholeCount) ? undefined : 'pieces';
-    // Where headings are stacked as an item's rows are, figures belong to the other heading of the stack.
-    const other = roleOf(meanings.filter((meaning) => !STACKABLE.includes(meaning)));
+    return meanings.join() === 'total' && cells.every(([{ text }]) => /^\d{1,3}$/.test(text)) && 'pieces';
+}
+
+/** Where headings are stacked as an item's rows are, figures belong to the other heading of the stack. */
+function byStack(column, cells, columns) {
+    const { role, meanings, holdsFigures } = column;
     const areCodes = cells.every(([token]) => looksLikeCode(token.text) && !token.isFactor);
-    if (STACKABLE.includes(role) && !areCodes) {
-        if ([...FIGURE_ROLES, 'pack'].includes(other)) return other;
-        if (mostOf(cells, ([token]) => token.isFactor)) return undefined;
-        if (['description', 'barcode'].includes(role)) return column === columns[0] ? other : undefined;
-    }
-    return role;
+    if (!holdsFigures || !STACKABLE.includes(role) || areCodes) return undefined;
+    const other = roleOf(meanings.filter((meaning) => !STACKABLE.includes(meaning)));
+    if ([...FIGURE_ROLES, 'pack'].includes(other)) return other;
+    if (mostOf(cells, ([token]) => token.isFactor)) return NO_ROLE;
+    return ['description', 'barcode'].includes(role) && ((column === columns[0] && other) || NO_ROLE);
+}
+
+const RULES = [byMarks, byBarcodes, byPositions, byCodes, byPacks, byUnits, byPlace, byStack];
+
+/** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
+export function settledRole(column, cells, columns) {
+    const settled = cells.length > 0 && RULES.map((rule) => rule(column, cells, columns)).find(Boolean);
+    return settled === NO_ROLE ? undefined : settled || column.role;
 }

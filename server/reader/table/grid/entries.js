@@ -1,4 +1,5 @@
-import { holdsCode, isLoneCapitals, isNaming } from '../items/codes.js';
+import { isLoneCapitals } from '../items/codes.js';
+import { holdsCode, isNaming } from '../items/labelled.js';
 import { chargeNamed } from '../items/notGoods.js';
 import { isMoney } from '../items/times.js';
 import { countOf } from '../lists.js';

@@ -1,9 +1,38 @@
 import { countMaking, findTimes, isFigure, isTimesSign } from '../items/times.js';
 import { sum } from '../lists.js';
-import { explainRow } from './proof.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
+import { explainRow, numberWithRole } from './proof.js';
 import { casesWithLoose } from './strokes.js';
 
 const LEAST_PROOF = 0.8;
+
+const isDiscountRate = ({ number }, at, tokens) =>
+    number?.percent &&
+    [tokens[at - 1], tokens[at + 1]].some((word) => HEADING_WORDS.meaningOf(word?.spelling) === 'discount');
+
+/** An item's main row, with any price, discount, tax or amount that is printed on another of its rows. */
+export function withStrayFigures({ item, above, below }, { columns, quantity, price, amount }) {
+    const numbers = new Map(item.numbers);
+    const others = [...below, ...above].filter((entry) => !entry.isCharge);
+    const adjusters = columns.filter(({ role }) => role === 'discount' || role === 'tax');
+    for (const column of [price, amount, ...adjusters]) {
+        const holder = [item, ...others].find((entry) => entry.numbers.has(column));
+        if (holder) numbers.set(column, holder.numbers.get(column));
+    }
+    const token = others.flatMap(({ row }) => row.tokens).find(isDiscountRate);
+    if (token && !numberWithRole(numbers, 'discount')) {
+        const column = { role: 'discount' };
+        numbers.set(column, { ...token.number, ...column, token, column });
+    }
+    return {
+        row: item.row,
+        cells: item.cells,
+        numbers,
+        countsBelow: below.flatMap((entry) => entry.numbers.get(quantity) ?? []),
+        cellBelow: below[0]?.cells.get(quantity),
+        otherRows: others.map((entry) => entry.row),
+    };
+}
 
 const ifProven = (count, { numbers }, layout) =>
     explainRow(numbers, count, layout)?.proof > LEAST_PROOF && { count, evidence: 'proven' };

@@ -100,7 +100,8 @@ const isShifted = (blocks) =>
     ['hasName', 'hasCode', 'isIdentified'].some((trait) => {
         const has = (entries) => entries.some((entry) => entry[trait]);
         return blocks.every(
-            ({ above, below }, at) => has(above) === at > 0 && has(below) === (at === blocks.length - 1),
+            (block) =>
+                has(block.above) !== (block === blocks[0]) && has(block.below) === (block === blocks.at(-1)),
         );
     });
 

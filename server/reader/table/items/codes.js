@@ -1,18 +1,11 @@
 import { isGtin } from '@tallybay/rules';
-import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
-import { takeWhile } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
-import { openingOf } from '../page/openings.js';
-import { lettersIn, textOf } from '../page/tokens.js';
-import { spell } from '../vocabulary/lexicon.js';
 
-const MOST_WORDS_IN_A_LABEL = 3;
-
-const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'makerCode', 'taxCode', 'aside'];
 const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d|(0\d|1[0-2])[/-](20)?[23]\d)$/;
 const SIZE =
     /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$|^\d{1,3}\/[a-z]{2,4}$/i;
 
+export const isSize = (text) => SIZE.test(text);
 export const isYear = (text) => /^20[1-3]\d$/.test(text);
 export const isDate = (text) => DATE.test(text) || text.split('-').every((end) => DATE.test(end));
 
@@ -22,11 +15,11 @@ export const looksLikeCode = (text) =>
     /^[\p{L}\d][\p{L}\d._/+-]*$/u.test(text) &&
     (/\d/.test(text) || /^\p{Lu}+([_-]\p{Lu}+)+$/u.test(text)) &&
     !isDate(text) &&
-    !SIZE.test(text);
+    !isSize(text);
 
 /** Under a heading that promises codes, one word in capitals with a row to itself is one. */
 export const isLoneCapitals = ([{ text }, more]) =>
-    !more && /^[\p{Lu}\d][\p{Lu}\d._/-]+$/u.test(text) && !SIZE.test(text);
+    !more && /^[\p{Lu}\d][\p{Lu}\d._/-]+$/u.test(text) && !isSize(text);
 
 export const withoutPunctuation = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '');
 
@@ -35,87 +28,3 @@ export function gtinIn(text) {
     const digits = asDigits(withoutPunctuation(text)).replace(/[ -]/g, '');
     return isGtin(digits) && Number(digits) > 0 ? digits : null;
 }
-
-/** Parts "SKU:123" and "Ref.123" into a label and a value. */
-function partLabel(token) {
-    const [, label, value] =
-        /^(\(?\p{L}[\p{L}.-]*(?:13)?[:#]|#|\p{L}{3,}\.)(.*\d.*)$/u.exec(token.text) ?? [];
-    if (!label) return token;
-    return [
-        { ...token, text: label, spelling: spell(label), whole: token },
-        { ...token, text: value, tight: true, whole: token },
-    ];
-}
-
-function labelBefore(tokens, at) {
-    for (let length = Math.min(MOST_WORDS_IN_A_LABEL, at); length > 0; length -= 1) {
-        const label = tokens.slice(at - length, at);
-        const terms = termsOf(label.filter((token) => token.spelling));
-        const isKnown =
-            label[0].spelling &&
-            terms.every((term) => term.meanings.length) &&
-            LABEL_ROLES.concat('number').includes(
-                roleOf(terms[0].meanings) ?? (terms[0].meanings[0] === 'supplier' && 'code'),
-            );
-        const role = isKnown && roleOf(meaningsIn(terms));
-        if (LABEL_ROLES.includes(role) && (role !== 'item' || /[:.]$/.test(label.at(-1).text))) {
-            return { role, label };
-        }
-    }
-    const fillsRun =
-        at <= MOST_WORDS_IN_A_LABEL &&
-        [undefined, 'mark'].includes(tokens[at + 1]?.kind) &&
-        tokens[at - 1].text.endsWith(':');
-    return fillsRun && /^(?=.*(\d{2}|.-.))[^\p{Ll}]{4,}$/u.test(tokens[at].text)
-        ? { role: openingOf(tokens) ? 'aside' : 'unknown', label: tokens.slice(0, at) }
-        : null;
-}
-
-const isInCapitals = ({ text }) => text === text.toUpperCase() && !text.startsWith('(');
-const isPartOfCode = (token) =>
-    isInCapitals(token) &&
-    /^(\p{L}{1,2}|[\p{L}\d./-]*\d\p{L}?)$/u.test(token.text) &&
-    !SIZE.test(token.text) &&
-    !gtinIn(token.text);
-
-/**
- * Finds the values that carry their own label, as in "Art.-Nr. 4711" or "EAN: 9520000000004".
- * @returns {{role: string, value: object, tokens: object[]}[]}
- */
-export function labelledValues(run) {
-    const tokens = run.flatMap(partLabel);
-    return tokens.flatMap((token, at) => {
-        const text = withoutPunctuation(token.text);
-        const followsColon = text && tokens[at - 1]?.text.endsWith(':');
-        const isCoded = at > 0 && (looksLikeCode(text) || (followsColon && isInCapitals(token)));
-        const rest = takeWhile(tokens.slice(at + 1, at + 2 + MOST_WORDS_IN_A_LABEL), ({ tight }) => tight);
-        const found = (isCoded || (followsColon && !rest.length)) && labelBefore(tokens, at);
-        // A code that has a phrase to itself may be in small letters or hold spaces.
-        const fillsPhrase = found && ['code', 'supplierCode'].includes(found.role) && !found.label[0].tight;
-        const isOnlyLetters = found?.role === 'code' && !/\d/.test(text) && text.length <= 3;
-        if (!found || !(fillsPhrase || (isCoded && !isOnlyLetters))) return [];
-        const more =
-            fillsPhrase &&
-            rest.length <= MOST_WORDS_IN_A_LABEL &&
-            rest.every(/\d/.test(text) ? isPartOfCode : isInCapitals)
-                ? rest
-                : [];
-        return {
-            role: found.role,
-            value: { ...token, text: more.length ? textOf([token, ...more]) : text },
-            tokens: [...found.label, token, ...more].map((one) => one.whole ?? one),
-        };
-    });
-}
-
-/** Whether a line has words of a name, beside any labelled values. */
-export function isNaming(tokens) {
-    const labelled = labelledValues(tokens).flatMap((found) => found.tokens);
-    return lettersIn(tokens.filter((token) => !labelled.includes(token))) > 2;
-}
-
-/** Whether a row opens with a code that stands alone, or holds a barcode or a labelled code. */
-export const holdsCode = (tokens) =>
-    (looksLikeCode(tokens[0].text) && tokens[0].text.length > 3 && !tokens[1]?.tight) ||
-    tokens.some(({ text }) => text.length > 11 && isGtin(text)) ||
-    labelledValues(tokens).some(({ role }) => role !== 'aside');

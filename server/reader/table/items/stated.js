@@ -3,7 +3,8 @@ import { asDigits } from '../page/numbers.js';
 import { isNote, openingOf } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { gtinIn, isNaming, labelledValues, looksLikeCode, withoutPunctuation } from './codes.js';
+import { gtinIn, looksLikeCode, withoutPunctuation } from './codes.js';
+import { isNaming, labelledValues } from './labelled.js';
 import { chargeNamed } from './notGoods.js';
 
 const CODE_ROLES = ['supplierCode', 'code', 'item', 'unknown'];

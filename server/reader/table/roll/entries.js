@@ -1,4 +1,4 @@
-import { holdsCode, isNaming } from '../items/codes.js';
+import { holdsCode, isNaming } from '../items/labelled.js';
 import { findTimes, isMoney, isTimesSign } from '../items/times.js';
 import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
