@@ -7,7 +7,7 @@ import { examplesOf } from './examples.js';
 import { learn } from './learn.js';
 import { loadMaterial } from './material.js';
 
-const SHEETS = 2200;
+const SHEETS = 2150;
 const ROUNDS = 5;
 
 const material = loadMaterial(process.argv[2] ?? '/usr/share');

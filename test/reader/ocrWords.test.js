@@ -3,7 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { alphabetOf, withAccents } from '../../server/reader/ocr/text/accents.js';
 import { readingsOf, splitAtSpaces } from '../../server/reader/ocr/text/readings.js';
-import { isBrand, isGreekPage, spell } from '../../server/reader/ocr/text/scripts.js';
+import { isBrand, isGreekPage, asWritten } from '../../server/reader/ocr/text/scripts.js';
 import { confidenceOf, pooled } from '../../server/reader/ocr/text/verdict.js';
 
 const stepsOf = (...chances) => chances.map((signs, x) => ({ x, signs, accents: { '': 1 } }));
@@ -112,7 +112,7 @@ describe('the verdict on a word', () => {
 
 describe('scripts', () => {
     const spelt = (text, isGreek) =>
-        spell(likeliest(sureSteps([...text].join('_'))), { isGreek, alphabet: '' });
+        asWritten(likeliest(sureSteps([...text].join('_'))), { isGreek, alphabet: '' });
 
     it('gives shared letters in Greek in Greek words, and in Latin in brands and codes', () => {
         const words = ['ΠATATEΣ', 'KAPOTA', 'SPUNTA', 'AB-12', 'ΔA-12'];
@@ -131,7 +131,7 @@ describe('scripts', () => {
 
     it('puts an accent only on a letter that can carry it', () => {
         const steps = sureSteps('zt').map((step) => ({ ...step, accents: { '': 0.1, '\u0307': 0.9 } }));
-        assert.equal(spell(likeliest(steps), { alphabet: 'ż' }), 'żt');
+        assert.equal(asWritten(likeliest(steps), { alphabet: 'ż' }), 'żt');
     });
 
     it('settles an unclear accent by the clear ones on its page', () => {

@@ -66,7 +66,7 @@ test('doubts every line of a page on which many words are unclear', () => {
     );
     assert.deepEqual(
         withSlip('', '', scores).map(({ doubts }) => doubts),
-        Array(4).fill(['Much of this page was hard to read.']),
+        Array(4).fill(['Much of the table was hard to read.']),
     );
 });
 
@@ -78,6 +78,33 @@ test('doubts a quantity that stands between two rows', () => {
     assert.deepEqual(
         readTable([{ ...page, words }]).lines.map(({ doubts }) => doubts),
         [[], ['The quantity may belong to the line above or below.'], [], []],
+    );
+});
+
+const doubtsIn = (text) => readTyped(text, 'ocr').lines.map(({ doubts }) => doubts);
+
+test('doubts every quantity when the figures have slipped down a row', () => {
+    const doubts = doubtsIn(`
+Description          Qty     Price    Amount
+Whole milk
+Salted butter         18      1.30     23.40
+Mature cheese          2      1.95      3.90
+Plain yoghurt          3     10.00     30.00
+                      12      0.55      6.60`);
+    assert.equal(doubts.length, 4);
+    assert.ok(doubts.every((ofLine) => ofLine.some((doubt) => doubt.endsWith('the line above or below.'))));
+});
+
+test('doubts every weight when OCR gave their marks as both points and commas', () => {
+    const doubts = doubtsIn(`
+Code     Description        Quantity
+HR-20    Hot coil              3.180
+HR-25    Cold coil             2,940
+HR-30    Plated coil           3.000
+Net weight 9.120,0`);
+    assert.deepEqual(
+        doubts.map(([doubt]) => doubt.startsWith('The quantity could also mean')),
+        [true, true, true],
     );
 });
 

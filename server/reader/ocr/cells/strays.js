@@ -11,6 +11,8 @@ const MIN_WIDTH = 0.1;
 /** Specks and pen ticks seldom have the height and the baseline of the print beside them. */
 const MIN_SHARE_OF_ROW = 0.68;
 const MAX_OFF_BASELINE = 0.35;
+/** More are the grain of a table top, and would take longer to read than the page. */
+const MOST_STRAYS = 600;
 
 /** The separate blots of a page's ink. */
 export function findMarks(ink, boxes) {
@@ -20,7 +22,7 @@ export function findMarks(ink, boxes) {
 
 /** Marks the size of a letter that the detector passed over, such as a quantity "1" alone in its column. */
 export function findStrays(marks, boxes, letterHeight) {
-    return marks
+    const strays = marks
         .filter((mark) => {
             const height = heightOf(mark);
             if (height < HEIGHT.min * letterHeight || height > HEIGHT.max * letterHeight) return false;
@@ -34,4 +36,5 @@ export function findStrays(marks, boxes, letterHeight) {
             return suitsRow && row.every((box) => gapBetween(box, mark) > -widthOf(mark));
         })
         .map(({ left, top, right, bottom }) => ({ left, top, right, bottom, isStray: true }));
+    return strays.length > MOST_STRAYS ? [] : strays;
 }

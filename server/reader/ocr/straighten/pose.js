@@ -9,6 +9,7 @@ import { measureLines } from './lines.js';
 const TRIAL = { lines: 5, length: 9, height: 1.5, pixels: 32 };
 /** Upside-down text is read as something too, but hardly ever with certainty. */
 const LEGIBLE = 0.9;
+const LEAST_LEGIBLE_GLYPHS = 3;
 /** What is kept around the text, as a share of the photo's long edge, for small print that the glance missed. */
 const MARGIN = 0.06;
 
@@ -23,7 +24,8 @@ async function legibleGlyphs(photo, lines, turn) {
     return sum(steps, ({ signs }) => Object.keys(signs).some((sign) => sign.trim() && signs[sign] > LEGIBLE));
 }
 
-async function isUpsideDown(photo, { lines, letterHeight }) {
+/** The turn, none or half, that makes lines legible. Gives null for the grain of a stone or a cloth. */
+async function turnToRead(photo, { lines, letterHeight }) {
     const oddness = (line) =>
         Math.abs(line.letterHeight / letterHeight - 1) +
         Math.max(0, 1 - line.length / (TRIAL.length * letterHeight));
@@ -31,7 +33,8 @@ async function isUpsideDown(photo, { lines, letterHeight }) {
     const [asFound, turned] = await Promise.all(
         [0, Math.PI].map((turn) => legibleGlyphs(photo, trial, turn)),
     );
-    return turned > asFound;
+    if (Math.max(asFound, turned) < LEAST_LEGIBLE_GLYPHS) return null;
+    return turned > asFound ? Math.PI : 0;
 }
 
 function frameAround(bars, angle, margin) {
@@ -61,8 +64,11 @@ function frameAround(bars, angle, margin) {
 export async function findPose(photo, zoom) {
     const bars = textCores(await mapText(photo, zoom)).map(barOf);
     const seen = measureLines(photo, bars);
-    if (!seen) return null;
+    const turn = seen && (await turnToRead(photo, seen));
+    if (turn === null) return null;
     const { angle, letterHeight } = seen;
-    const upright = (await isUpsideDown(photo, seen)) ? angle + Math.PI : angle;
-    return { frame: frameAround(bars, upright, MARGIN * Math.max(photo.width, photo.height)), letterHeight };
+    return {
+        frame: frameAround(bars, angle + turn, MARGIN * Math.max(photo.width, photo.height)),
+        letterHeight,
+    };
 }

@@ -5,7 +5,7 @@ import { settleLookalikes } from './lookalikes.js';
 import { firstLook, secondLook } from './looks.js';
 import { withoutNoise } from './noise.js';
 import { isBarcode } from './plausibility.js';
-import { isBrand, isGreekPage, spell } from './scripts.js';
+import { isBrand, isGreekPage, asWritten } from './scripts.js';
 import { confidenceOf, pooled } from './verdict.js';
 import { printedBox } from './wordBoxes.js';
 
@@ -41,7 +41,7 @@ const languageOf = (readings) => ({
 function asPrinted(ink, wordsOfCell, language) {
     const texts = wordsOfCell.map(({ candidates }) => candidates[0].text);
     return wordsOfCell.map((word, at) => ({
-        text: spell(word.candidates[0], {
+        text: asWritten(word.candidates[0], {
             ...language,
             isGreek: language.isGreek && !isBrand(texts[at], texts),
         }),

@@ -5,7 +5,7 @@ const KEPT = { count: 10, share: 0.0005 };
 const SPACE_CHANCE = 0.45;
 /** In letter heights. A digit further from its neighbour is in another word, though a pen's tick may join them. */
 const WIDEST_PITCH = 1.8;
-const DIGIT_PITCH = 0.77;
+const DIGIT_PITCH = 0.7;
 
 const chanceOfInk = ({ signs }) => 1 - (signs[''] ?? 0) - (signs[' '] ?? 0);
 

@@ -47,5 +47,5 @@ function inOwnScript(text, isGreek) {
 }
 
 /** A reading as it is printed: in its own script, with its accents. */
-export const spell = ({ text, glyphs }, { isGreek, alphabet }) =>
+export const asWritten = ({ text, glyphs }, { isGreek, alphabet }) =>
     withAccents(inOwnScript(text, isGreek), glyphs, alphabet);

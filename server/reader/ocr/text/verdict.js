@@ -58,9 +58,10 @@ export function pooled(word, language) {
         ({ text, chance }) => chance * plausibilityOf(text, language),
     );
     const isPlain = !/[^ -~€£°]/.test(likeliest.text);
+    const says = SAY[word.looks.length - 1];
     const opinions = word.looks.flatMap(({ own, plain }, at) => [
-        opinion(own, exact, SAY[word.looks.length - 1][at].own),
-        ...(isPlain ? [opinion(plain, outline, SAY[word.looks.length - 1][at].plain)] : []),
+        opinion(own, exact, says[at].own),
+        ...(isPlain ? [opinion(plain, outline, says[at].plain)] : []),
     ]);
     const weightOf = ({ text }) =>
         Math.exp(sum(opinions, ({ say, chanceOf }) => say * Math.log(chanceOf(text) + LEAST_CHANCE))) *

@@ -84,7 +84,7 @@ export const PHOTO_CHECKS = [
     {
         applies: (_, table) => table.isBlurred,
         confidence: 0.75,
-        doubt: () => 'Much of this page was hard to read.',
+        doubt: () => 'Much of the table was hard to read.',
     },
     {
         applies: (item, { heading }) => {
