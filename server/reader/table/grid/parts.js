@@ -9,6 +9,9 @@ const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
 
 const OPEN_ROLES = [undefined, 'description', 'item', 'code', 'supplierCode', 'number', 'barcode', 'unit'];
 
+const mayHoldCodes = ({ role, meanings }) =>
+    OPEN_ROLES.includes(role) || (role === 'aside' && meanings.includes('item'));
+
 const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
 
 /** A code's cell without the unit of a quantity to its left, or a speck that stands apart from the code. */
@@ -108,7 +111,7 @@ function strayedName(entries) {
 function explainedIn({ cells, isItem }, { quantity, price, amount, position, code }) {
     const explains = (column) =>
         [quantity, price, amount].includes(column) ||
-        (column === position ? isItem : column !== code && !OPEN_ROLES.includes(column.role));
+        (column === position ? isItem : column !== code && !mayHoldCodes(column));
     return [...cells].flatMap(([column, cell]) => (explains(column) ? cell : []));
 }
 
