@@ -10,7 +10,7 @@ const INTRODUCTION = `# API reference
 | Header | Use |
 | --- | --- |
 | \`Authorization: Bearer <token>\` | The token from \`POST /auth/verify\`. |
-| \`Idempotency-Key\` | A UUID on any write within a business. A repeat changes nothing and answers \`{repeated: true}\`. |
+| \`Idempotency-Key\` | A UUID on any write within a business but scan events, which have their own ids. A repeat changes nothing and answers \`{repeated: true}\`. |
 | \`Business-Id\` | The business that a request is meant for. If the caller now belongs to another, the answer is 403. |
 | \`Sent-At\` | The caller's clock, so that the times in the body can be corrected. |
 | \`Change-Position\` (answer) | A position in the business's change log that includes this write. |

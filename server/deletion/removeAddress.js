@@ -1,5 +1,6 @@
 import { ADDRESSES_IN_TEXT } from '@tallybay/rules';
 import { updateBusiness } from '../businesses/details.js';
+import { lockReceipt, updateReceipt } from '../receipts/receiptRecords.js';
 
 const IN_ITS_PLACE = '[address removed]';
 
@@ -39,8 +40,9 @@ async function removeFromNotes(books, address) {
         { address },
     );
     for (const { id, receiptId, note } of lines) {
+        const receipt = await lockReceipt(books, receiptId, { evenDiscarded: true });
         await books.table('ReceiptLine').update({ note: strikeOut(note, address) }, { receiptId, id });
-        books.changes.receipt(receiptId, { lines: [id] });
+        await updateReceipt(books, receipt, { revision: receipt.revision + 1 }, { lines: [id] });
     }
 }
 

@@ -1,5 +1,5 @@
 import express from 'express';
-import { glanceAt, transact } from '../database/transact.js';
+import { inQuickLane, transact } from '../database/transact.js';
 import { claimAct } from '../sync/acts.js';
 import { latestPosition } from '../sync/changeLog.js';
 import { writeCursor } from '../sync/cursor.js';
@@ -12,13 +12,12 @@ import { Reply } from './replies.js';
 const REPEATED = { repeated: true };
 
 /** The role is read again in the transaction, so that a member who was just removed does nothing more. */
-async function enterBusiness(work, { member, user }, { access, lock, concurrent }) {
+async function enterBusiness(work, { member, user }, { access, lock }) {
     const books = work.booksOf(member.businessId);
     const business = lock ? await books.business({ lock }) : undefined;
-    // A write that skips the business's lock holds its member, so that an erasure waits for it.
     const [current] = await books.sql(
         `SELECT business_id AS "businessId", id, user_id AS "userId", email, role FROM members
-        WHERE business_id = $businessId AND user_id = $userId ${concurrent ? 'FOR KEY SHARE' : ''}`,
+        WHERE business_id = $businessId AND user_id = $userId`,
         { userId: user.id },
     );
     checkRole(current, access);
@@ -34,18 +33,17 @@ async function enterBusiness(work, { member, user }, { access, lock, concurrent 
  *   answered after the commit.
  * - `finish(result, call)`: slow work after the commit
  * - `readOnly`: sees one snapshot, as every GET does
- * - `concurrent`: writes in the quick lane, so in SQL alone, and without the business's lock
+ * - `quick`: `handle` runs in the quick lane, with no transaction, and makes its own checks of member and repeats
  * - `actId(body)`: the id under which a repeat is recognised, in place of the Idempotency-Key header
  */
 export function serveRoute(app, definition, services) {
     const { route, access, prepare, handle, finish, status = 200, bodyLimit = '100kb' } = definition;
     const [method, path] = route.split(' ');
     const readOnly = definition.readOnly ?? method === 'GET';
-    const lock = !readOnly && !definition.concurrent;
 
     async function doWork(work, call) {
         if (!needsBusiness(access)) return handle({ ...work, ...call });
-        const inBusiness = await enterBusiness(work, call, { ...definition, lock });
+        const inBusiness = await enterBusiness(work, call, { access, lock: !readOnly });
         const isRepeat = !readOnly && call.actId && !(await claimAct(inBusiness.books, call.actId));
         return isRepeat ? REPEATED : handle({ ...work, ...call, ...inBusiness });
     }
@@ -65,14 +63,11 @@ export function serveRoute(app, definition, services) {
         request.body = undefined;
         call.prepared = await prepare?.(call);
 
-        const result = await transact(services, (work) => doWork(work, call), {
-            snapshot: readOnly,
-            quick: definition.concurrent,
-        });
-        if (needsBusiness(access) && !readOnly) {
-            const position = await latestPosition(glanceAt(services, call.member.businessId));
-            response.set('Change-Position', writeCursor(position));
-        }
+        const books = needsBusiness(access) && inQuickLane(services, call.member.businessId);
+        const result = definition.quick
+            ? await handle({ ...call, books })
+            : await transact(services, (work) => doWork(work, call), { snapshot: readOnly });
+        if (books && !readOnly) response.set('Change-Position', writeCursor(await latestPosition(books)));
         if (result instanceof ApiError) throw result;
 
         const reply = finish && result !== REPEATED ? await finish(result, call) : result;

@@ -25,7 +25,10 @@ const balancing = ({ lineId, at }, qtyAdded) => ({
  * Works out what a batch does to a receipt: the `events` to store, completed in place and with any
  * balancing events among them, the `lines` whose count changed, and the new `tally`.
  */
-export function countEvents(receipt, batch, { lines, related, userId, fromPhoneClock }) {
+export function countEvents(receipt, batch, { lines, related }) {
+    // A merged line and the one that it went to are one object, so that they share a count.
+    const byId = new Map(lines.map((line) => [line.id, line]));
+    const byName = new Map(lines.map(({ namedAs, id }) => [namedAs, byId.get(id)]));
     const known = new Map(related.map((event) => [event.id, event]));
     const undone = new Set(related.map((event) => event.undoes));
     const counts = new Map();
@@ -33,11 +36,9 @@ export function countEvents(receipt, batch, { lines, related, userId, fromPhoneC
 
     for (const event of batch) {
         if (known.has(event.id) || (event.undoes && undone.has(event.undoes))) continue;
-        const line = lines.get(event.lineId);
+        const line = byName.get(event.lineId);
         if (event.lineId && !line) throw notFound('line');
         event.lineId = line?.id ?? null;
-        event.userId = userId;
-        event.at = fromPhoneClock(event.at).getTime();
         if (event.undoes) {
             checkUndo(event, known.get(event.undoes));
             undone.add(event.undoes);

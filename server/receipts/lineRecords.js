@@ -95,21 +95,11 @@ export async function linkSharedLines(books, receipt, lines) {
     return dropped.map(({ id }) => id);
 }
 
-/** The lines that these ids stand for, with merged ones followed to where they went. */
-export async function currentLines(books, receiptId, ids) {
-    const load = (wanted) =>
-        books.sql(
-            forEachId(
-                '$wanted',
-                `SELECT id, removed, merged_into AS "mergedInto", ${COUNTED_COLUMNS}
-                FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId AND id = wanted.id`,
-            ),
-            { receiptId, wanted },
-        );
-    const named = await load(ids);
-    const targetIds = named.flatMap((line) => line.mergedInto ?? []);
-    const byId = new Map(
-        [...named, ...(targetIds.length ? await load(targetIds) : [])].map((line) => [line.id, line]),
-    );
-    return new Map(named.map(({ id, mergedInto }) => [id, byId.get(mergedInto ?? id)]));
-}
+const OF_RECEIPT = 'FROM receipt_lines WHERE business_id = $businessId AND receipt_id = $receiptId';
+
+/** SQL for the line that each of `$lineIds` stands for, with merged ones followed to where they went. */
+export const CURRENT_LINES = forEachId(
+    '$lineIds',
+    `SELECT wanted.id AS "namedAs", id, removed, ${COUNTED_COLUMNS}
+    ${OF_RECEIPT} AND id = (SELECT coalesce(merged_into, id) ${OF_RECEIPT} AND id = wanted.id)`,
+);

@@ -2,7 +2,7 @@ import { learnFromEdit, lineEditProblem } from '@tallybay/rules';
 import { findBoxLinks } from '../catalogue/boxLinks.js';
 import { getProduct, saveProducts } from '../catalogue/products.js';
 import { conflict, invalid, notFound } from '../http/errors.js';
-import { appendLines, currentLines } from './lineRecords.js';
+import { appendLines, CURRENT_LINES } from './lineRecords.js';
 import { presentLine } from './present.js';
 import { lockReceipt, noteChangedLines, refuseIfClosed, refuseIfDraft } from './receiptRecords.js';
 
@@ -15,7 +15,7 @@ async function lockOpenReceipt({ books, params, body }) {
 }
 
 async function getLine(books, receiptId, lineId) {
-    const current = (await currentLines(books, receiptId, [lineId])).get(lineId);
+    const [current] = await books.sql(CURRENT_LINES, { receiptId, lineIds: [lineId] });
     if (!current) throw notFound('line');
     return presentLine(await books.table('ReceiptLine').findOne({ receiptId, id: current.id }));
 }

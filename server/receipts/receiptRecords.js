@@ -14,7 +14,10 @@ export async function getReceipt(books, id, { evenDiscarded = false, lock } = {}
     return receipt;
 }
 
-/** Whatever changes a receipt or its lines holds this lock, so its tally is always right. */
+/**
+ * Whatever changes a receipt's lines holds this lock and updates the receipt. Its tally is then always
+ * right, and an upload of scans knows from its revision to count again.
+ */
 export const lockReceipt = (books, id, options) =>
     getReceipt(books, id, { ...options, lock: 'NO KEY UPDATE' });
 

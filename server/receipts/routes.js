@@ -104,7 +104,7 @@ export const receiptRoutes = [
         access: 'member',
         body: z.compile(scanEventsSchema),
         bodyLimit: '2mb',
-        concurrent: true,
+        quick: true,
         handle: recordScanEvents,
     },
     {

@@ -1,33 +1,50 @@
+import AsyncLock from 'async-lock';
 import { Op } from 'sequelize';
+import { checkRole } from '../http/access.js';
+import { ApiError, notFound } from '../http/errors.js';
 import { countEvents } from './countEvents.js';
-import { lockTally, relatedEvents, storeCounted } from './eventRecords.js';
-import { currentLines } from './lineRecords.js';
+import { readStanding, storeCounted } from './eventRecords.js';
 import { presentEvent } from './present.js';
 import { getReceipt, refuseIfDraft } from './receiptRecords.js';
 
 const EVENTS_PER_PAGE = 2000;
+const UNIQUE_VIOLATION = '23505';
+
+// Uploads to one receipt would only make each other count again, so within a process they take turns.
+const turns = new AsyncLock({ maxPending: Infinity });
+
+/** Holds no lock while it counts. If anything else reached the receipt meanwhile, it counts again. */
+async function countAndStore(books, batch, suspects = batch.events) {
+    const { member, receipt, lines, related } = await readStanding(books, batch, suspects);
+    checkRole(member, 'member');
+    if (!receipt) throw notFound('receipt');
+    refuseIfDraft(receipt);
+    if (related.length && suspects.length < batch.events.length) return countAndStore(books, batch);
+
+    const counted = countEvents(receipt, batch.events, { lines, related });
+    const stored = counted.events.length;
+    const isSettled = !stored || (await storeCounted(books, receipt, batch.userId, counted));
+    return isSettled ? { stored } : countAndStore(books, batch);
+}
+
+/**
+ * A phone resends from its oldest event, so only that one is looked up at first. A repeat further on is
+ * caught by the table's key, and then, as before any refusal, every event is looked up.
+ */
+const storeOnce = (books, batch) =>
+    countAndStore(books, batch, batch.events.slice(0, 1)).catch((error) => {
+        if (error.code !== UNIQUE_VIOLATION && !(error instanceof ApiError)) throw error;
+        return countAndStore(books, batch);
+    });
 
 /** Stores each event once, however often it is sent. The cost follows the batch, not the receipt. */
-export async function recordScanEvents({ books, params, body, user, fromPhoneClock }) {
-    const lineIds = [...new Set(body.events.map((event) => event.lineId))].filter(Boolean);
-    // Sent together, they still run in this order, so the lock comes first.
-    const [receipt, lines, related] = await Promise.all([
-        lockTally(books, params.id),
-        currentLines(books, params.id, lineIds),
-        relatedEvents(books, body.events),
-    ]);
-    refuseIfDraft(receipt);
-
-    const counted = countEvents(receipt, body.events, { lines, related, userId: user.id, fromPhoneClock });
-    const stored = counted.events.length;
-    if (stored) {
-        await storeCounted(books, receipt, user.id, counted);
-        books.changes.receipt(receipt.id, {
-            lines: counted.lines.map(({ id }) => id),
-            events: [receipt.eventCount + 1, receipt.eventCount + stored],
-        });
+export function recordScanEvents({ books, params, body: { events }, user, fromPhoneClock }) {
+    for (const event of events) {
+        event.userId = user.id;
+        event.at = fromPhoneClock(event.at).getTime();
     }
-    return { stored };
+    const batch = { receiptId: params.id, userId: user.id, events };
+    return turns.acquire(`${books.businessId} ${params.id}`, () => storeOnce(books, batch));
 }
 
 export async function listScanEvents({ books, params, query }) {

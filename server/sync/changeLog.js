@@ -18,15 +18,16 @@ export async function latestPosition(books) {
     return row ?? { seq: 0, mark: 0 };
 }
 
-/** Adds a transaction's changes to the log. The database numbers and announces them at the commit. */
+/** SQL that adds entries to the log, given `logValuesOf` them. The database numbers and announces them at the commit. */
+export const PUBLISH = `
+    INSERT INTO changes (business_id, mark, weight, touched) SELECT $businessId::uuid, $mark::int, weight, touched
+    FROM jsonb_to_recordset($entries::jsonb) AS entry (weight int, touched jsonb)`;
+
+export const logValuesOf = (entries) => ({ mark: randomInt(2 ** 31), entries: JSON.stringify(entries) });
+
 export async function publishChanges(books) {
     const entries = books.changes.entries();
-    if (!entries.length) return;
-    await books.sql(
-        `INSERT INTO changes (business_id, mark, weight, touched) SELECT $businessId::uuid, $mark::int, weight, touched
-        FROM jsonb_to_recordset($entries::jsonb) AS entry (weight int, touched jsonb)`,
-        { mark: randomInt(2 ** 31), entries: JSON.stringify(entries) },
-    );
+    if (entries.length) await books.sql(PUBLISH, logValuesOf(entries));
 }
 
 export async function holdsPositions(books, positions) {

@@ -1,5 +1,5 @@
 import { CATALOGUE_KINDS, cataloguePage, catalogueRecords } from '../catalogue/records.js';
-import { glanceAt } from '../database/transact.js';
+import { inQuickLane } from '../database/transact.js';
 import { ApiError } from '../http/errors.js';
 import { searchReceipts } from '../receipts/search.js';
 import { entriesAfter, holdsPositions, latestPosition } from './changeLog.js';
@@ -74,7 +74,7 @@ export async function pullChanges({ books, query: { since, acknowledged = [], hi
 export async function waitForChanges({ services, member, query: { since, acknowledged, wait }, signal }) {
     if (!wait || !since || since.stage != null || acknowledged) return;
     const isBehind = async () => {
-        const { seq, mark } = await latestPosition(glanceAt(services, member.businessId));
+        const { seq, mark } = await latestPosition(inQuickLane(services, member.businessId));
         return seq !== since.seq || mark !== since.mark;
     };
     await services.changeFeed.waitForChange(member.businessId, { isBehind, seconds: wait, signal });

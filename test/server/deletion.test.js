@@ -9,7 +9,7 @@ import { dumpDatabase } from '../support/dump.js';
 import { endGrace, erase } from '../support/erasure.js';
 import { startTestServer } from '../support/server.js';
 import { memberOf, rolesIn } from '../support/team.js';
-import { eventually } from '../support/waiting.js';
+import { eventually, queriesBlocked } from '../support/waiting.js';
 
 const server = await startTestServer({ environment: { PUBLIC_URL: 'https://tallybay.example.com/' } });
 after(() => server.close());
@@ -185,23 +185,14 @@ test('an upload that is under way when the erasure starts leaves no device id be
     const receiver = await addReceiver(server, manager);
     const receipt = await createReceipt(manager);
     const request = await receiver.post('/me/deletion-request', {});
-    const blocked = (count) =>
-        eventually(
-            async () =>
-                (
-                    await server.sql(
-                        `SELECT 1 FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-                    )
-                ).length === count,
-        );
 
     const { client } = await server.services.database.holdConnection();
     await client.query('BEGIN');
     await client.query('SELECT 1 FROM receipts WHERE id = $1 FOR UPDATE', [receipt.id]);
     const upload = sendScans(receiver, receipt, [scanEvent(receipt.lines[0], 1, { deviceId: 'late-phone' })]);
-    await blocked(1);
+    await queriesBlocked(server, 1);
     const erasure = endGrace(server, request);
-    await blocked(2).finally(() => client.end());
+    await queriesBlocked(server, 2).finally(() => client.end());
     await Promise.all([upload, erasure]);
 
     assert.deepEqual(await countsOf(manager, receipt), [1]);

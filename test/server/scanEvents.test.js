@@ -5,6 +5,7 @@ import { tallyLines } from '@tallybay/rules';
 import { closeReceipt, countsOf, createReceipt, scanEvent, sendScans } from '../fixtures/receipts.js';
 import { addReceiver, openShop } from '../support/client.js';
 import { startTestServer } from '../support/server.js';
+import { queriesBlocked } from '../support/waiting.js';
 
 const server = await startTestServer();
 after(server.close);
@@ -133,4 +134,33 @@ test('an extra item that was removed, added anew and then counted late stands on
     await manager.post(`/receipts/${receipt.id}/lines`, { line: again });
     await sendScans(receiver, receipt, [scanEvent(first), scanEvent(again)]);
     assert.deepEqual(await countsOf(manager, receipt), [2]);
+});
+
+test('an upload counts again if the receipt changes between its reading and its storing', async () => {
+    const receipt = await createReceipt(manager, [{ expectedQty: 5 }]);
+    const { client } = await server.services.database.holdConnection();
+    await client.query('BEGIN');
+    await client.query('SELECT FROM receipts WHERE id = $1 FOR NO KEY UPDATE', [receipt.id]);
+    const edit = manager.patch(`/receipts/${receipt.id}/lines/${receipt.lines[0].id}`, { expectedQty: 2 });
+    await queriesBlocked(server, 1);
+    const upload = sendScans(receiver, receipt, [scanEvent(receipt.lines[0], 2)]);
+    await queriesBlocked(server, 2);
+    await client.end();
+    await Promise.all([edit, upload]);
+
+    const { lines, tally, eventCount } = await manager.get(`/receipts/${receipt.id}`);
+    assert.deepEqual([lines[0].receivedQty, eventCount, tally.correct], [2, 1, 1]);
+    assert.deepEqual(tally, tallyLines(lines));
+});
+
+test('a repeat behind a new event counts once, even if it would no longer be taken as new', async () => {
+    const receipt = await createReceipt(manager, [{}, { unit: 'kg' }]);
+    const [counted, weighed] = receipt.lines;
+    const [scan, ...halves] = [scanEvent(counted), scanEvent(weighed, 0.5), scanEvent(weighed, 0.5)];
+    await sendScans(manager, receipt, [scan, ...halves]);
+    await manager.patch(`/receipts/${receipt.id}/lines/${weighed.id}`, { unit: 'pcs' });
+
+    assert.deepEqual(await sendScans(manager, receipt, [scanEvent(counted), scan]), { stored: 1 });
+    assert.deepEqual(await sendScans(manager, receipt, [scanEvent(counted), ...halves]), { stored: 1 });
+    assert.deepEqual(await countsOf(manager, receipt), [3, 1]);
 });

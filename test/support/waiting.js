@@ -17,3 +17,9 @@ export async function eventually(check) {
         await pause(wait);
     }
 }
+
+const BLOCKED = `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+
+/** Resolves once this many of a server's queries are waiting for a lock. */
+export const queriesBlocked = (server, count) =>
+    eventually(async () => (await server.sql(BLOCKED)).length === count);
