@@ -30,7 +30,7 @@ function adjustments(value, quantity, { value: by, percent, role, plus }) {
     const results = [];
     if (by <= 100 && role !== 'tax') results.push(value * (1 - by / 100));
     if (by <= 30 && role !== 'discount') results.push(value * (1 + by / 100), value / (1 + by / 100));
-    if (!percent) results.push(value - by, value + by, value - by * quantity);
+    if (!percent) results.push(value - by, value + by, value - by * quantity, value + by * quantity);
     return results;
 }
 

@@ -157,3 +157,12 @@ SEL FIN 1KG
 TOTAL                     51,74`,
     ['CAMEMBERT 250G | 6 pcs', 'OEUF PLEIN AIR X90 | 1 pcs', 'SEL FIN 1KG | 10 pcs'],
 );
+
+reads(
+    'a price with a duty for each unit on top',
+    `
+Libellé          Qté     Prix    Droits    Montant
+Amer bière         2    9,840     3,420      26,52
+Eau gazeuse       72    0,655                47,16`,
+    ['Amer bière | 2 pcs', 'Eau gazeuse | 72 pcs'],
+);

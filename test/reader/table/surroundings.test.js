@@ -162,3 +162,16 @@ Cantidad   Clave        Código    Concepto          Precio    Importe
        2   50161509     AZ0050    Azúcar             10.00      20.00`,
     ['AC0112 | Aceite vegetal | 5 pcs', 'AZ0050 | Azúcar | 2 pcs'],
 );
+
+reads(
+    'no name in a banner of equals signs',
+    `
+PROD   DESCRIPTION
+           UNITS     COST     AMOUNT
+============ SALES =================
+1340   WHITE SANDWICH
+              24     2.40      57.60
+1882   WHOLE WHEAT
+              14     3.00      42.00`,
+    ['1340 | WHITE SANDWICH | 24 pcs', '1882 | WHOLE WHEAT | 14 pcs'],
+);

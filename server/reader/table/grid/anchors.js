@@ -107,7 +107,7 @@ function hasItemShape(entry, layout, isOpen) {
 /** Whether a row is the main one of an item. It takes more evidence once a total or a page end has closed the table. */
 export function isItem(entry, layout, isOpen) {
     const { row, numbers } = entry;
-    if (row.isHeading || row.isFooter) return false;
+    if (row.isHeading || row.isFooter || (row.isBanner && !row.multiplies)) return false;
     const multipliesOut =
         [layout.price, layout.amount].every((column) => numbers.get(column)?.token.isFactor) &&
         hasText(row.tokens);

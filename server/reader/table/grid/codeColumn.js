@@ -83,7 +83,9 @@ export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
         CODE_PREFERENCE[column.role] +
         PREFERENCE.filled * fill +
         PREFERENCE.shared * sharedAmongGoods(column, name, seeds) +
-        (column.left > quantity?.left && column.left > name?.left ? PREFERENCE.late : 0) +
+        (column.left > quantity?.left && column.left > name?.left
+            ? PREFERENCE.late / (column.role ? 2 : 1)
+            : 0) +
         (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
     const [first, second] = options
         .filter(({ column }) => column !== name && column.role in CODE_PREFERENCE)

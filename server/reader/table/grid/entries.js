@@ -70,7 +70,8 @@ function describeText(entry, layout) {
     const standsAlone = (column) => numbers.has(column) && !numbers.get(column).token.tight;
     entry.name = nameIn(entry, layout);
     entry.isNote =
-        !isMain && (entry.isCharge || entry.isTitle || isNote(row.tokens) || isRemark(row, layout));
+        !isMain &&
+        (entry.isCharge || entry.isTitle || row.isBanner || isNote(row.tokens) || isRemark(row, layout));
     entry.hasFigures =
         !isMain &&
         ([layout.quantity, layout.amount].some(standsAlone) ||

@@ -1,4 +1,4 @@
-import { gtinIn, looksLikeCode } from '../items/codes.js';
+import { gtinIn, isLoneCapitals, looksLikeCode } from '../items/codes.js';
 import { best, takeWhile } from '../lists.js';
 import { widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
@@ -59,7 +59,10 @@ function fromOwnCode(entries, { code, usual }) {
     const [own] = entries[at].cells.get(code);
     const above = entries[at - 1]?.cells.get(code) ?? [];
     const startsHere =
-        usual.includes(code) && looksLikeCode(own?.text ?? '') && above.length !== 1 && !endsInHyphen(above);
+        usual.includes(code) &&
+        looksLikeCode(own?.text ?? '') &&
+        !(above.length === 1 && isLoneCapitals(above)) &&
+        !endsInHyphen(above);
     return startsHere ? entries.slice(at) : entries;
 }
 

@@ -54,7 +54,7 @@ function competes(other, { count, evidence }, { code, names, quantity, twin }) {
         return Number.isInteger(count.value) && !(isProven && isMultiple(other, count));
     }
     if (count.role === 'shipped' || (isProven && count.role && count.role !== 'ordered')) return false;
-    if (twin && [quantity, twin].includes(other.column)) return true;
+    if (twin && [quantity, twin].includes(other.column)) return !isProven || count.column === twin;
     if (other.role) return ['quantity', count.role].includes(other.role) && !isMultiple(other, count);
     if (isProven || [code, ...names].includes(other.column)) return false;
     return MAKESHIFT_ROLES.includes(count.role) && other.value <= LARGEST_USUAL_COUNT;

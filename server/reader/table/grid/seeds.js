@@ -77,6 +77,7 @@ function findCandidates({ heading, stretches }) {
                 at < open.length &&
                 (row.tokens.length > 1 || row.top < rows[at - 1]?.bottom) &&
                 !row.endsItems &&
+                !row.isBanner &&
                 !isNote(row.tokens);
             const fills = (areas) =>
                 isUnderHeading &&

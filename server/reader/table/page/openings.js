@@ -10,7 +10,6 @@ const LEAST_WORDS_IN_A_SENTENCE = 4;
 const SHORTEST_NAME_OF_A_PAPER = 5;
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
-const BANNER = /^[-*=#]{2}.*[-*=#]{2}$|^>>/;
 const LABELLED_SUM = /: -?[\d.,]+[.,]\d\d( \p{Sc})?$/u;
 const LABELLED_REFERENCE = /^(\S{1,4} ){0,2}\S+( \S+)? ?: ?\p{Lu}{0,3}(\d{5}|\d\d[./-]\d\d[./-]\d\d)/u;
 
@@ -34,7 +33,7 @@ export function isNote(tokens) {
         !/\d{3}|\d[.,/-]\d|[:%#]/.test(textOf(tokens.slice(0, 6)));
     return (
         (openingOf(tokens) === 'note' && !isProse) ||
-        [LABELLED_REFERENCE, LABELLED_SUM, BANNER].some((form) => form.test(text))
+        [LABELLED_REFERENCE, LABELLED_SUM].some((form) => form.test(text))
     );
 }
 

@@ -7,6 +7,9 @@ import { unfoldHalves } from './halves.js';
 import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { sumKindOf } from './openings.js';
 import { tokenise } from './tokenise.js';
+import { textOf } from './tokens.js';
+
+const BANNER = /^[-*=#]{2}.*[-*=#]{2}$|^>>/;
 
 /** Rules, specks in a photo, and the "1 2 3 4" that some forms print under their headings. */
 function isClutter(tokens, isOcr) {
@@ -44,6 +47,7 @@ function toRow(words, page, isOcr) {
         middle: median(tokens.map(middleOf)),
         height: median(tokens.map(heightOf)),
         sumKind,
+        isBanner: BANNER.test(textOf(words)),
         endsItems: Boolean(sumKind) && (tokens.length <= 2 || tokens.some(isSum)),
         ...boxAround(tokens),
     };

@@ -114,6 +114,7 @@ export function readEntries(rows) {
         entry.isNote =
             !entry.isItem &&
             (at < first - MOST_ROWS_ABOVE_AN_AMOUNT ||
+                entry.row.isBanner ||
                 isNote(entry.row.tokens) ||
                 entry.name.slice(0, MOST_WORDS_IN_A_LABEL).some(({ text }) => /:|^\p{L}{2}#$/u.test(text)));
         entry.hasName = !entry.isNote && isNaming(entry.name);

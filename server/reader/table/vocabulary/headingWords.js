@@ -111,7 +111,7 @@ export const HEADING_WORDS = new Lexicon({
         vencimiento venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza
         annata gradi colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii
         ważności kraj pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo
-        codice-tipo ubicazione qualität qualité calidad qualità kwaliteit quality grade`,
+        codice-tipo ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack`,
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
         brutto inkl exkl ohne mit ht htva ttc brut de du des ou et la neto neta bruto con sin del líquido liq
