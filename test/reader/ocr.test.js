@@ -101,7 +101,7 @@ describe('readPicture', () => {
     it('reads white headings on a dark band, and no rules', async () => {
         const underlay = (pdf) => {
             drawColumnRules(pdf);
-            pdf.rect(COLUMN_EDGES[0], TABLE_TOP, 400, ROW_HEIGHT).fill('#223');
+            pdf.rect(COLUMN_EDGES[0], TABLE_TOP - 2 * ROW_HEIGHT, 400, 3 * ROW_HEIGHT).fill('#223');
         };
         await assertReads(
             await photograph(await printTable(GOODS, { underlay, firstRowColour: 'white' })),
@@ -161,16 +161,19 @@ describe('readPicture', () => {
         await assertReads(await photograph(await printTable(rows), { turn: 180 }), rows);
     });
 
-    it('keeps accents, in a face that it was not trained on', async () => {
-        const rows = [
-            ['Kod', 'Nazwa', 'Ilość', 'Wartość'],
-            ['48213', 'Mąka żytnia', '1', '12,60'],
-            ['70956', 'Pierś z kurczaka', '12', '8,40'],
-            ['31087', 'Jamón de España', '3', '3,05'],
-            ['20649', 'Große Brötchen', '7', '9,80'],
-        ];
-        await assertReads(await photograph(await printTable(rows, { font: FONTS.unseenInTraining })), rows);
-    });
+    for (const [language, ...names] of [
+        ['Polish', 'Mąka ryżowa', 'Pierś z kurczaka', 'Wartość zamówienia'],
+        ['Spanish', 'Jamón de España', 'Azúcar moreno', 'Café molido'],
+        ['German', 'Große Brötchen', 'Käse gewürzt', 'Weißkohl'],
+    ]) {
+        it(`keeps ${language} accents, in a face that it was not trained on`, async () => {
+            const rows = GOODS.map((cells, at) => cells.with(1, names[at - 1] ?? cells[1]));
+            await assertReads(
+                await photograph(await printTable(rows, { font: FONTS.unseenInTraining })),
+                rows,
+            );
+        });
+    }
 
     it('finds no words on a blank page, a drawing or a single pixel', async () => {
         const underlay = (pdf) => {

@@ -66,10 +66,17 @@ function mendCode(code, codes) {
     });
 }
 
-/** Mends the codes that OCR read, by comparing each with the others of its document. */
+/** Mends the codes that OCR was unsure of, by comparing each with the others of its document. They stay unsure. */
 export function mendIdentifiers(items) {
     const codes = sample(items, MOST_CODES_COMPARED).map(({ code }) => code);
-    return items.map((item) =>
-        item.row.isOcr ? { ...item, code: mendCode(item.code.replace(EDGE_MARKS, ''), codes) } : item,
-    );
+    return items.map((item) => {
+        if (!item.row.isOcr) return item;
+        const read = item.code.replace(EDGE_MARKS, '');
+        const code = item.codeConfidence > SCORE.sure ? read : mendCode(read, codes);
+        return {
+            ...item,
+            code,
+            codeConfidence: Math.min(item.codeConfidence, code === read ? 1 : SCORE.unsure),
+        };
+    });
 }

@@ -41,6 +41,14 @@ for (const [what, printed, read, expected, scores] of [
         '44723 | Salted butter | 1 pcs?',
         { '7.80': 0.5 },
     ],
+    [
+        'an unclear letter where other codes have digits',
+        '44723',
+        '44I23',
+        '44123 | Salted butter | 1 pcs?',
+        { '44I23': 0.95 },
+    ],
+    ['a clear letter where other codes have digits', '44723', '44I23', '44I23 | Salted butter | 1 pcs?'],
     ['a name of which little is left', 'Salted butter', 'Sa           ', '44723 | Sa | 1 pcs?'],
 ]) {
     test(`reads ${what}`, () => assert.equal(inShort(withSlip(printed, read, scores)[1]), expected));

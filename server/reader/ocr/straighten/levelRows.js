@@ -21,7 +21,9 @@ const GUTTER_PATIENCE = 10;
 const NEIGHBOUR_PATIENCE = [3, 2];
 /** In letter heights: how far off level two cells of one row may still be, and how level they should get. */
 const SAME_ROW = 0.7;
-const NEIGHBOUR_SLACK = 0.15;
+const NEIGHBOUR_SLACK = { long: 0.15, short: 0.3 };
+/** A tick or a typed rule beside so short a run moves its middle. */
+const SHORT_RUN = 2.5;
 
 /** Ties each run of text to the next one on its right that is nearly level with it. */
 function neighbourTies(lines, field, letterHeight) {
@@ -33,7 +35,9 @@ function neighbourTies(lines, field, letterHeight) {
             (start) => start.x > from.x && Math.abs(start.level - level) < SAME_ROW * letterHeight,
         );
         const to = least(sameRow, ({ x }) => x);
-        return to ? [{ from, to, slack: NEIGHBOUR_SLACK * letterHeight }] : [];
+        if (!to) return [];
+        const isShort = Math.min(from.length, to.length) < SHORT_RUN * letterHeight;
+        return [{ from, to, slack: NEIGHBOUR_SLACK[isShort ? 'short' : 'long'] * letterHeight }];
     });
 }
 
