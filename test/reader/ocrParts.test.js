@@ -1,9 +1,11 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
+import { withoutBackground } from '../../server/reader/ocr/cells/background.js';
 import { findCells } from '../../server/reader/ocr/cells/index.js';
 import { withoutProse } from '../../server/reader/ocr/cells/prose.js';
 import { findBlobs } from '../../server/reader/ocr/image/blobs.js';
+import { evenlyLit } from '../../server/reader/ocr/image/lighting.js';
 import { resample, turnedView } from '../../server/reader/ocr/image/resample.js';
 import { ShiftField } from '../../server/reader/ocr/straighten/shiftField.js';
 
@@ -17,7 +19,32 @@ const rasters = fc
             .map((data) => ({ width, height, data })),
     );
 
+const drawn = (side, shadeAt) => ({
+    width: side,
+    height: side,
+    data: new Uint8ClampedArray(side * side).map((_, at) => shadeAt(at % side, Math.floor(at / side))),
+});
+
 describe('pictures', () => {
+    it('makes no ink of the noise in a black band', () => {
+        const band = drawn(60, (x, y) => (x * 7 + y * 13) % 9);
+        assert.ok(withoutBackground(band, 10).data.every((shade) => shade > 200));
+    });
+
+    it('darkens faint print alike in the light and in a shadow, and leaves a tall band dark', async () => {
+        const page = drawn(
+            256,
+            (x, y) => (x < 128 ? 220 : 110) * (y >= 96 && y < 160 ? 0.3 : 1) * (y === 20 ? 0.8 : 1),
+        );
+        const { data } = await evenlyLit(page);
+        for (const x of [30, 220]) {
+            assert.deepEqual(
+                [10, 20, 128].map((y) => data[y * 256 + x]),
+                [225, 144, 20],
+            );
+        }
+    });
+
     it('puts each dark pixel in exactly one blob', () => {
         const covers = (raster) => {
             const counts = new Array(raster.data.length).fill(0);

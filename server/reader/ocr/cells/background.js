@@ -4,6 +4,8 @@ import { blankRaster, transpose } from '../image/raster.js';
 const LONGEST_STROKE = { across: 4, down: 2 };
 /** A rule is this much darker than the paper a few pixels above and below it. */
 const RULE = { shade: 0.8, reach: 4 };
+/** Anything darker is a black band, whose noise must not be brought up to full contrast. */
+const DARKEST_PAPER = 48;
 
 const HIGH_BITS = 0x80808080 | 0;
 
@@ -65,7 +67,7 @@ export function withoutBackground(page, letterHeight) {
             level[at],
             level[at + width],
         );
-        ink.data[at] = (255 * (data[at] + 1)) / (background + 1);
+        ink.data[at] = 255 - (255 * (background - data[at])) / Math.max(DARKEST_PAPER, background);
     }
     bridgeRules(ink, level);
     return ink;

@@ -5,7 +5,7 @@ import { letterBoxes } from './letterBoxes.js';
 /** In usual letter heights. Larger letters, which also have a thicker core, lose their stems with the rules. */
 const LARGE = { letters: 1.7, core: 1.15 };
 /** Print is light on dark when the ground beside it lies in this darkest part of its range of shades. */
-const DARK_GROUND = 0.3;
+const DARK_GROUND = 0.5;
 /** In the heading's own heights. */
 const SURROUND = { sideways: 0.2, upAndDown: 0.35 };
 

@@ -1,11 +1,13 @@
-import { shareOf, sum } from '../lists.js';
+import { median, shareOf, sum } from '../lists.js';
 import { middleOf, overlap } from '../page/geometry.js';
 
 // OCR scores below which a field is doubted.
 const LEAST_SCORE = { count: 0.97, code: 0.9, name: 0.65, word: 0.85 };
 const MOST_SHARE_UNCLEAR = 0.25;
 // In text heights, between a line's quantity and the start of its name.
-const MOST_DRIFT = 0.55;
+const MOST_DRIFT = { one: 0.55, several: 0.4 };
+const LIKE_A_CODE = /^(?=.*\d).{4}/;
+const PRICE_OR_SIZE = /[.,]\d\d\d?$|^\d+[a-z]{1,3}$/;
 const CODE_MEANINGS = ['code', 'item', 'number', 'description', 'supplier', 'qualifier'];
 
 const meanScore = (tokens) =>
@@ -17,7 +19,8 @@ const spareCodeOf = ({ row, barcode, count, nameTokens }) =>
         .slice(0, 2)
         .find(
             (token) =>
-                /^(?!.*[.,]\d\d\d?$)(\D*\d){4}/.test(token.text) &&
+                LIKE_A_CODE.test(token.text) &&
+                !PRICE_OR_SIZE.test(token.text) &&
                 token.left < nameTokens[0]?.left &&
                 token !== count.token &&
                 !barcode?.endsWith(token.text.slice(-4)),
@@ -32,23 +35,28 @@ const isHeadedOtherwise = (token, heading) =>
         );
 
 const driftOf = ({ row, count: { token }, nameTokens: [name] }) =>
-    [token, name].every((one) => row.tokens.includes(one))
-        ? Math.abs(middleOf(token) - middleOf(name)) / row.height
+    row.isOcr && [token, name].every((one) => row.tokens.includes(one))
+        ? (middleOf(token) - middleOf(name)) / row.height
         : 0;
 
 /** What a table shows of its photo as a whole. Figures that slipped by a row leave the first or last without a name. */
 export function photoTraitsOf(items) {
     const tokens = items.flatMap(({ row }) => row.tokens).filter(({ kind }) => kind !== 'mark');
+    // Some forms print all their figures a little lower than their names.
+    const usualDrift = median(items.map(driftOf));
+    const driftingBy = (most) => items.filter((item) => Math.abs(driftOf(item) - usualDrift) > most);
+    const hasNamelessEnd =
+        items.length > 2 &&
+        [items[0], items.at(-1)].some(
+            (item) => item.row.isOcr && !item.description && !item.code && item.count.token,
+        );
     return {
         isBlurred: shareOf(tokens, ({ confidence }) => confidence < LEAST_SCORE.word) > MOST_SHARE_UNCLEAR,
         hasMixedMarks: items.some(
             (item) => item.row.isOcr && item.evidence !== 'proven' && item.count.guessed,
         ),
-        mayHaveSlipped:
-            items.length > 2 &&
-            [items[0], items.at(-1)].some(
-                (item) => item.row.isOcr && !item.description && !item.code && item.count.token,
-            ),
+        mayHaveSlipped: hasNamelessEnd || driftingBy(MOST_DRIFT.several).length > 1,
+        drifting: new Set(driftingBy(MOST_DRIFT.one)),
     };
 }
 
@@ -95,7 +103,7 @@ export const PHOTO_CHECKS = [
         doubt: (item) => `The code may be ${spareCodeOf(item).text}.`,
     },
     {
-        applies: (item, table) => table.mayHaveSlipped || (item.row.isOcr && driftOf(item) > MOST_DRIFT),
+        applies: (item, table) => table.mayHaveSlipped || table.drifting.has(item),
         confidence: 0.7,
         doubt: () => 'The quantity may belong to the line above or below.',
     },
