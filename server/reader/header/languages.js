@@ -16,7 +16,7 @@ export const LANGUAGES = {
         document:
             'document, doc, receipt, rcpt, sales receipt, official receipt, cash receipt, ticket, slip, voucher, vch, transaction, trans, txn, bill of lading',
         number: 'number, nbr',
-        reference: 'id, ref, reference, our reference, serial no',
+        reference: 'id, identifier, ref, reference, our reference, serial no',
         date: 'date, dated, dt',
         issued: 'issue date, posting date, date of issue, issued, issued on, date issued, issued date, tax point, tax date, billing date',
         shipped: 'ship date, shipping date, date shipped, shipped on, despatch date, dispatch date',

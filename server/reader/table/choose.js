@@ -8,7 +8,7 @@ import { checkTotal, withoutFoot } from './totals.js';
 
 // What an item adds to the worth of a reading, by the evidence for its quantity, and what multiplies the sum.
 const WORTH = { proven: 1, printed: 0.6, implied: 0.5, contradicted: 0.4, assumed: 0.3 };
-const FACTOR = { unnamed: 0.4, wideRoll: 0.8, roll: 1, columns: 1.1, heading: 1.25, total: 1.6 };
+const FACTOR = { unnamed: 0.4, wideRoll: 0.8, roll: 1, columns: 1.1, heading: 1.25, labelled: 3, total: 1.6 };
 const LEAST_SOUND_SHARE = 0.6;
 const TOPICS_OF_A_FULL_HEADING = 3;
 
@@ -35,7 +35,8 @@ function withoutOverlaps(tables) {
         });
 }
 
-function formOf({ heading, isRoll, items }) {
+function formOf({ heading, isRoll, isLabelled, items }) {
+    if (isLabelled && items.every(isProven)) return 'labelled';
     if (isRoll) return items.every(isNarrow) ? 'roll' : 'wideRoll';
     return heading ? 'heading' : 'columns';
 }

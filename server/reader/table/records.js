@@ -3,8 +3,9 @@ import { meaningsIn, roleOf, termsOf } from './headings/roles.js';
 import { gtinIn, looksLikeCode } from './items/codes.js';
 import { readIdentities } from './items/identity.js';
 import { isFigure } from './items/times.js';
-import { splitRuns } from './lists.js';
+import { splitRuns, takeWhile, tally } from './lists.js';
 import { signed } from './page/numbers.js';
+import { phrasesOf, textOf } from './page/tokens.js';
 import { measureOf } from './vocabulary/measures.js';
 
 const MOST_WORDS_IN_A_LABEL = 4;
@@ -13,12 +14,25 @@ const COUNTS = ['shipped', 'quantity'];
 const NAMES = ['description', 'item'];
 const OPENERS = ['position', 'code', 'supplierCode', ...NAMES, ...COUNTS];
 
-function toField(row) {
-    const length = row.tokens.slice(0, MOST_WORDS_IN_A_LABEL).findIndex(({ text }) => text.endsWith(':')) + 1;
-    const value = row.tokens.slice(length);
-    return length && value.length
-        ? { row, value, role: roleOf(meaningsIn(termsOf(row.tokens.slice(0, length)))) }
-        : [];
+/** How many of a phrase's words are a label: those up to a colon, or the heading words before any number. */
+function labelLength(phrase) {
+    const toColon = phrase.slice(0, MOST_WORDS_IN_A_LABEL).findIndex(({ text }) => text.endsWith(':')) + 1;
+    const words = takeWhile(phrase, ({ number }) => !number);
+    return toColon || (termsOf(words).every(({ meanings }) => meanings.length) ? words.length : 0);
+}
+
+/** A row's labels, each with what follows it as far as the next. */
+function fieldsIn(row) {
+    const fields = [];
+    for (const phrase of phrasesOf(row.tokens)) {
+        const length = fields.at(-1)?.value.length === 0 ? 0 : labelLength(phrase);
+        const label = phrase.slice(0, length);
+        if (length) {
+            fields.push({ row, label: textOf(label), value: [], role: roleOf(meaningsIn(termsOf(label))) });
+        }
+        fields.at(-1)?.value.push(...phrase.slice(length));
+    }
+    return fields.filter(({ value }) => value.length);
 }
 
 /** Cuts the fields into records, each of which starts with the label that starts the first. */
@@ -28,10 +42,13 @@ function findRecords(fields) {
         .slice(0, firstCount + 1)
         .slice(-MOST_FIELDS_BEFORE_A_COUNT)
         .reverse();
+    const uses = tally(fields.map(({ label }) => label));
     const opener =
         leading.find(({ role }) => role === 'position') ??
-        leading.findLast(({ role }) => OPENERS.includes(role));
-    const startsRecord = ({ role }, before) => role === opener.role && before.role !== role;
+        leading.findLast(
+            ({ role, label }) => OPENERS.includes(role) && uses.get(label) >= uses.get(leading[0].label),
+        );
+    const startsRecord = ({ label }, before) => label === opener.label && before.label !== label;
     return opener ? splitRuns(fields.slice(fields.indexOf(opener)), startsRecord) : [];
 }
 
@@ -80,6 +97,6 @@ function toItem(fields) {
 
 /** Reads a document that has no table, but gives each item as rows of "Description: …" and "Quantity: …". */
 export function readRecords(rows) {
-    const items = findRecords(rows.flatMap(toField)).flatMap(toItem);
-    return items.length ? { items, extras: [], isCountHeaded: true } : null;
+    const items = findRecords(rows.flatMap(fieldsIn)).flatMap(toItem);
+    return items.length ? { items, extras: [], isCountHeaded: true, isLabelled: true } : null;
 }

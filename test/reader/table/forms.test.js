@@ -219,3 +219,29 @@ ITEM#  QTY DESCRIPTION
 Cases: 18   Litres: 142.50`,
     ['51020 | 9520000000011 | COLD BREW CAN | 6 pcs', '51188 | 9520000000028 | LEMON SODA | 12 pcs'],
 );
+
+reads(
+    'items whose labelled values stand in two columns',
+    `
+Menge            100        Bezeichnung:     Kopierpapier
+Einzelpreis      3,79       Artikelnummer:   PAP-80
+Gesamtpreis      379,00
+
+Menge            40         Bezeichnung:     Ordner blau
+Einzelpreis      1,95       Artikelnummer:   ORD-80
+Gesamtpreis      78,00`,
+    ['PAP-80 | Kopierpapier | 100 pcs', 'ORD-80 | Ordner blau | 40 pcs'],
+);
+
+reads(
+    'names in labelled boxes under the items',
+    `
+Código       Cantidad    Precio     Importe    Objeto impuesto
+DC-4512        150.00     14.20    2,130.00    Sí objeto
+                                    Impuesto    Base       Importe
+Descripción    DISCO DE CORTE       IVA         2,130.00    340.80
+EL6013          20.00     68.10    1,362.00    Sí objeto
+                                    Impuesto    Base       Importe
+Descripción    ELECTRODO            IVA         1,362.00    217.92`,
+    ['DC-4512 | DISCO DE CORTE | 150 pcs', 'EL6013 | ELECTRODO | 20 pcs'],
+);

@@ -166,3 +166,12 @@ Amer bière         2    9,840     3,420      26,52
 Eau gazeuse       72    0,655                47,16`,
     ['Amer bière | 2 pcs', 'Eau gazeuse | 72 pcs'],
 );
+
+reads(
+    'cases under an unknown heading, before the pieces of one',
+    `
+Designação       Atados    U/V    Preço     Valor
+Arroz agulha          2     12    1,240     29,76
+Cerveja mini          4     30    0,415     49,80`,
+    ['Arroz agulha | 2 case of 12', 'Cerveja mini | 4 case of 30'],
+);

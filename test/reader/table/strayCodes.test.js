@@ -222,3 +222,26 @@ Artikelnummer / EAN             Bezeichnung     Menge    Preis     Wert
 0317 8         9520000000028    Mutter            500     0,04    20,00`,
     ['0057 8 40 | 9520000000011 | Schraube | 600 pcs', '0317 8 | 9520000000028 | Mutter | 500 pcs'],
 );
+
+reads(
+    'codes with letters a space before them',
+    `
+Teilenummer     Benennung         Anz     Netto     Summe
+BRS 0986-479    Bremsscheibe        2     32,00     64,00
+LMA 44560       Generator           1    200,00    200,00
+ZKE 7956        Zündkerze           4      7,10     28,40
+PFD 44560       Altteilpfand        1     60,00     60,00`,
+    ['BRS 0986-479 | Bremsscheibe | 2 pcs', 'LMA 44560 | Generator | 1 pcs', 'ZKE 7956 | Zündkerze | 4 pcs'],
+);
+
+reads(
+    'codes above the amounts, at the end of the row of the name',
+    `
+Product                       Code
+Qty       Price             Amount
+Pitta bread                   1017
+ 36        1.50              54.00
+Sandwich roll                 2110
+120        0.25              30.00`,
+    ['1017 | Pitta bread | 36 pcs?', '2110 | Sandwich roll | 120 pcs?'],
+);

@@ -175,3 +175,12 @@ PROD   DESCRIPTION
               14     3.00      42.00`,
     ['1340 | WHITE SANDWICH | 24 pcs', '1882 | WHOLE WHEAT | 14 pcs'],
 );
+
+reads(
+    'an item whose words are much like headings',
+    `
+Artigo     Designação                       Qtd.    Uni.
+BC-10      Base para copos                    40    Uni.
+CT-SR      Caixa de peças com fecho           15    Uni.`,
+    ['BC-10 | Base para copos | 40 pcs', 'CT-SR | Caixa de peças com fecho | 15 pcs'],
+);

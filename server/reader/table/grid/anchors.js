@@ -25,11 +25,15 @@ function isFlush({ row, cells }, { names: [name] }) {
     return Boolean(first) && first.kind !== 'mark' && Math.abs(first.left - name.start) < slack;
 }
 
-/** Whether a row says "free": in place of its price or amount, or at the end of a name that has neither. */
-function isFree({ row, cells, numbers }, { price, amount, names }) {
+/** Whether a row says "free": in a cell of its own, or at the end of a name that has no amount. */
+function isFree({ row, cells, numbers }, { amount, names }) {
     const says = (tokens = []) => openingOf(tokens) === 'free';
     const name = numbers.has(amount) ? [] : names.flatMap((column) => cells.get(column));
-    const places = [cells.get(price), cells.get(amount), name.slice(-1), name.slice(-2)];
+    const places = [
+        ...[...cells].flatMap(([column, cell]) => (names.includes(column) ? [] : [cell])),
+        name.slice(-1),
+        name.slice(-2),
+    ];
     return places.some(says) && countOf(row.tokens, isWord) > 1 && !says(name);
 }
 
@@ -100,7 +104,11 @@ function hasItemShape(entry, layout, isOpen) {
     const endsSentence = numbers.get(layout.quantity)?.token.tight && !layout.quantity.isTight && !flush;
     return (
         identified ||
-        (!endsSentence && fill >= LEAST_FILL.open && (hasText(row.tokens) || !layout.isNamedInRow))
+        (!endsSentence &&
+            fill >= LEAST_FILL.open &&
+            (hasText(row.tokens) ||
+                !layout.isNamedInRow ||
+                (flush && !layout.hasMoney && !layout.hasIdentifiers)))
     );
 }
 

@@ -84,7 +84,7 @@ export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
         PREFERENCE.filled * fill +
         PREFERENCE.shared * sharedAmongGoods(column, name, seeds) +
         (column.left > quantity?.left && column.left > name?.left
-            ? PREFERENCE.late / (column.role ? 2 : 1)
+            ? PREFERENCE.late / (column.role && fill > 0.5 ? 2 : 1)
             : 0) +
         (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
     const [first, second] = options

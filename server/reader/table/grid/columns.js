@@ -123,6 +123,17 @@ function startsUnderOwnHeading(pair, rows, terms) {
     );
 }
 
+/** "BRS 0986" under one heading for codes. */
+function areOneCode([before, strip], terms) {
+    const term = mostOverlapping(before, terms);
+    return (
+        term === mostOverlapping(strip, terms) &&
+        roleOf(term?.meanings ?? []) === 'code' &&
+        before.leaders.length === strip.leaders.length &&
+        before.tokens.every(({ text }) => /^\p{Lu}{1,4}$/u.test(text))
+    );
+}
+
 function haveOwnHeadings(pair, rows, terms) {
     const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
     if (!second || second === first) return false;
@@ -145,6 +156,7 @@ function partsColumns(before, strip, rows, terms) {
     if (!strip.isTight) return !areStaggered(before, strip, rows);
     const pair = [before, strip];
     if (startsUnderOwnHeading(pair, rows, terms)) return true;
+    if (areOneCode(pair, terms)) return false;
     const areFigures =
         pair.every((one) => one.isNumeric) && strip.tokens.every(({ number }) => number?.decimals >= 2);
     return areFigures || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);

@@ -34,7 +34,7 @@ export function readGrid(section) {
     if (!layout) return null;
     const entries = section.stretches.flatMap((rows) => readEntries(rows, layout, Boolean(section.heading)));
     const blocks = findBlocks(entries);
-    const read = readIdentities(blocks.map((block) => partsOf(entriesOf(block), layout)));
+    const read = readIdentities(blocks.map((block) => partsOf(block, layout)));
     const areVariants = blocks.map((block) => isVariant(block, layout));
     const identities = withDittos(layout.lacksPositions ? withoutPositions(read) : read, areVariants);
     const items = blocks.map((block, at) => ({

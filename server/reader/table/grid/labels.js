@@ -31,6 +31,10 @@ function isTypical(role, token) {
 }
 
 function suitability({ role }, column) {
+    // A unit a space after its figure needs no heading of its own.
+    if (column.holdsUnits && column.isTight && role && !['unit', 'pack'].includes(role)) {
+        return 2 * FIT.unsuited;
+    }
     // Tax is often given as a letter.
     if (role === 'tax') return column.holdsFigures ? FIT.suited : 0;
     if (FIGURE_ROLES.includes(role)) return column.holdsFigures ? FIT.suited : FIT.unsuited;

@@ -45,7 +45,7 @@ function isHeadedWell(usual, { names, quantity, price, amount }) {
     if (missesFigures && usual.some(({ role }) => COUNT_ROLES.includes(role))) return false;
     return (
         names.some(({ role }) => ['description', 'item'].includes(role)) ||
-        mostOf(usual, (column) => column.isHeaded)
+        mostOf(usual, (column) => column.isHeaded || (column.holdsUnits && column.isTight && !names.length))
     );
 }
 

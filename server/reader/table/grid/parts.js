@@ -1,12 +1,16 @@
+import { entriesOf } from '../items/blocks.js';
 import { gtinIn, isLoneCapitals, looksLikeCode } from '../items/codes.js';
 import { best, takeWhile } from '../lists.js';
-import { widthOf } from '../page/geometry.js';
+import { heightOf, widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 
+const MOST_ROWS_TO_A_LABEL = 8;
 const LEAST_LENGTH_TO_WRAP = 10;
 const LEAST_ROOM_IN_CHARACTERS = 3;
 const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
 
+const FOREIGN_ROLES = ['aside', 'taxCode', 'buyerCode', 'makerCode'];
 const OPEN_ROLES = [undefined, 'description', 'item', 'code', 'supplierCode', 'number', 'barcode', 'unit'];
 
 const mayHoldCodes = ({ role, meanings }) =>
@@ -23,10 +27,14 @@ function withoutStrays(line) {
     return (telling.length ? telling : phrases).flat();
 }
 
+/** A wrapped cell may end the row that a note begins. */
+const standsBesideNote = ([token], { tokens }) =>
+    tokens.length > 1 && token === tokens.at(-1) && !token.tight;
+
 /** What an item's rows hold in a column, beside its name. */
 const linesIn = (column, entries) =>
     entries
-        .filter((entry) => column && !entry.isNote)
+        .filter((entry) => column && (!entry.isNote || standsBesideNote(entry.cells.get(column), entry.row)))
         .map(({ cells, name }) => cells.get(column).filter((token) => !name.includes(token)))
         .filter((line) => line.length);
 
@@ -101,6 +109,19 @@ function nameLinesOf(entries) {
     );
 }
 
+/** With no column for names, one may follow its item in a box labelled "Description". */
+function labelledName({ following }) {
+    const rows = following.slice(0, MOST_ROWS_TO_A_LABEL).map(({ row }) => phrasesOf(row.tokens));
+    const [, start] =
+        rows.find(
+            ([[label, more], value]) =>
+                value && !more && HEADING_WORDS.meaningOf(label.spelling) === 'description',
+        ) ?? [];
+    return (
+        start && rows.flat().filter(([{ left }]) => Math.abs(left - start[0].left) < heightOf(start[0]) / 2)
+    );
+}
+
 /** The wordiest text of an item whose name is not in its column, as when it runs on from the code. */
 function strayedName(entries) {
     const phrase = best(
@@ -110,18 +131,20 @@ function strayedName(entries) {
     return hasText(phrase) ? phrase.slice(phrase.findIndex(isWord)) : null;
 }
 
-/** The tokens of a row that their column accounts for. */
-function explainedIn({ cells, isItem }, { quantity, price, amount, position, code }) {
+/** The tokens of a row that their column accounts for. Off an item's main row, figures' columns account for none. */
+function explainedIn({ cells, isItem }, { quantity, price, amount, code }) {
     const explains = (column) =>
-        [quantity, price, amount].includes(column) ||
-        (column === position ? isItem : column !== code && !mayHoldCodes(column));
+        column !== code &&
+        (isItem || FOREIGN_ROLES.includes(column.role)) &&
+        ([quantity, price, amount].includes(column) || !mayHoldCodes(column));
     return [...cells].flatMap(([column, cell]) => (explains(column) ? cell : []));
 }
 
 /** Sorts the text of an item's rows into what `readIdentities` takes. */
-export function partsOf(entries, layout) {
+export function partsOf(block, layout) {
+    const entries = entriesOf(block);
     const { code, barcode, isCodeWeak, codeSource } = layout;
-    const nameLines = nameLinesOf(entries);
+    const nameLines = (!layout.names.length && labelledName(block)) || nameLinesOf(entries);
     const strayed = nameLines.some((line) => line.length) ? null : strayedName(entries);
     const [codeCell, barcodeCell] = [code, barcode].map((column) => linesIn(column, entries).flat());
     const barcodesAreCodes =

@@ -51,7 +51,11 @@ export function provenCount(numbers, layout) {
         .filter(({ count, form }) =>
             count.column === counts[0].column ? form && form !== 'free' : DIRECT_FORMS.includes(form),
         );
-    return best(options, ({ count, proof }) => proof + (count === counts[0] ? FIRST_COUNT_BONUS : 0));
+    const found = best(options, ({ count, proof }) => proof + (count === counts[0] ? FIRST_COUNT_BONUS : 0));
+    // Pieces that a number before them multiplies are the pieces of one pack.
+    const { count, pack } = found ?? {};
+    const isSwapped = count?.role === 'pieces' && pack && !pack.role && pack.token.left < count.token.left;
+    return isSwapped ? { ...found, count: pack, pack: { ...count, role: 'pack' } } : found;
 }
 
 /** The number that `column` would hold if OCR had slipped once there and `count` were right. */

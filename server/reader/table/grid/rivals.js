@@ -38,6 +38,7 @@ const stackedCount = ({ countsBelow }, { count, evidence }) =>
 function swappedPrice({ numbers }, { count, pack }, layout) {
     const price = numbers.get(layout.price);
     if (!price || price.money || !count.token || count.unit || pack) return undefined;
+    if (count.role === 'price') return price;
     const isWhole = Number.isInteger(price.value);
     if (count.role || price.role) return count.value % 1 && isWhole && price.decimals !== 2 && price;
     const isFirst = price.token.left < count.token.left;

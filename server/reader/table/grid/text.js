@@ -27,6 +27,7 @@ function loosePhrases(entry, layout) {
 /** Whether such a phrase is part of a name, or of a code that has no column and is looked for in the name. */
 function isName(phrase, entry, layout) {
     const { names, code } = layout;
+    if (!names.length && phrase[0].left > layout.amount?.right) return false;
     if (!names.length) return hasText(phrase) || (!code && !phrase.some(isMoney));
     if (
         startsName(phrase[0], entry, layout) ||

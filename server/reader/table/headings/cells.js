@@ -39,11 +39,16 @@ function splitPhrase(terms, columns) {
     return runs.map((run) => ({ ...boxAround(run), terms: run, topTerms: run }));
 }
 
+/** A quantity under "Description" heads the item's second row. */
+const continues = (cell, upper) =>
+    sharesWidth(cell, upper) &&
+    !(roleOf(meaningsIn(upper.terms)) === 'description' && roleOf(meaningsIn(cell.terms)) === 'quantity');
+
 /** Joins a row of cells to those above them. A heading that spans several cells joins each of them. */
 function stack(above, cells) {
-    const under = (upper) => cells.filter((cell) => sharesWidth(cell, upper));
+    const under = (upper) => cells.filter((cell) => continues(cell, upper));
     const joined = cells.flatMap((cell) => {
-        const uppers = above.filter((upper) => sharesWidth(cell, upper));
+        const uppers = above.filter((upper) => continues(cell, upper));
         const spanOf = (upper) => (under(upper).length > 1 ? [cell] : [upper, cell]);
         const join = (upper) => ({
             ...upper,

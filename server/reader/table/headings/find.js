@@ -28,8 +28,12 @@ function isFigure({ kind, number, text, tight }) {
     return !number.percent && !/^10+$/.test(text) && !(tight && /^[1-3]$/.test(text));
 }
 
+/** A number with a cell of its own marks an item, however like headings its words are. OCR may make one of a speck. */
 const isCount = (token, at, tokens) =>
-    isFigure(token) && !token.tight && tokens[at + 1]?.kind === 'unit' && tokens[at + 1].tight;
+    token.kind === 'number' &&
+    isFigure(token) &&
+    !token.tight &&
+    (token.confidence === 1 || tokens[at + 1]?.kind === 'unit');
 
 function knownShare(terms) {
     const words = terms.filter((term) => term.meanings.length || term.tokens[0].spelling.length > 2);

@@ -10,7 +10,7 @@ const ifCode = (token) => (looksLikeCode(bare(token)) && !isYear(bare(token)) ? 
 // Further into a name it takes more digits to tell a code from a model or a size.
 const ifLongCode = (token) =>
     /\d{5}|^(?=.{4})\D+\d{2}|\d{3}[-.]\d/.test(bare(token)) ? ifCode(token) : undefined;
-export const isPositionOrFlag = (token) => /^(\d{1,3}[.)]?|\p{Lu})$/u.test(token.text);
+export const isPositionOrFlag = (token) => /^(\d{1,3}[.)]?|000\d\d0|\p{Lu})$/u.test(token.text);
 
 function leadingCode([first, second]) {
     if (isPositionOrFlag(first) && bare(second).length > 3 && ifCode(second)) return second;

@@ -59,6 +59,7 @@ const ARRANGEMENTS = [
         bias: 0,
         above: allAbove,
         breaks: ({ above, below }) =>
+            (above[0]?.isNote && above[0].hasCode) ||
             below.some((entry) => entry.hasName || (entry.hasCode && above.at(-1)?.hasCode)),
     },
     {
@@ -173,6 +174,7 @@ export function findBlocks(entries) {
     return toBlocks(gaps, counts).map((block, at) => ({
         ...block,
         isUnsure: isUnsure || rivals.some((blocks) => isUnlike(block, blocks[at])),
+        following: gaps[at + 1].between,
         mayLackStart: mayStartName(gaps[at], counts[at], block),
         below: [...block.below, ...overleaf(gaps[at + 1], counts[at + 1])],
     }));

@@ -1,7 +1,8 @@
 import { isGtin } from '@tallybay/rules';
 import { asDigits } from '../page/numbers.js';
 
-const DATE = /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d|(0\d|1[0-2])[/-](20)?[23]\d)$/;
+const DATE =
+    /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d|(0\d|1[0-2])[/-](20)?[23]\d|[0-3]\d\/[01]\d)$/;
 const SIZE =
     /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$|^\d{1,3}\/[a-z]{2,4}$/i;
 

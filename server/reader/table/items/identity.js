@@ -41,7 +41,10 @@ export function readIdentities(items) {
             .flat()
             .filter(
                 (token, ...place) =>
-                    token !== short && !bareCodes[at]?.includes(token) && !precedesCode(token, ...place),
+                    token !== short &&
+                    !(code?.isApart && token.text === code.text) &&
+                    !bareCodes[at]?.includes(token) &&
+                    !precedesCode(token, ...place),
             );
         return {
             barcode: short ? short.text : barcode,

@@ -57,7 +57,8 @@ const isPartOfCode = (token) =>
  * @returns {{role: string, value: object, tokens: object[]}[]}
  */
 export function labelledValues(run) {
-    const tokens = run.flatMap(partLabel);
+    const isRemarkOnLabel = ({ text }, at) => /^\(.*\)$/.test(text) && run[at + 1]?.text === ':';
+    const tokens = run.filter((token, at) => !isRemarkOnLabel(token, at)).flatMap(partLabel);
     return tokens.flatMap((token, at) => {
         const text = withoutPunctuation(token.text);
         const followsColon = text && tokens[at - 1]?.text.endsWith(':');

@@ -3,6 +3,7 @@ import {
     CHARGE_FILLERS,
     CHARGE_NAMES,
     CHARGE_OPENINGS,
+    CHARGE_SUFFIXES,
     INCLUSIONS,
 } from '../vocabulary/chargeWords.js';
 import { spell } from '../vocabulary/lexicon.js';
@@ -15,7 +16,12 @@ export function chargeNamed(description) {
         .split(/[\s/,:()]+/)
         .map(spell)
         .filter((word) => word && !/\d/.test(word));
-    const opening = CHARGE_OPENINGS.opening(words.slice(INCLUSIONS.has(words[0]) ? 1 : 0));
+    const named = words.slice(INCLUSIONS.has(words[0]) ? 1 : 0);
+    const opening =
+        CHARGE_OPENINGS.opening(named) ??
+        Object.keys(CHARGE_SUFFIXES).find((kind) =>
+            CHARGE_SUFFIXES[kind].some((end) => named[0]?.endsWith(end)),
+        );
     if (opening) return opening;
     const telling = words.filter((word) => !CHARGE_FILLERS.has(word));
     const name = CHARGE_NAMES.meaningOf(

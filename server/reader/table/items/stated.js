@@ -71,9 +71,11 @@ function unexplainedIn({ runs, nameLines, barcodeCell = [], explained = [] }, la
         ...(gtinIn(textOf(barcodeCell)) ? barcodeCell : []),
         ...labelled.filter(({ role }) => !CODE_ROLES.includes(role)).flatMap(({ tokens }) => tokens),
     ]);
-    // What follows a label is no part of the name, even if the label is unknown.
+    // What stands apart or follows a label, even an unknown one, is no part of the name.
     const name = new Set(
-        nameLines.flatMap((line) => line.filter((_, at) => !/[:#]$/.test(line[at - 1]?.text))),
+        nameLines.flatMap((line) =>
+            line.filter(({ tight }, at) => (tight || at === 0) && !/[:#]$/.test(line[at - 1]?.text)),
+        ),
     );
     const others = runs
         .filter((run) => !openingOf(run))
@@ -133,7 +135,7 @@ export function readStated(parts) {
         code,
         lastResort: inCell ?? (barcodeAsCode && { ...barcodeAsCode, source: 'placed' }),
         otherCode: isSure
-            ? labelledAs('supplierCode', 'code')
+            ? [labelledAs('supplierCode', 'code')].find((value) => value && looksLikeCode(value.text))
             : named && ((parts.codeSource === 'guessed' && inCell) || loneCode(lines[0])),
         asides: labelled.filter(({ role }) => role === 'aside').flatMap(({ tokens }) => tokens),
         hasMoreInCodeCell:

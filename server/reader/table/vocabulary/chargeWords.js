@@ -15,23 +15,24 @@ export const CHARGE_OPENINGS = new Lexicon({
         coste-de-envío costo-de-envío fletes despesas-de-envio despesas-de-transporte custos-de-envio
         taxa-de-entrega spese-di-consegna costi-di-spedizione costo-spedizione leveringskosten koszty-transportu
         koszt-przesyłki usługa-kurierska`,
-    deposit: `εγγυοδοσία pfand leergut leergutpfand flaschenpfand kistenpfand einwegpfand mehrwegpfand consigne
-        consignes déconsigne fianza vasilhame caução cauzione statiegeld kaucja εγγύηση-κενών εγγύηση-φιαλών
-        palettenpfand fasspfand kastenpfand dosenpfand consignation déconsignation emballages-consignés
-        envases-retornables tara-retornável vuoto-a-rendere vuoti-a-rendere leeggoed opakowanie-zwrotne`,
-    discount: `έκπτωση rabatt nachlass skonto remise ristourne escompte descuento dto dcto desconto sconto korting
-        rabat mengenrabatt sonderrabatt kundenrabatt aktionsrabatt treuerabatt preisnachlass rabais rappel
-        pronto-pago betalingskorting staffelkorting`,
-    fee: `surcharge service-charge zuschlag gebühr mindermengenzuschlag bearbeitungsgebühr verpackungskosten
-        frais-de éco-participation éco-contribution écotaxe cotis cotisation recargo punto-verde ecotasa ecovalor
-        spese contributo imposta-di-bollo toeslag administratiekosten thuiskopieheffing opłata round-off
-        rounding-off rounding-adjustment minimum-order small-order αντικαταβολή έξοδα τέλος-ανακύκλωσης
-        περιβαλλοντικό-τέλος εισφορά εφκ maut mautzuschlag mautpauschale dieselzuschlag energiezuschlag
-        kupferzuschlag treibstoffzuschlag teuerungszuschlag verpackungspauschale nachnahmegebühr éco-part surtaxe
-        supplément-carburant droits-d'accise gastos-de impuesto canon-digital despesas encargos addebito
-        maggiorazione orderkosten brandstoftoeslag verwijderingsbijdrage verpakkingskosten behandelingskosten
-        dopłata`,
+    deposit: `εγγυοδοσία leergut consigne consignes déconsigne fianza vasilhame caução cauzione statiegeld kaucja
+        εγγύηση-κενών εγγύηση-φιαλών consignation déconsignation emballages-consignés envases-retornables
+        tara-retornável vuoto-a-rendere vuoti-a-rendere leeggoed opakowanie-zwrotne`,
+    discount: `έκπτωση skonto remise ristourne escompte descuento dto dcto desconto sconto rabat rabais rappel
+        pronto-pago`,
+    fee: `surcharge service-charge frais-de éco-participation éco-contribution écotaxe cotis cotisation recargo
+        punto-verde ecotasa ecovalor spese contributo imposta-di-bollo opłata round-off rounding-off
+        rounding-adjustment minimum-order small-order αντικαταβολή έξοδα τέλος-ανακύκλωσης περιβαλλοντικό-τέλος
+        εισφορά εφκ maut éco-part surtaxe supplément-carburant droits-d'accise gastos-de canon-digital despesas
+        encargos addebito maggiorazione dopłata`,
 });
+
+/** How German and Dutch end the one word that names a charge. */
+export const CHARGE_SUFFIXES = {
+    deposit: spellAll('pfand'),
+    discount: spellAll('rabatt nachlass korting'),
+    fee: spellAll('zuschlag gebühr pauschale kosten toeslag heffing bijdrage'),
+};
 
 /** Terms that end the name of a charge, as English puts them. */
 export const CHARGE_ENDINGS = new Lexicon({
