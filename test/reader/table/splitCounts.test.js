@@ -175,3 +175,20 @@ Arroz agulha          2     12    1,240     29,76
 Cerveja mini          4     30    0,415     49,80`,
     ['Arroz agulha | 2 case of 12', 'Cerveja mini | 4 case of 30'],
 );
+
+reads(
+    'weights in a photo where only some goods are counted too',
+    `
+Code     Description        Pieces    Weight
+X-114    Pork chops             30     11.45
+A-020    Lamb cutlets                   8.20
+M-301    Beef mince                     6.50
+K-077    Chicken skewers       150     15.00`,
+    [
+        'X-114 | Pork chops | 30 pcs',
+        'A-020 | Lamb cutlets | 8.2 kg',
+        'M-301 | Beef mince | 6.5 kg',
+        'K-077 | Chicken skewers | 150 pcs',
+    ],
+    'ocr',
+);

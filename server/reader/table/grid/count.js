@@ -52,9 +52,9 @@ function reconcile(numbers, printed, layout) {
 }
 
 /** The count of a row whose quantity cell is empty, from another column. In a photo it may only have been missed. */
-function standIn({ row, numbers }, other) {
+function standIn({ row, numbers }, other, { usual, quantity }) {
     const isOwed = numberWithRole(numbers, 'outstanding')?.value === other.value;
-    if (row.isOcr && !isOwed) {
+    if (row.isOcr && !isOwed && (usual.includes(quantity) || other.role === 'ordered')) {
         return { count: other.role === 'weight' ? { value: 1 } : other, evidence: 'assumed' };
     }
     return { count: other.role === 'ordered' ? { ...other, value: 0 } : other, evidence: 'printed' };
@@ -105,7 +105,7 @@ function chooseCount(entry, layout) {
     }
     const isOwn = printed?.column === layout.quantity;
     if (!printed || (isChecked && row.isOcr)) return reconcile(numbers, isOwn ? printed : undefined, layout);
-    if (!isOwn && !isCharged) return standIn(entry, printed);
+    if (!isOwn && !isCharged) return standIn(entry, printed, layout);
     return { count: printed, evidence: isChecked ? 'contradicted' : 'printed' };
 }
 

@@ -76,7 +76,7 @@ export const HEADING_WORDS = new Lexicon({
         descripción descripció concepto conceptos concepte detalle denominación nombre descrição designação
         discriminação nome descrizione denominazione omschrijving beschrijving benaming naam nazwa opis desciption
         specification artikeltext kurztext produktname détail glosa especificação descriz omschr wyszczególnienie
-        dati-prodotto τίτλος título titel titolo tytuł especialidad`,
+        dati-prodotto τίτλος título titel titolo tytuł especialidad dettaglio`,
     item: `item items product products prod article articles art goods material part model stock service services
         είδος είδους ειδών προϊόν προϊόντος artikel produkt ware produit produits marchandise artículo artículos
         producto productos mercancía modelo artigo produto produtos serviço serviços articolo articoli prodotto
@@ -111,7 +111,7 @@ export const HEADING_WORDS = new Lexicon({
         vencimiento venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza
         annata gradi colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii
         ważności kraj pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo
-        codice-tipo ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack`,
+        codice-tipo ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή`,
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
         brutto inkl exkl ohne mit ht htva ttc brut de du des ou et la neto neta bruto con sin del líquido liq
