@@ -15,15 +15,17 @@ const PRICE_OR_DATE = /\d[.,]\d\d\D*$|^\d\d?([./-])\d\d\1\d{2,4}$/;
 /** In letter heights: how much of a page is read again at most. */
 const SECOND_LOOK_LENGTH = 360;
 const LONGEST_HEADING = 11;
+const LEAST_RIVAL = 0.02;
+
+const mayHoldDigit = ({ candidates }) =>
+    candidates.some(({ text, chance }) => chance > LEAST_RIVAL && /\d/.test(text));
 
 /** A slip in a long name is not worth the time, unlike one in a code, a number or a heading. */
-const matters = ({ cell, candidates }) =>
-    lengthOf(cell) < LONGEST_HEADING ||
-    candidates.some(({ text, chance }) => chance > 0.1 && /\d/.test(text));
+const matters = (word) => lengthOf(word.cell) < LONGEST_HEADING || mayHoldDigit(word);
 
 function isUnsure(word) {
     const [{ text }] = word.candidates;
-    const isUnchecked = /\d/.test(text) && !PRICE_OR_DATE.test(text) && !isBarcode(text);
+    const isUnchecked = mayHoldDigit(word) && !PRICE_OR_DATE.test(text) && !isBarcode(text);
     return confidenceOf(word) < (isUnchecked ? SURE.unchecked : SURE.other);
 }
 
