@@ -1,5 +1,6 @@
 import { isCredible, isNamed, isNarrow, isProven, isRead } from './credible.js';
 import { readGrid } from './grid/index.js';
+import { reasonToLeaveOut } from './items/notGoods.js';
 import { best, countOf, mostOf, shareOf, splitRuns, sum } from './lists.js';
 import { readRecords } from './records.js';
 import { readRoll } from './roll/index.js';
@@ -41,9 +42,13 @@ function formOf({ heading, isRoll, isLabelled, items }) {
     return heading ? 'heading' : 'columns';
 }
 
+/** Where no heading asks for a count, a named sum without one is as likely a single piece that the reading lost. */
+const withKnownExtras = (table) =>
+    table.isCountHeaded ? table : { ...table, extras: table.extras.filter(reasonToLeaveOut) };
+
 function meritOf(tables, rows) {
     const worth = sum(tables, (table) => worthOf(table) * FACTOR[formOf(table)]);
-    return checkTotal(tables, rows) === 'agrees' ? worth * FACTOR.total : worth;
+    return checkTotal(tables.map(withKnownExtras), rows) === 'agrees' ? worth * FACTOR.total : worth;
 }
 
 /** Reads under the headings. If that leaves much unexplained, the other ways of reading compete. */

@@ -243,5 +243,5 @@ Pitta bread                   1017
  36        1.50              54.00
 Sandwich roll                 2110
 120        0.25              30.00`,
-    ['1017 | Pitta bread | 36 pcs?', '2110 | Sandwich roll | 120 pcs?'],
+    ['1017 | Pitta bread | 36 pcs', '2110 | Sandwich roll | 120 pcs'],
 );

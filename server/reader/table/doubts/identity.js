@@ -6,6 +6,10 @@ const LEAST_CODES_ALIKE = { count: 3, share: 0.7 };
 
 const textRowsOf = ({ rows }) => countOf(rows, ({ tokens }) => hasText(tokens));
 
+/** One word under a heading for codes, in text that cannot be misread, is the code whatever its shape. */
+const isPlainlyStated = ({ code, codeSource, row }) =>
+    codeSource === 'stated' && !row.isOcr && !/[ \p{Ll}]/u.test(code);
+
 /** The codes that stand beside unlike names, as a lot or a tax class would. */
 function sharedCodes(items) {
     const startOf = ({ description }) => spell(description).slice(0, 2);
@@ -50,7 +54,7 @@ export const IDENTITY_CHECKS = [
         doubt: () => 'The end of the code may be missing.',
     },
     {
-        applies: (item, table) => table.oddCodes.has(item.code),
+        applies: (item, table) => table.oddCodes.has(item.code) && !isPlainlyStated(item),
         confidence: 0.75,
         doubt: () => 'The code does not look like the others.',
     },

@@ -1,11 +1,14 @@
 import { LIMITS } from '@tallybay/rules';
 import { isNarrow, isRead } from '../credible.js';
-import { absenceIn } from '../page/openings.js';
+import { absenceIn, openingOf } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 
 /** A till prints no count for one piece. */
 const isSinglePiece = (item, table) =>
     table.isRoll && isNarrow(item) && table.addsUp && table.items.length > 1 && !item.mayHaveCount;
+
+const saysFree = ({ rows }) =>
+    rows.some(({ tokens }) => tokens.some((_, at) => openingOf(tokens.slice(at, at + 3)) === 'free'));
 
 const mayBePrice = ({ token }, table) => !table.isCountHeaded && /^\d+[.,]\d\d0?$/.test(token?.text);
 
@@ -27,7 +30,10 @@ export const QUANTITY_CHECKS = [
     },
     {
         applies: (item, table) =>
-            item.evidence === 'printed' && item.amount === undefined && table.isMostlyProven,
+            item.evidence === 'printed' &&
+            item.amount === undefined &&
+            table.isMostlyProven &&
+            !saysFree(item),
         confidence: 0.7,
         doubt: () => 'This line has no amount. It may be free, or part of another line.',
     },

@@ -38,6 +38,8 @@ function holdsCodes({ column, cells }, name) {
     const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
     if (OWN_ROLES.includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
     if (column.role === 'buyerCode' && column.isEmpty) return true;
+    const isDecimal = ([{ text }]) => /^\d{1,3}[.,]\d+$/.test(text);
+    if (!column.role && column.left > name?.left && cells.every(isDecimal)) return false;
     const isCoded = shareOf(cells, (cell) => isCode(cell, column)) >= 0.5;
     if (!['item', 'number'].includes(column.role)) {
         return (

@@ -4,6 +4,7 @@ import { looksLikeCode } from '../items/codes.js';
 import { packSizeIn } from '../items/packSize.js';
 import { isTimesSign } from '../items/times.js';
 import { mostOf, shareOf } from '../lists.js';
+import { openingOf } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { likelyMeasureOf } from '../vocabulary/measures.js';
 
@@ -125,7 +126,34 @@ function byStack(column, cells, columns) {
     return ['description', 'barcode'].includes(role) && ((column === columns[0] && other) || NO_ROLE);
 }
 
-const RULES = [byMarks, byBarcodes, byPositions, byCodes, byPacks, byUnits, byPlace, byStack];
+/** A "Lot" that every row repeats is a label, whatever heading stands over it, and what follows it is its value. */
+function byLabels(column, cells, columns) {
+    const isLabel = ({ leaders = [] } = {}) =>
+        leaders.length > 1 &&
+        leaders.every(({ text }) => text === leaders[0].text) &&
+        openingOf([leaders[0]]) === 'note';
+    const label = [column, ...(column.isTight ? [columns[columns.indexOf(column) - 1]] : [])].find(isLabel);
+    return label && label.right <= label.leaders[0].right && 'aside';
+}
+
+/** "Exp." heads dates of expiry or, in French, what was sent. */
+const byCounts = ({ meanings }, cells) =>
+    meanings.includes('expiryOrShipped') &&
+    cells.every((cell) => /^\d{1,3}$/.test(textOf(cell))) &&
+    'shipped';
+
+const RULES = [
+    byMarks,
+    byLabels,
+    byCounts,
+    byBarcodes,
+    byPositions,
+    byCodes,
+    byPacks,
+    byUnits,
+    byPlace,
+    byStack,
+];
 
 /** A column's role once its cells are seen: "Item" may head positions, codes or names, and "Unit" counts. */
 export function settledRole(column, cells, columns) {

@@ -82,7 +82,11 @@ function describeText(entry, layout) {
     // Where codes stand in the main rows, more in their column is only the rest of one.
     const isInCodeColumn =
         layout.usual.includes(layout.code) && entry.cells.get(layout.code)[0] === row.tokens[0];
-    entry.hasCode = !isMain && (isCode || (!isInCodeColumn && holdsCode(row.tokens)));
+    entry.hasCode =
+        !isMain &&
+        (isCode ||
+            (!isInCodeColumn && holdsCode(row.tokens)) ||
+            (!layout.code && entry.name.length === 1 && holdsCode(entry.name)));
     entry.startsSmall = /^\p{Ll}/u.test(entry.name[0]?.text ?? '');
 }
 

@@ -84,7 +84,7 @@ function joinCodeGroups(columns) {
     return splitRuns(columns, (column) => !column.isTight).flatMap((run) => {
         const [first, ...others] = run;
         const isOneCode =
-            ['code', 'supplierCode', 'barcode'].includes(first.role) &&
+            ['code', 'supplierCode', 'barcode', 'taxCode'].includes(first.role) &&
             others.every((column) => column.holdsDigitGroups && !column.isHeaded);
         return isOneCode ? { ...first, right: run.at(-1).right } : run;
     });

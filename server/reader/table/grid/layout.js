@@ -39,6 +39,12 @@ function habitsOf(seedNumbers, figures) {
     };
 }
 
+/** Fractions that a price multiplies, under no more of a heading than "Net", are weights. */
+const isNetWeight = ({ quantity, price }) =>
+    price?.role === 'price' &&
+    quantity?.meanings.join() === 'qualifier' &&
+    quantity.leaders.some(({ number }) => number?.value % 1);
+
 /** Labels in the letterhead can pass for headings, but they do not name the goods or reach all the columns. */
 function isHeadedWell(usual, { names, quantity, price, amount }) {
     const missesFigures = ![quantity, price, amount].some((column) => column?.isHeaded);
@@ -79,6 +85,7 @@ export function learnLayout(section) {
     const seedNumbers = seeds.map((cells) => numbersOf(cells, isOcr));
     const figures = chooseFigureColumns(columns, seedNumbers);
     if (!Object.values(figures).some(Boolean)) return null;
+    if (isNetWeight(figures)) Object.assign(figures.quantity, { role: 'weight', meanings: ['weight'] });
     const naming = chooseNameColumns(columns, seeds, figures);
     const textual = columns.filter(({ role }) => !['unit', 'tax'].includes(role));
     const usual = columns.filter((column) => filledCells(column, seeds).length >= USUAL_SHARE * seeds.length);

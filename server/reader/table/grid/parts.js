@@ -158,6 +158,14 @@ export function partsOf(block, layout) {
         isCodeWeak,
         codeSource,
         expectsCode: layout.hasCodesInNames,
+        hasCodeHeading:
+            !code &&
+            layout.columns.some(
+                ({ meanings }) =>
+                    meanings.includes('code') &&
+                    !meanings.some((one) => ['tax', ...STACKED_WITH_CODES].includes(one)),
+            ),
+        unclaimed: block.unclaimed?.row.tokens,
         explained: entries.flatMap((entry) => explainedIn(entry, layout)),
         barcodeCell,
         runs: [

@@ -61,9 +61,25 @@ function stackedCount(entry, layout) {
     return ifProven(countsBelow[0], entry, layout) || ifProven(all, entry, layout);
 }
 
+/** Cases may be billed by a weight that stands on another of their rows. */
+function weighedCount(entry, layout) {
+    const { row, numbers, otherRows = [] } = entry;
+    const count = numbers.get(layout.quantity);
+    const isWeight = ({ number }) =>
+        number?.value % 1 && explainRow(numbers, number, layout)?.form === 'plain';
+    return (
+        count?.value > 0 &&
+        !row.isOcr &&
+        otherRows.some(({ tokens }) => tokens.some(isWeight)) && { count, evidence: 'proven' }
+    );
+}
+
 /** The count of an item whose quantity cell does not give it alone. */
 export const scatteredCount = (entry, layout) =>
-    spelledOutCount(entry, layout) || casesWithLoose(entry, layout) || stackedCount(entry, layout);
+    spelledOutCount(entry, layout) ||
+    casesWithLoose(entry, layout) ||
+    stackedCount(entry, layout) ||
+    weighedCount(entry, layout);
 
 /** The 7.5 kg of "3 x 2.5 kg", if the price is for one kg. */
 export function countOfContents(entry, layout) {

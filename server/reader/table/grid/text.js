@@ -1,4 +1,4 @@
-import { findTimes, isFigure, isMoney } from '../items/times.js';
+import { findTimes, isFigure, isMoney, isTimesSign } from '../items/times.js';
 import { splitRuns, takeWhile } from '../lists.js';
 import { boxAround, overlap } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf } from '../page/tokens.js';
@@ -71,6 +71,9 @@ export function nameIn(entry, layout) {
               .flat();
     // The "x" of a pack cell such as "8 x" may stand nearer to the name.
     if (name[0]?.tight && /^[x×]$/.test(name[0].text)) return name.slice(1);
+    if (entry.isItem && !layout.price && isMoney(name.at(-2)) && isTimesSign(name.at(-1))) {
+        return name.slice(0, name.at(-3)?.kind === 'mark' ? -3 : -2);
+    }
     const times = isFigure(name[0]) && findTimes(entry.row.tokens);
     return times?.count === name[0] && lettersIn(name) < LEAST_LETTERS_BESIDE_A_COUNT ? [] : name;
 }

@@ -33,8 +33,13 @@ function splitPhrase(terms, columns) {
         const differsIn = (trait) =>
             trait(term) && run.some(trait) && trait(term) !== trait(run.findLast(trait));
         const mayStart = roleOf(term.meanings) || (term.meanings.length && term !== terms.at(-1));
-        if (mayStart && !linksOn(run.at(-1)) && [columnUnder, topicOf].some(differsIn)) runs.push([term]);
-        else run.push(term);
+        // "Code CN" stands over the groups of "3402 50".
+        const namesKindOfCode =
+            meaningsIn([...run, term]).join() === 'code,taxCode' &&
+            columnUnder(term)?.leaders.every(({ tight, text }) => tight && text.length < 4);
+        if (mayStart && !linksOn(run.at(-1)) && !namesKindOfCode && [columnUnder, topicOf].some(differsIn)) {
+            runs.push([term]);
+        } else run.push(term);
     }
     return runs.map((run) => ({ ...boxAround(run), terms: run, topTerms: run }));
 }

@@ -23,16 +23,17 @@ const TOPICS = {
 };
 
 /** Whether a token is data, unlike the numbers in "VAT 20%", "Price per 100" and "Discount 2". */
-function isFigure({ kind, number, text, tight }) {
+function isFigure({ kind, number, text, tight }, at, tokens) {
     if (!number) return kind === 'code' && /\d{3}/.test(text);
-    return !number.percent && !/^10+$/.test(text) && !(tight && /^[1-3]$/.test(text));
+    const numbersHeading = tight && /^[1-3]$/.test(text) && tokens[at - 1].kind !== 'unit';
+    return !number.percent && !/^10+$/.test(text) && !numbersHeading;
 }
 
 /** A number with a cell of its own marks an item, however like headings its words are. OCR may make one of a speck. */
 const isCount = (token, at, tokens) =>
     token.kind === 'number' &&
-    isFigure(token) &&
-    !token.tight &&
+    isFigure(token, at, tokens) &&
+    (!token.tight || (at === 1 && tokens[0].kind === 'unit')) &&
     (token.confidence === 1 || tokens[at + 1]?.kind === 'unit');
 
 function knownShare(terms) {
@@ -44,7 +45,12 @@ const isLabelAndValue = (terms) => terms.slice(0, -1).some((term) => term.tokens
 
 /** A row with its phrases as lists of terms, if it is made of heading words. */
 function toLine(row) {
-    if (shareOf(row.tokens, isFigure) > MOST_SHARE_OF_FIGURES || row.tokens.some(isCount)) return [];
+    if (
+        row.tokens.filter(isFigure).length / row.tokens.length > MOST_SHARE_OF_FIGURES ||
+        row.tokens.some(isCount)
+    ) {
+        return [];
+    }
     const withBox = (term) => ({ ...term, ...boxAround(term.tokens) });
     const phrases = phrasesOf(row.tokens).map((phrase) => termsOf(phrase).map(withBox));
     return shareOf(phrases, isLabelAndValue) >= 0.5 || knownShare(phrases.flat()) < LEAST_KNOWN_SHARE.row

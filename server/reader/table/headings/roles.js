@@ -26,7 +26,7 @@ const RULES = [
     ['amount', 'price amount|total'],
     ['price', 'price'],
     ['outstanding', 'outstanding'],
-    ['aside', 'aside'],
+    ['aside', 'aside|expiryOrShipped'],
     ['makerCode', 'maker code|item|number'],
     ['aside', 'maker'],
     ['free', 'free'],

@@ -44,7 +44,9 @@ function markedCode([line, ...more]) {
     const closing = line.slice(0, MOST_WORDS_IN_BRACKETS).findIndex(({ text }) => text.endsWith(']'));
     if (line[0].text.startsWith('[') && closing >= 0) return line.slice(0, closing + 1);
     if (/^\d{6,11}$/.test(line[0].text)) return line.slice(0, 1);
-    return line.length === 1 && more.length && ifCode(line[0]) ? line : undefined;
+    return line.length === 1 && more.length && !/^\d{1,4}$/.test(line[0].text) && ifCode(line[0])
+        ? line
+        : undefined;
 }
 
 /**

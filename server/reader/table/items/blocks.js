@@ -174,6 +174,9 @@ export function findBlocks(entries) {
     return toBlocks(gaps, counts).map((block, at) => ({
         ...block,
         isUnsure: isUnsure || rivals.some((blocks) => isUnlike(block, blocks[at])),
+        unclaimed: [gaps[at].up.at(-1 - counts[at])].find(
+            (entry) => entry && !gaps[at].isShared && !entry.isNote && (at > 0 || entry.followsHeading),
+        ),
         following: gaps[at + 1].between,
         mayLackStart: mayStartName(gaps[at], counts[at], block),
         below: [...block.below, ...overleaf(gaps[at + 1], counts[at + 1])],

@@ -26,6 +26,13 @@ export function readIdentities(items) {
     const spareCodes = findSpareCodes(
         read.map(({ unexplained, isCharge }, at) => ({ ...unexplained, isCharge, code: codes[at] })),
     );
+    // Where a heading promises codes, and each item has just one word that can be its code, that is no guess.
+    const source = read.every(
+        ({ isCharge }, at) =>
+            items[at].hasCodeHeading && (isCharge || codes[at] || spareCodes[at]?.isOnlyOne),
+    )
+        ? 'placed'
+        : 'guessed';
     // Eight digits may pass for a barcode by chance, but hardly where the other items have theirs.
     const listsBarcodes = mostOf(
         read,
@@ -34,7 +41,7 @@ export function readIdentities(items) {
     return read.map(({ lines, barcode, badBarcode, otherCode, hasMoreInCodeCell }, at) => {
         const short =
             !barcode && listsBarcodes && [codes[at] ?? [], ...lines].flat().find(({ text }) => isGtin(text));
-        const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source: 'guessed' });
+        const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source });
         const precedesCode = (token, index, all) =>
             index === 0 && isPositionOrFlag(token) && bareCodes[at]?.includes(all[1]);
         const nameTokens = lines

@@ -65,7 +65,7 @@ function statedName(lines) {
 }
 
 /** The tokens of an item that neither a heading nor a label explains, beside its name and in it. */
-function unexplainedIn({ runs, nameLines, barcodeCell = [], explained = [] }, labelled) {
+function unexplainedIn({ runs, nameLines, barcodeCell = [], explained = [], unclaimed = [] }, labelled) {
     const known = new Set([
         ...explained,
         ...(gtinIn(textOf(barcodeCell)) ? barcodeCell : []),
@@ -77,7 +77,7 @@ function unexplainedIn({ runs, nameLines, barcodeCell = [], explained = [] }, la
             line.filter(({ tight }, at) => (tight || at === 0) && !/[:#]$/.test(line[at - 1]?.text)),
         ),
     );
-    const others = runs
+    const others = [...runs, unclaimed]
         .filter((run) => !openingOf(run))
         .flat()
         .filter((token) => !known.has(token));

@@ -6,7 +6,7 @@ const SPACED_CURRENCY =
     'NZD|SGD|HKD|AED|SAR|ZAR|KES|K?Sh|MYR|CNY|JPY|SEK|NOK|DKK|CZK|Kč|HUF|COP|CLP|ARS|S/|Bs[.]?';
 const CURRENCY_ALONE = new RegExp(`^(?:${CURRENCY}|${SPACED_CURRENCY})$`, 'u');
 const PRINTED_NUMBER = new RegExp(
-    String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*]|/(?=\d+\.\d\d$))?(?<sign>[-−–(])?(?<currency>${CURRENCY})?(?<lateSign>[-−–])?\+?` +
+    String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*]|/(?=\d+\.\d\d$))?(?<sign>[-−–(])?(?<currency>(?!D[TH]\d+$)(?:${CURRENCY}))?(?<lateSign>[-−–])?\+?` +
         String.raw`(?<digits>[.,]?\d(?:[\d.,'’ ]*\d)?)(?<ending>.*)$`,
     'iu',
 );

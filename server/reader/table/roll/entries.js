@@ -3,13 +3,21 @@ import { findTimes, isMoney, isTimesSign } from '../items/times.js';
 import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
 import { isNote, speaksOfPayment } from '../page/openings.js';
-import { hasText } from '../page/tokens.js';
+import { hasText, phrasesOf } from '../page/tokens.js';
 import { bareCount, isSmallCount, labelledCount } from './count.js';
 
 const MOST_ROWS_ABOVE_AN_AMOUNT = 2;
 const MOST_WORDS_IN_A_LABEL = 2;
 const MOST_FLAG_CHARACTERS = 2;
 const LEAST_SHARE_COUNTED_FIRST = 0.8;
+
+/** Whether a row is one of a tax summary: no name, but a rate, a sum and that share of it. */
+function sumsUpTax(tokens) {
+    const sums = tokens.filter(isMoney).map(({ number }) => number.value);
+    const isRate = ({ number }) =>
+        sums.some((base, at) => base > 0 && Math.abs((base * number?.value) / 100 - sums[at + 1]) < 0.011);
+    return !hasText(tokens) && tokens.some(isRate);
+}
 
 function toEntry(row) {
     const { tokens } = row;
@@ -18,7 +26,10 @@ function toEntry(row) {
         (token) =>
             token.kind !== 'mark' && !token.number?.percent && token.text.length > MOST_FLAG_CHARACTERS,
     );
-    const amount = isMoney(last) && last !== times?.price && !last.number.timesBefore ? last : null;
+    const amount =
+        isMoney(last) && last !== times?.price && !last.number.timesBefore && (times || !sumsUpTax(tokens))
+            ? last
+            : null;
     const price = tokens.findLast(
         (token) => token !== amount && isMoney(token) && !token.tight && token !== tokens[0],
     );
@@ -115,6 +126,9 @@ export function readEntries(rows) {
             !entry.isItem &&
             (at < first - MOST_ROWS_ABOVE_AN_AMOUNT ||
                 entry.row.isBanner ||
+                [entry, ...(next && phrasesOf(entry.row.tokens).length > 2 ? [next] : [])].some(
+                    ({ row, times }) => !times && sumsUpTax(row.tokens),
+                ) ||
                 isNote(entry.row.tokens) ||
                 entry.name.slice(0, MOST_WORDS_IN_A_LABEL).some(({ text }) => /:|^\p{L}{2}#$/u.test(text)));
         entry.hasName = !entry.isNote && isNaming(entry.name);

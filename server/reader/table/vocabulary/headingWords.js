@@ -100,18 +100,19 @@ export const HEADING_WORDS = new Lexicon({
         verkäufer vendeur nuestro ntra nosso nossa nostra sprzedawcy`,
     maker: `manufacturer mfr mfg manuf maker make oem oe κατασκευαστή εργοστασίου hersteller herst fabricant
         constructeur fabricante produttore costruttore fabrikant merk producent producenta vpn`,
-    aside: `lot batch serial expiry exp date origin location bin brand colour color notes remarks comments po
-        παρτίδα λήξη ημερομηνία προέλευση charge mhd datum termin herkunft farbe bemerkung dlc dluo ddm origine
-        provenance marque couleur lote caducidad cad fecha origen marca observaciones albarán validade data lotto
-        scadenza note partij tht kleur partia seria uwagi previously previous prev prior already bereits bisher déjà
-        anterior già reeds eerder lots batches bbd bbe best-before use-by expires expiration vintage abv warehouse
-        whse aisle loc country coo category dept status checked condition αποθήκη χώρα χρώμα παρατηρήσεις σχόλια
-        chargen chargennummer seriennummer haltbarkeit ursprung ursprungsland land lager lagerort lagerplatz
-        jahrgang lieferschein péremption millésime degré pays emplacement calibre catégorie observations lotes
-        vencimiento venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza
-        annata gradi colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii
-        ważności kraj pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo
-        codice-tipo ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή`,
+    aside: `lot batch serial expiry date origin location bin brand colour color notes remarks comments po παρτίδα
+        λήξη ημερομηνία προέλευση charge mhd datum termin herkunft farbe bemerkung dlc dluo ddm origine provenance
+        marque couleur lote caducidad cad fecha origen marca observaciones albarán validade data lotto scadenza note
+        partij tht kleur partia seria uwagi previously previous prev prior already bereits bisher déjà anterior già
+        reeds eerder lots batches bbd bbe best-before use-by expires expiration vintage abv warehouse whse aisle loc
+        country coo category dept status checked condition αποθήκη χώρα χρώμα παρατηρήσεις σχόλια chargen
+        chargennummer seriennummer haltbarkeit ursprung ursprungsland land lager lagerort lagerplatz jahrgang
+        lieferschein péremption millésime degré pays emplacement calibre catégorie observations lotes vencimiento
+        venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza annata gradi
+        colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii ważności kraj
+        pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo codice-tipo
+        ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή`,
+    expiryOrShipped: 'exp',
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
         brutto inkl exkl ohne mit ht htva ttc brut de du des ou et la neto neta bruto con sin del líquido liq
