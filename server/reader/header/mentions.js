@@ -11,6 +11,12 @@ import {
 } from './nameWords.js';
 import { wordsBefore } from './sheet.js';
 
+const isOnlyTrade = (text) =>
+    text
+        .trim()
+        .split(' ')
+        .every((word) => TRADE_WORD.test(word));
+
 /** The second line of a name that wraps: after "Sons &", as a legal form alone, or in the same large type. */
 function wrapOf(phrase, sheet) {
     if (/\d/.test(phrase.text) || trailingForm(phrase.text)) return null;
@@ -27,7 +33,7 @@ function wrapOf(phrase, sheet) {
         (endsInForm &&
             (trailingForm(whole)?.start <= phrase.text.length + 1 ||
                 sheet.prominenceOf(phrase) > 0.2 ||
-                phrase.words.every(({ text }) => TRADE_WORD.test(text))));
+                [phrase.text, next.text.slice(0, legalFormsIn(next.text)[0]?.start)].some(isOnlyTrade)));
     return isOneName && leadingName(phrase.text) && leadingName(whole) ? next : null;
 }
 

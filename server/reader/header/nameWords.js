@@ -17,7 +17,7 @@ const SPELLED_FORMS = alternatives(String.raw`
     Ges\.? ?m\.? ?b\.? ?H, e\. ?U, oHG, s\.c, Soc\.? Coop(?:\.? Agr)?, S\.? ?(?:A|de R\.? ?L)\.? de C\.? ?V,
     Spółka (?:z ograniczoną odpowiedzialnością|z o\. ?o|jawna|akcyjna|cywilna|komandytowa), Αν[ωώ]νυμ(?:η|ος) Εταιρε?[ιί]α,
     g?GmbH(?: ?(?:&|und|\+) ?Co\.?(?: ?KG)?)?, mbH, e\. ?K, Ltda?, Limited, Limitada, Lda, Inc, Incorporated, Corp, Corporation,
-    Company, & ?Co, Co\., LLC, LLP, PLC, Pty, Pvt, Sdn\.? ?Bhd, Eireli, Unipessoal, S\.? ?Coop, Oy, ApS, Kft, d\.o\.o, s\.r\.o,
+    Company, & ?Co, (?<!\x2c )Co\., LLC, LLP, PLC, Pty, Pvt, Sdn\.? ?Bhd, Eireli, Unipessoal, S\.? ?Coop, Oy, ApS, Kft, d\.o\.o, s\.r\.o,
     Sp\.? ?z ?o\.? ?o, Sp\. ?[jk], S\.?r\.?l\.?s?, S\.p\.A, S\.?n\.?c, S\.a\.s, S\.?[aà]\.?r\.?l`);
 const INITIAL_FORMS = dotted(
     'SASU SAS SAU SAC SLU SLL SCP SpA SPA SA SL CB CA EIRL EURL EARL GAEC SCEA SPRL AG KG OHG GbR UG BVBA BV NV VOF AB ΑΕΒΕ ΑΒΕΕ ΜΑΕ ΜΕΠΕ ΕΠΕ ΙΚΕ ΑΕ ΟΕ ΕΕ ABEE AEBE IKE AE OE',
@@ -112,7 +112,7 @@ export const UNFINISHED_NAME =
 /** Phrases that open with these are stamps, greetings and notes, never names. */
 export const NOT_A_NAME = new RegExp(
     String.raw`^(?:${alternatives(String.raw`
-    original\p{L}*, oryginał, copy, copia, cópia, copie, kopi[ae], dupli[ck]\p{L}+, πρωτ[οό]τυπο, αντ[ιί]γραφο, draft, paid, sample, specimen,
+    original\p{L}*, oryginał, copy, copia, cópia, copie, kopi[ae], dupli[ck]\p{L}+, πρωτ[οό]τυπο, αντ[ιί]γραφο, draft, paid, sample, specimen, (?:\S+ )?(?:\S+ )?logo,
     thank\p{L}*, please, dear, welcome, terms, total\p{L}*, subtotal, balance, amount, description, notes?, powered by, generated, merci, gracias, vielen dank, sehr geehrte,
     add?ress?e?, anschrift, indirizzo, direcci[oó]n, domicilio, morada, endereço, διε[υύ]θυνση, e-?mail, web, contact\p{L}*, firma$, for$`)})(?!\p{L})`,
     'iu',

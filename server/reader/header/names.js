@@ -4,7 +4,7 @@ import { findLabels } from './labels.js';
 import { legalFormsIn, NOT_A_NAME, PLACE, POSTCODE, STREET } from './nameWords.js';
 import { spelling } from './spelling.js';
 
-const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+/;
+const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+|(?<= \p{Ll}{5,20})\. (?=\p{Lu})/u;
 const REGISTER_ENTRY = /\bHR[AB] \d+/;
 
 export const isAddress = (text) =>

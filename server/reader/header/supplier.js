@@ -8,12 +8,14 @@ import {
     OWN_DETAILS,
     POSTCODE,
     REGISTRATION,
+    STREET,
     TRADE_WORD,
 } from './nameWords.js';
 import { shareRow } from './phrases.js';
 import { bestOf } from './sheet.js';
 import { spelling } from './spelling.js';
 
+const LEAST_SCORE = 2.8;
 const MOST_SENDER_LINES = 3;
 const MOST_LETTERHEAD_MENTIONS = 4;
 const WINDOW_ON_THE_RIGHT = ['fr', 'es', 'it', 'pt'];
@@ -76,7 +78,7 @@ function scoreMention(mention, page) {
     // Only the sender says where it is registered.
     const isClaimed =
         mention.isClaimed ||
-        ((hasForm || isAddress(rest)) &&
+        ((hasForm || isAddress(rest) || legalFormsIn(rest)[0]?.start <= 3) &&
             [rest, ...(isAtFoot ? under.slice(0, 1) : [])].some((text) => REGISTRATION.test(text)));
     const isNamedAsSeller =
         mention.isNamed &&
@@ -118,6 +120,10 @@ function scoreMention(mention, page) {
         // A province or a country ends an address.
         [-3, !hasForm && !hasAddress && POSTCODE.test(sheet.lineAbove(phrase)?.text)],
         [-4, /\s\d+\p{L}?$/u.test(name) && (POSTCODE.test(rest) || POSTCODE.test(under[0] ?? ''))],
+        [-4, !hasForm && name.search(STREET) === 0 && under[0]?.search(POSTCODE) === 0],
+        [-8, CUSTOMER_NUMBER.test(name) || /^to,/i.test(name)],
+        // Among goods, "KG" is no legal form.
+        [-4, name.endsWith(' KG') && !hasAddress && !isAtFoot && sheet.isInTableRow(phrase)],
         [-5, BANK.test(name)],
         [-3, /^\p{Ll}+( \p{Ll}|$)|( \p{Ll}+){3}| \p{Ll}{1,3}$|^[^(]*\)/u.test(name) && (hasForm ? 0.5 : 1)],
         [-6, 1 - phrase.confidence],
@@ -176,13 +182,26 @@ export function findSupplier(sheet, { parties, title, buyer }) {
                 score: best.score + (all.length > 1 ? 1 : 0) - doubt,
             };
         });
-    const supplier = bestOf(firms, 2.8);
+    const supplier = bestOf(firms, LEAST_SCORE);
+    // A letterhead may give the name in short, and the small print in full.
+    const fuller =
+        supplier &&
+        !trailingForm(supplier.name) &&
+        scored.find(
+            ({ name, core, score }) =>
+                score > LEAST_SCORE &&
+                trailingForm(name) &&
+                core.includes(supplier.core) &&
+                areAlike(core, supplier.core),
+        );
     const phrasesWhere = (test) => scored.filter(test).map(({ phrase }) => phrase);
     const isSupplier = ({ core }) => supplier && (core === supplier.core || areAlike(core, supplier.core));
     return {
         // A name that is only in a logo is often spelled out by the web address.
         name:
-            supplier?.name ?? sheet.phrases.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean) ?? null,
+            (fuller || supplier)?.name ??
+            sheet.phrases.map(({ text }) => WEBSITE.exec(text)?.[1]).find(Boolean) ??
+            null,
         score: supplier?.score ?? 0,
         isClaimed: Boolean(supplier?.isClaimed),
         isLetterhead: Boolean(supplier?.isLetterhead),

@@ -42,9 +42,11 @@ function formOf({ heading, isRoll, isLabelled, items }) {
     return heading ? 'heading' : 'columns';
 }
 
-/** Where no heading asks for a count, a named sum without one is as likely a single piece that the reading lost. */
+/** On a roll with no heading for counts, a named sum without one is a single piece that the reading lost. */
 const withKnownExtras = (table) =>
-    table.isCountHeaded ? table : { ...table, extras: table.extras.filter(reasonToLeaveOut) };
+    table.isCountHeaded || !table.items.every(isNarrow)
+        ? table
+        : { ...table, extras: table.extras.filter(reasonToLeaveOut) };
 
 function meritOf(tables, rows) {
     const worth = sum(tables, (table) => worthOf(table) * FACTOR[formOf(table)]);

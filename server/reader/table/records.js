@@ -60,9 +60,11 @@ function toItem(fields) {
             .filter((one) => one.role === role)
             .flatMap(({ value }) => value)
             .find(isFigure);
-    const [counted, name] = [field(...COUNTS), field(...NAMES)?.value];
+    const [counted, named] = [field(...COUNTS), field(...NAMES, 'position')];
+    // A name with no label follows the position's number.
+    const name = named?.value.slice(named.role === 'position' ? 1 : 0);
     const token = counted?.value.find(isFigure);
-    if (!token || !name) return [];
+    if (!token || !name?.length) return [];
 
     const bareCodes = fields.filter(
         ({ role, value }) =>
@@ -91,7 +93,7 @@ function toItem(fields) {
         amount: amount && signed(amount),
         evidence: isProven ? 'proven' : 'printed',
         row: counted.row,
-        rows: [field(...NAMES).row, counted.row],
+        rows: [named.row, counted.row],
     };
 }
 

@@ -49,9 +49,10 @@ export const IDENTITY_CHECKS = [
         doubt: (item) => `The code could also be ${item.rivalCode}.`,
     },
     {
-        applies: (item, table) => /[-_/]$/.test(item.code) || (item.hasMoreInCodeCell && !table.stacksCodes),
+        applies: (item, table) =>
+            /^[-_/]|[-_/]$/.test(item.code) || (item.hasMoreInCodeCell && !table.stacksCodes),
         confidence: 0.7,
-        doubt: () => 'The end of the code may be missing.',
+        doubt: () => 'Part of the code may be missing.',
     },
     {
         applies: (item, table) => table.oddCodes.has(item.code) && !isPlainlyStated(item),

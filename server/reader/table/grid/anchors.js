@@ -59,7 +59,9 @@ function traitsOf(entry, layout) {
 function isUncountedItem({ row, numbers, isIdentified: identified }, { fill, flush, hasMoney }, layout) {
     if (!layout.quantity) return hasMoney && (identified || hasText(row.tokens));
     if (!layout.hasIdentifiers) {
-        return hasText(row.tokens) && numbers.has(layout.price) && numbers.has(layout.amount);
+        return (
+            layout.hasMoney && hasText(row.tokens) && numbers.has(layout.price) && numbers.has(layout.amount)
+        );
     }
     return (
         identified &&

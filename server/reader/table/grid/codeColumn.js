@@ -33,13 +33,20 @@ function isCode(cell, { role, isHeaded }) {
     return isShort(cell) && looksLikeCode(withoutPunctuation(text)) && !isFigure;
 }
 
-function holdsCodes({ column, cells }, name) {
+function holdsCodes({ column, cells }, name, quantity) {
     const isFlag = (cell) => textOf(cell).length <= 2 && (!isVaried(cells) || !/\d/.test(textOf(cell)));
     const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
     if (OWN_ROLES.includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
     if (column.role === 'buyerCode' && column.isEmpty) return true;
-    const isDecimal = ([{ text }]) => /^\d{1,3}[.,]\d+$/.test(text);
-    if (!column.role && column.left > name?.left && cells.every(isDecimal)) return false;
+    const isPriceOrBase = ([{ text }]) => /^(\d{1,3}[.,]\d+|10*)$/.test(text);
+    if (
+        !column.role &&
+        column.left > Math.max(name?.left ?? 0, quantity?.left) &&
+        (name || column.isHeaded) &&
+        cells.every(isPriceOrBase)
+    ) {
+        return false;
+    }
     const isCoded = shareOf(cells, (cell) => isCode(cell, column)) >= 0.5;
     if (!['item', 'number'].includes(column.role)) {
         return (
@@ -91,8 +98,12 @@ export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
         (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
     const [first, second] = options
         .filter(({ column }) => column !== name && column.role in CODE_PREFERENCE)
-        .filter(({ column }) => column.role || sharedAmongGoods(column, name, seeds) <= MOST_SHARED)
-        .filter((option) => holdsCodes(option, name))
+        .filter(
+            ({ column }) =>
+                ![undefined, 'buyerCode'].includes(column.role) ||
+                sharedAmongGoods(column, name, seeds) <= MOST_SHARED,
+        )
+        .filter((option) => holdsCodes(option, name, quantity))
         .map((option) => ({ ...option, score: scoreOf(option) }))
         .sort((a, b) => b.score - a.score);
     if (!first) return {};

@@ -7,6 +7,7 @@ import { lettersIn, withoutMarks } from '../page/tokens.js';
 // The share of rows that may run across a gutter, as an overlong name does.
 const MOST_CROSSING_SHARE = 0.15;
 export const LEAST_ROWS_TO_SHOW_A_COLUMN = 3;
+const LEAST_LETTERS_OF_A_NAME = 6;
 const UNIFORM_SHARE = 0.8;
 // In character widths.
 const EDGE_ERROR = { text: 0.05, ocr: 0.3 };
@@ -138,13 +139,10 @@ function haveOwnHeadings(pair, rows, terms) {
     const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
     if (!second || second === first) return false;
     const isOnePhrase = second.tokens[0].tight;
-    if (
-        !first ||
-        (isOnePhrase &&
-            [first, second].every(({ meanings }) => ['description', 'item'].includes(roleOf(meanings))))
-    ) {
-        return false;
-    }
+    const roles = pair[1].isNumeric ? ['code', 'item', 'description'] : ['item', 'description'];
+    const namesOneThing =
+        isOnePhrase && [first, second].every((term) => roles.includes(roleOf(term?.meanings ?? [])));
+    if (!first || namesOneThing) return false;
     return (
         pair.every((strip) => strip.isUniform) ||
         pair.some((strip) => strip.isUniform && strip.leaders.length > rows.length / 2)
@@ -162,6 +160,9 @@ function partsColumns(before, strip, rows, terms) {
     return areFigures || pair.some((one) => standsOnItsOwn(one, rows)) || haveOwnHeadings(pair, rows, terms);
 }
 
+/** In "Tomatoes 5 kg" the one word outweighs the rest. */
+const opensAsName = ([first, more]) => more && lettersIn([first]) >= LEAST_LETTERS_OF_A_NAME;
+
 function toColumn(strips, rows) {
     const boxes = strips.flatMap((strip) => strip.boxes).sort((a, b) => a.row.index - b.row.index);
     const cells = splitRuns(boxes, (box, before) => box.row !== before.row).map((cell) =>
@@ -178,7 +179,7 @@ function toColumn(strips, rows) {
         fill: cells.length / rows.length,
         isTight: strips[0].isTight,
         holdsFigures: leadsWithFigures || share('number') > 2 * share('word', 'code'),
-        holdsWords: share('word') > 1 / 3,
+        holdsWords: share('word') > 1 / 3 || cells.every(opensAsName),
         holdsDigitGroups: boxes.every(({ token }) => /^\d{1,7}$/.test(token.text) && !token.isFactor),
         holdsUnits: share('unit') > 1 / 2,
         leaders: cells.map(([first]) => first),

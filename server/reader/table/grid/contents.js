@@ -2,7 +2,7 @@ import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, FIGURE_ROLES, roleOf } from '../headings/roles.js';
 import { looksLikeCode } from '../items/codes.js';
 import { packSizeIn } from '../items/packSize.js';
-import { isTimesSign } from '../items/times.js';
+import { isMoney, isTimesSign } from '../items/times.js';
 import { mostOf, shareOf } from '../lists.js';
 import { openingOf } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
@@ -33,6 +33,8 @@ export function countsUp(cells, { isHeaded }) {
         (step) => keepsStep(step) && values[0] <= HIGHEST_FIRST_POSITION * Math.min(step, 10),
     );
 }
+
+const isSmallCount = (cell) => /^\d{1,3}$/.test(textOf(cell));
 
 /** Signs, labels and clothing sizes, of which M and L would pass for units. */
 function byMarks({ role }, cells) {
@@ -126,25 +128,36 @@ function byStack(column, cells, columns) {
     return ['description', 'barcode'].includes(role) && ((column === columns[0] && other) || NO_ROLE);
 }
 
-/** A "Lot" that every row repeats is a label, whatever heading stands over it, and what follows it is its value. */
-function byLabels(column, cells, columns) {
-    const isLabel = ({ leaders = [] } = {}) =>
-        leaders.length > 1 &&
-        leaders.every(({ text }) => text === leaders[0].text) &&
-        openingOf([leaders[0]]) === 'note';
-    const label = [column, ...(column.isTight ? [columns[columns.indexOf(column) - 1]] : [])].find(isLabel);
-    return label && label.right <= label.leaders[0].right && 'aside';
+/** A "Lot" that every row repeats is a label, whatever heading stands over it. */
+function byLabels(_, cells) {
+    const [[label]] = cells;
+    const isRepeated =
+        cells.length > 1 && cells.every((cell) => cell.length <= 2 && cell[0].text === label.text);
+    return isRepeated && openingOf([label]) === 'note' && 'aside';
+}
+
+/** Two columns a space apart may be one cell, as "031 Navy" under "Colour" and "7.50 × 12" under "Price" are. */
+function byCellBefore(column, cells, columns) {
+    const before = columns[columns.indexOf(column) - 1];
+    if (!before?.leaders || !cells.every((cell) => cell[0].tight && cell.length <= 2)) return undefined;
+    if (!column.isHeaded) {
+        const isValue =
+            openingOf([before.leaders[0]]) === 'note' ||
+            (before.meanings.includes('aside') && column.holdsWords);
+        return before.role === 'aside' && isValue && 'aside';
+    }
+    const followsPrice = !before.isHeaded && before.leaders.every(isMoney);
+    return column.role === 'price' && followsPrice && cells.every(isSmallCount) && NO_ROLE;
 }
 
 /** "Exp." heads dates of expiry or, in French, what was sent. */
 const byCounts = ({ meanings }, cells) =>
-    meanings.includes('expiryOrShipped') &&
-    cells.every((cell) => /^\d{1,3}$/.test(textOf(cell))) &&
-    'shipped';
+    meanings.includes('expiryOrShipped') && cells.every(isSmallCount) && 'shipped';
 
 const RULES = [
     byMarks,
     byLabels,
+    byCellBefore,
     byCounts,
     byBarcodes,
     byPositions,

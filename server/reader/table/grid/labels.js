@@ -102,6 +102,7 @@ export function labelColumns(columns, heading) {
         return {
             ...column,
             role: own?.role,
+            lowerRole: own?.lowerRole,
             isHeaded: Boolean(own),
             isTerse: own?.terms.length === 1 && own.terms[0].tokens[0].spelling.length <= 2,
             hasUnknownWord: own?.terms.some(

@@ -16,7 +16,9 @@ function printedUnit({ row, cells, cellBelow }, count, layout) {
     if (count.column !== layout.quantity || count.role === 'weight') return undefined;
     if (cellBelow?.length === 1 && cellBelow[0].kind === 'unit') return cellBelow[0].text;
     const column = best(
-        layout.columns.filter(({ role }) => role === 'unit'),
+        layout.columns.filter(
+            ({ role, isHeaded }, at, all) => role === 'unit' && (isHeaded || all[at - 1]?.role !== 'weight'),
+        ),
         (one) => overlap(one, count.column ?? one),
     );
     return cells.get(column)?.findLast((token) => token.kind === 'unit' || token.kind === 'word')?.text;

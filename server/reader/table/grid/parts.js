@@ -74,10 +74,32 @@ function fromOwnCode(entries, { code, usual }) {
     return startsHere ? entries.slice(at) : entries;
 }
 
+const lotsOverCodes = ({ columns }) =>
+    columns.find(({ role, lowerRole }) => role === 'aside' && lowerRole === 'code');
+
+/** With no column of their own, codes may share the barcode's, or stand under a lot as their heading does. */
+function lodgedCodes(entries, layout) {
+    const [shared, barcode] = [lotsOverCodes(layout), layout.barcode];
+    const isPromised = (shared ?? barcode)?.meanings.includes('code');
+    const namesKind = ({ text, spelling }) =>
+        text.startsWith('(') && HEADING_WORDS.meaningOf(spelling) !== 'taxCode';
+    const isCode = ([{ text }, more]) =>
+        (!more || namesKind(more)) &&
+        (looksLikeCode(text) || (isPromised && /^\d{4}/.test(text))) &&
+        !/\d{11}/.test(text);
+    return [
+        ...linesIn(
+            shared,
+            entries.filter(({ isItem }) => !isItem),
+        ),
+        ...linesIn(barcode, entries),
+    ]
+        .filter(isCode)
+        .map((line) => line.slice(0, 1));
+}
+
 function codeLinesOf(entries, layout) {
-    // With no column of their own, codes may share the barcode's.
-    const isCode = ([{ text }, more]) => !more && looksLikeCode(text) && !/\d{11}/.test(text);
-    if (!layout.code) return linesIn(layout.barcode, entries).filter(isCode);
+    if (!layout.code) return lodgedCodes(entries, layout);
     const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutStrays);
     const { meanings } = layout.code;
     const isOwnSecond = ['buyer', 'maker'].some(
@@ -156,7 +178,7 @@ export function partsOf(block, layout) {
         ),
         codeCell: barcodesAreCodes ? barcodeCell : codeCell,
         isCodeWeak,
-        codeSource,
+        codeSource: codeSource ?? (lotsOverCodes(layout) && 'stated'),
         expectsCode: layout.hasCodesInNames,
         hasCodeHeading:
             !code &&

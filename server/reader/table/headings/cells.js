@@ -1,3 +1,4 @@
+import { takeWhile } from '../lists.js';
 import { boxAround, mostOverlapping, sharesWidth } from '../page/geometry.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { meaningsIn, roleOf } from './roles.js';
@@ -67,6 +68,14 @@ function stack(above, cells) {
 
 function roleOfCell({ terms, topTerms }) {
     const [upper, lower] = [topTerms, terms.slice(topTerms.length)].map(meaningsIn);
+    // "Item / Your number" heads the supplier's code first.
+    const first = roleOf(meaningsIn(takeWhile(topTerms, ({ tokens }) => tokens[0].text !== '/')));
+    if (
+        ['buyerCode', 'makerCode'].includes(roleOf(upper)) &&
+        ['item', 'code', 'supplierCode'].includes(first)
+    ) {
+        return first;
+    }
     const others = SECOND_ROW_ROLES[roleOf(upper)];
     const isWhole = others === UNDER_A_NAME && lower.filter((meaning) => meaning !== 'qualifier').length > 1;
     return roleOf(isWhole || others?.includes(roleOf(lower)) ? upper : [...upper, ...lower]);
@@ -87,4 +96,9 @@ export const headingCells = (heading, columns) =>
         .reduce(stack)
         .sort((a, b) => a.left - b.left)
         .map(withWrappedTerm)
-        .map((cell) => ({ ...cell, meanings: meaningsIn(cell.terms), role: roleOfCell(cell) }));
+        .map((cell) => ({
+            ...cell,
+            meanings: meaningsIn(cell.terms),
+            role: roleOfCell(cell),
+            lowerRole: roleOf(meaningsIn(cell.terms.slice(cell.topTerms.length))),
+        }));

@@ -9,7 +9,7 @@ const bare = (token) => withoutPunctuation(token?.text ?? '');
 const ifCode = (token) => (looksLikeCode(bare(token)) && !isYear(bare(token)) ? token : undefined);
 // Further into a name it takes more digits to tell a code from a model or a size.
 const ifLongCode = (token) =>
-    /\d{5}|^(?=.{4})\D+\d{2}|\d{3}[-.]\d/.test(bare(token)) ? ifCode(token) : undefined;
+    /\d{5}|^(?=.{4})\D+\d{2}|\d{3}[-.]\d|\d{4}-[A-Z]/.test(bare(token)) ? ifCode(token) : undefined;
 export const isPositionOrFlag = (token) => /^(\d{1,3}[.)]?|000\d\d0|\p{Lu})$/u.test(token.text);
 
 function leadingCode([first, second]) {

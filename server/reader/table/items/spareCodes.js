@@ -7,8 +7,11 @@ const MOST_SHARE_OF_REPEATS = 0.1;
 
 // What tells a code from a figure, a position, a size or a model. Amid a name's words it takes more.
 const FORMS = {
-    apart: { number: /^((?!0*\d\d?0?$)\d{3,}|\d{5,}\.\d|\d+(\.\d+){2,})$/, other: /^(?=.*\d)(.{5}|.*\d{3})/ },
-    inText: { number: /^\d{5,}$/, other: /^(?=.{5})\p{L}.*\d{3}|\d{5}/u },
+    apart: {
+        number: /^((?!0*\d\d?0?$|1000$)\d{3,}|\d{5,}\.\d|\d+(\.\d+){2,})$/,
+        other: /^(?=.*\d)(.{5}|.*\d{3})/,
+    },
+    inText: { number: /^\d{5,}$/, other: /^(?=.{5})\p{L}.*\d{3}|\d{4}[\d-]/u },
 };
 const LOT = /^L\.\d/;
 

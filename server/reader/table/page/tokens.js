@@ -12,7 +12,7 @@ function kindOf(text, number) {
     if (number) return /^\d+$/.test(text) && text.length >= LEAST_DIGITS_OF_A_CODE ? 'code' : 'number';
     if (isCurrency(text) || !/[\p{L}\p{Nd}]/u.test(text)) return 'mark';
     if (text.length <= LONGEST_UNIT && measureOf(text) && !/^item$/i.test(text)) return 'unit';
-    const isWorded = /\p{Ll}{4}/u.test(text) || (/\p{L}{4}/u.test(text) && /[,;"+]/.test(text));
+    const isWorded = /\p{Ll}{4}/u.test(text) || (/\p{L}{4}/u.test(text) && /[,;"+*]/.test(text));
     return /\d/.test(text) && !isWorded ? 'code' : 'word';
 }
 

@@ -33,7 +33,8 @@ export const HEADING_WORDS = new Lexicon({
     pieces: `pieces pcs units eaches splits singles τεμάχια τεμ τμχ stück stk stck stückzahl einheiten unités uvc
         unidades uds unds piezas pzas unitats peças pezzi pz capi stuks eenheden sztuk szt bottles φιάλες flaschen
         bouteilles cols botellas garrafas bottiglie flessen butelki piece pce nos loose btls pairs τεμάχιο paar
-        paires pares paia sztuki btl`,
+        paires pares paia sztuki btl piante plants pflanzen plantas stems steli tallos tiges stelen copies exemplare
+        exemplaires ejemplares`,
     cases: `cases case cs cartons carton ctn ctns boxes box packages pkgs κιβώτια κιβώτιο κιβ kolli karton kartons
         kisten gebinde geb colis nb-colis nb-de-colis caisses cajas caja caj cj bultos bulto bult caixas caixa cx
         volumes colli collo cartoni ct dozen doos kartony crates outers trays kartonów kartonnen kratten kästen ktn
@@ -76,14 +77,14 @@ export const HEADING_WORDS = new Lexicon({
         descripción descripció concepto conceptos concepte detalle denominación nombre descrição designação
         discriminação nome descrizione denominazione omschrijving beschrijving benaming naam nazwa opis desciption
         specification artikeltext kurztext produktname détail glosa especificação descriz omschr wyszczególnienie
-        dati-prodotto τίτλος título titel titolo tytuł especialidad dettaglio`,
+        dati-prodotto τίτλος título titel titolo tytuł especialidad dettaglio natura nature`,
     item: `item items product products prod article articles art goods material part model stock service services
         είδος είδους ειδών προϊόν προϊόντος artikel produkt ware produit produits marchandise artículo artículos
         producto productos mercancía modelo artigo produto produtos serviço serviços articolo articoli prodotto
         merce beni towar towaru produktu usługi usługa asortyment itm parts merchandise είδη προϊόντα εμπόρευμα
         εμπορεύματος produkte marchandises mercadería mercancías mercadoria mercadorias artigos prodotti artikelen
         producten goederen towary towarów artykuł artykułu teil teile commodity espèce species variety variedad
-        sorte género medicamento médicament`,
+        sorte género medicamento médicament specie varietà variété especie modello modell modèle`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no
@@ -93,8 +94,8 @@ export const HEADING_WORDS = new Lexicon({
     position: `pos position line ln sl sr sno srno slno sn αα lfd ligne poste línea lín linha seq riga regel lp poz
         lines renglón rigo linia lfd-nr`,
     buyer: `your customer cust buyer client πελάτη ihre kunde kunden kd votre su cliente vostro vs uw klant nabywcy
-        klienta odbiorcy customers buyers ihr ihrer käufer acheteur vos comprador sua vostra vosso vossa
-        kupującego`,
+        klienta odbiorcy customers buyers ihr ihrer käufer acheteur vos comprador sua vostra vosso vossa kupującego
+        v-código v-ref s-ref s-código`,
     supplier: `our supplier vendor vend seller προμηθευτή unsere lieferant lieferanten lief notre fournisseur
         nuestra proveedor fornecedor nostro ns fornitore ons onze leverancier dostawcy suppliers sellers unser
         verkäufer vendeur nuestro ntra nosso nossa nostra sprzedawcy`,
@@ -111,7 +112,8 @@ export const HEADING_WORDS = new Lexicon({
         venc caduca país almacén ubicación añada origem armazém observações obs lotti scad provenienza annata gradi
         colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii ważności kraj
         pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo codice-tipo
-        ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή`,
+        ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή commessa
+        kommission chantier job passaporto`,
     expiryOrShipped: 'exp',
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
