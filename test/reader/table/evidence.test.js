@@ -155,3 +155,25 @@ Quantità    Descrizione              Lotto
     PZ 3    Frollini gr.350          173-47`,
     ['Penne rigate gr.500 | 20 pcs', 'Riso fino kg.1 | 1 pcs', 'Frollini gr.350 | 3 pcs'],
 );
+
+reads(
+    'a likely code on a row that no item claims, with a doubt',
+    `
+Description        Qty    Price    Amount
+                    see VS-1200
+Ball valve          30     2.00     60.00
+
+
+                    see GT-4182
+Combed hemp          5     4.60     23.00`,
+    ['VS-1200 | Ball valve | 30 pcs?', 'GT-4182 | Combed hemp | 5 pcs?'],
+);
+
+reads(
+    'codes in groups under a heading of two words',
+    `
+Codice articolo    Descrizione      Quantità
+UB 0042 013        Chiave fissa           12
+UB 0051 C17        Pinza piatta            6`,
+    ['UB 0042 013 | Chiave fissa | 12 pcs', 'UB 0051 C17 | Pinza piatta | 6 pcs'],
+);

@@ -137,12 +137,11 @@ function areOneCode([before, strip], terms) {
 
 function haveOwnHeadings(pair, rows, terms) {
     const [first, second] = pair.map((strip) => mostOverlapping(strip, terms));
-    if (!second || second === first) return false;
-    const isOnePhrase = second.tokens[0].tight;
-    const roles = pair[1].isNumeric ? ['code', 'item', 'description'] : ['item', 'description'];
-    const namesOneThing =
-        isOnePhrase && [first, second].every((term) => roles.includes(roleOf(term?.meanings ?? [])));
-    if (!first || namesOneThing) return false;
+    if (!first || !second || second === first) return false;
+    // "Item description" and "Code article" each head one column.
+    const namesGoods = ({ meanings }) => ['description', 'item'].includes(roleOf(meanings));
+    const leadsOn = namesGoods(first) || (roleOf(first.meanings) === 'code' && pair[1].isUniform);
+    if (second.tokens[0].tight && leadsOn && namesGoods(second)) return false;
     return (
         pair.every((strip) => strip.isUniform) ||
         pair.some((strip) => strip.isUniform && strip.leaders.length > rows.length / 2)

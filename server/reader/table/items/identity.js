@@ -88,8 +88,8 @@ export function withDittos(identities, areVariants) {
 
 /** Takes off the running numbers 1, 2, 3 or 10, 20, 30 where they touch each item's code, or else its description. */
 export function withoutPositions(identities) {
-    // A lone code starts with 1 by chance.
-    const gap = identities.length > 1 ? ' ?' : '(?!\\d) ?';
+    // One or two codes may start so by chance.
+    const gap = identities.length > 2 ? ' ?' : '(?!\\d) ?';
     const rest = (text, at) => new RegExp(`^0*${at + 1}(?:0(?= ))?[.)]?${gap}(.+)`).exec(text)?.[1];
     const field = ['code', 'description'].find(
         (name) => shareOf(identities, (one, at) => rest(one[name], at)) >= LEAST_SHARE_NUMBERED,
