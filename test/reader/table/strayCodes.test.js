@@ -245,3 +245,19 @@ Sandwich roll                 2110
 120        0.25              30.00`,
     ['1017 | Pitta bread | 36 pcs', '2110 | Sandwich roll | 120 pcs'],
 );
+
+reads(
+    'short codes in brackets after the names, but no pack size',
+    `
+Description                  Qty     Price    Amount
+Smoked paprika [3017]          6      1.50      9.00
+Bay leaves (No. 482)           2      3.00      6.00
+Star anise (Nr. 77A)           3      2.00      6.00
+Paper bags (250)               1      4.00      4.00`,
+    [
+        '3017 | Smoked paprika | 6 pcs',
+        '482 | Bay leaves | 2 pcs',
+        '77A | Star anise | 3 pcs',
+        'Paper bags (250) | 1 pcs?',
+    ],
+);

@@ -184,3 +184,16 @@ BC-10      Base para copos                    40    Uni.
 CT-SR      Caixa de peças com fecho           15    Uni.`,
     ['BC-10 | Base para copos | 40 pcs', 'CT-SR | Caixa de peças com fecho | 15 pcs'],
 );
+
+reads(
+    'goods, and no freight, under the heading of each delivery',
+    `
+Désignation                    Qté      Prix    Montant
+Livraison du lundi 4 mai
+  Carottes en botte             12      1,50      18,00
+  Navets violets                 5      2,00      10,00
+Livraison du jeudi 7 mai
+  Poireaux                       8      1,25      10,00
+  Livraison                      1      6,00       6,00`,
+    ['Carottes en botte | 12 pcs', 'Navets violets | 5 pcs', 'Poireaux | 8 pcs'],
+);

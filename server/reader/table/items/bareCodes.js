@@ -12,6 +12,11 @@ const ifLongCode = (token) =>
     /\d{5}|^(?=.{4})\D+\d{2}|\d{3}[-.]\d|\d{4}-[A-Z]/.test(bare(token)) ? ifCode(token) : undefined;
 export const isPositionOrFlag = (token) => /^(\d{1,3}[.)]?|000\d\d0|\p{Lu})$/u.test(token.text);
 
+// A short number alone in round brackets is a pack size, as in "Eggs (180)".
+const isBracketed = ({ text }, before) =>
+    /^(\[|\((?!\d{1,4}.$))[^\p{Ll}]+[\])]$/u.test(text) ||
+    (/^\((n[ro°º]|κωδ)\.?$/i.test(before?.text) && text.endsWith(')'));
+
 function leadingCode([first, second]) {
     if (isPositionOrFlag(first) && bare(second).length > 3 && ifCode(second)) return second;
     return /^\p{Lu}[\p{Lu}\d]+$/u.test(first.text) && second?.text === '-' ? first : ifCode(first);
@@ -25,10 +30,7 @@ const PLACES = [
             .slice(1)
             .map(withoutMarks)
             .find(([first, more]) => !more && bare(first).length > 3 && ifCode(first))?.[0],
-    (lines) =>
-        lines
-            .flat()
-            .findLast((token) => /^[[(](?!\d{1,4}.$)[^\p{Ll}]+[\])]$/u.test(token.text) && ifCode(token)),
+    (lines) => lines.flat().findLast((token, at, all) => isBracketed(token, all[at - 1]) && ifCode(token)),
     (lines) =>
         lines
             .slice(1)

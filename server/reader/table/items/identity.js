@@ -43,7 +43,8 @@ export function readIdentities(items) {
             !barcode && listsBarcodes && [codes[at] ?? [], ...lines].flat().find(({ text }) => isGtin(text));
         const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source });
         const precedesCode = (token, index, all) =>
-            index === 0 && isPositionOrFlag(token) && bareCodes[at]?.includes(all[1]);
+            bareCodes[at]?.includes(all[index + 1]) &&
+            (index === 0 ? isPositionOrFlag(token) : /^\([^)]+$/.test(token.text));
         const nameTokens = lines
             .flat()
             .filter(

@@ -22,7 +22,7 @@ export function asCode(tokens) {
         text: text
             .replace(/ ?_ ?/g, '_')
             .replace(NOTE_ON_KIND, '')
-            .replace(/^[[(*]([^)]+)[\])*]$| [-–.]$|[:,]$/, '$1'),
+            .replace(/^[[(*]([^)]+)[\])*]$| [-–.]$|[:,]$|\)$(?<!\(.*)/, '$1'),
         confidence,
     };
 }

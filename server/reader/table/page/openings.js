@@ -1,3 +1,4 @@
+import { monthNamed } from '@tallybay/rules';
 import { findLabels } from '../../header/labels.js';
 import { countOf } from '../lists.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
@@ -24,6 +25,11 @@ export function openingOf(tokens) {
     return meaning ?? (words[0].confidence < 1 ? ROW_WORDS.misread(words[0].spelling) : undefined);
 }
 
+function endsInSpeltDate(text) {
+    const [, word] = /\b\d\d?(?:er|\.)? (?:de )?(\p{L}{3,})(?: de)?(?: \d{4})?$/u.exec(text) ?? [];
+    return Boolean(word && monthNamed(word));
+}
+
 /** Whether a line says something about an item (its lot, a date, a reference) without being part of its name. */
 export function isNote(tokens) {
     const text = textOf(tokens);
@@ -32,7 +38,7 @@ export function isNote(tokens) {
         tokens.length > MOST_WORDS_IN_A_BARE_NOTE &&
         !/\d{3}|\d[.,/-]\d|[:%#]/.test(textOf(tokens.slice(0, 6)));
     return (
-        (openingOf(tokens) === 'note' && !isProse) ||
+        (openingOf(tokens) === 'note' && (!isProse || endsInSpeltDate(text))) ||
         [LABELLED_REFERENCE, LABELLED_SUM].some((form) => form.test(text))
     );
 }

@@ -37,7 +37,8 @@ export const ROW_WORDS = new Lexicon({
         code-douanier nº-lote nº-serie vencimiento consumo-preferente su-pedido país-de-origen pedimento remito
         val-aprox encomenda v-encomenda scad matricola vs-ordine ns-ordine documento-di-trasporto lotnummer
         batchnummer uw-order uw-referentie leverdatum land-van-herkomst nr-partii nr-serii data-ważności
-        termin-ważności zamówienie kraj-pochodzenia cod-tipo alb`,
+        termin-ważności zamówienie kraj-pochodzenia cod-tipo alb delivery-of delivered-on shipment livraison entrega
+        consegna levering dostawa παράδοση`,
     free: `free foc no-charge δώρο δωρεάν gratis kostenlos ohne-berechnung naturalrabatt gratuit offert offerte
         sin-cargo s-cargo regalo obsequio oferta brinde omaggio sconto-merce sc-merce free-of-charge complimentary
         included inklusive kostenfrei offerts inclus sans-frais incluido bonificado bonificação incluso inbegrepen
