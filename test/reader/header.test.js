@@ -157,12 +157,32 @@ test('a photo spells the number only where its tax code bears out every digit', 
 });
 
 for (const [what, typed, name] of [
-    ['its short form in a logo', '«TALBRUNN»\nRechnung Nr. 12\n~\nTalbrunn Getränke GmbH', 'Talbrunn Getränke GmbH'],
+    [
+        'its short form in a logo',
+        '«TALBRUNN»\nRechnung Nr. 12\n~\nTalbrunn Getränke GmbH',
+        'Talbrunn Getränke GmbH',
+    ],
     ['a county', 'Fenwick Creameries\nMallow, Co. Cork\nInvoice no. 12', 'Fenwick Creameries'],
-    ['the place for a logo', '«YOUR LOGO»\n\nFenwick Dairies\n4 Mill Road\nInvoice no. 12', 'Fenwick Dairies'],
-    ['its second line alone', 'Fenwick Pet\nSupplies Pty Ltd\n4 Mill Road\nInvoice no. 12', 'Fenwick Pet Supplies Pty Ltd'],
-    ['a sentence before a legal form', 'Moulin Exemple\nFacture n° 12\n~\nRèglement à 30 jours. SAS au capital de 9 000 €, RCS Niort', 'Moulin Exemple'],
-    ['an addressee after "To,"', 'EXAMPLE AGENCIES               To, Sample & Sons\nInvoice no. 12', 'EXAMPLE AGENCIES'],
+    [
+        'the place for a logo',
+        '«YOUR LOGO»\n\nFenwick Dairies\n4 Mill Road\nInvoice no. 12',
+        'Fenwick Dairies',
+    ],
+    [
+        'its second line alone',
+        'Fenwick Pet\nSupplies Pty Ltd\n4 Mill Road\nInvoice no. 12',
+        'Fenwick Pet Supplies Pty Ltd',
+    ],
+    [
+        'a sentence before a legal form',
+        'Moulin Exemple\nFacture n° 12\n~\nRèglement à 30 jours. SAS au capital de 9 000 €, RCS Niort',
+        'Moulin Exemple',
+    ],
+    [
+        'an addressee after "To,"',
+        'EXAMPLE AGENCIES               To, Sample & Sons\nInvoice no. 12',
+        'EXAMPLE AGENCIES',
+    ],
 ]) {
     test(`the supplier's name is not ${what}`, () => assert.equal(headerOf(typed).supplierName, name));
 }
