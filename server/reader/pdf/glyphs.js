@@ -4,8 +4,11 @@ import { isWithin } from './visible.js';
 
 const IDENTITY = [1, 0, 0, 1, 0, 0];
 const THOUSANDTHS = [0.001, 0, 0, 0.001, 0, 0];
+const OUTLINED_MODE = 2;
 const INVISIBLE_MODES = [3, 7];
 const FIRST_CLIPPING_MODE = 4;
+const BOLD_FONT = /bold|black|heavy|demi|medium|CMBX/i;
+const SLANTED_FONT = /ital|obli/i;
 // Their letters come out as bars or icons.
 const PICTURE_FONT = /barcode|code.?(39|128)|[23].?of.?[59]|idautomation|(wing|web)dings|dingbat|awesome/i;
 
@@ -56,6 +59,7 @@ class Pen extends Brush {
         const isInvisible = INVISIBLE_MODES.includes(mode);
         const isWhite = this.state.isWhite && mode === 0;
         const isPictorial = PICTURE_FONT.test(font?.name);
+        const style = styleOf(this.state);
         let { offset } = this.state;
         for (const item of items) {
             if (typeof item === 'number') {
@@ -76,6 +80,7 @@ class Pen extends Brush {
                     angle,
                     piece: this.order,
                     font,
+                    style,
                     isWhite,
                     isPictorial,
                     isShown,
@@ -89,6 +94,12 @@ class Pen extends Brush {
         this.set({ offset });
         this.isPlacing = false;
     }
+}
+
+/** What sets text apart to the eye. Its font's name would not do: some files have one for each alphabet. */
+function styleOf({ font, mode, colour }) {
+    const isBold = mode === OUTLINED_MODE || BOLD_FONT.test(font?.name);
+    return [colour, isBold && 'bold', SLANTED_FONT.test(font?.name) && 'italic'].filter(Boolean).join(' ');
 }
 
 /** A Type 3 font may draw at any scale, so its stated size says little without its bounding box. */
@@ -128,8 +139,8 @@ async function loadFonts(page, { fnArray, argsArray }) {
 }
 
 /**
- * Every glyph of a page but its spaces, in drawing order, and the `patches` that it paints besides. Places are in
- * points from the top left corner. A glyph's `x` and `y` lie on its baseline, `em` is its `size` less any
+ * Every glyph of a page but its spaces, in drawing order, and the `patches` and `sides` that it paints besides.
+ * Places are in points from the top left corner. A glyph's `x` and `y` lie on its baseline, `em` is its `size` less any
  * squeezing, and glyphs that were drawn in one go have the same `piece`, which is counted like a patch's `order`.
  */
 export async function placeGlyphs(page) {
@@ -139,5 +150,5 @@ export async function placeGlyphs(page) {
         pen.order = order;
         OPERATIONS[code]?.(pen, operations.argsArray[order]);
     });
-    return { glyphs: pen.glyphs, patches: pen.patches };
+    return { glyphs: pen.glyphs, patches: pen.patches, sides: pen.sides.filter(Boolean) };
 }

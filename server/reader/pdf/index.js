@@ -4,6 +4,7 @@ import { attachmentsOf } from './attachments.js';
 import { loadDocument } from './document.js';
 import { placeGlyphs } from './glyphs.js';
 import { withoutCopyBeside } from './halves.js';
+import { rulesOf } from './rules.js';
 import { uprightViews } from './upright.js';
 import { asSeen } from './visible.js';
 import { wordsOf } from './words.js';
@@ -26,15 +27,17 @@ export async function openPdf(bytes) {
         async textOf(index) {
             const page = await document.getPage(index + 1);
             const size = page.getViewport({ scale: 1 });
-            const { glyphs: marked, ...traits } = asSeen(await placeGlyphs(page), size);
-            const [view, sideways] = uprightViews(marked, size);
+            const drawn = await placeGlyphs(page);
+            const { glyphs: marked, ...traits } = asSeen(drawn, size);
+            const [view, sideways] = uprightViews(marked, drawn.sides, size);
             page.cleanup();
-            const { glyphs, ...frame } = view;
+            const { glyphs, sides, ...frame } = view;
             return {
                 ...frame,
                 ...traits,
                 origin: 'text',
                 words: withoutCopyBeside(wordsOf(glyphs), frame),
+                rules: rulesOf(sides),
                 sidewaysWords: wordsOf(sideways.glyphs),
             };
         },

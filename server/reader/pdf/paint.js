@@ -1,8 +1,10 @@
 import { OPS, Util } from 'pdfjs-dist/legacy/build/pdf.mjs';
+import { sidesOf } from './rules.js';
 
 const EVERYWHERE = [-Infinity, -Infinity, Infinity, Infinity];
 const UNIT_SQUARE = [0, 0, 1, 1];
-const WHITE = '#ffffff';
+const [BLACK, WHITE] = ['#000000', '#ffffff'];
+const FILLS = [OPS.fill, OPS.eoFill];
 const STROKES = [OPS.stroke, OPS.closeStroke];
 // In points: a thinner stroke is a rule, and a thicker one a band that may carry text.
 const THINNEST_BAND = 4;
@@ -18,11 +20,13 @@ const isRectangle = (steps, [left, top, right, bottom]) =>
 export class Brush {
     /** `{box, order, isWhite, isOpaque, isPicture, detail}`, where `order` counts the page's operations. */
     patches = [];
+    /** The straight sides of what it draws. */
+    sides = [];
     order = 0;
     #saved = [];
 
     constructor(initial) {
-        this.initial = { clip: EVERYWHERE, lineWidth: 1, ...initial };
+        this.initial = { clip: EVERYWHERE, lineWidth: 1, colour: BLACK, ...initial };
         this.state = this.initial;
     }
 
@@ -67,7 +71,7 @@ export class Brush {
     }
 
     endPath(operation, steps, bounds) {
-        const { isClipping, isWhite, isPlain, isSeeThrough, lineWidth, matrix } = this.state;
+        const { isClipping, isWhite, isPlain, isSeeThrough, lineWidth, matrix, clip } = this.state;
         if (isClipping) {
             // Only the bounds of a clip are kept, and a fill inside a ring or a curve covers less than those.
             this.set({
@@ -78,6 +82,9 @@ export class Brush {
         }
         if (!bounds || operation === OPS.endPath) return;
         this.isPlacing = false;
+        if (clip && !(isWhite && FILLS.includes(operation))) {
+            for (const side of sidesOf(steps, matrix)) this.sides.push(Util.intersect(clip, side));
+        }
         if (!STROKES.includes(operation)) {
             const isLevel = matrix[0] * matrix[1] === 0 && matrix[2] * matrix[3] === 0;
             const isOpaque = isPlain && !isSeeThrough && isLevel && isRectangle(steps, bounds);
@@ -110,7 +117,8 @@ export const PAINTING = {
         brush.paint(EVERYWHERE);
     },
     [OPS.setLineWidth]: (brush, [lineWidth]) => brush.set({ lineWidth }),
-    [OPS.setFillRGBColor]: (brush, [colour]) => brush.set({ isWhite: colour === WHITE, isPlain: true }),
+    [OPS.setFillRGBColor]: (brush, [colour]) =>
+        brush.set({ colour, isWhite: colour === WHITE, isPlain: true }),
     [OPS.setFillColorN]: (brush) => brush.set({ isWhite: false, isPlain: false }),
     [OPS.setFillTransparent]: (brush) => brush.set({ isWhite: false, isPlain: false }),
     [OPS.setGState]: (brush, [entries]) => entries.forEach((entry) => brush.setParameter(...entry)),

@@ -126,6 +126,8 @@ function toWord(glyphs) {
         right: last.x + last.width,
         bottom: first.y + DESCENT * size,
         confidence: 1,
+        style: first.style,
+        order: first.piece,
     };
 }
 

@@ -44,7 +44,7 @@ export const namingHabitsOf = (items) => ({
 
 export const IDENTITY_CHECKS = [
     {
-        applies: ({ code, rivalCode }) => code && rivalCode && rivalCode !== code,
+        applies: ({ code, barcode, rivalCode }) => code && rivalCode && ![code, barcode].includes(rivalCode),
         confidence: 0.75,
         doubt: (item) => `The code could also be ${item.rivalCode}.`,
     },

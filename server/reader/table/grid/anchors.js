@@ -1,7 +1,7 @@
 import { isDate } from '../items/codes.js';
 import { countOf, shareOf } from '../lists.js';
 import { isNote, openingOf, speaksOfPayment } from '../page/openings.js';
-import { hasText, isWord, lettersIn, textOf } from '../page/tokens.js';
+import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 import { countsIn, provenCount } from './proof.js';
 
 // The share of the usual columns that an item fills: with no quantity, as a rule, and after the table has ended.
@@ -47,12 +47,17 @@ function traitsOf(entry, layout) {
         !column.holdsWords &&
         lettersIn(cells.get(column)) > 3 &&
         !isCountAndUnit(cells.get(column));
+    // A name with a row to itself runs across the columns of figures, with its sizes and model numbers.
+    const text = phrasesOf(entry.row.tokens).filter(hasText).flat();
+    const holdsOwn = (column) =>
+        numbers.has(column) &&
+        (layout.isNamedInRow || column.isTight || !text.includes(numbers.get(column).token));
     return {
         fill: shareOf(layout.usual, fills),
         overrun: countOf(layout.usual, isOverrun),
         flush: isFlush(entry, layout),
         isCounted: countsIn(numbers, layout).length > 0,
-        hasMoney: numbers.has(layout.price) || numbers.has(layout.amount),
+        hasMoney: [layout.price, layout.amount].some(holdsOwn),
     };
 }
 
@@ -65,6 +70,7 @@ function isUncountedItem({ row, numbers, isIdentified: identified }, { fill, flu
     }
     return (
         identified &&
+        (row.isOcr || !layout.isNamedInRow || hasText(row.tokens)) &&
         (hasMoney ? fill >= LEAST_FILL.uncounted : row.isOcr && flush && fill >= LEAST_FILL.open)
     );
 }

@@ -33,7 +33,7 @@ function isCode(cell, { role, isHeaded }) {
     return isShort(cell) && looksLikeCode(withoutPunctuation(text)) && !isFigure;
 }
 
-function holdsCodes({ column, cells }, name, quantity) {
+function holdsCodes({ column, cells }, { name, quantity, isNameHeaded }) {
     const isFlag = (cell) => textOf(cell).length <= 2 && (!isVaried(cells) || !/\d/.test(textOf(cell)));
     const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
     if (OWN_ROLES.includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
@@ -56,8 +56,8 @@ function holdsCodes({ column, cells }, name, quantity) {
             !mostOf(cells, ([{ text }]) => isYear(text))
         );
     }
+    if (column.isEmpty) return column.role === 'item' && Boolean(name || isNameHeaded);
     if (isCoded || !name) return isCoded;
-    if (column.isEmpty) return column.role === 'item';
 
     // Beside a description, "Item" heads the seller's short names, which serve as codes.
     const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
@@ -87,23 +87,23 @@ function sourceOf({ role, left, hasUnknownWord }, name) {
 }
 
 /** Picks the column of the supplier's codes, and a `rivalCode` column if nearly as much speaks for it. */
-export function chooseCodeColumn(options, seeds, { name, quantity, price }) {
-    const scoreOf = ({ column, fill }) =>
+export function chooseCodeColumn(options, seeds, known) {
+    const { name, quantity, price } = known;
+    const scoreOf = ({ column, fill, shared }) =>
         CODE_PREFERENCE[column.role] +
         PREFERENCE.filled * fill +
-        PREFERENCE.shared * sharedAmongGoods(column, name, seeds) +
+        PREFERENCE.shared * shared +
         (column.left > quantity?.left && column.left > name?.left
             ? PREFERENCE.late / (column.role && fill > 0.5 ? 2 : 1)
             : 0) +
         (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
     const [first, second] = options
         .filter(({ column }) => column !== name && column.role in CODE_PREFERENCE)
+        .map((option) => ({ ...option, shared: sharedAmongGoods(option.column, name, seeds) }))
         .filter(
-            ({ column }) =>
-                ![undefined, 'buyerCode'].includes(column.role) ||
-                sharedAmongGoods(column, name, seeds) <= MOST_SHARED,
+            ({ column, shared }) => ![undefined, 'buyerCode'].includes(column.role) || shared <= MOST_SHARED,
         )
-        .filter((option) => holdsCodes(option, name, quantity))
+        .filter((option) => holdsCodes(option, known))
         .map((option) => ({ ...option, score: scoreOf(option) }))
         .sort((a, b) => b.score - a.score);
     if (!first) return {};

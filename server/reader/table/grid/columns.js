@@ -9,6 +9,7 @@ const MOST_CROSSING_SHARE = 0.15;
 export const LEAST_ROWS_TO_SHOW_A_COLUMN = 3;
 const LEAST_LETTERS_OF_A_NAME = 6;
 const UNIFORM_SHARE = 0.8;
+const CODE_GROUP = /^(?=.*\d|..?$)[\dA-Z ]{1,7}$/;
 // In character widths.
 const EDGE_ERROR = { text: 0.05, ocr: 0.3 };
 const WIDEST_STAGGER = 1.5;
@@ -179,7 +180,7 @@ function toColumn(strips, rows) {
         isTight: strips[0].isTight,
         holdsFigures: leadsWithFigures || share('number') > 2 * share('word', 'code'),
         holdsWords: share('word') > 1 / 3 || cells.every(opensAsName),
-        holdsDigitGroups: boxes.every(({ token }) => /^\d{1,7}$/.test(token.text) && !token.isFactor),
+        holdsCodeGroups: boxes.every(({ token }) => CODE_GROUP.test(token.text) && !token.isFactor),
         holdsUnits: share('unit') > 1 / 2,
         leaders: cells.map(([first]) => first),
     };

@@ -78,10 +78,14 @@ function byCodes(column, cells, columns) {
     return isVague && areUnlikeCodes && columns.indexOf(column) < OPENING_COLUMNS && NO_ROLE;
 }
 
-/** "Case" may head what one holds, as "6 x 1 l" or "6 x" after a count, and "Size" how big each piece is. */
+/** "Case" may head what one holds, as "6 x 1 l" or "6 x" after a count, "Size" how big each piece is, and "Per case" a price. */
 function byPacks(column, cells, columns) {
     const isContent = ([first, next]) =>
         ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
+    const isPrice = ([token]) =>
+        isMoney(token) && token.isFactor && token.number.decimals === 2 && token.number.value % 1;
+    if (column.role === 'pack' && !columns.some(({ role }) => role === 'price') && mostOf(cells, isPrice))
+        return 'price';
     if (column.role === 'pack') return column.holdsFigures && mostOf(cells, isContent) && 'aside';
     const hasOtherCount = columns.some(
         (other, at) =>

@@ -1,5 +1,5 @@
 import { isLoneCapitals } from '../items/codes.js';
-import { holdsCode, isNaming } from '../items/labelled.js';
+import { holdsCode, isNaming, opensWithAside } from '../items/labelled.js';
 import { chargeNamed } from '../items/notGoods.js';
 import { isMoney } from '../items/times.js';
 import { countOf } from '../lists.js';
@@ -71,7 +71,12 @@ function describeText(entry, layout) {
     entry.name = nameIn(entry, layout);
     entry.isNote =
         !isMain &&
-        (entry.isCharge || entry.isTitle || row.isBanner || isNote(row.tokens) || isRemark(row, layout));
+        (entry.isCharge ||
+            entry.isTitle ||
+            row.isBanner ||
+            isNote(row.tokens) ||
+            opensWithAside(row.tokens) ||
+            isRemark(row, layout));
     entry.hasFigures =
         !isMain &&
         ([layout.quantity, layout.amount].some(standsAlone) ||

@@ -85,7 +85,12 @@ function joinCodeGroups(columns) {
         const [first, ...others] = run;
         const isOneCode =
             ['code', 'supplierCode', 'barcode', 'taxCode'].includes(first.role) &&
-            others.every((column) => column.holdsDigitGroups && !column.isHeaded);
+            others.every(
+                (column) =>
+                    column.holdsCodeGroups &&
+                    !column.holdsUnits &&
+                    (!column.isHeaded || column.role === 'item'),
+            );
         return isOneCode ? { ...first, right: run.at(-1).right } : run;
     });
 }

@@ -1,4 +1,5 @@
 import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
+import { isFigure } from '../items/times.js';
 import { countOf, mostOf, sample, shareOf } from '../lists.js';
 import { hasText, textOf } from '../page/tokens.js';
 import { cellsOf, decimalsOf, filledCells, fixedDecimalsOf, numbersOf } from './cells.js';
@@ -13,6 +14,8 @@ import { findSeeds } from './seeds.js';
 const MOST_SEEDS = 120;
 const USUAL_SHARE = 0.7;
 const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$/;
+
+const isCountAndWord = (cell) => cell.length === 2 && countOf(cell, isFigure) === 1;
 
 /** How the table does its sums. Only the `forms` that it is known to use may excuse or correct a misread row. */
 function habitsOf(seedNumbers, figures) {
@@ -46,11 +49,13 @@ const isNetWeight = ({ quantity, price }) =>
     quantity.leaders.some(({ number }) => number?.value % 1);
 
 /** Labels in the letterhead can pass for headings, but they do not name the goods or reach all the columns. */
-function isHeadedWell(usual, { names, quantity, price, amount }) {
+function isHeadedWell(usual, { names, code, quantity, price, amount }) {
     const missesFigures = ![quantity, price, amount].some((column) => column?.isHeaded);
     if (missesFigures && usual.some(({ role }) => COUNT_ROLES.includes(role))) return false;
     return (
-        names.some(({ role }) => ['description', 'item'].includes(role)) ||
+        [...names, names[0]?.isTight && code].some((column) =>
+            ['description', 'item'].includes(column?.role),
+        ) ||
         mostOf(usual, (column) => column.isHeaded || (column.holdsUnits && column.isTight && !names.length))
     );
 }
@@ -69,6 +74,9 @@ export function learnLayout(section) {
     const [{ isOcr }] = rows;
     const seeds = rows.map((row) => cellsOf(row, columns));
     columns.forEach((column) => {
+        // A count's unit may be one that is not known.
+        column.holdsFigures ||=
+            COUNT_ROLES.includes(column.role) && mostOf(filledCells(column, seeds), isCountAndWord);
         column.role = settledRole(column, filledCells(column, seeds), columns);
         column.isPerThousand ||=
             !COUNT_ROLES.includes(column.role) &&

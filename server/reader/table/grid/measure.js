@@ -13,6 +13,8 @@ function printedUnit({ row, cells, cellBelow }, count, layout) {
     const next = count.token && row.tokens.find((token) => token.left > count.token.left);
     const startsName = !next?.tight && layout.names.some((column) => cells.get(column).includes(next));
     if (next?.kind === 'unit' && !startsName) return next.text;
+    const [before] = cells.get(count.column) ?? [];
+    if (before?.kind === 'unit' && !before.tight) return before.text;
     if (count.column !== layout.quantity || count.role === 'weight') return undefined;
     if (cellBelow?.length === 1 && cellBelow[0].kind === 'unit') return cellBelow[0].text;
     const column = best(

@@ -51,8 +51,7 @@ function widenName(name, columns, options) {
             return column.role === 'description' || (column.role === 'item' && column.holdsWords);
         }
         return column.left < name.left
-            ? columns[columns.indexOf(column) + 1].isTight &&
-                  !(option.fill === 1 && option.cells.length > 2 && option.cells.every(isBareCount))
+            ? columns[columns.indexOf(column) + 1].isTight && !option.areBareCounts
             : column.isTight || isWordy(option) || option.fill < 1 / 3;
     };
     const at = columns.indexOf(name);
@@ -78,6 +77,7 @@ export function chooseNameColumns(columns, seeds, figures) {
                 column,
                 cells,
                 fill: cells.length / seeds.length,
+                areBareCounts: seeds.length > 2 && seeds.every((row) => isBareCount(row.get(column))),
                 letters: sum(cells, lettersIn) / seeds.length,
             };
         });
@@ -88,6 +88,7 @@ export function chooseNameColumns(columns, seeds, figures) {
             ?.column;
     const coding = chooseCodeColumn(columns.some((column) => column.isHeaded) ? options : spare, seeds, {
         name,
+        isNameHeaded: columns.some(({ meanings }) => meanings.includes('description')),
         ...figures,
     });
     const others = columns.filter((column) => column !== coding.code);

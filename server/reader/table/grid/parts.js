@@ -1,5 +1,6 @@
 import { entriesOf } from '../items/blocks.js';
 import { gtinIn, isLoneCapitals, looksLikeCode } from '../items/codes.js';
+import { isMoney } from '../items/times.js';
 import { best, takeWhile } from '../lists.js';
 import { heightOf, widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
@@ -19,10 +20,9 @@ const mayHoldCodes = ({ role, meanings }) =>
 const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
 
 /** A code's cell without the unit of a quantity to its left, or a speck that stands apart from the code. */
-function withoutStrays(line) {
-    const phrases = phrasesOf(
-        line.length > 1 && line[0].kind === 'unit' && line[0].tight ? line.slice(1) : line,
-    );
+function withoutStrays(line, { code, quantity }) {
+    const startsWithUnit = quantity?.left < code.left && line[0].kind === 'unit' && line[0].tight;
+    const phrases = phrasesOf(line.length > 1 && startsWithUnit ? line.slice(1) : line);
     const telling = phrases.filter((phrase) => phrase.some(({ text }) => text.length > 1));
     return (telling.length ? telling : phrases).flat();
 }
@@ -100,7 +100,9 @@ function lodgedCodes(entries, layout) {
 
 function codeLinesOf(entries, layout) {
     if (!layout.code) return lodgedCodes(entries, layout);
-    const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map(withoutStrays);
+    const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map((line) =>
+        withoutStrays(line, layout),
+    );
     const { meanings } = layout.code;
     const isOwnSecond = ['buyer', 'maker'].some(
         (other) => meanings.includes(other) && meanings.indexOf('supplier') > meanings.indexOf(other),
@@ -125,7 +127,10 @@ function nameLinesOf(entries) {
     const unnoted = takeWhile(entries, (entry, at) => at <= start || !entry.isNote).filter(
         (entry) => !entry.isNote,
     );
-    const choices = [unnoted.filter((entry) => !entry.hasFigures), unnoted];
+    const choices = [
+        unnoted.filter((entry) => !entry.hasFigures || (entry.hasName && !entry.row.tokens.some(isMoney))),
+        unnoted,
+    ];
     return (choices.find((some) => some.some((entry) => entry.hasName)) ?? entries).map(
         (entry) => entry.name,
     );

@@ -9,6 +9,7 @@ const APART = [
     ['price', 'amount'],
     ['description'],
     ['position'],
+    ['taxCode'],
 ];
 
 // Under these headings, one of the listed roles is no continuation but heads the item's second row.

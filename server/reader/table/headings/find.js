@@ -96,9 +96,15 @@ function toHeading(run) {
         (line.phrases.length > 1 ||
             (line.phrases[0].length <= MOST_TERMS_IN_A_CELL && !namesPaper(line.row)));
     const at = run.indexOf(main);
-    const lines = run.filter(
-        (line, index) => line === main || (Math.abs(index - at) <= MOST_ROWS_EITHER_SIDE && completes(line)),
-    );
+    const lines = run
+        .filter(
+            (line, index) =>
+                line === main || (Math.abs(index - at) <= MOST_ROWS_EITHER_SIDE && completes(line)),
+        )
+        .map(({ row, phrases }) => ({
+            row,
+            phrases: phrases.map((terms) => terms.map((term) => readLoosely(term, row.isOcr))),
+        }));
 
     const topics = topicsOf(lines);
     const hasMoney = topics.has('price') || topics.has('amount');
@@ -107,9 +113,7 @@ function toHeading(run) {
         : hasMoney && topics.has('count') && topics.size > 2;
     return {
         rows: lines.map((line) => line.row),
-        lines: lines.map(({ row, phrases }) =>
-            phrases.map((terms) => terms.map((term) => readLoosely(term, row.isOcr))),
-        ),
+        lines: lines.map((line) => line.phrases),
         topics,
         opensItems,
         isCertain:

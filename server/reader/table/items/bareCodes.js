@@ -19,7 +19,7 @@ const isBracketed = ({ text }, before) =>
 
 function leadingCode([first, second]) {
     if (isPositionOrFlag(first) && bare(second).length > 3 && ifCode(second)) return second;
-    return /^\p{Lu}[\p{Lu}\d]+$/u.test(first.text) && second?.text === '-' ? first : ifCode(first);
+    return /^[\p{Lu}\d]{2,}$/u.test(first.text) && second?.text === '-' ? first : ifCode(first);
 }
 
 // Where suppliers put a code that has neither column nor label, the likeliest first.

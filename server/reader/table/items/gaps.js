@@ -3,6 +3,7 @@ import { distanceBetween } from '../page/geometry.js';
 import { phrasesOf, textOf } from '../page/tokens.js';
 
 // Distances between rows, in text heights.
+export const WIDEST_PITCH_IN_A_CELL = 1.8;
 const WIDEST_PITCH = 2.3;
 const WIDEST_PITCH_TO_A_NAME = 3;
 const CLEARLY_WIDER = 0.15;

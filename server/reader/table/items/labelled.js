@@ -3,6 +3,7 @@ import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
 import { takeWhile } from '../lists.js';
 import { openingOf } from '../page/openings.js';
 import { lettersIn, textOf } from '../page/tokens.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { spell } from '../vocabulary/lexicon.js';
 import { gtinIn, isSize, looksLikeCode, withoutPunctuation } from './codes.js';
 
@@ -14,7 +15,7 @@ const LABEL_ROLES = ['supplierCode', 'code', 'item', 'barcode', 'buyerCode', 'ma
 function partLabel(token) {
     const [, label, value] =
         /^(\(?\p{L}[\p{L}.-]*(?:13)?[:#]|#|\p{L}{3,}\.)(.*\d.*)$/u.exec(token.text) ?? [];
-    if (!label) return token;
+    if (!label || (label.endsWith('.') && !HEADING_WORDS.guess(spell(label)).length)) return token;
     return [
         { ...token, text: label, spelling: spell(label), whole: token },
         { ...token, text: value, tight: true, whole: token },
@@ -27,6 +28,7 @@ function labelBefore(tokens, at) {
         const terms = termsOf(label.filter((token) => token.spelling));
         const isKnown =
             label[0].spelling &&
+            !label.slice(1).some(({ text }) => text.startsWith('(')) &&
             terms.every((term) => term.meanings.length) &&
             LABEL_ROLES.concat('number').includes(
                 roleOf(terms[0].meanings) ?? (terms[0].meanings[0] === 'supplier' && 'code'),
@@ -88,6 +90,13 @@ export function isNaming(tokens) {
     const labelled = labelledValues(tokens).flatMap((found) => found.tokens);
     return lettersIn(tokens.filter((token) => !labelled.includes(token))) > 2;
 }
+
+/** Whether a row opens with a labelled lot, date or customs code. */
+export const opensWithAside = (run) =>
+    labelledValues(run).some(
+        ({ role, tokens }) =>
+            ['aside', 'taxCode'].includes(role) && tokens.includes(run[run[0].text.endsWith('.') ? 1 : 0]),
+    );
 
 /** Whether a row opens with a code that stands alone, or holds a barcode or a labelled code. */
 export const holdsCode = (tokens) =>

@@ -3,7 +3,7 @@ import { measureOf } from '../vocabulary/measures.js';
 const CURRENCY = String.raw`[A-Z]{0,2}\p{Sc}|EUR|Eur|USD|GBP|CHF|PLN|INR|CAD|AUD|BRL|MXN|TND|MAD|DT|DH|RM|Rs\.?|zł|kr|Fr\.|(?:R|S/)(?=[\d,]+\.\d\d$)`;
 // Glued to digits, these would more likely start a code.
 const SPACED_CURRENCY =
-    'NZD|SGD|HKD|AED|SAR|ZAR|KES|K?Sh|MYR|CNY|JPY|SEK|NOK|DKK|CZK|Kč|HUF|COP|CLP|ARS|S/|Bs[.]?';
+    'NZD|SGD|HKD|AED|SAR|ZAR|KES|K?Sh|MYR|CNY|JPY|SEK|NOK|DKK|CZK|Kč|HUF|COP|CLP|ARS|R|S/|Bs[.]?';
 const CURRENCY_ALONE = new RegExp(`^(?:${CURRENCY}|${SPACED_CURRENCY})$`, 'u');
 const PRINTED_NUMBER = new RegExp(
     String.raw`^(?:n\.(?=\d+$))?(?<times>[x×@*]|/(?=\d+\.\d\d$))?(?<sign>[-−–(])?(?<currency>(?!D[TH]\d+$)(?:${CURRENCY}))?(?<lateSign>[-−–])?\+?` +

@@ -6,6 +6,7 @@ import { groupWords } from './grouping.js';
 import { unfoldHalves } from './halves.js';
 import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { sumKindOf } from './openings.js';
+import { withRuling } from './ruling.js';
 import { tokenise } from './tokenise.js';
 import { textOf } from './tokens.js';
 
@@ -28,7 +29,7 @@ function markMultipliers(tokens) {
     });
 }
 
-function toRow(words, page, isOcr) {
+function toRow({ words, isRuledOff }, page, isOcr) {
     const { tokens, characterWidth } = tokenise(words, isOcr);
     if (isClutter(tokens, isOcr)) return [];
     markMultipliers(tokens);
@@ -43,6 +44,7 @@ function toRow(words, page, isOcr) {
         tokens,
         page,
         isOcr,
+        isRuledOff,
         characterWidth,
         middle: median(tokens.map(middleOf)),
         height: median(tokens.map(heightOf)),
@@ -80,7 +82,9 @@ function settleNumbers(rows) {
 /** The rows of print of a whole document, in reading order. One `multiplies` if it holds a product and its factors. */
 export function readRows(pages) {
     const rows = pages.flatMap((page, at) =>
-        unfoldHalves(groupWords(page)).flatMap((words) => toRow(words, at, page.origin === 'ocr')),
+        withRuling(unfoldHalves(groupWords(page)), page.rules).flatMap((row) =>
+            toRow(row, at, page.origin === 'ocr'),
+        ),
     );
     settleNumbers(rows);
     rows.forEach((row, index) => {

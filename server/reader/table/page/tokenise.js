@@ -14,7 +14,7 @@ const LONGEST_WORD = 400;
 const PEN_TICK = /(?<=^[\d.,]{1,8})[✓✔√v/\\'’`]{1,2}$|^[✓✔√'‘`](?=[\d.,]+$)|^[vV](?=\d+[.,]\d\d$)/;
 const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│║┃]/g;
 // Line printers draw a table's rules with these, too.
-const PRINTED_RULES = [/(?<!!)!(?!!)/g, /(?<!\S):(?!\S)/g, /(?<!\S)I(?!\S)/g];
+const PRINTED_RULES = [/(?<!!)!(?!!)/g, /(?<!\S):(?!:)/g, /(?<!\S)I(?!\S)/g];
 const LEAST_RULES_IN_A_ROW = 4;
 // What is cut off the front of a word: the "2x" of "2x1.50", the code of "[A12]Tea" and the label of "Qty:2".
 const FRONTS = [
@@ -53,7 +53,12 @@ function joinNumbers(tokens, belongTogether, between) {
         if (!token.tight || !belongTogether(before, token)) continue;
         const confidence = Math.min(before.confidence, token.confidence);
         const both = toToken(
-            { ...boxAround([before, token]), text: before.text + between + token.text, confidence },
+            {
+                ...before,
+                ...boxAround([before, token]),
+                text: before.text + between + token.text,
+                confidence,
+            },
             before.tight,
         );
         if (both.number) joined.splice(-2, 2, both);
@@ -61,7 +66,7 @@ function joinNumbers(tokens, belongTogether, between) {
     return joined;
 }
 
-/** Joins "19 %", "10 +2" and a number that OCR split at its decimal mark. "1. 250" at the start of a row is no number. */
+/** Joins "19 %", "x 6", "10 +2" and a number that OCR split at its decimal mark. "1. 250" at the start of a row is no number. */
 function joinEndings(tokens, isOcr) {
     const isSplit = (first, second) =>
         first !== tokens[0] && /^\D{0,2}\d[\d.,]*([.,] | [.,])\d{2,4}-?$/.test(textOf([first, second]));
@@ -69,6 +74,7 @@ function joinEndings(tokens, isOcr) {
         tokens,
         (first, second) =>
             second.text === '%' ||
+            (!first.tight && /^[x×] \d{1,3}$/.test(textOf([first, second]))) ||
             /^\d+ \+\d{1,3}$/.test(textOf([first, second])) ||
             (isOcr && isSplit(first, second)),
         '',
@@ -131,7 +137,7 @@ export function tokenise(rowWords, isOcr) {
         countOf(words, isBar) >= LEAST_RULES_IN_A_ROW;
     const isRule = (word) => isBar(word) && (isRuled || word.text.length > 1);
     const follows = (word, before) =>
-        Boolean(before) && !isRule(before) && word.left - before.right < widestSpace;
+        Boolean(before) && !word.startsCell && !isRule(before) && word.left - before.right < widestSpace;
     const tokens = words.flatMap((word, at) =>
         isRule(word) ? [] : toToken(word, follows(word, words[at - 1])),
     );

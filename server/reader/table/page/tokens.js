@@ -20,12 +20,25 @@ function kindOf(text, number) {
  * A word with its `kind` (number, code, unit, word or mark) and its `number` if it reads as one. It is `tight`
  * if no more than a space parts it from the word before.
  */
-export function toToken({ text, left, top, right, bottom, confidence }, tight) {
+export function toToken({ text, left, top, right, bottom, confidence, style, order }, tight) {
     const parsed = parseNumber(asOneCount(text));
     // "1/3" and "12/500ml" are sizes; only a price has something to be "per".
     const number = parsed?.per && !parsed.decimals && !parsed.money ? null : parsed;
     const kind = kindOf(text, number);
-    return { text, left, top, right, bottom, confidence, tight, number, kind, spelling: spell(text) };
+    return {
+        text,
+        left,
+        top,
+        right,
+        bottom,
+        confidence,
+        style,
+        order,
+        tight,
+        number,
+        kind,
+        spelling: spell(text),
+    };
 }
 
 export const isWord = (token) => token.kind === 'word';

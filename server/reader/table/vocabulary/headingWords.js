@@ -66,7 +66,7 @@ export const HEADING_WORDS = new Lexicon({
         impuestos icms ipi iss imposto taxa alíq alíquota btw podatek podatku stawka ptu duty excise pst qst εφκ
         mehrwertsteuer umsatzsteuer accise accises ieps igv itbis ivu accisa accijns akcyza φόρος φόροι`,
     taxCode: `hsn sac hs hts tariff taric cpv zolltarif warennummer douane douanier arancel ncm sh cfop cst csosn
-        cest sat clave-prod clave-prod-serv clave-del-producto nomenclatura goederencode pkwiu pkwu pkob cn gtu sww
+        cest sat clave-prod clave-prod-serv clave-del-producto clave-del-producto-y/o-servicio nomenclatura goederencode pkwiu pkwu pkob cn gtu sww
         customs intrastat unspsc eccn htsus zolltarifnummer nomenclature fracción arancelaria doganale warennr cabys
         commodity-code commodity-no`,
     barcode: `barcode ean ean13 gtin upc isbn γραμμωτός strichcode gencod gencode code-barre code-barres barres
@@ -84,7 +84,7 @@ export const HEADING_WORDS = new Lexicon({
         merce beni towar towaru produktu usługi usługa asortyment itm parts merchandise είδη προϊόντα εμπόρευμα
         εμπορεύματος produkte marchandises mercadería mercancías mercadoria mercadorias artigos prodotti artikelen
         producten goederen towary towarów artykuł artykułu teil teile commodity espèce species variety variedad
-        sorte género medicamento médicament specie varietà variété especie modello modell modèle`,
+        sorte género medicamento médicament specie varietà variété especie modello modell modèle produce`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no
@@ -113,11 +113,11 @@ export const HEADING_WORDS = new Lexicon({
         colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii ważności kraj
         pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo codice-tipo
         ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή commessa
-        kommission chantier job passaporto`,
+        kommission chantier job passaporto aspetto aspetto-dei-beni aspetto-beni aspetto-esteriore-dei-beni`,
     expiryOrShipped: 'exp',
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
         brutto inkl exkl ohne mit ht htva ttc brut de du des ou et la neto neta bruto con sin del líquido liq
         ilíquido do dos da com sem di dei della lordo ivato en van lub bez po sprzedaży nette nets excluding
-        including exclusive inclusive before after zzgl nach hors après avant antes según`,
+        including exclusive inclusive before after zzgl nach hors après avant antes según przed`,
 });
