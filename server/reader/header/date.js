@@ -1,11 +1,12 @@
 import { findDates } from './calendar.js';
 import { linksToDate } from './labels.js';
+import { STREET } from './nameWords.js';
 import { bestOf, labelBefore, wordsBefore } from './sheet.js';
 import { relevanceOf } from './title.js';
 
 // Terms of sale speak of "the invoice date" and go on to cite the date of a law.
 const SENTENCE_WORDS = 15;
-const PLACE_DOUBT = { inline: 0, beside: 0.3, below: 0.8 };
+const PLACE_DOUBT = { inline: 0, beside: 0.3, below: 0.8, column: 4 };
 
 /** After a label, "20260209" and "09 02 2026" are dates too. */
 const withMarks = (text) =>
@@ -41,7 +42,7 @@ function scoreLabel(label, sheet, title) {
 export function findDate(sheet, { title, number, isMonthFirst }) {
     const datesIn = (text) => findDates(withMarks(text), isMonthFirst);
     const labelled = sheet.labels
-        .filter(({ field }) => field === 'date' || field === 'other')
+        .filter(({ field, phrase }) => field === 'date' || (field === 'other' && !STREET.test(phrase.text)))
         .flatMap((label) => {
             const found = sheet.placesFor(label).filter(({ text }) => datesIn(text).length);
             // A far neighbour on the row belongs to another box when there is a date right under the label.
@@ -51,20 +52,27 @@ export function findDate(sheet, { title, number, isMonthFirst }) {
                 place !== 'inline' && phrase.labels.some(({ end }) => end <= datesIn(text)[0].start);
             const [spot] = found.filter((one) => !isClaimed(one)).sort((a, b) => isFar(a) - isFar(b));
             if (!spot) return [];
+            // A weekly invoice has a column of the days on which its goods came.
+            const isColumn =
+                spot.place === 'below' && !label.of && datesIn(sheet.below(spot.phrase)?.text ?? '').length;
             return {
                 value: datesIn(spot.text)[0].date,
                 phrase: spot.phrase,
-                score: scoreLabel(label, sheet, title) - PLACE_DOUBT[spot.place],
+                score: scoreLabel(label, sheet, title) - PLACE_DOUBT[isColumn ? 'column' : spot.place],
             };
         });
 
     const unlabelled = sheet.phrases.flatMap((phrase) => {
         const isNumbered = phrase === number?.phrase;
-        const text = isNumbered
-            ? phrase.text.slice(phrase.text.indexOf(number.value) + number.value.length)
-            : phrase.text;
+        const text = isNumbered ? (phrase.text.split(number.value).findLast(Boolean) ?? '') : phrase.text;
         return findDates(text, isMonthFirst)
-            .filter(({ date }) => !labelled.some((one) => one.phrase === phrase && one.value === date))
+            .filter(
+                ({ date }) =>
+                    !labelled.some(
+                        (one) =>
+                            one.phrase === phrase && one.value === date && !(isNumbered && one.score < 0),
+                    ),
+            )
             .map(({ date, start }) => {
                 const followsNumber =
                     number &&

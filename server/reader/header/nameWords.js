@@ -16,7 +16,7 @@ const wholeWord = (pattern, flags) =>
 const SPELLED_FORMS = alternatives(String.raw`
     Ges\.? ?m\.? ?b\.? ?H, e\. ?U, oHG, s\.c, Soc\.? Coop(?:\.? Agr)?, S\.? ?(?:A|de R\.? ?L)\.? de C\.? ?V,
     Spółka (?:z ograniczoną odpowiedzialnością|z o\. ?o|jawna|akcyjna|cywilna|komandytowa), Αν[ωώ]νυμ(?:η|ος) Εταιρε?[ιί]α,
-    g?GmbH(?: ?(?:&|und|\+) ?Co\.?(?: ?KG)?)?, mbH, e\. ?K, Ltda?, Limited, Limitada, Lda, Inc, Incorporated, Corp, Corporation,
+    g?GmbH(?: ?(?:&|und|\+) ?Co\.?(?: ?KG)?)?, mbH, e\. ?K, Ltda?, Ltée, Limited, Limitada, Lda, Inc, Incorporated, Corp, Corporation,
     Company, & ?Co, (?<!\x2c )Co\., LLC, LLP, PLC, Pty, Pvt, Sdn\.? ?Bhd, Eireli, Unipessoal, S\.? ?Coop, Oy, ApS, Kft, d\.o\.o, s\.r\.o,
     Sp\.? ?z ?o\.? ?o, Sp\. ?[jk], S\.?r\.?l\.?s?, S\.p\.A, S\.?n\.?c, S\.a\.s, S\.?[aà]\.?r\.?l`);
 const INITIAL_FORMS = dotted(
@@ -38,7 +38,7 @@ const LEGAL_FORMS = [
 export const TRADE_WORD = wholeWord(
     alternatives(String.raw`
     enterprises?, trading, traders, wholesale, supplies, supply, distri\p{L}*, industries, foods, sons, brothers, group[eo]?, grupp?o,
-    ste, société, ets, \p{L}*handel, comercial, hermanos, hnos, fratelli, hurtownia, αφοί, σια, εμπορική`),
+    ste, société, ets, \p{L}*handel, comercial, hermanos, hnos, fratelli, hurtownia, handlow\p{L}+, azienda, cooperativa, αφοί, σια, εμπορική`),
     'iu',
 );
 
@@ -113,7 +113,7 @@ export const UNFINISHED_NAME =
 export const NOT_A_NAME = new RegExp(
     String.raw`^(?:${alternatives(String.raw`
     original\p{L}*, oryginał, copy, copia, cópia, copie, kopi[ae], dupli[ck]\p{L}+, πρωτ[οό]τυπο, αντ[ιί]γραφο, draft, paid, sample, specimen, (?:\S+ )?(?:\S+ )?logo,
-    thank\p{L}*, please, dear, welcome, terms, total\p{L}*, subtotal, balance, amount, description, notes?, powered by, generated, merci, gracias, vielen dank, sehr geehrte,
+    e\.? ?& ?o\.?e, thank\p{L}*, please, dear, welcome, terms, total\p{L}*, subtotal, balance, amount, description, notes?, powered by, generated, merci, gracias, vielen dank, sehr geehrte,
     add?ress?e?, anschrift, indirizzo, direcci[oó]n, domicilio, morada, endereço, διε[υύ]θυνση, e-?mail, web, contact\p{L}*, firma$, for$`)})(?!\p{L})`,
     'iu',
 );

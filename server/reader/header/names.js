@@ -5,6 +5,8 @@ import { legalFormsIn, NOT_A_NAME, PLACE, POSTCODE, STREET } from './nameWords.j
 import { spelling } from './spelling.js';
 
 const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+|(?<= \p{Ll}{5,20})\. (?=\p{Lu})/u;
+// A Portuguese name goes on after a dash, to say its trade: "Solmar - Comércio de Peixe, Lda."
+const DASHED_NAME = /^[^\d|·•–-]+ [-–] [^\d|·•–-]+, (?:Unipessoal,? )?(?:Lda|S\.?A)(?!\p{L})\.?/iu;
 const REGISTER_ENTRY = /\bHR[AB] \d+/;
 
 export const isAddress = (text) =>
@@ -24,7 +26,8 @@ export function areAlike(a, b) {
 
 /** The name that a text starts with, up to its legal form or to where an address or a label begins. */
 export function leadingName(text) {
-    let [name] = text.replace(/^[^\p{L}\d"“«]+/u, '').split(SEPARATOR);
+    const opening = text.replace(/^[^\p{L}\d"“«]+/u, '');
+    let [name] = DASHED_NAME.exec(opening) ?? opening.split(SEPARATOR);
     const form = trailingForm(name);
     if (form) {
         // Forms come in pairs too: "Pty Ltd".

@@ -19,7 +19,7 @@ function doubtBelow({ value, phrase }, label, sheet) {
     const isColumn =
         !label.of &&
         !isBesideDate(label.phrase, sheet) &&
-        (/^0*10?( |$)/.test(value) || sheet.headsTable(label.phrase));
+        (/^0*10?( (?!0)|$)/.test(value) || sheet.headsTable(label.phrase));
     return (sheet.captionOf(phrase) ? 3 : 0.6) + (isColumn ? 5 : 0);
 }
 
@@ -116,14 +116,15 @@ function unlabelledCandidates(sheet, title) {
 
 /** A paper with no number of its own, such as a web shop's slip, goes by that of its order. */
 function orderCandidates(sheet, title) {
-    const isHeadline = (phrase) => sheet.prominenceOf(phrase) > 0.2 || phrase.text.includes('#');
+    const isHeadline = (phrase) =>
+        sheet.prominenceOf(phrase) > 0.2 || phrase.text.includes('#') || sheet.depthOf(phrase) < 0.01;
     // OCR may have missed the label of the paper's own number.
     const isUnnumbered =
         sheet.origin === 'text' &&
         !sheet.labels.some(({ field, of }) => field === 'number' && of && of !== 'other');
     const callsItselfOrder = sheet.headlines.some(({ labels }) => labels.some(namesOrder));
     return sheet.labels
-        .filter((label) => (label.field === 'number' || label.phrase === title?.phrase) && namesOrder(label))
+        .filter((label) => label.field !== 'date' && namesOrder(label))
         .filter(({ phrase }) => (title ? isUnnumbered : callsItselfOrder || isHeadline(phrase)))
         .flatMap((label) => sheet.placesFor(label).flatMap((place) => candidateAt(place, label, sheet)))
         .map((candidate) => ({ ...candidate, score: -candidate.doubt }));
@@ -150,18 +151,25 @@ export function findNumber(sheet, title) {
         .concat(unlabelledCandidates(sheet, title));
     const isRepeated = ({ value, phrase }) =>
         candidates.some((other) => other.value === value && other.phrase !== phrase);
+    // In "No.  LS 4471", the short title is the number's series.
+    const lacksSeries = ({ value, phrase }) =>
+        candidates.some(
+            (other) => other.phrase === phrase && other.score >= 3 && other.value.endsWith(` ${value}`),
+        );
     const keyed = Number(keyedNumberOn(sheet));
     const isKeyed = ({ value }) => Number(spelling(value)) === keyed;
     return (
         bestOf(
-            candidates.map((one) => ({
-                ...one,
-                score:
-                    one.score +
-                    (isRepeated(one) ? 0.5 : 0) +
-                    (isKeyed(one) ? 8 : 0) -
-                    (sheet.isAmongFigures(one.phrase) ? 5 : 0),
-            })),
+            candidates
+                .filter((one) => !lacksSeries(one))
+                .map((one) => ({
+                    ...one,
+                    score:
+                        one.score +
+                        (isRepeated(one) ? 0.5 : 0) +
+                        (isKeyed(one) ? 8 : 0) -
+                        (sheet.isAmongFigures(one.phrase) ? 5 : 0),
+                })),
             3,
         ) ?? bestOf(orderCandidates(sheet, title), -1.5)
     );

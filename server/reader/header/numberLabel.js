@@ -114,10 +114,10 @@ export function scoreLabel(label, sheet, title) {
     const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);
     if (!paper) {
         if (STREET.test(phrase.text.replace(/\S*\d\S*|\b\p{Lu}{2}\b/gu, ''))) return 0;
-        // "Cra 68 No. 41-46" is a street, where "Series 2 No. 41" is not.
+        // "Cra 68 No. 41-46" and "Casal Novo, n.º 9" are streets, where "Series 2 No. 41" is not.
         const followsStreet =
             phrase.labels[0].start === label.start &&
-            /^(?!s[eé]ri)\p{L}+\.? \d+\p{L}? $/iu.test(phrase.text.slice(0, label.start));
+            /^(?!s[eé]ri)\p{L}+\.? (\d+\p{L}?|\D+,) $/iu.test(phrase.text.slice(0, label.start));
         const isAmongLabels = isBesideDate(phrase, sheet) || isUnderOrOverDate(phrase, sheet);
         if (!label.isVague && repeatsHeadline(label, sheet, title)) return 9.5 + standing;
         return (
@@ -127,8 +127,11 @@ export function scoreLabel(label, sheet, title) {
             (strayWords || followsStreet || nounAfter(label) ? 4.6 : 0)
         );
     }
+    // A paper with a title of its own only cites a "voucher" or a "ticket".
+    const isCited = title && paper.field === 'title' && paper.of === 'document';
     return (
-        (field === 'title' ? 2 : 4) +
+        (field === 'title' ? 2 : 4) -
+        (isCited ? 2 : 0) +
         7 * relevanceOf(paper, title) +
         standing -
         Math.min(3.5, (of === 'document' ? 3.5 : 1.5) * strayWords)

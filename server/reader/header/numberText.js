@@ -13,7 +13,8 @@ export const startsWithDate = (text) => findDates(text.replace(LEAD_IN, ''))[0]?
 const isLabel = (token) =>
     token === 'N.' ||
     findLabels(token).some(
-        ({ field, start, end }) => field !== 'title' && end - start >= Math.max(2, token.length - 1),
+        ({ field, key, start, end }) =>
+            field !== 'title' && key !== 'dt' && end - start >= Math.max(2, token.length - 1),
     );
 
 /** The document number that a text starts with: "FT 2026/14" from ": FT 2026/14 of 3 May". */

@@ -7,6 +7,7 @@ const REACH_IN_LINES = 14;
 function isHeading({ field, start, end, key, phrase }, sheet) {
     if (field !== 'party' || /[\p{L}\d]/u.test(phrase.text.slice(0, start))) return false;
     const rest = phrase.text.slice(end);
+    if (rest === '.' && /^\p{Ll}/u.test(phrase.text)) return false;
     // "Customer: 1175" gives an account number.
     const isAccount = ({ place, text, phrase: value }) =>
         /^[\s:.]*(?!GLN)\p{Lu}{0,3}[\d\s-]{3,}$/u.test(text) &&

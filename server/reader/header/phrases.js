@@ -1,13 +1,10 @@
 import { tidyText } from '@tallybay/rules';
+import { centreOf, heightOf, overlap, widthOf } from '../table/page/geometry.js';
 import { findLabels } from './labels.js';
 
 // No real header comes near these; they keep a hostile page from taking quadratic time.
 const MOST_WORDS = 4000;
 const LONGEST_WORD = 200;
-
-export const heightOf = (box) => box.bottom - box.top;
-const centreOf = (box) => (box.left + box.right) / 2;
-export const overlapOf = (a, b) => Math.min(a.right, b.right) - Math.max(a.left, b.left);
 
 export const shareRow = (a, b) =>
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 0.5 * Math.min(heightOf(a), heightOf(b));
@@ -16,10 +13,7 @@ function continues(last, word) {
     const [small, large] = [heightOf(last), heightOf(word)].sort((a, b) => a - b);
     const gap = word.left - last.right;
     // On a typewriter or a till, one space is as wide as a letter.
-    const letter = Math.min(
-        small,
-        (last.right - last.left + word.right - word.left) / (last.text.length + word.text.length),
-    );
+    const letter = Math.min(small, (widthOf(last) + widthOf(word)) / (last.text.length + word.text.length));
     return (
         gap < Math.max(0.9 * small, 1.5 * letter) &&
         gap > -small &&
@@ -51,7 +45,7 @@ function partedHeadings(phrase, allWords, isOcr) {
         (word) =>
             word.top > phrase.top + phrase.size / 2 &&
             word.top < phrase.bottom + 1.5 * phrase.size &&
-            overlapOf(word, phrase) > 0,
+            overlap(word, phrase) > 0,
     );
     const values = under.filter((word) => shareRow(word, under[0]));
     if (!values.every(({ text }) => /\d/.test(text))) return phrase;

@@ -1,9 +1,9 @@
+import { heightOf, middleOf, overlap } from '../table/page/geometry.js';
 import { findDates } from './calendar.js';
-import { heightOf, overlapOf, phrasesOf, shareRow } from './phrases.js';
+import { phrasesOf, shareRow } from './phrases.js';
 
 const MOST_HEADLINES = 5;
-
-const middleOf = (box) => (box.top + box.bottom) / 2;
+const SERIES_LABEL = /^ ?(s[eé]ri[ea]s?|σειρ[αά]) \p{L}{1,3} $/iu;
 
 /** Whether the line under a label changes what it means, as "Customer" does under "Number". */
 function headsOtherValue({ text, words, labels: [label] }, field) {
@@ -100,7 +100,7 @@ export class Sheet {
                 other.top < reach &&
                 middleOf(other) > box.bottom &&
                 !shareRow(other, box) &&
-                overlapOf(other, box) > 0,
+                overlap(other, box) > 0,
         );
     }
 
@@ -110,7 +110,7 @@ export class Sheet {
             (other) =>
                 other.bottom < middleOf(phrase) &&
                 other.bottom > phrase.top - 1.5 * phrase.size &&
-                overlapOf(other, phrase) > 0,
+                overlap(other, phrase) > 0,
         );
     }
 
@@ -137,7 +137,7 @@ export class Sheet {
         const { phrase } = label;
         const rest = phrase.text.slice(label.end);
         const places = [{ place: 'inline', phrase, text: rest }];
-        if (/\d/.test(rest)) return places;
+        if (/\d/.test(rest.replace(/\(.*?\)/, ''))) return places;
         const beside = this.rightOf(phrase);
         if (beside) {
             places.push({
@@ -193,7 +193,7 @@ export class Sheet {
         const isPart =
             next &&
             /^\d+$/.test(next.text) &&
-            (overlapOf(next, heading) > 0 || next.left - phrase.right < 1.2 * phrase.size);
+            (overlap(next, heading) > 0 || next.left - phrase.right < 1.2 * phrase.size);
         return isPart ? this.#withParts(`${text} ${next.text}`, next, heading) : text;
     }
 }
@@ -211,6 +211,7 @@ export const wordsBefore = ({ phrase, start }) =>
         .slice(0, start)
         .split(/\d\S*|[:;,|·•]|\s[-–—/]\s|(?<=\p{L}{2}\.?)\/\s*$/u)
         .at(-1)
+        .replace(SERIES_LABEL, '')
         .match(/\p{L}[\p{L}./]+/gu) ?? [];
 
 /** The label that stands right before this one in its phrase, if any. */

@@ -149,6 +149,19 @@ function standsTwiceAbreast(mentions) {
     );
 }
 
+/** A logo gives a name in short or by its initials, and the address or the small print gives it in full. */
+function spellsOut({ name, core, hasAddress }, short) {
+    if (trailingForm(short.name)) return false;
+    const initials = spelling(name.match(/(?<!\p{L})\p{Lu}/gu)?.join(''));
+    const isFuller =
+        trailingForm(name) ||
+        (hasAddress && !short.name.includes(' ') && core.startsWith(short.core) && core !== short.core);
+    return (
+        initials.startsWith(short.core) ||
+        (isFuller && core.includes(short.core) && areAlike(core, short.core))
+    );
+}
+
 /** The supplier's name and the phrases that mention it, and those that name other firms; never the buyer. */
 export function findSupplier(sheet, { parties, title, buyer }) {
     const mentions = findMentions(sheet, parties);
@@ -183,17 +196,8 @@ export function findSupplier(sheet, { parties, title, buyer }) {
             };
         });
     const supplier = bestOf(firms, LEAST_SCORE);
-    // A letterhead may give the name in short, and the small print in full.
     const fuller =
-        supplier &&
-        !trailingForm(supplier.name) &&
-        scored.find(
-            ({ name, core, score }) =>
-                score > LEAST_SCORE &&
-                trailingForm(name) &&
-                core.includes(supplier.core) &&
-                areAlike(core, supplier.core),
-        );
+        supplier && scored.find((other) => other.score > LEAST_SCORE && spellsOut(other, supplier));
     const phrasesWhere = (test) => scored.filter(test).map(({ phrase }) => phrase);
     const isSupplier = ({ core }) => supplier && (core === supplier.core || areAlike(core, supplier.core));
     return {

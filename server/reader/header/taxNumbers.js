@@ -2,7 +2,14 @@ import { vatKey } from '@tallybay/rules';
 import { euVat, stdnum } from 'stdnum';
 
 /** The check-digit rules of VAT numbers, by the prefix that names their country. */
-const BY_PREFIX = { ...euVat, EL: euVat.GR, GB: [stdnum.GB.vat], XI: [stdnum.GB.vat], NO: [stdnum.NO.mva] };
+const BY_PREFIX = {
+    ...euVat,
+    EL: euVat.GR,
+    GB: [stdnum.GB.vat],
+    XI: [stdnum.GB.vat],
+    NO: [stdnum.NO.mva],
+    CH: [stdnum.CH.uid],
+};
 
 const european = (...countries) => countries.flatMap((country) => BY_PREFIX[country]);
 

@@ -5,7 +5,7 @@ import { parseTaxNumber } from './taxNumbers.js';
 
 // Shapes that give themselves away with no label: a country prefix, Spain's CIF, Brazil's CNPJ, India's GSTIN.
 const TELLING_SHAPE =
-    /(?<![\p{L}\d])(?:[A-Z]{2}[ -]?[A-Z]?\d{7,12}(?:[A-Z]\d{0,2})?|[A-HJNP-SUVW]-?\d\d\.?\d{3}\.?\d\d[\dA-J]|\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d|\d\d[A-Z]{5}\d{4}[A-Z]\dZ[A-Z\d])(?![\p{L}\d])/gu;
+    /(?<![\p{L}\d])(?:CHE[ -]?\d{3}\.\d{3}\.\d{3}|[A-Z]{2}[ -]?[A-Z]?\d{7,12}(?:[A-Z]\d{0,2})?|[A-HJNP-SUVW]-?\d\d\.?\d{3}\.?\d\d[\dA-J]|\d\d\.\d{3}\.\d{3}\/\d{4}-\d\d|\d\d[A-Z]{5}\d{4}[A-Z]\dZ[A-Z\d])(?![\p{L}\d])/gu;
 const AFTER_LABEL =
     /^[^\d]{0,24}?(?<!\p{L})((?:[A-Z]{1,2}[ -]{0,3}|[A-Z]{3,4}-?|[A-Z]{2} [A-Z]{1,2} ?)?\d[A-Z\d ./-]{5,24})/u;
 
@@ -42,7 +42,8 @@ function taxNumbersOn(sheet) {
                 // "VAT" also heads a column of the table, so what stands under it has to prove itself.
                 .filter(
                     ({ number, place, isValid, hasPrefix }) =>
-                        number && (place !== 'below' || isValid || hasPrefix),
+                        number &&
+                        (place !== 'below' || isValid || hasPrefix || !sheet.isInTableRow(label.phrase)),
                 )
                 .slice(0, 1)
                 .map((found) => ({ ...found, phrase: label.phrase, of: label.of, isLabelled: true })),
