@@ -24,7 +24,7 @@ export const LANGUAGES = {
         on: 'of, from, on, dated',
         other: 'order, purchase order, sales order, po, so, customer, cust, client, account, acct, page, phone, tel, fax, due, payment, ship, shipping, print, printed, quote, item, part, lot, batch, expiry, company, reg, registration, tracking, vehicle, ack, e-way bill, way bill, contract, lr, dl, version, our ref, terminal, till, register, store, route, licence, license, member, lpo, waybill, consignment',
         yours: 'your',
-        vat: 'vat, vat reg, vat registration, vat id, tax id, tax reg, tax registration, gst, gst reg, hst, gst hst, gstin, gstin uin, abn, ein, tin, trn, federal id, fed id',
+        vat: 'vat, vat reg, vat registration, vat id, tax id, tax reg, tax registration, gst, gst reg, hst, gst hst, gstin, gstin uin, abn, ein, fein, tin, trn, federal id, fed id',
         seller: 'seller, supplier, vendor, from, bill from, billed by, sold by, issued by, remit to, remit payment to, please remit to, pay to, mail payment to, payable to, exporter, shipper, issuer, consignor, ship from, shipped from, billed from, post from',
         buyer: 'buyer, customer, client, to, bill to, billed to, sold to, ship to, shipped to, ship to party, deliver to, delivered to, invoice to, invoiced to, issued to, consignee, recipient, receiver, purchaser, billing address, shipping address, delivery address, invoice address, billing details, billing information, shipping details, shipping information, payment address, charge to, post to, prepared for, party name, attn, messrs',
         thirdParty: 'carrier, bank, transporter, ship via, shipped via',
@@ -113,7 +113,7 @@ export const LANGUAGES = {
         on: 'de, del, de fecha',
         other: 'pedido, cliente, vencimiento, vto, pago, página, hoja, cuenta, carga, lote, operación, teléfono, orden, registro, ley, resolución, autorización, folio fiscal, control',
         yours: 'su',
-        vat: 'cif, nif, cif nif, nif cif, nif iva, dni cif, cuit, ruc, rut, rfc, nit, rif',
+        vat: 'cif, nif, cif nif, nif cif, nif iva, dni cif, cuit, ruc, rut, rfc, nit, rif, cédula jurídica',
         seller: 'proveedor, emisor, remitente, vendido por',
         buyer: 'cliente, comprador, receptor, destinatario, facturar a, facturado a, enviar a, entregar a, entregar en, entregado a, dirección de entrega, dirección entrega, dirección de envío, dirección de facturación, dirección fiscal, datos de facturación, datos de envío, vendido a, señores, señor es, sres, adquiriente',
         thirdParty: 'transportista, banco',
@@ -124,7 +124,7 @@ export const LANGUAGES = {
         invoice:
             'fatura, factura, fatura recibo, factura recibo, fatura simplificada, venda a dinheiro, nota fiscal, nota fiscal eletrônica, nf-e, nfc-e, nf, danfe',
         credit: 'nota de crédito',
-        delivery: 'guia de remessa, guia de transporte, guia',
+        delivery: 'guia de remessa, guia de transporte, guia, romaneio',
         document: 'documento, nota, extrato, cupom, cupom fiscal, talão',
         number: 'número',
         reference: 'referência',
@@ -166,11 +166,12 @@ export const LANGUAGES = {
         name: 'denominazione, ragione sociale',
     },
     nl: {
-        invoice: 'factuur, faktuur, verkoopfactuur, fact',
+        invoice:
+            'factuur, faktuur, verkoopfactuur, kassafactuur, contantfactuur, verzamelfactuur, weekfactuur, fact',
         credit: 'creditnota, creditfactuur',
         delivery:
             'pakbon, leveringsbon, afleverbon, leverbon, lever, levering, verzendnota, zendnota, leveringsnota',
-        document: 'document, bon, nota',
+        document: 'document, bon, nota, kassabon, contantbon',
         number: 'nummer',
         reference: 'kenmerk',
         date: 'datum',
@@ -240,7 +241,7 @@ export const LANGUAGES = {
 export const NUMBER_SIGNS = 'no, nr, n, num, #';
 
 /** Those of the `other` things that are orders. */
-export const ORDERS = 'order, παραγγελία, bestell, auftrag, commande, pedido, encomenda, ordine, zamówienia';
+export const ORDERS = 'order, παραγγελία, bestel, auftrag, commande, pedido, encomenda, ordine, zamówienia';
 
 /** In Argentina, the number of the point of sale is the first half of the invoice's number. */
 export const POINT_OF_SALE = 'punto de venta, pto vta';

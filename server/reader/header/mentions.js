@@ -30,6 +30,7 @@ function wrapOf(phrase, sheet) {
     const isOneName =
         UNFINISHED_NAME.test(phrase.text) ||
         (sheet.prominenceOf(phrase) > 0.5 && phrase.words.length + next.words.length <= 3) ||
+        (sheet.prominenceOf(phrase) > 0.2 && isOnlyTrade(next.text)) ||
         (endsInForm &&
             (trailingForm(whole)?.start <= phrase.text.length + 1 ||
                 sheet.prominenceOf(phrase) > 0.2 ||

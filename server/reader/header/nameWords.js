@@ -54,7 +54,8 @@ export const POSTCODE =
     /(?<![\d.,/-])(\d{4,6}|\d\d-\d{3}|\d{3} \d\d|\d{4,5}-\d{3})[ ,-]+\p{Lu}|\p{L}[ ,-]+\d{5,6}$|\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/u;
 
 /** Address lines whose part before the comma would pass for a name: "Av. Brasil, 44" and "Dayton, OH 45402". */
-export const PLACE = new RegExp(String.raw`^${STREET.source}[^,]*, ?\d|^[^,]+, \p{L}{2} \d{5}`, 'iu');
+export const PLACE = new RegExp(String.raw`^${STREET.source}[^,]*, ?\d`, 'iu');
+export const AMERICAN_TOWN = /^[^,]+, \p{L}{2} \d{5}/u;
 
 /** What a firm prints about itself, and seldom about its customer. */
 export const OWN_DETAILS = new RegExp(

@@ -1,12 +1,12 @@
 import { LIMITS, tidyText } from '@tallybay/rules';
 import { findDates } from './calendar.js';
 import { findLabels } from './labels.js';
-import { legalFormsIn, NOT_A_NAME, PLACE, POSTCODE, STREET } from './nameWords.js';
+import { AMERICAN_TOWN, legalFormsIn, NOT_A_NAME, PLACE, POSTCODE, STREET } from './nameWords.js';
 import { spelling } from './spelling.js';
 
-const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+|(?<= \p{Ll}{5,20})\. (?=\p{Lu})/u;
-// A Portuguese name goes on after a dash, to say its trade: "Solmar - Comércio de Peixe, Lda."
-const DASHED_NAME = /^[^\d|·•–-]+ [-–] [^\d|·•–-]+, (?:Unipessoal,? )?(?:Lda|S\.?A)(?!\p{L})\.?/iu;
+const SEPARATOR = /\s*[|·•●▪]\s*|\s+[-–—*/]\s+|(?<= \p{Ll}{5,20}|\p{Ll}{7})\. (?=\p{Lu})/u;
+// A name may go on after a dash, to say its trade: "Solmar - Comércio de Peixe, Lda."
+const DASHED_NAME = /^[^\d|·•–-]+ [-–] [^\d|·•–-]+, (?:Unipessoal,? )?(?:Lda|S\.?[AL]|Inc)(?!\p{L})\.?/iu;
 const REGISTER_ENTRY = /\bHR[AB] \d+/;
 
 export const isAddress = (text) =>
@@ -28,6 +28,7 @@ export function areAlike(a, b) {
 export function leadingName(text) {
     const opening = text.replace(/^[^\p{L}\d"“«]+/u, '');
     let [name] = DASHED_NAME.exec(opening) ?? opening.split(SEPARATOR);
+    if (AMERICAN_TOWN.test(name)) return null;
     const form = trailingForm(name);
     if (form) {
         // Forms come in pairs too: "Pty Ltd".

@@ -81,6 +81,12 @@ function repeatsHeadline(label, sheet, title) {
     );
 }
 
+/** Whether a label is spelled by chance within "S/N", an address with no number, or initials such as "R.G.S.". */
+function isFragment({ key, start, end, phrase: { text } }) {
+    const isInitial = /(^| |\.)\p{Lu}\.$/u.test(text.slice(0, start)) || /^\.\p{Lu}\./u.test(text.slice(end));
+    return (key.length <= 2 && isInitial) || (key.length === 1 && /[^\s.(]/.test(text[start - 1] ?? ''));
+}
+
 /** How likely a label is to name the paper's own number. */
 export function scoreLabel(label, sheet, title) {
     const { field, of, key, phrase } = label;
@@ -90,15 +96,18 @@ export function scoreLabel(label, sheet, title) {
         return !title && sheet.headlines.some(isNamedIn) ? 7 : 0;
     }
     const before = labelBefore(label);
-    // Spain's "S/N" marks an address with no number.
-    const isFragment = key.length === 1 && /[^\s.(]/.test(phrase.text[label.start - 1] ?? '');
     // Codes such as "N2041" and "REN-12" spell a label by chance.
     const opensArticleCode =
         (field === 'number'
             ? /^\p{Lu}{1,3}-?\d+$/u.test(phrase.text)
             : opensCode(label, phrase.text) && title) &&
         (sheet.isInTableRow(phrase) || !isNear(phrase, title, sheet));
-    if (isFragment || opensArticleCode || before?.of === 'other' || (before?.field === 'party' && !of)) {
+    if (
+        isFragment(label) ||
+        opensArticleCode ||
+        before?.of === 'other' ||
+        (before?.field === 'party' && !of)
+    ) {
         return 0;
     }
     // "Invoice (copy) no. 12" names the paper earlier in the phrase.
@@ -129,8 +138,11 @@ export function scoreLabel(label, sheet, title) {
     }
     // A paper with a title of its own only cites a "voucher" or a "ticket".
     const isCited = title && paper.field === 'title' && paper.of === 'document';
+    // "100 nF" and "Reno" spell the short labels of other languages.
+    const isForeign = title && of === 'invoice' && key.length <= 4 && label.language !== title.language;
     return (
         (field === 'title' ? 2 : 4) -
+        (isForeign ? 3 : 0) -
         (isCited ? 2 : 0) +
         7 * relevanceOf(paper, title) +
         standing -

@@ -40,10 +40,12 @@ export function leadingNumber(text) {
 
     const from = (at) => tokens.slice(at).join(' ');
     const goesOn = (at) => /^[\p{Lu}\d/-]+$/u.test(tokens[at] ?? '') && !startsWithDate(from(at));
+    const followsSlash = (at) => tokens[at - 1].endsWith('/') && /^\d+\.\d{3}$/.test(tokens[at]);
     let end = first + 1;
     while (!/[,;]$/.test(tokens[end - 1]) && !PAGE_COUNT.test(from(end))) {
         if (JOINER.test(tokens[end]) && goesOn(end + 1) && /\d|^.{1,3}$/.test(tokens[end + 1])) end += 2;
-        else if (tokens[end] === 'bis' || (goesOn(end) && /\d|^\/./.test(tokens[end]))) end += 1;
+        else if (tokens[end] === 'bis' || followsSlash(end)) end += 1;
+        else if (goesOn(end) && /\d|^\/./.test(tokens[end])) end += 1;
         else break;
     }
     const number = tokens
@@ -52,7 +54,9 @@ export function leadingNumber(text) {
         .replace(/[.,;:*/|\]-]+$/, '')
         .replace(JOINED_DATE, '')
         .replace(/^([^(]*)\)$/, '$1');
-    return number.length <= LIMITS.invoiceNumberLength && !/:|^\((?!\p{L}\))/u.test(number) ? number : null;
+    return number.length <= LIMITS.invoiceNumberLength && !/:|^\/|^\((?!\p{L}\))/u.test(number)
+        ? number
+        : null;
 }
 
 const ASIDE =

@@ -119,6 +119,7 @@ function scoreMention(mention, page) {
         [-4, mention.isOtherValue],
         // A province or a country ends an address.
         [-3, !hasForm && !hasAddress && POSTCODE.test(sheet.lineAbove(phrase)?.text)],
+        [-2, !hasForm && STREET.test(sheet.lineAbove(phrase)?.words.at(-1).text)],
         [-4, /\s\d+\p{L}?$/u.test(name) && (POSTCODE.test(rest) || POSTCODE.test(under[0] ?? ''))],
         [-4, !hasForm && name.search(STREET) === 0 && under[0]?.search(POSTCODE) === 0],
         [-8, CUSTOMER_NUMBER.test(name) || /^to,/i.test(name)],
@@ -150,16 +151,13 @@ function standsTwiceAbreast(mentions) {
 }
 
 /** A logo gives a name in short or by its initials, and the address or the small print gives it in full. */
-function spellsOut({ name, core, hasAddress }, short) {
-    if (trailingForm(short.name)) return false;
-    const initials = spelling(name.match(/(?<!\p{L})\p{Lu}/gu)?.join(''));
-    const isFuller =
-        trailingForm(name) ||
-        (hasAddress && !short.name.includes(' ') && core.startsWith(short.core) && core !== short.core);
-    return (
-        initials.startsWith(short.core) ||
-        (isFuller && core.includes(short.core) && areAlike(core, short.core))
-    );
+function spellsOut({ name, core, phrase, hasAddress }, short, sheet) {
+    if (trailingForm(short.name) || !name.includes(' ')) return false;
+    const initials = spelling(name.match(/(?<!\p{L})\p{L}/gu).join(''));
+    const isLogo = !short.name.includes(' ') && hasAddress;
+    if (initials.startsWith(short.core) || (isLogo && core.startsWith(short.core))) return true;
+    const holdsIt = core.includes(short.core) && areAlike(core, short.core);
+    return trailingForm(name) && (holdsIt || (isLogo && sheet.below(short.phrase, 1) === phrase));
 }
 
 /** The supplier's name and the phrases that mention it, and those that name other firms; never the buyer. */
@@ -197,7 +195,7 @@ export function findSupplier(sheet, { parties, title, buyer }) {
         });
     const supplier = bestOf(firms, LEAST_SCORE);
     const fuller =
-        supplier && scored.find((other) => other.score > LEAST_SCORE && spellsOut(other, supplier));
+        supplier && scored.find((other) => other.score > LEAST_SCORE && spellsOut(other, supplier, sheet));
     const phrasesWhere = (test) => scored.filter(test).map(({ phrase }) => phrase);
     const isSupplier = ({ core }) => supplier && (core === supplier.core || areAlike(core, supplier.core));
     return {
@@ -213,7 +211,8 @@ export function findSupplier(sheet, { parties, title, buyer }) {
         otherPhrases: phrasesWhere(
             (mention) =>
                 !isSupplier(mention) &&
-                (isBuyer(mention) || (trailingForm(mention.name) && !BANK.test(mention.name))),
+                (isBuyer(mention) ||
+                    (trailingForm(mention.name) && !mention.isAtFoot && !BANK.test(mention.name))),
         ),
     };
 }

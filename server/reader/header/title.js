@@ -1,6 +1,7 @@
 import { bestOf, wordsBefore } from './sheet.js';
 
 const SHORTEST_TITLE = 5;
+const AND = /^ ?(and|und|et|en|e|y|i|και|[&+/]) ?$/iu;
 
 /** What the paper calls itself, as its most prominent such label; `of` is invoice, credit or delivery. */
 export function findTitle(sheet) {
@@ -41,6 +42,8 @@ export function findTitle(sheet) {
 export function relevanceOf({ of }, title) {
     if (of === (title?.of ?? 'invoice')) return 1;
     // Some papers are two in one: "Delivery note / Invoice".
-    if (title?.phrase.labels.some((label) => label.of === of) && !/\d/.test(title.phrase.text)) return 0.8;
+    const { text, labels = [] } = title?.phrase ?? {};
+    const second = labels.find((label) => label.of === of);
+    if (second && (!/\d/.test(text) || AND.test(text.slice(title.end, second.start)))) return 0.8;
     return { document: 0.85, invoice: 0.4, credit: 0.3, delivery: title ? 0.15 : 0.6 }[of] ?? 0;
 }

@@ -38,7 +38,10 @@ function taxNumbersOn(sheet) {
             sheet
                 .placesFor(label)
                 .filter(({ place, phrase }) => place === 'inline' || !(phrase.labels[0]?.key.length > 2))
-                .map(({ place, text }) => ({ ...leadingTaxNumber(text, label.language), place }))
+                .map(({ place, text }) => ({
+                    ...leadingTaxNumber(text.replace(/\(.*?\)/, ''), label.language),
+                    place,
+                }))
                 // "VAT" also heads a column of the table, so what stands under it has to prove itself.
                 .filter(
                     ({ number, place, isValid, hasPrefix }) =>
@@ -88,6 +91,7 @@ export function findVat(sheet, { parties, supplier, buyer }) {
                 (isValid ? 1 : 0) +
                 (isLabelled ? 1.5 : 0) +
                 (sheet.isAtFoot(phrase) ? 1.5 : 0) +
+                (sheet.depthOf(phrase) < 0.02 ? 2.5 : 0) +
                 5 * (of === 'seller' ? 1 : parties.leaningOf(phrase)) +
                 4 * closenessTo(supplier.ownPhrases, phrase, sheet) -
                 3.5 * closenessTo(supplier.otherPhrases, phrase, sheet) -
