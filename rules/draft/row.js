@@ -3,9 +3,8 @@ import { TRUSTED_CONFIDENCE } from '../limits.js';
 import { correctionOf, newestBarcode, wordingOf } from '../products.js';
 import { expectedQtyProblem, lineEditSchema } from '../schemas/index.js';
 import { foldText } from '../text.js';
+import { fieldInDoubt } from './doubts.js';
 
-const ABOUT_WORDING = /\b(code|description)\b/;
-const ABOUT_BARCODE = /\bbarcode\b/;
 const UNEXPLAINED = 'This line was hard to read.';
 
 function readersDoubts({ confidence = 1, doubts }) {
@@ -15,8 +14,7 @@ function readersDoubts({ confidence = 1, doubts }) {
 
 /** A photo is misread differently each time, so under a clear code any description that a person gave it will do. */
 function rememberedWording(product, origin) {
-    const doubted = (field) =>
-        readersDoubts(origin).some((doubt) => ABOUT_WORDING.exec(doubt)?.[1] === field);
+    const doubted = (field) => readersDoubts(origin).some((doubt) => fieldInDoubt(doubt) === field);
     const isCodeEnough = origin.code && doubted('description') && !doubted('code');
     const sameCode = ({ as }) => isCodeEnough && foldText(as.code) === foldText(origin.code);
     return correctionOf(product, origin) ?? product.misreadings.filter(sameCode).at(-1)?.as;
@@ -58,9 +56,9 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
         barcode: isStruckOut ? null : (learnedBarcode ?? (box ? null : given.barcode)),
     };
 
-    const isAnswered = (doubt) =>
-        (ABOUT_BARCODE.test(doubt) && learnedBarcode) ||
-        (ABOUT_WORDING.test(doubt) && (correction || (product && wordingOf(product) === wordingOf(line))));
+    const knownWording = correction || (product && wordingOf(product) === wordingOf(line));
+    const known = { barcode: learnedBarcode, code: knownWording, description: knownWording };
+    const isAnswered = (doubt) => known[fieldInDoubt(doubt)];
     return {
         ...line,
         origin,

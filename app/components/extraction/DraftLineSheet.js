@@ -1,5 +1,4 @@
 import { draftEdits } from '@tallybay/rules';
-import { Notice } from '../common/index.js';
 import { InvoiceStrip } from '../invoicePages/index.js';
 import { LineFormSheet } from '../lines/index.js';
 import { useToast } from '../modals/index.js';
@@ -48,18 +47,12 @@ function OpenLine({ draft: { receipt, edit }, task: { row, round = [row] }, onNe
             {...words}
             subtitle={round.length > 1 && `${place} of ${round.length}`}
             line={row}
+            doubts={[row.problem, ...row.doubts].filter(Boolean)}
             onSave={save}
             onDelete={remove}
             onClose={() => onNext(null)}
         >
             {row.region && <InvoiceStrip receipt={receipt} region={row.region} />}
-            {needsCheck(row) && (
-                <Notice
-                    tone={row.problem ? 'danger' : 'warning'}
-                    title={row.problem}
-                    message={row.doubts.join(' ')}
-                />
-            )}
         </LineFormSheet>
     );
 }

@@ -23,7 +23,7 @@ export const DraftRow = memo(function DraftRow({ row, onOpen, ...place }) {
     const amount = formatAmount(expectedQty, unit);
     const quantity = formatQuantity(expectedQty);
     const sum = casesSum(row);
-    const warning = problem ?? doubts.join(' ');
+    const warning = problem ?? doubts.join('\n');
     const tone = problem ? 'danger' : 'warning';
 
     return (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { extraLineFormSchema, lineFormSchema, lineFormValues } from '@tallybay/rules';
-import { useRef } from 'react';
+import { extraLineFormSchema, fieldInDoubt, lineFormSchema, lineFormValues } from '@tallybay/rules';
+import { Fragment, useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useBarcodeEntry } from '../../hooks/useBarcodeEntry.js';
@@ -12,17 +12,30 @@ import { Notice } from '../common/index.js';
 import { Sheet } from '../modals/index.js';
 import { AmountFields } from './AmountFields.js';
 import { BarcodeField } from './BarcodeField.js';
+import { DescriptionField } from './DescriptionField.js';
+import { DoubtedField } from './DoubtedField.js';
 import { GuardedField } from './GuardedField.js';
 
-const LETTERS_IN_A_FIELD = 36;
+const DOUBLE_TAP_MS = 400;
+
+/** Whether a tap may still be the second half of the one that opened the sheet, which would settle a line unseen. */
+function useIsTooSoon() {
+    const [isTooSoon, setIsTooSoon] = useState(true);
+    useEffect(() => {
+        const timer = setTimeout(() => setIsTooSoon(false), DOUBLE_TAP_MS);
+        return () => clearTimeout(timer);
+    }, []);
+    return isTooSoon;
+}
 
 /**
  * A sheet that adds a line or corrects `line`; mount it only while it is open. `onSave(fields)` closes it
  * when it likes, and the message of its rejection is shown. With `onSaveAnother`, a second button saves
- * and clears the form. Children stand above the fields.
+ * and clears the form. Children stand above the fields, of which those with `doubts` come first.
  */
 export function LineFormSheet({
     line,
+    doubts = [],
     submitLabel = 'Save',
     onSave,
     onSaveAnother,
@@ -40,6 +53,7 @@ export function LineFormSheet({
     });
     const { isDirty, isSubmitting, errors } = formState;
     const takeBarcode = useBarcodeEntry(setValue, 'barcode');
+    const isTooSoon = useIsTooSoon();
 
     const submitTo = (keep) =>
         isSubmitting
@@ -60,7 +74,7 @@ export function LineFormSheet({
         <>
             <HandheldInput onScan={takeBarcode} />
             {errors.root && <Notice tone="danger" message={errors.root.message} />}
-            <View style={styles.actions}>
+            <View style={[styles.actions, isTooSoon && styles.deaf]}>
                 {onDelete && (
                     <RoundButton
                         icon="trash-outline"
@@ -84,20 +98,20 @@ export function LineFormSheet({
         </>
     );
 
-    return (
-        <Sheet isDirty={isDirty} onClose={onClose} footer={footer} {...sheetProps}>
-            {children}
-            <GuardedField
+    const fields = {
+        description: (
+            <DescriptionField
                 ref={description}
                 control={control}
-                name="description"
-                label="Description"
                 autoFocus={!line?.description}
-                multiline={line?.description?.length > LETTERS_IN_A_FIELD}
-                enterKeyHint="next"
+                length={line?.description?.length}
                 onSubmit={() => quantity.current?.focus()}
             />
+        ),
+        quantity: (
             <AmountFields control={control} isExtra={line?.isExtra} quantityRef={quantity} onSubmit={save} />
+        ),
+        code: (
             <GuardedField
                 onSubmit={save}
                 control={control}
@@ -107,12 +121,37 @@ export function LineFormSheet({
                 autoCapitalize="characters"
                 autoCorrect={false}
             />
-            <BarcodeField control={control} name="barcode" onScan={takeBarcode} onSubmit={save} />
+        ),
+        barcode: <BarcodeField control={control} name="barcode" onScan={takeBarcode} onSubmit={save} />,
+    };
+    const doubtsAbout = (name) => doubts.filter((doubt) => fieldInDoubt(doubt) === name);
+    const doubted = Object.keys(fields).filter((name) => doubtsAbout(name).length);
+    const trusted = Object.keys(fields).filter((name) => !doubted.includes(name));
+
+    return (
+        <Sheet isDirty={isDirty} onClose={onClose} footer={footer} {...sheetProps}>
+            {children}
+            {doubtsAbout(null).length > 0 && <Notice tone="warning" message={doubtsAbout(null).join('\n')} />}
+            {doubted.map((name) => (
+                <DoubtedField
+                    key={name}
+                    control={control}
+                    name={name}
+                    doubts={doubtsAbout(name)}
+                    setValue={setValue}
+                >
+                    {fields[name]}
+                </DoubtedField>
+            ))}
+            {trusted.map((name) => (
+                <Fragment key={name}>{fields[name]}</Fragment>
+            ))}
         </Sheet>
     );
 }
 
 const styles = StyleSheet.create({
     actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+    deaf: { pointerEvents: 'box-only' },
     wide: { flex: 1, alignSelf: 'stretch' },
 });
