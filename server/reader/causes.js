@@ -16,7 +16,7 @@ const MESSAGES = {
     'too-many-pixels': 'The picture has too many pixels. Send a smaller one.',
     'page-too-large': 'A page of the PDF is far too large for an invoice.',
     'no-text': 'No text was found. Photograph the whole page, flat and in good light.',
-    'no-lines': 'No lines of goods were found in this document.',
+    'no-lines': 'No lines of goods were found. Check that it is the invoice, with its whole table.',
     'too-many-lines': `The invoice has over ${LIMITS.linesPerReceipt} lines.`,
     'timed-out': 'The file took too long to read.',
     'out-of-memory': 'The file needed too much memory to read.',

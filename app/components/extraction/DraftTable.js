@@ -1,5 +1,5 @@
 import { draftEdits, searchFor } from '@tallybay/rules';
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import { SectionList, StyleSheet, View } from 'react-native';
 import { space } from '../../utils/tokens.js';
 import { countOf } from '../../utils/wording.js';
@@ -58,12 +58,18 @@ function Heading({ section: { key, data }, lineCount, onAdd }) {
 
 /** A draft's lines and left-out rows, between what goes `above` and `below`. A long table can be searched. */
 export function DraftTable({ draft, above, below, onOpen, onAdd }) {
-    const { lines, leftOut, edit } = draft;
+    const { lines, leftOut, readingId, edit } = draft;
+    const list = useRef(null);
     const [chosenPart, setChosenPart] = useState('all');
     const [search, setSearch] = useState('');
     const { parts, part, sections } = useSections(draft, chosenPart, useDeferredValue(search));
     const hasFilters = lines.length + leftOut.length > LONG_TABLE || Boolean(search) || part !== 'all';
     const bringBack = useCallback((row) => edit(draftEdits.bringBack, row), [edit]);
+
+    // Other pages are chosen at the foot of the table, but their progress and warnings show at its head.
+    useEffect(() => {
+        list.current.getScrollResponder()?.scrollTo({ y: 0, animated: false });
+    }, [readingId]);
 
     function renderRow({ item, index, section }) {
         const place = { isFirst: index === 0, isLast: index === section.data.length - 1 };
@@ -76,6 +82,7 @@ export function DraftTable({ draft, above, below, onOpen, onAdd }) {
 
     return (
         <SectionList
+            ref={list}
             sections={sections}
             renderItem={renderRow}
             renderSectionHeader={({ section }) => (

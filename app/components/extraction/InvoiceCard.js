@@ -33,8 +33,13 @@ export function InvoiceCard({ draft: { receipt, details, state, lines, edit } })
     // A reading may fill in the details while the form is open, and only what was typed overrides it.
     const [opened, setOpened] = useState(null);
     const { name, rest } = wordsFor(details);
-    // Nobody should be invited to type what is about to be read.
-    if (state.stage === 'waiting' && !lines.length && !opened && !Object.values(details).some(Boolean)) {
+    // Nobody should be invited to type what is about to be read, or read again.
+    if (
+        ['waiting', 'failed'].includes(state.stage) &&
+        !lines.length &&
+        !opened &&
+        !Object.values(details).some(Boolean)
+    ) {
         return null;
     }
 

@@ -1,5 +1,6 @@
-import { Animated, ScrollView, StyleSheet, View } from 'react-native';
+import { Animated, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { usePageCount } from '../../hooks/useInvoicePages.js';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen.js';
 import { useUploads } from '../../hooks/usePaperwork.js';
 import { useSwing } from '../../hooks/useSwing.js';
 import { themed } from '../../utils/themed.js';
@@ -7,12 +8,18 @@ import { growth, motion, radius, size, space } from '../../utils/tokens.js';
 import { BayText, Icon, IconDisc } from '../common/index.js';
 import { PageThumb, PaperTile } from '../invoicePages/index.js';
 
-const WIDTH = 124;
-const SWEEP = WIDTH * Math.SQRT2 - space.xs;
+const WIDEST = { tall: 124, short: 84 };
 
-function Beam() {
+/** Pages shrink until all of them show, though never below what a thumb can hit. */
+function usePageWidth(count) {
+    const widest = WIDEST[useIsShortScreen() && count ? 'short' : 'tall'];
+    const room = Math.min(useWindowDimensions().width, size.column) - 2 * (space.lg + space.md);
+    return Math.max(size.target, Math.min(widest, Math.floor(room / count) - space.sm));
+}
+
+function Beam({ width }) {
     const styles = useStyles();
-    const drop = useSwing(0, SWEEP, 2 * motion.pulse);
+    const drop = useSwing(0, width * Math.SQRT2 - space.xs, 2 * motion.pulse);
     return <Animated.View style={[styles.beam, { transform: [{ translateY: drop }] }]} />;
 }
 
@@ -22,6 +29,7 @@ export function PageShelf({ receipt, isReading }) {
     const count = usePageCount(receipt) ?? 0;
     const pdf = useUploads(receipt.id)?.find(({ isPhoto }) => !isPhoto);
     const pagesRead = receipt.reading.progress?.pagesRead ?? 0;
+    const width = usePageWidth(count);
     if (!count && !pdf) return null;
 
     return (
@@ -32,13 +40,15 @@ export function PageShelf({ receipt, isReading }) {
             contentContainerStyle={styles.pages}
         >
             {Array.from({ length: count }, (_, number) => (
-                <PageThumb key={number} receipt={receipt} number={number} width={WIDTH}>
-                    {isReading && number === pagesRead && <Beam />}
-                    {isReading && number < pagesRead && <IconDisc icon="checkmark" tone="success" solid />}
+                <PageThumb key={number} receipt={receipt} number={number} width={width}>
+                    {isReading && number === pagesRead && <Beam width={width} />}
+                    {isReading && number < pagesRead && (
+                        <IconDisc icon="checkmark" tone="success" size={size.discSmall} solid />
+                    )}
                 </PageThumb>
             ))}
             {!count && (
-                <PaperTile width={WIDTH}>
+                <PaperTile width={width}>
                     <View style={styles.file}>
                         <Icon name="document-text" size={size.disc} tone="extra" />
                         <BayText
@@ -52,7 +62,7 @@ export function PageShelf({ receipt, isReading }) {
                             {pdf.ref.name}
                         </BayText>
                     </View>
-                    {isReading && <Beam />}
+                    {isReading && <Beam width={width} />}
                 </PaperTile>
             )}
         </ScrollView>
@@ -63,7 +73,13 @@ const useStyles = themed(({ sunken, tones: { brand } }) =>
     StyleSheet.create({
         shelf: { borderRadius: radius.lg, backgroundColor: sunken },
         lit: { backgroundColor: brand.tint },
-        pages: { flexGrow: 1, justifyContent: 'center', gap: space.md, padding: space.lg },
+        pages: {
+            flexGrow: 1,
+            justifyContent: 'center',
+            gap: space.xs + space.hair,
+            paddingHorizontal: space.xs + space.hair,
+            paddingVertical: space.md,
+        },
         file: { alignSelf: 'stretch', alignItems: 'center', gap: space.sm, padding: space.sm },
         name: { maxWidth: '100%' },
         beam: {
