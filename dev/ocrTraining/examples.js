@@ -1,9 +1,10 @@
 import { withoutBackground } from '@tallybay/server/reader/ocr/cells/background.js';
-import { grow, heightOf } from '@tallybay/server/reader/ocr/cells/boxes.js';
+import { grow } from '@tallybay/server/reader/ocr/cells/boxes.js';
 import { letterBoxes } from '@tallybay/server/reader/ocr/cells/letterBoxes.js';
 import { clip, resize } from '@tallybay/server/reader/ocr/image/raster.js';
 import { ACCENTS, SIGNS, TWINS } from '@tallybay/server/reader/ocr/networks/signs.js';
 import { setOnStrips } from '@tallybay/server/reader/ocr/text/strips.js';
+import { heightOf } from '@tallybay/server/reader/table/page/geometry.js';
 import { diceOf } from './dice.js';
 import { DRAWN_HEIGHT, printSheet } from './sheet.js';
 import { writerOf } from './texts.js';

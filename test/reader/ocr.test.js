@@ -109,6 +109,14 @@ describe('readPicture', () => {
         );
     });
 
+    it('reads text that lies mostly in a hard shadow', async () => {
+        const underlay = (pdf) => {
+            const shadow = pdf.linearGradient(120, 0, 135, 0).stop(0, 'white').stop(1, '#777');
+            pdf.rect(0, 0, pdf.page.width, pdf.page.height).fill(shadow);
+        };
+        await assertReads(await photograph(await printTable(GOODS, { underlay })), GOODS);
+    });
+
     for (const [kind, length, space] of [
         ['dotted', 1.5, 1.5],
         ['typed', 9, 4],

@@ -3,6 +3,7 @@ import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { withoutBackground } from '../../server/reader/ocr/cells/background.js';
 import { findCells } from '../../server/reader/ocr/cells/index.js';
+import { joinIntoRuns } from '../../server/reader/ocr/cells/joinAndPart.js';
 import { withoutProse } from '../../server/reader/ocr/cells/prose.js';
 import { findBlobs } from '../../server/reader/ocr/image/blobs.js';
 import { evenlyLit } from '../../server/reader/ocr/image/lighting.js';
@@ -81,6 +82,17 @@ describe('pictures', () => {
                     bottom <= page.height,
             );
         fc.assert(fc.property(rasters, staysInside), RUNS);
+    });
+});
+
+describe('joinIntoRuns', () => {
+    it('joins the halves of a number over a comma that neither has, and not over a blank as wide', () => {
+        const halves = [0, 45].map((left) => ({ left, right: left + 30, top: 0, bottom: 15 }));
+        const comma = { left: 35, right: 38, top: 12, bottom: 18 };
+        assert.deepEqual(
+            [[comma], []].map((marks) => joinIntoRuns(halves, marks).length),
+            [1, 2],
+        );
     });
 });
 

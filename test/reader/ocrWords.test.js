@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 import fc from 'fast-check';
 import { alphabetOf, withAccents } from '../../server/reader/ocr/text/accents.js';
+import { settleByColumn } from '../../server/reader/ocr/text/columnMates.js';
 import { readingsOf, splitAtSpaces } from '../../server/reader/ocr/text/readings.js';
 import { isBrand, isGreekPage, asWritten } from '../../server/reader/ocr/text/scripts.js';
 import { confidenceOf, pooled } from '../../server/reader/ocr/text/verdict.js';
@@ -107,6 +108,44 @@ describe('the verdict on a word', () => {
     it('keeps a word to one script', () => {
         assert.equal(verdictOn([[{ ωrapper: 0.7, wrapper: 0.3 }, { wrapper: 1 }]])[0], 'wrapper');
         assert.equal(verdictOn([[{ vερo: 0.7, νερo: 0.3 }, { vepo: 1 }]], true)[0], 'νερo');
+    });
+});
+
+describe('a word among those of its column', () => {
+    const wordAt = (left, chances) => ({
+        box: { left, right: left + 80 },
+        candidates: chances.map(([text, chance]) => ({ text, chance })),
+    });
+    const settled = (chances, mates, left = 0) =>
+        settleByColumn([wordAt(0, chances), ...mates.map((text) => wordAt(left, [[text, 1]]))])[0]
+            .candidates[0].text;
+
+    for (const [slip, meant, ...mates] of [
+        ['KLI3', 'KL13', 'BR40', 'TX22'],
+        ['2417', '24117', '90315', '77208'],
+        ['WH8041277', 'WH6041277', 'WH6049305', 'WH6052118'],
+        ['1275', '12,75', '3,10', '148,00'],
+    ]) {
+        it(`is ${meant} and not ${slip} above ${mates.join(' and ')}, but not beside them`, () => {
+            const chances = [
+                [slip, 0.7],
+                [meant, 0.3],
+            ];
+            assert.deepEqual([settled(chances, mates), settled(chances, mates, 200)], [meant, slip]);
+        });
+    }
+
+    it('stays the odd one out when it is clear', () => {
+        assert.equal(
+            settled(
+                [
+                    ['2417B', 0.98],
+                    ['24178', 0.02],
+                ],
+                new Array(30).fill('24178'),
+            ),
+            '2417B',
+        );
     });
 });
 

@@ -8,13 +8,13 @@ import { readCells } from './text/index.js';
 const MAX_PHOTO_PIXELS = 6_000_000;
 const MAX_BRIGHTENING = 3;
 
-async function pageOf(raster, words) {
+async function pageOf(raster) {
     const [paper] = shadeQuantiles(raster, wholeOf(raster), [0.9]);
     const picture = await toSharp(raster)
         .linear(Math.min(MAX_BRIGHTENING, 255 / paper))
         .jpeg()
         .toBuffer();
-    return { width: raster.width, height: raster.height, origin: 'ocr', words, picture };
+    return { width: raster.width, height: raster.height, origin: 'ocr', words: [], picture };
 }
 
 /**
@@ -25,9 +25,9 @@ export async function readPicture(bytes) {
     warmUpRecogniser();
     const photo = await decodeRaster(bytes, MAX_PHOTO_PIXELS);
     const straightened = await straighten(photo);
-    if (!straightened) return pageOf(photo, []);
-    const found = findCells(straightened);
-    return pageOf(straightened.page, await readCells(found));
+    if (!straightened) return pageOf(photo);
+    const [page, words] = await Promise.all([pageOf(straightened.page), readCells(findCells(straightened))]);
+    return { ...page, words };
 }
 
 /** Releases the engines. The next picture loads them again. */

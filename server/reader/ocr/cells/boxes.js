@@ -1,6 +1,4 @@
-export const widthOf = ({ left, right }) => right - left;
-
-export const heightOf = ({ top, bottom }) => bottom - top;
+import { heightOf, overlap, widthOf } from '../../table/page/geometry.js';
 
 /** A box's width in its own heights. */
 export const lengthOf = (box) => widthOf(box) / heightOf(box);
@@ -14,9 +12,6 @@ export function grow({ left, top, right, bottom }, sideways, upAndDown) {
     };
 }
 
-/** The space between two boxes along x; negative where they overlap. */
-export const gapBetween = (a, b) => Math.max(a.left, b.left) - Math.min(a.right, b.right);
-
 /** How many rows two boxes have in common. */
 export const sharedRows = (a, b) => Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top);
 
@@ -28,4 +23,4 @@ export const standsIn = (row, box) =>
     Math.abs(row.bottom - box.bottom) <= ROW_LEEWAY.bottom * heightOf(row) &&
     Math.abs(row.top - box.top) <= ROW_LEEWAY.top * heightOf(row);
 
-export const overlap = (a, b) => gapBetween(a, b) < 0 && sharedRows(a, b) > 0;
+export const intersect = (a, b) => overlap(a, b) > 0 && sharedRows(a, b) > 0;

@@ -1,6 +1,7 @@
 import { mean, median, pairs, sort } from 'd3-array';
+import { centreOf, heightOf, widthOf } from '../../table/page/geometry.js';
 import { whiten } from '../image/raster.js';
-import { grow, heightOf, sharedRows, widthOf } from './boxes.js';
+import { grow, sharedRows } from './boxes.js';
 
 /** In letter heights. A break is longer than usual where dashes touch the letters beside them. */
 const MAX_WIDTH = 0.45;
@@ -13,8 +14,6 @@ const MAX_SIDESTEP_PIXELS = 2;
 /** A column of ones or of any other thin letter keeps within the rows of text. This share of a rule does not. */
 const MIN_OUT_OF_ROW = 0.4;
 
-const middleOf = ({ left, right }) => (left + right) / 2;
-
 /** A bracket or a one may be as thin as a dash, but its curve or its flag reaches out from its stem. */
 const isStraight = (mark) => widthOf(mark) - median(mark.runs, widthOf) <= 1;
 
@@ -22,7 +21,7 @@ function chainsOf(dashes, letterHeight) {
     const chains = [];
     for (const dash of sort(dashes, ({ top }) => top)) {
         const continues = (last) =>
-            Math.abs(middleOf(last) - middleOf(dash)) <= MAX_SIDESTEP_PIXELS &&
+            Math.abs(centreOf(last) - centreOf(dash)) <= MAX_SIDESTEP_PIXELS &&
             dash.top - last.bottom <= BREAK.longest * letterHeight;
         const chain = chains.findLast((other) => continues(other.at(-1)));
         if (chain) chain.push(dash);
@@ -49,7 +48,7 @@ function isRule(chain, rows, letterHeight) {
 function erase(ink, chain) {
     const reach = median(chain, widthOf) / 2 + 1.5;
     for (const [above, below] of pairs(chain)) {
-        const middle = mean([above, below], middleOf);
+        const middle = mean([above, below], centreOf);
         whiten(ink, grow({ left: middle, right: middle, top: above.top, bottom: below.bottom }, reach, 2));
     }
 }

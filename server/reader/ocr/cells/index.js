@@ -1,5 +1,6 @@
+import { heightOf, overlap, widthOf } from '../../table/page/geometry.js';
 import { withoutBackground } from './background.js';
-import { gapBetween, heightOf, overlap, sharedRows, widthOf } from './boxes.js';
+import { intersect, sharedRows } from './boxes.js';
 import { eraseDashedRules } from './dashedRules.js';
 import { restoreHeading } from './headings.js';
 import { joinIntoRuns, partIntoCells } from './joinAndPart.js';
@@ -16,8 +17,8 @@ function survey(ink, { page, cores, letterHeight }) {
 }
 
 const isPieceOf = (cell, other) =>
-    sharedRows(cell, other) > heightOf(cell) / 2 &&
-    -gapBetween(cell, other) > widthOf(cell) / 2 &&
+    sharedRows(cell, other) > heightOf(cell) / 3 &&
+    overlap(cell, other) > widthOf(cell) / 2 &&
     widthOf(other) > widthOf(cell) &&
     heightOf(other) < 2 * heightOf(cell);
 
@@ -33,8 +34,8 @@ export function findCells(straightened) {
 
     const sideways = findSidewaysText(cores, boxes, letterHeight);
     const isSideways = (cell) =>
-        sideways.some((area) => overlap(area, cell) && widthOf(cell) < 2 * widthOf(area));
-    const runs = joinIntoRuns([...boxes, ...findStrays(marks, boxes, letterHeight)]);
+        sideways.some((area) => intersect(area, cell) && widthOf(cell) < 2 * widthOf(area));
+    const runs = joinIntoRuns([...boxes, ...findStrays(marks, boxes, letterHeight)], marks);
     const cells = withoutProse(runs.map((run) => ({ ...run, cells: partIntoCells(run, ink, page) })))
         .flatMap((run) => run.cells)
         .filter((cell) => !isSideways(cell));

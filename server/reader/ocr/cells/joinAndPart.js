@@ -1,10 +1,14 @@
 import { greatest, max, min, pairs, sort } from 'd3-array';
+import { centreOf, heightOf, middleOf, overlap, widthOf } from '../../table/page/geometry.js';
 import { darkestByColumn, stretches } from '../image/profiles.js';
 import { shadeQuantiles } from '../image/raster.js';
-import { gapBetween, heightOf, sharedRows, widthOf } from './boxes.js';
+import { sharedRows } from './boxes.js';
 
-/** In the text's own heights: boxes nearer than `joining` are one run, which a wide or a ruled blank ends. */
-const GAP = { joining: 0.6, parting: 1.1, ruled: 0.3 };
+/**
+ * In the text's own heights: boxes nearer than `joining`, or than `marked` with a point or comma between them,
+ * are one run, which a wide or a ruled blank ends.
+ */
+const GAP = { joining: 0.6, marked: 1.4, parting: 1.1, ruled: 0.3 };
 /** In the text's own heights. The recogniser starts to drop letters from longer lines. */
 const MAX_CELL_LENGTH = 32;
 /** Two boxes are on one line when they share this much of the lower one's rows, and this much of the taller's. */
@@ -14,19 +18,26 @@ const FAINTEST_MARK = 0.35;
 const MIN_CONTRAST = 25;
 const RULE_SHADE = 0.75;
 
-function areOneRun(a, b) {
-    const [lower, taller] = sort([heightOf(a), heightOf(b)]);
+const isDecimalMark = (mark, before, after) =>
+    centreOf(mark) > before.right - heightOf(before) / 4 &&
+    centreOf(mark) < after.left + heightOf(after) / 4 &&
+    Math.abs(middleOf(mark) - before.bottom) < heightOf(before) / 4 &&
+    heightOf(mark) > 1;
+
+function areOneRun(before, after, marks) {
+    const [lower, taller] = sort([heightOf(before), heightOf(after)]);
+    const gap = -overlap(before, after) / lower;
     return (
-        gapBetween(a, b) < GAP.joining * lower &&
-        sharedRows(a, b) > Math.max(SAME_LINE.lower * lower, SAME_LINE.taller * taller)
+        sharedRows(before, after) > Math.max(SAME_LINE.lower * lower, SAME_LINE.taller * taller) &&
+        (gap < GAP.joining || (gap < GAP.marked && marks.some((mark) => isDecimalMark(mark, before, after))))
     );
 }
 
 /** Joins boxes that nearly touch, since the detector sometimes breaks a line in the middle of a number. */
-export function joinIntoRuns(boxes) {
+export function joinIntoRuns(boxes, marks) {
     const runs = [];
     for (const box of sort(boxes, ({ left }) => left)) {
-        const run = runs.findLast((other) => sharedRows(box, other) > 0 && areOneRun(box, other));
+        const run = runs.findLast((other) => sharedRows(box, other) > 0 && areOneRun(other, box, marks));
         if (run) {
             const { top, bottom } = greatest([run, box], widthOf);
             Object.assign(run, {

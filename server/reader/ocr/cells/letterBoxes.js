@@ -1,7 +1,8 @@
 import { max, min } from 'd3-array';
+import { heightOf, widthOf } from '../../table/page/geometry.js';
 import { stretches, strokesByRow } from '../image/profiles.js';
 import { clip } from '../image/raster.js';
-import { grow, heightOf, sharedRows, widthOf } from './boxes.js';
+import { grow, sharedRows } from './boxes.js';
 
 /** Shares of the busiest row's strokes: above the first a row is within letters, above the second within their bodies. */
 const LETTER_STROKES = 0.08;

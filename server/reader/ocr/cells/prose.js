@@ -1,5 +1,6 @@
 import { pairs, sort } from 'd3-array';
-import { gapBetween, heightOf, lengthOf, sharedRows } from './boxes.js';
+import { heightOf, overlap } from '../../table/page/geometry.js';
+import { lengthOf, sharedRows } from './boxes.js';
 
 /** In the line's own heights: about a hundred letters, with no blank wider than a space. */
 const MIN_LENGTH = 70;
@@ -14,7 +15,7 @@ const KEPT = { first: 2, last: 4 };
 export function withoutProse(runs) {
     const isProse = (run) =>
         lengthOf(run) > MIN_LENGTH &&
-        pairs(run.cells, gapBetween).every((gap) => gap < MAX_GAP * heightOf(run)) &&
+        pairs(run.cells, overlap).every((shared) => -shared < MAX_GAP * heightOf(run)) &&
         runs.every((other) => other === run || other.isStray || sharedRows(run, other) < heightOf(run) / 2);
     const skipped = new Set(sort(runs.filter(isProse), ({ top }) => top).slice(KEPT.first, -KEPT.last));
     return runs.filter((run) => !skipped.has(run));

@@ -1,5 +1,6 @@
 import { max, mean, median, min, pairs } from 'd3-array';
-import { grow, heightOf, overlap, standsIn, widthOf } from './boxes.js';
+import { heightOf, widthOf } from '../../table/page/geometry.js';
+import { grow, intersect, standsIn } from './boxes.js';
 
 /** In letter heights. */
 const MIN_LENGTH = 4;
@@ -20,7 +21,7 @@ export function findSidewaysText(cores, boxes, letterHeight) {
     const isTall = (core) =>
         heightOf(core) > MIN_LENGTH * letterHeight && widthOf(core) < MAX_WIDTH * letterHeight;
     const isColumn = (core) => {
-        const own = boxes.filter((box) => overlap(box, core)).sort((a, b) => a.top - b.top);
+        const own = boxes.filter((box) => intersect(box, core)).sort((a, b) => a.top - b.top);
         const spacing = median(pairs(own, (above, below) => below.top - above.bottom));
         return (
             spacing > ROW_SPACING * letterHeight ||

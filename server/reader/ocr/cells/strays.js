@@ -1,7 +1,8 @@
 import { median } from 'd3-array';
+import { heightOf, overlap, widthOf } from '../../table/page/geometry.js';
 import { findBlobs } from '../image/blobs.js';
 import { shadeQuantiles } from '../image/raster.js';
-import { gapBetween, heightOf, sharedRows, widthOf } from './boxes.js';
+import { sharedRows } from './boxes.js';
 
 /** A stray must be this dark, as a share of the usual ink, which keeps out print showing through the sheet. */
 const MIN_DARKNESS = 0.5;
@@ -33,7 +34,7 @@ export function findStrays(marks, boxes, letterHeight) {
                     height > MIN_SHARE_OF_ROW * heightOf(box) &&
                     Math.abs(box.bottom - mark.bottom) < MAX_OFF_BASELINE * height,
             );
-            return suitsRow && row.every((box) => gapBetween(box, mark) > -widthOf(mark));
+            return suitsRow && row.every((box) => overlap(box, mark) < widthOf(mark));
         })
         .map(({ left, top, right, bottom }) => ({ left, top, right, bottom, isStray: true }));
     return strays.length > MOST_STRAYS ? [] : strays;

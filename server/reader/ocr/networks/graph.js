@@ -115,7 +115,7 @@ export class Graph {
 
     #add({ dims, values }) {
         const name = this.#newName();
-        const rawData = new Uint8Array(Float32Array.from(values).buffer);
+        const rawData = new Uint8Array(new Float32Array(values).buffer);
         const tensor = { dataType: DataType.FLOAT, dims: dims.map(BigInt), rawData };
         this.#constants.set(name, create(TensorProtoSchema, tensor));
         return name;

@@ -7,7 +7,7 @@ import { piecesOf, textTies } from './textTies.js';
 /** Fine across, to follow a fold. Paper bends much alike in neighbouring rows, so it is stiff downwards. */
 const GRID = {
     columns: 29,
-    rows: 12,
+    rows: 16,
     stiffness: [
         { alongX: 2, alongY: 0, weight: 0.3 },
         { alongX: 2, alongY: 1, weight: 1 },
@@ -18,10 +18,10 @@ const GRID = {
 };
 const DIRECTION_PATIENCE = [20, 8, 4];
 const GUTTER_PATIENCE = 10;
-const NEIGHBOUR_PATIENCE = [3, 2];
+const NEIGHBOUR_PATIENCE = [6, 4, 3];
 /** In letter heights: how far off level two cells of one row may still be, and how level they should get. */
 const SAME_ROW = 0.7;
-const NEIGHBOUR_SLACK = { long: 0.15, short: 0.3 };
+const NEIGHBOUR_SLACK = { long: 0.06, short: 0.15 };
 /** A tick or a typed rule beside so short a run moves its middle. */
 const SHORT_RUN = 2.5;
 

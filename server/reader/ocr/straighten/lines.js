@@ -2,6 +2,7 @@ import { greatest, max, median, min, sum } from 'd3-array';
 import { stretches, strokesByRow } from '../image/profiles.js';
 import { wholeOf } from '../image/raster.js';
 import { resample, turnedView } from '../image/resample.js';
+import { thinnedOut } from '../thinnedOut.js';
 
 /** A bar must be this many times longer than thick to show a direction. */
 const MIN_ELONGATION = 3;
@@ -10,6 +11,7 @@ const SAME_DIRECTION = Math.cos(Math.PI / 12);
 const SAMPLE = { width: 9, height: 4 };
 /** A row lies within the letters when it has this share of the busiest row's strokes. */
 const LETTER_STROKES = 0.22;
+const MOST_LINES = 60;
 
 function letterHeightOf(photo, line) {
     const width = Math.min(line.length, SAMPLE.width * line.thickness);
@@ -25,7 +27,7 @@ function letterHeightOf(photo, line) {
 }
 
 /**
- * Picks out the bars (see barOf) that run the way most text does. Gives these `lines`, all pointing to the same
+ * Picks out the bars (see barOf) that run the way most text does. Gives some of these `lines`, all pointing to the same
  * end, with their usual `angle` and `letterHeight`, or null when there are none.
  */
 export function measureLines(photo, bars) {
@@ -34,7 +36,7 @@ export function measureLines(photo, bars) {
         long.filter((bar) => Math.abs(Math.cos(bar.angle - angle)) > SAME_DIRECTION);
     const leader = greatest(long, (bar) => sum(parallelTo(bar), ({ length }) => length));
     if (!leader) return null;
-    const lines = parallelTo(leader).map((bar) => ({
+    const lines = thinnedOut(parallelTo(leader), MOST_LINES).map((bar) => ({
         ...bar,
         angle: bar.angle + Math.PI * Math.round((leader.angle - bar.angle) / Math.PI),
         letterHeight: letterHeightOf(photo, bar),

@@ -1,6 +1,7 @@
 import { groups, sort } from 'd3-array';
 import { lengthOf } from '../cells/boxes.js';
 import { alphabetOf } from './accents.js';
+import { settleByColumn } from './columnMates.js';
 import { settleLookalikes } from './lookalikes.js';
 import { firstLook, secondLook } from './looks.js';
 import { withoutNoise } from './noise.js';
@@ -61,6 +62,6 @@ export async function readCells({ ink, cells }) {
     const twice = once.map((word) =>
         again.has(word) ? pooled({ ...word, looks: [...word.looks, again.get(word)] }, language) : word,
     );
-    const settled = groups(settleLookalikes(ink, twice), ({ cell }) => cell);
+    const settled = groups(settleLookalikes(ink, settleByColumn(twice)), ({ cell }) => cell);
     return withoutNoise(settled.map(([cell, words]) => ({ cell, words: asPrinted(ink, words, language) })));
 }

@@ -1,15 +1,13 @@
 import { sum } from 'd3-array';
 import { Typeface } from './typeface.js';
-import { weighed } from './verdict.js';
+import { isOpenFigure, weighed } from './verdict.js';
 import { boxesOfGlyphs } from './wordBoxes.js';
 
-/** A glyph read with this chance shows what its sign looks like; a word above SETTLED needs no comparing. */
+/** A glyph read with this chance shows what its sign looks like. */
 const EXEMPLARY = 0.97;
-const SETTLED = 0.995;
 /** The weight of a glyph's looks is (misfit + leeway) to the power of -power. */
 const MISFIT = { leeway: 0.7, power: 4 };
 
-const hasDigit = ({ text }) => /\d/.test(text);
 const areAligned = (a, b) => a.text.length === b.text.length;
 
 function glyphsOf(ink, { box, candidates }) {
@@ -33,7 +31,7 @@ export function settleLookalikes(ink, words) {
     );
     return words.map((word, index) => {
         const [best] = word.candidates;
-        if (best.chance > SETTLED || !word.candidates.slice(0, 2).some(hasDigit)) return word;
+        if (!isOpenFigure(word)) return word;
         const fit = (glyph, sign) => (typeface.misfit(glyph, sign) + MISFIT.leeway) ** -MISFIT.power;
         const oddsOf = (other) =>
             glyphs[index].reduce((odds, glyph, at) => {

@@ -1,5 +1,5 @@
 import { group, sort } from 'd3-array';
-import { heightOf } from '../cells/boxes.js';
+import { heightOf } from '../../table/page/geometry.js';
 import { recognise } from '../engines/recogniser.js';
 import { opensInvoiceWord } from './plausibility.js';
 import { readingsOf, splitAtSpaces } from './readings.js';
@@ -16,9 +16,10 @@ const FAR_FETCHED = 0.0001;
 function readingsWithInvoiceWords(steps, head) {
     const readings = readingsOf(steps, head);
     if (readings[0].chance > CLEAR || !/\p{L}{3}/u.test(readings[0].text)) return readings;
-    const isNew = ({ text, chance }) =>
-        chance > FAR_FETCHED * readings[0].chance && !readings.some((other) => other.text === text);
-    return [...readings, ...readingsOf(steps, head, opensInvoiceWord).filter(isNew)];
+    const isWanted = ({ text, chance }) =>
+        chance > FAR_FETCHED * readings[0].chance && opensInvoiceWord(text);
+    const isNew = ({ text }) => !readings.some((other) => other.text === text);
+    return [...readings, ...readingsOf(steps, head, isWanted).filter(isNew)];
 }
 
 const opinionsOf = (steps) => ({
@@ -37,7 +38,7 @@ async function look(ink, boxes, setting, interpret) {
             ),
         );
     };
-    return (await Promise.all(setOnStrips(ink, boxes, setting).map(read))).flat();
+    return (await Promise.all(Array.from(setOnStrips(ink, boxes, setting), read))).flat();
 }
 
 function wordsIn(ink, cell, steps) {

@@ -36,30 +36,36 @@ export function splitAtSpaces(steps, letterHeight) {
 /** A sign that lasts several steps counts once, so a reading's chance is kept apart by how its last step ended. */
 function advance(readings, step, signs, isWanted) {
     const next = new Map();
-    function add(text, glyphs, ending, chance) {
-        if (!next.has(text)) next.set(text, { text, onSign: 0, onBlank: 0, chance: 0 });
-        const reading = next.get(text);
-        if (chance > reading.chance) reading.glyphs = glyphs;
-        reading[ending] += chance;
-        reading.chance += chance;
+    function add(before, sign, onSign, onBlank) {
+        const text = before.text + sign;
+        let reading = next.get(text);
+        if (!reading) next.set(text, (reading = { text, glyphs: null, onSign: 0, onBlank: 0, chance: 0 }));
+        if (onSign + onBlank >= reading.chance) reading.glyphs = before.glyphs;
+        reading.onSign += onSign;
+        reading.onBlank += onBlank;
+        reading.chance += onSign + onBlank;
     }
     const options = Object.entries(signs);
-    for (const { text, glyphs, onSign, onBlank, chance } of readings) {
+    const least = KEPT.share * readings[0]?.chance;
+    for (const reading of readings) {
+        const { text, onSign, onBlank, chance } = reading;
         for (const [sign, here] of options) {
+            if (chance * here < least) continue;
             const isRepeat = sign === text.at(-1);
-            if (isRepeat) add(text, glyphs, 'onSign', onSign * here);
-            if (!sign.trim()) add(text, glyphs, 'onBlank', chance * here);
-            else {
-                add(text + sign, [...glyphs, { sign, step }], 'onSign', (isRepeat ? onBlank : chance) * here);
-            }
+            if (isRepeat) add(reading, '', onSign * here, 0);
+            if (sign.trim()) add(reading, sign, (isRepeat ? onBlank : chance) * here, 0);
+            else add(reading, '', 0, chance * here);
         }
     }
-    const possible = [...next.values()]
-        .filter(({ text }) => isWanted(text))
-        .sort((a, b) => b.chance - a.chance);
-    return possible.filter(
-        ({ chance }, rank) => rank < KEPT.count && chance > KEPT.share * possible[0].chance,
-    );
+    const kept = [...next.values()]
+        .filter((reading) => reading.chance > 0 && isWanted(reading))
+        .sort((a, b) => b.chance - a.chance)
+        .slice(0, KEPT.count);
+    for (const reading of kept) {
+        const { text, glyphs } = reading;
+        if (glyphs.length < text.length) reading.glyphs = [...glyphs, { sign: text.at(-1), step }];
+    }
+    return kept;
 }
 
 /** What a word's steps may spell, likeliest first: `{ text, chance, glyphs }`, each glyph a `sign` at a `step`. */

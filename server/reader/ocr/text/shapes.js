@@ -1,4 +1,5 @@
-import { grow, heightOf } from '../cells/boxes.js';
+import { heightOf } from '../../table/page/geometry.js';
+import { grow } from '../cells/boxes.js';
 import { blankRaster, clip } from '../image/raster.js';
 import { resample } from '../image/resample.js';
 

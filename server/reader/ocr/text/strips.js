@@ -1,4 +1,4 @@
-import { heightOf, widthOf } from '../cells/boxes.js';
+import { heightOf, widthOf } from '../../table/page/geometry.js';
 import { blankRaster, shadeQuantiles } from '../image/raster.js';
 import { resample } from '../image/resample.js';
 import { wideningOf } from './widening.js';
@@ -36,7 +36,7 @@ function draw(strip, ink, { cell, start, zoomX, zoomY }) {
  * strip. Their letters take up `fill` of the strip's height and are `stretch` times as wide as printed. A strip
  * is a raster whose `placeAt(x)` gives the `cell` set there and `toPageX`, which leads back to the page.
  */
-export function setOnStrips(ink, cells, { height, fill, stretch, gap, length }) {
+export function* setOnStrips(ink, cells, { height, fill, stretch, gap, length }) {
     const lines = [];
     for (const cell of cells) {
         const zoomY = (fill * height) / heightOf(cell);
@@ -48,11 +48,11 @@ export function setOnStrips(ink, cells, { height, fill, stretch, gap, length }) 
         line.places.push({ cell, start, zoomX, zoomY, toPageX: (x) => cell.left + (x - start) / zoomX });
         line.width += width;
     }
-    return lines.map(({ width, places }) => {
+    for (const { width, places } of lines) {
         const strip = blankRaster(width, height);
         strip.data.fill(255);
         for (const place of places) draw(strip, ink, place);
         const placeAt = (x) => places.findLast(({ start }) => start - gap / 2 <= x);
-        return { ...strip, cells: places.map(({ cell }) => cell), placeAt };
-    });
+        yield { ...strip, cells: places.map(({ cell }) => cell), placeAt };
+    }
 }

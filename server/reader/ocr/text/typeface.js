@@ -1,4 +1,5 @@
 import { median, min, rollup } from 'd3-array';
+import { thinnedOut } from '../thinnedOut.js';
 import { shapeOf, unlikeness } from './shapes.js';
 
 const MAX_EXAMPLES = 48;
@@ -7,10 +8,7 @@ const FEW_EXAMPLES = 3;
 const WORST_MISFIT = { fewExamples: 4, manyExamples: 10 };
 const LEAST_USUAL_UNLIKENESS = 0.004;
 
-function thinOut(glyphs) {
-    const step = Math.ceil(glyphs.length / MAX_EXAMPLES);
-    return glyphs.filter((_, index) => index % step === 0);
-}
+const thinOut = (glyphs) => thinnedOut(glyphs, MAX_EXAMPLES);
 
 /** What each sign looks like on one page, learnt from glyphs that were read beyond doubt. */
 export class Typeface {

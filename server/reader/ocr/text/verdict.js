@@ -15,6 +15,7 @@ const LEAST_CHANCE = 0.0005;
 const DISSENT = 0.25;
 /** Only a PDF's own text is certain. */
 const SUREST = 0.999;
+const SETTLED = 0.995;
 const NEGLIGIBLE = 0.0002;
 
 const exact = (text) => text;
@@ -37,6 +38,10 @@ export function weighed(readings, weightOf) {
         ({ chance }) => -chance,
     );
 }
+
+/** Whether a word may be a code or a number, and has rival readings worth weighing. */
+export const isOpenFigure = ({ candidates }) =>
+    candidates[0].chance < SETTLED && candidates.slice(0, 2).some(({ text }) => /\d/.test(text));
 
 function opinion(readings, keyOf, say) {
     const chances = rollup(

@@ -1,5 +1,6 @@
 import { max } from 'd3-array';
-import { heightOf, lengthOf } from '../cells/boxes.js';
+import { heightOf } from '../../table/page/geometry.js';
+import { lengthOf } from '../cells/boxes.js';
 
 /** In letter heights. The recogniser drops letters set tighter than this, and looser ones only cost time. */
 const STROKE_PITCH = 0.385;

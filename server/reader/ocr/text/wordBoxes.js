@@ -1,5 +1,5 @@
 import { greatest, max, median, min, pairs, range } from 'd3-array';
-import { heightOf } from '../cells/boxes.js';
+import { heightOf } from '../../table/page/geometry.js';
 import { darkestByColumn, darknessIn, stretches } from '../image/profiles.js';
 
 /** A column holds ink when it is this dark, as a share of the cell's darkest. */
