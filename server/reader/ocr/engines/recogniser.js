@@ -7,7 +7,9 @@ const pool = onDemand(
     () =>
         new Piscina({
             filename: new URL('./recogniserThread.js', import.meta.url).href,
-            minThreads: THREADS,
+            // The others start with the first strips, and so load while the page is straightened on one core.
+            minThreads: 1,
+            idleTimeout: Infinity,
             maxThreads: THREADS,
             concurrentTasksPerWorker: 2,
         }),
@@ -20,7 +22,7 @@ const pool = onDemand(
  */
 export const recognise = ({ width, height, data }) => pool.get().run({ width, height, data });
 
-/** Has the threads load their networks while the detector is at work. */
+/** Has the first thread load its network while the detector is at work. */
 export const warmUpRecogniser = pool.get;
 
 export const releaseRecogniser = pool.release;

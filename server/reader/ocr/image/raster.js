@@ -56,12 +56,16 @@ export function whiten(raster, box) {
     }
 }
 
+// Shared, since making one for each of a page's thousands of boxes takes longer than the counting.
+const counts = new Uint32Array(256);
+
 /** The shades below which the given shares of a box's pixels lie. */
 export function shadeQuantiles(raster, box, shares) {
     const { left, top, right, bottom } = clip(raster, box);
-    const counts = new Uint32Array(256);
+    const { width, data } = raster;
+    counts.fill(0);
     for (let y = top; y < bottom; y++) {
-        for (let x = left; x < right; x++) counts[raster.data[y * raster.width + x]]++;
+        for (let at = y * width + left, end = y * width + right; at < end; at++) counts[data[at]]++;
     }
     return shares.map((share) => {
         let toPass = share * (right - left) * (bottom - top);

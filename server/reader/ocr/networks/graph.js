@@ -50,7 +50,7 @@ export class Graph {
         );
     }
 
-    /** A node's constant inputs, each as `{ dims, values }`. */
+    /** Copies of a node's constant inputs, each as `{ dims, values }`. */
     constantsOf({ input }) {
         return input
             .flatMap((name) => this.#constants.get(name) ?? [])

@@ -2,9 +2,14 @@
 // These edits leave two or three, in forms that the runtime keeps in its fast memory layout. The answers stay the same.
 import { range, sum } from 'd3-array';
 
-const mapped = ({ dims, values }, change) => ({ dims, values: values.map(change) });
 const filled = (length, value) => ({ dims: [length], values: new Float32Array(length).fill(value) });
 const isConvolution = ({ opType }) => opType === 'Conv';
+
+function rescaled(constant, scale, offset = 0) {
+    const { values } = constant;
+    for (let at = 0; at < values.length; at++) values[at] = values[at] * scale + offset;
+    return constant;
+}
 
 /** One grey plane does for three equal planes of colour. */
 function takeGrey(graph) {
@@ -40,18 +45,15 @@ function rescalings(graph) {
 
 function rescaleOutput(graph, convolution, { scale, offset }) {
     const [weights, biases] = graph.constantsOf(convolution);
-    graph.setConstants(convolution, [
-        mapped(weights, (weight) => weight * scale),
-        mapped(biases, (bias) => bias * scale + offset),
-    ]);
+    graph.setConstants(convolution, [rescaled(weights, scale), rescaled(biases, scale, offset)]);
 }
 
 function rescaleInput(graph, convolution, { scale, offset }) {
     const [weights, biases] = graph.constantsOf(convolution);
-    weights.values.forEach(
-        (weight, at) => (biases.values[Math.floor(at / weights.dims[1])] += offset * weight),
-    );
-    graph.setConstants(convolution, [mapped(weights, (weight) => weight * scale), biases]);
+    for (let at = 0; at < weights.values.length; at++) {
+        biases.values[Math.floor(at / weights.dims[1])] += offset * weights.values[at];
+    }
+    graph.setConstants(convolution, [rescaled(weights, scale), biases]);
 }
 
 function foldRescaling(graph, { chain, scale, offset }) {

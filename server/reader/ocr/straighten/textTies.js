@@ -33,7 +33,7 @@ export function piecesOf(core, letterHeight) {
 /** For each slice of a box, its offset from the middle and how its shade changes from row to row. */
 function slicesOf({ width, data }, { left, top, right, bottom }) {
     return range(left, right - SLICE + 1, SLICE).map((start) => {
-        const changes = new Float32Array(Math.max(0, bottom - top - 2));
+        const changes = new Array(Math.max(0, bottom - top - 2)).fill(0);
         for (let row = 0; row < changes.length; row++) {
             for (let at = (top + row) * width + start, end = at + SLICE; at < end; at++) {
                 changes[row] += data[at + 2 * width] - data[at];
@@ -46,7 +46,7 @@ function slicesOf({ width, data }, { left, top, right, bottom }) {
 /** Seen along the right slope, the tops and feet of all letters fall together into sharp edges. */
 function sharpness(slices, slope) {
     const rows = slices[0].changes.length;
-    const seen = new Float32Array(rows);
+    const seen = new Array(rows).fill(0);
     for (const { offset, changes } of slices) {
         const whole = Math.round(offset * slope);
         const part = offset * slope - whole;
