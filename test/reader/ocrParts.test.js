@@ -4,6 +4,7 @@ import fc from 'fast-check';
 import { withoutBackground } from '../../server/reader/ocr/cells/background.js';
 import { findCells } from '../../server/reader/ocr/cells/index.js';
 import { joinIntoRuns } from '../../server/reader/ocr/cells/joinAndPart.js';
+import { letterBoxes } from '../../server/reader/ocr/cells/letterBoxes.js';
 import { withoutProse } from '../../server/reader/ocr/cells/prose.js';
 import { findBlobs } from '../../server/reader/ocr/image/blobs.js';
 import { evenlyLit } from '../../server/reader/ocr/image/lighting.js';
@@ -68,6 +69,17 @@ describe('pictures', () => {
                 .every((shade, at) => Math.abs(shade - raster.data[at]) <= 3);
         };
         fc.assert(fc.property(rasters, turns), RUNS);
+    });
+
+    it('keeps the first signs of a line that curls at the edge of the paper', () => {
+        const depthAt = (x, y) => (x >= 20 && x < 280 ? y - 100 - Math.max(0, 50 - x) / 2 : -1);
+        const page = drawn(300, (x, y) => (depthAt(x, y) >= 0 && depthAt(x, y) < 14 && x % 5 < 2 ? 0 : 255));
+        const map = drawn(300, (x, y) => (depthAt(x, y) >= 4 && depthAt(x, y) < 10 ? 0 : 255));
+        const boxes = letterBoxes(page, findBlobs(map, 128)[0], 14);
+        assert.deepEqual(
+            boxes.map(({ left, right }) => left <= 20 && right >= 280),
+            [true],
+        );
     });
 
     it('finds only whole cells inside the page, whatever the noise', () => {

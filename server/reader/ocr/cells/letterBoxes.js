@@ -29,8 +29,9 @@ function strokeShares(page, around, core) {
 const belongTo = (core, rows) =>
     sharedRows(rows, core) >= MIN_SHARED_WITH_CORE * Math.min(heightOf(rows), heightOf(core));
 
-function boxOf(core, rows) {
-    const runs = core.runs.filter(({ y }) => y >= rows.top && y < rows.bottom);
+/** The end of a line that curls away from its rows belongs to it all the same, unless the core holds other lines. */
+function boxOf(core, rows, isOnlyLine) {
+    const runs = core.runs.filter(({ y }) => isOnlyLine || (y >= rows.top && y < rows.bottom));
     const box = { ...rows, left: min(runs, (run) => run.left), right: max(runs, (run) => run.right) };
     return grow(box, OVERHANG * heightOf(rows), 0);
 }
@@ -62,8 +63,8 @@ export function letterBoxes(page, core, letterHeight) {
         while (start - top < MAX_ASCENT * (end - start) && isAscender(top - 1)) top--;
         return { top: around.top + top, bottom: around.top + end };
     };
-    return bodies
+    const lines = bodies
         .map(rowsOf)
-        .filter((rows) => heightOf(rows) >= MIN_HEIGHT * letterHeight && belongTo(core, rows))
-        .map((rows) => clip(page, boxOf(core, rows)));
+        .filter((rows) => heightOf(rows) >= MIN_HEIGHT * letterHeight && belongTo(core, rows));
+    return lines.map((rows) => clip(page, boxOf(core, rows, lines.length === 1)));
 }
