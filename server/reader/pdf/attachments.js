@@ -14,6 +14,7 @@ function unpacked(stream) {
 
 /** pdf.js does not follow a file that is only "associated" (/AF). Its stream is never packed inside another object. */
 function unlistedFiles(bytes) {
+    if (!bytes.includes('/EmbeddedFile')) return [];
     return [...bytes.toString('latin1').matchAll(EMBEDDED_STREAM)]
         .slice(-MOST_UNLISTED)
         .map(({ 0: opening, index }) => index + opening.length)

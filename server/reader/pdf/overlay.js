@@ -1,10 +1,8 @@
 import { group, median } from 'd3-array';
+import { centreOf, middleOf } from '../table/page/geometry.js';
 import { isNonsense } from './legibility.js';
 
 const FEWEST_LANDMARKS = 5;
-
-const across = ({ left, right }) => (left + right) / 2;
-const down = ({ top, bottom }) => (top + bottom) / 2;
 
 /** Pairs of a word that stands once among the first words and once among the second. */
 function landmarksOf(...readings) {
@@ -26,14 +24,14 @@ function fitAlong(placeOf, pairs) {
     return (place) => slope * place + shift;
 }
 
-const touch = (a, b) => a.left < b.right && b.left < a.right && down(a) > b.top && down(a) < b.bottom;
+const touch = (a, b) => a.left < b.right && b.left < a.right && middleOf(a) > b.top && middleOf(a) < b.bottom;
 
 /** A text page with the words that only OCR saw on it, such as those of its stationery, set in their places. */
 export function withSeenWords(page, seen) {
     const exact = page.words.filter((word) => !isNonsense(word));
     const pairs = landmarksOf(seen.words, exact);
     if (pairs.length < FEWEST_LANDMARKS) return page;
-    const [x, y] = [across, down].map((placeOf) => fitAlong(placeOf, pairs));
+    const [x, y] = [centreOf, middleOf].map((placeOf) => fitAlong(placeOf, pairs));
     const added = seen.words
         .map(({ text, confidence, left, top, right, bottom }) => ({
             text,

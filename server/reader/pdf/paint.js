@@ -8,6 +8,8 @@ const FILLS = [OPS.fill, OPS.eoFill];
 const STROKES = [OPS.stroke, OPS.closeStroke];
 // In points: a thinner stroke is a rule, and a thicker one a band that may carry text.
 const THINNEST_BAND = 4;
+// A page with more is a drawing.
+const MOST_SIDES = 50_000;
 
 /** pdf.js writes a path as steps of a code, an x and a y. */
 const isRectangle = (steps, [left, top, right, bottom]) =>
@@ -82,7 +84,7 @@ export class Brush {
         }
         if (!bounds || operation === OPS.endPath) return;
         this.isPlacing = false;
-        if (clip && !(isWhite && FILLS.includes(operation))) {
+        if (clip && this.sides.length < MOST_SIDES && !(isWhite && FILLS.includes(operation))) {
             for (const side of sidesOf(steps, matrix)) this.sides.push(Util.intersect(clip, side));
         }
         if (!STROKES.includes(operation)) {

@@ -19,8 +19,9 @@ export function sidesOf(steps, matrix) {
         const to = steps[at] === CLOSE ? start : [steps[end - 1], steps[end]];
         if (steps[at] !== CLOSE) Util.applyTransform(to, matrix);
         if (steps[at] === MOVE) start = to;
-        else if (from && to && POINTS_IN_STEP[steps[at]] < 2)
+        else if (from && to && POINTS_IN_STEP[steps[at]] < 2) {
             sides.push(Util.normalizeRect([...from, ...to]));
+        }
         from = to;
     }
     return sides.filter(([left, top, right, bottom]) => Math.min(right - left, bottom - top) <= MOST_SLOPE);

@@ -1,3 +1,4 @@
+import { heightOf } from '../table/page/geometry.js';
 import { inTrueCodePage } from './codePages.js';
 import { lettersOf, withAccentsJoined } from './letters.js';
 import { withTrueWidths } from './widths.js';
@@ -133,7 +134,6 @@ function toWord(glyphs) {
 
 /** A level watermark, such as "COPY", is huge and lies across other words. */
 function withoutWatermarks(words) {
-    const heightOf = ({ top, bottom }) => bottom - top;
     const usual = words.map(heightOf).sort((a, b) => a - b)[words.length >> 1];
     const isHuge = (word) => heightOf(word) > WATERMARK_SIZE * usual;
     const covers = (mark, word) => {

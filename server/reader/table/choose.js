@@ -1,7 +1,9 @@
-import { isCredible, isNamed, isNarrow, isProven, isRead } from './credible.js';
+import { isCredible, isNamed, isNarrow, isOtherPaper, isProven, isRead } from './credible.js';
 import { readGrid } from './grid/index.js';
 import { reasonToLeaveOut } from './items/notGoods.js';
-import { best, countOf, mostOf, shareOf, splitRuns, sum } from './lists.js';
+import { best, countOf, mean, mostOf, shareOf, splitRuns, sum } from './lists.js';
+import { itemChanceOf, LIKELY, UNLIKELY } from './opinion/chances.js';
+import { readByChances } from './opinion/reading.js';
 import { readRecords } from './records.js';
 import { readRoll } from './roll/index.js';
 import { findSections } from './sections.js';
@@ -9,12 +11,23 @@ import { checkTotal, withoutFoot } from './totals.js';
 
 // What an item adds to the worth of a reading, by the evidence for its quantity, and what multiplies the sum.
 const WORTH = { proven: 1, printed: 0.6, implied: 0.5, contradicted: 0.4, assumed: 0.3 };
-const FACTOR = { unnamed: 0.4, wideRoll: 0.8, roll: 1, columns: 1.1, heading: 1.25, labelled: 3, total: 1.6 };
+const FACTOR = {
+    unnamed: 0.4,
+    wideRoll: 0.6,
+    chances: 0.7,
+    roll: 1,
+    columns: 1.1,
+    heading: 1.25,
+    labelled: 3,
+    total: 1.6,
+};
 const LEAST_SOUND_SHARE = 0.6;
+const LEAST_CHANCE_OF_A_SIDE_TABLE = 0.3;
 const TOPICS_OF_A_FULL_HEADING = 3;
 
 const itemsOf = (tables) => tables.flatMap((table) => table.items);
 const rowsOf = (items) => new Set(items.flatMap((item) => item.rows));
+const chanceOf = ({ items }) => mean(items, itemChanceOf);
 const worthOf = ({ items }) =>
     sum(items, (item) => WORTH[item.evidence] * (isNamed(item) ? 1 : FACTOR.unnamed));
 
@@ -36,7 +49,8 @@ function withoutOverlaps(tables) {
         });
 }
 
-function formOf({ heading, isRoll, isLabelled, items }) {
+function formOf({ heading, isRoll, isLabelled, isByChances, items }) {
+    if (isByChances) return 'chances';
     if (isLabelled && items.every(isProven)) return 'labelled';
     if (isRoll) return items.every(isNarrow) ? 'roll' : 'wideRoll';
     return heading ? 'heading' : 'columns';
@@ -49,13 +63,22 @@ const withKnownExtras = (table) =>
         : { ...table, extras: table.extras.filter(reasonToLeaveOut) };
 
 function meritOf(tables, rows) {
-    const worth = sum(tables, (table) => worthOf(table) * FACTOR[formOf(table)]);
+    const worth = sum(tables, (table) => worthOf(table) * FACTOR[formOf(table)] * (LIKELY + chanceOf(table)));
     return checkTotal(tables.map(withKnownExtras), rows) === 'agrees' ? worth * FACTOR.total : worth;
+}
+
+/** Sums of tax may follow the goods with no known word before them. */
+function withoutUnlikelyEnd(table) {
+    const isKept = (item) =>
+        isProven(item) || item.barcode || reasonToLeaveOut(item) || itemChanceOf(item) > UNLIKELY;
+    return table.items.some(isProven)
+        ? { ...table, items: table.items.slice(0, table.items.findLastIndex(isKept) + 1) }
+        : table;
 }
 
 /** Reads under the headings. If that leaves much unexplained, the other ways of reading compete. */
 function readSheet(rows, sections) {
-    const trimmed = (table) => table && withoutFoot(table, rows);
+    const trimmed = (table) => table && withoutUnlikelyEnd(withoutFoot(table, rows));
     const headed = withoutOverlaps(
         sections
             .map(readGrid)
@@ -69,9 +92,9 @@ function readSheet(rows, sections) {
     }
     const readings = [
         headed,
-        ...[readGrid({ stretches: [rows] }), readRoll(rows), readRecords(rows)].map((table) => [
-            trimmed(table),
-        ]),
+        ...[readGrid({ stretches: [rows] }), readRoll(rows), readRecords(rows), readByChances(rows)].map(
+            (table) => [trimmed(table)],
+        ),
     ];
     const credible = readings.map((tables) => tables.filter((table) => isCredible(table, rows)));
     return best(credible, (tables) => meritOf(tables, rows));
@@ -87,7 +110,7 @@ function rereadPages(rows, tables) {
     const fresh = pages
         .filter(isMissed)
         .map((page) => readGrid({ stretches: [page] }))
-        .filter((table) => isCredible(table, rows));
+        .filter((table) => isCredible(table, rows) && chanceOf(table) > LIKELY);
     const isKept = ({ row }) => !fresh.some(({ items }) => items[0].row.page === row.page);
     const trim = (table) => ({
         ...table,
@@ -106,12 +129,15 @@ function withoutSideTables(tables) {
     const listsGoods = (table) =>
         mostOf(table.items, isNamed) &&
         (countOf(table.items, isProven) > (isOddlyHeaded(table) ? 1 : 0) ||
-            (table.isCountHeaded && fullness(table) >= fullness(main)));
+            (table.isCountHeaded &&
+                fullness(table) >= fullness(main) &&
+                chanceOf(table) > LEAST_CHANCE_OF_A_SIDE_TABLE));
     return tables.filter((table) => table === main || listsGoods(table));
 }
 
 /** Finds a document's tables of goods. The pages of a PDF are one sheet; each photo is framed anew, so is its own. */
 export function chooseTables(rows, headings) {
+    if (isOtherPaper(rows)) return [];
     const sheets = splitRuns(rows, (row, above) => row.page !== above.page && (row.isOcr || above.isOcr));
     return withoutSideTables(
         sheets.flatMap((sheet) => rereadPages(sheet, readSheet(sheet, findSections(sheet, headings)))),

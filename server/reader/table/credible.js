@@ -1,7 +1,10 @@
-import { mostOf } from './lists.js';
+import { mostOf, takeWhile } from './lists.js';
+import { CLEAR, itemChanceOf } from './opinion/chances.js';
 import { widthOf } from './page/geometry.js';
 import { namesPaper } from './page/openings.js';
+import { phrasesOf, textOf } from './page/tokens.js';
 import { checkTotal } from './totals.js';
+import { OTHER_PAPERS } from './vocabulary/rowWords.js';
 
 const LEAST_UNPROVEN_ITEMS = 3;
 const MOST_ROWS_ABOVE_A_TITLE = 30;
@@ -22,14 +25,24 @@ function multipliesOut({ items, isRoll }, rows) {
     return isTelling && (proven.length >= named.length / 2 || isFromTill);
 }
 
-/** Goods show by a barcode, or by two of a code, a unit and a paper that calls itself an invoice or delivery note. */
+/** Goods show by a barcode, or by two of a code, a unit, a title such as "Invoice" and the network's word. */
 function listsGoods({ items }, rows) {
     const isTitled = rows.slice(0, MOST_ROWS_ABOVE_A_TITLE).some(namesPaper);
     const isListed = (item) =>
         isNamed(item) &&
         isRead(item) &&
-        (item.barcode || [item.code, item.measure, isTitled].filter(Boolean).length > 1);
+        (item.barcode ||
+            [item.code, item.measure, isTitled, isTitled && itemChanceOf(item) > CLEAR].filter(Boolean)
+                .length > 1);
     return items.filter(isNamed).length >= LEAST_UNPROVEN_ITEMS && mostOf(items, isListed);
+}
+
+/** Whether a paper calls itself a payslip, a price list or the like, and nowhere an invoice or delivery note. */
+export function isOtherPaper(rows) {
+    const isTitle = (phrase) =>
+        OTHER_PAPERS.opening(phrase.map(({ spelling }) => spelling)) && !textOf(phrase).includes(':');
+    const top = takeWhile(rows.slice(0, MOST_ROWS_ABOVE_A_TITLE), (row) => !row.multiplies);
+    return top.some((row) => !row.isHeading && phrasesOf(row.tokens).some(isTitle)) && !rows.some(namesPaper);
 }
 
 const addsUp = (table, rows) => mostOf(table.items, isNamed) && checkTotal([table], rows) === 'agrees';

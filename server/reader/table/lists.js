@@ -6,6 +6,8 @@ export const countOf = (items, passes) => sum(items, (item, at) => (passes(item,
 /** The share of the items that pass, and 0 when there are none. */
 export const shareOf = (items, passes) => (items.length ? countOf(items, passes) / items.length : 0);
 
+export const mean = (items, valueOf) => (items.length ? sum(items, valueOf) / items.length : 0);
+
 export const mostOf = (items, passes) => shareOf(items, passes) > 0.5;
 
 export const median = (values) => values.toSorted((a, b) => a - b)[Math.floor((values.length - 1) / 2)];

@@ -77,7 +77,11 @@ function toItem(fields) {
     const codes = ['supplierCode', 'code'].flatMap((wanted) => fields.filter(({ role }) => role === wanted));
     const code = codes.find(({ value }) => !gtinIn(value[0].text)) ?? bareCodes[0];
     const [identity] = readIdentities([
-        { nameLines: [name], codeLines: code ? [code.value] : [], runs: fields.map(({ row }) => row.tokens) },
+        {
+            nameLines: [name],
+            codeLines: code ? [code.value] : [],
+            runs: fields.filter((one) => one !== bareCodes[0]).map(({ row }) => row.tokens),
+        },
     ]);
     const [price, amount] = [figure('price')?.number, figure('amount')?.number];
     const unit = [...counted.value, ...(field('unit')?.value ?? [])].find(
@@ -92,8 +96,9 @@ function toItem(fields) {
         measure: unit && measureOf(unit),
         amount: amount && signed(amount),
         evidence: isProven ? 'proven' : 'printed',
+        joining: { isClear: true },
         row: counted.row,
-        rows: [named.row, counted.row],
+        rows: fields.filter((one) => [code, named, counted].includes(one)).map(({ row }) => row),
     };
 }
 

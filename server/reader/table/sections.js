@@ -1,4 +1,4 @@
-import { reasonInTitle } from './page/openings.js';
+import { reasonInHeading, reasonInTitle } from './page/openings.js';
 
 const TITLE_ROWS = 2;
 
@@ -34,7 +34,11 @@ export function findSections(rows, headings) {
         }
 
         const titles = rows.slice(Math.max(0, at - TITLE_ROWS), at).filter(({ page }) => page === row.page);
-        const reason = heading === openers[0] ? undefined : titles.map(reasonInTitle).find(Boolean);
+        const reason =
+            heading === openers[0]
+                ? undefined
+                : (titles.map(reasonInTitle).find(Boolean) ??
+                  (heading.rows.length === 1 ? reasonInHeading(row) : undefined));
         const key = `${reason} ${signatureOf(heading)}`;
         if (!sections.has(key)) sections.set(key, { heading, stretches: [], reason });
         sections.get(key).stretches.push(rows.slice(start, end));

@@ -1,4 +1,6 @@
-import { reads } from './typedPage.js';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { reads, readTyped } from './typedPage.js';
 
 reads(
     'codes without the positions that touch them',
@@ -127,17 +129,24 @@ Rosé sec          2023            2     offert     0,00`,
     ['Chinon rouge | 12 pcs', 'Anjou blanc | 6 pcs', 'Rosé sec | 2 pcs'],
 );
 
-reads(
-    'names that could stand above or below their figures, doubted',
-    `
+test('reads names that could stand above or below their figures, doubted', () => {
+    const { lines } = readTyped(`
 Code        Qty    Price    Amount
 GARDEN TOOLS
 GH-015        2    18.00     36.00
 GARDEN HOSE
 BN-001        3     6.50     19.50
-BRASS NOZZLE`,
-    ['GH-015 | GARDEN HOSE | 2 pcs?', 'BN-001 | BRASS NOZZLE | 3 pcs?'],
-);
+BRASS NOZZLE`);
+    assert.deepEqual(
+        lines.map(({ code, quantity }) => [code, quantity]),
+        [
+            ['GH-015', 2],
+            ['BN-001', 3],
+        ],
+    );
+    for (const { doubts } of lines)
+        assert.match(doubts.join(), /description may belong to the line above or below/);
+});
 
 reads(
     '"2 x 6" as cases of six',

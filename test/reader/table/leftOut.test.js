@@ -94,3 +94,13 @@ test('finds the size of a pack in a description, but not a measurement', () => {
         assert.equal(packSizeIn(description), size, description);
     }
 });
+
+reads(
+    'goods with barcodes whose names open as charges do',
+    `
+EAN              Description                 Qty    Price    Amount
+9520000000011    Postage stamps, book of 8    12     5.00     60.00
+9520000000028    Freight labels, roll          4     3.00     12.00
+                 Postage                       1     4.00      4.00`,
+    ['9520000000011 | Postage stamps, book of 8 | 12 pcs', '9520000000028 | Freight labels, roll | 4 pcs'],
+);

@@ -181,12 +181,12 @@ Description               Qty     Price    Amount
 );
 
 reads(
-    'codes after the amounts of a table with no headings, with a doubt',
+    'codes after the amounts of a table with no headings',
     `
 Copy paper         12     16.90    202.80     AC-6149
 Parcel tape        20      3.60     72.00     KN-3253
 Light bulb         24      5.90    141.60     BH-3165`,
-    ['AC-6149 | Copy paper | 12 pcs?', 'KN-3253 | Parcel tape | 20 pcs?', 'BH-3165 | Light bulb | 24 pcs?'],
+    ['AC-6149 | Copy paper | 12 pcs', 'KN-3253 | Parcel tape | 20 pcs', 'BH-3165 | Light bulb | 24 pcs'],
     'ocr',
 );
 

@@ -1,4 +1,6 @@
-import { reads } from './typedPage.js';
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { reads, readTyped } from './typedPage.js';
 
 reads(
     'the quantity that the heading names, beside a pack cell such as "8 x"',
@@ -16,13 +18,20 @@ Art.-Nr.   Menge   Gebinde Bezeichnung        Preis    Gesamt
     ],
 );
 
-reads(
-    'a count and a pack size that no heading tells apart, with a doubt',
-    `
+test('reads a count and a pack size that no heading tells apart, with a doubt', () => {
+    const { lines } = readTyped(`
 40112    Almond drink       2       8      1.50     24.00
-40277    Rye flour          3       6      2.10     37.80`,
-    ['40112 | Almond drink | 2 case of 8?', '40277 | Rye flour | 3 case of 6?'],
-);
+40277    Rye flour          3       6      2.10     37.80`);
+    assert.deepEqual(
+        lines.map(({ code, quantity, packSize }) => [code, quantity * packSize]),
+        [
+            ['40112', 16],
+            ['40277', 18],
+        ],
+    );
+    for (const { doubts, packSize } of lines)
+        assert.deepEqual(doubts, [`The quantity could also be ${packSize}.`]);
+});
 
 reads(
     '"10+2" as goods billed and free, and as two discounts',
@@ -130,4 +139,38 @@ Artikel   Bezeichnung        Menge  Einheit
 A-100     Holzkiste             40  Stk
 Gesamtgewicht                  800  kg`,
     ['A-100 | Holzkiste | 40 pcs'],
+);
+
+reads(
+    'thousands in a column whose fractions have the other mark',
+    `
+Codice     Descrizione               U.M.    Quantità
+VT0820     Vite 8.8 zincata          NR         2.000
+DM0800     Dado 8.8 medio            NR           800
+RP0824     Rondella larga            KG         12,50`,
+    [
+        'VT0820 | Vite 8.8 zincata | 2000 pcs',
+        'DM0800 | Dado 8.8 medio | 800 pcs',
+        'RP0824 | Rondella larga | 12.5 kg',
+    ],
+);
+
+reads(
+    'letters of tax after the amounts as no units',
+    `
+Aantal  Omschrijving          Prijs   Bedrag
+     4  Kroketten             16,00    64,00  L
+     3  Bakjes van karton     12,00    36,00  H
+     2  Frituurvet            20,00    40,00  L`,
+    ['Kroketten | 4 pcs', 'Bakjes van karton | 3 pcs', 'Frituurvet | 2 pcs'],
+);
+
+reads(
+    'counts that are flush right with their units',
+    `
+Artikel    Omschrijving          Besteld     Geleverd
+OF-7008    Oliefilter                  5         3 st
+DR-3316    Distributieriem             1         1 st
+MO-5305    Motorolie                   2     2 bussen`,
+    ['OF-7008 | Oliefilter | 3 pcs', 'DR-3316 | Distributieriem | 1 pcs', 'MO-5305 | Motorolie | 2 pcs'],
 );

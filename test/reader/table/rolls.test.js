@@ -179,3 +179,27 @@ To settle                  10.20
 Tendered                   20.00`,
     ['Bread rolls | 2 pcs', 'Orange juice | 1 pcs'],
 );
+
+reads(
+    'a roll whose counts are glued to prices and units',
+    `
+BERAS WANGI 5KG
+          24.90*4      99.60
+GULA HALUS
+       2.50*1.200       3.00
+KOPI SERBUK
+      3 pcs*8.00=      24.00
+TOTAL                 126.60`,
+    ['BERAS WANGI 5KG | 4 pcs', 'GULA HALUS | 1.2 kg', 'KOPI SERBUK | 3 pcs'],
+);
+
+reads(
+    'a roll with each price on a row under its count and name',
+    `
+2   Café en grains        17,80
+    à 8,90
+3   Thé vert              15,00
+    à 5,00
+TOTAL                     32,80`,
+    ['Café en grains | 2 pcs', 'Thé vert | 3 pcs'],
+);

@@ -197,3 +197,16 @@ Livraison du jeudi 7 mai
   Livraison                      1      6,00       6,00`,
     ['Carottes en botte | 12 pcs', 'Navets violets | 5 pcs', 'Poireaux | 8 pcs'],
 );
+
+const RATES = `
+Description            Qty     Rate    Amount
+Night shifts             4    90.00    360.00
+Meal vouchers           20     6.00    120.00
+                              Total    480.00`;
+
+reads('no goods in a payslip', `PAYSLIP\n${RATES}`, []);
+
+reads('an invoice that names its price list', `INVOICE 4471      Price list 2\n${RATES}`, [
+    'Night shifts | 4 pcs',
+    'Meal vouchers | 20 pcs',
+]);

@@ -1,8 +1,21 @@
 import { countOf, median, mostOf, shareOf, tally } from '../lists.js';
+import { UNLIKELY } from '../opinion/chances.js';
 import { hasText, shapeOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
 const LEAST_CODES_ALIKE = { count: 3, share: 0.7 };
+
+// How far the network must bear out a part of a line.
+const LEAST_AGREEMENT = { code: 0.63, noCode: 0.8, name: 0.5 };
+
+/** A fault in reading a table mostly spoils all its items, so the others' agreement counts as much as an item's own. */
+const agreementOf = ({ agreement, usual }) => (agreement + usual) / 2;
+
+function doubtAboutCode({ code, overruledCode, review }) {
+    const other = overruledCode || (review.code.rivalry > UNLIKELY && review.code.rival);
+    if (other) return `The code ${code ? 'could also' : 'may'} be ${other}.`;
+    return code ? 'It is not clear that this is the code.' : 'No code was found, but the line may have one.';
+}
 
 const textRowsOf = ({ rows }) => countOf(rows, ({ tokens }) => hasText(tokens));
 
@@ -44,9 +57,16 @@ export const namingHabitsOf = (items) => ({
 
 export const IDENTITY_CHECKS = [
     {
-        applies: ({ code, barcode, rivalCode }) => code && rivalCode && ![code, barcode].includes(rivalCode),
+        applies: ({ code, overruledCode, review }) =>
+            overruledCode || agreementOf(review.code) < LEAST_AGREEMENT[code ? 'code' : 'noCode'],
         confidence: 0.75,
-        doubt: (item) => `The code could also be ${item.rivalCode}.`,
+        doubt: doubtAboutCode,
+    },
+    {
+        applies: ({ description, isDitto, review }) =>
+            description && !isDitto && agreementOf(review.name) < LEAST_AGREEMENT.name,
+        confidence: 0.7,
+        doubt: () => 'The description may be the wrong text for this line.',
     },
     {
         applies: (item, table) =>
@@ -60,11 +80,6 @@ export const IDENTITY_CHECKS = [
         doubt: () => 'The code does not look like the others.',
     },
     {
-        applies: (item) => item.codeSource === 'guessed',
-        confidence: 0.75,
-        doubt: () => 'No heading shows that this is the code.',
-    },
-    {
         applies: (item, table) => !item.code && (!item.barcode || item.row.isOcr) && table.isMostlyCoded,
         confidence: 0.7,
         doubt: () => 'No code was found, though other lines have one.',
@@ -75,7 +90,7 @@ export const IDENTITY_CHECKS = [
         doubt: () => 'This row has no name, so it takes the one above.',
     },
     {
-        applies: (item) => item.isNameUnsure,
+        applies: (item) => item.joining.isUnsure,
         confidence: 0.7,
         doubt: () => 'The description may belong to the line above or below.',
     },
@@ -97,7 +112,7 @@ export const IDENTITY_CHECKS = [
     { applies: (item) => !item.description, confidence: 0.4, doubt: () => 'No description was found.' },
     {
         applies: (item) =>
-            item.description && (!/(\p{L}\P{L}*){3}/u.test(item.description) || item.mayLackStart),
+            item.description && (!/(\p{L}\P{L}*){3}/u.test(item.description) || item.joining.mayLackStart),
         confidence: 0.7,
         doubt: () => 'Part of the description may be missing.',
     },

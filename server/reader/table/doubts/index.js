@@ -1,6 +1,5 @@
 import { isProven } from '../credible.js';
 import { isMoney } from '../items/times.js';
-import { mostOf } from '../lists.js';
 import { IDENTITY_CHECKS, namingHabitsOf } from './identity.js';
 import { PHOTO_CHECKS, photoTraitsOf } from './photo.js';
 import { QUANTITY_CHECKS } from './quantity.js';
@@ -16,10 +15,9 @@ const isTelling = (item, addsUp) =>
     isProven(item) && item.form !== 'based' && (addsUp || item.row.tokens.some(isMoney));
 
 /** Makes the function that says how far an item of this table can be trusted, with a sentence for each doubt. */
-export function judgeFor(table, { total, isCredit }) {
+export function judgeFor(table, { total, isCredit, isMostlyProven }) {
     const { items } = table;
     const addsUp = total === 'agrees';
-    const charged = items.filter((item) => item.amount);
     const context = {
         ...table,
         ...namingHabitsOf(items),
@@ -28,7 +26,7 @@ export function judgeFor(table, { total, isCredit }) {
         addsUp,
         isCredit,
         hasProof: items.some((item) => isTelling(item, addsUp)),
-        isMostlyProven: mostOf(charged, isProven),
+        isMostlyProven,
     };
     return (item) => {
         const failed = CHECKS.filter((check) => check.applies(item, context));

@@ -1,38 +1,14 @@
 import { median, shareOf, sum } from '../lists.js';
-import { middleOf, overlap } from '../page/geometry.js';
+import { middleOf } from '../page/geometry.js';
 
 // OCR scores below which a field is doubted.
 const LEAST_SCORE = { count: 0.97, code: 0.9, name: 0.65, word: 0.85 };
 const MOST_SHARE_UNCLEAR = 0.25;
 // In text heights, between a line's quantity and the start of its name.
 const MOST_DRIFT = { one: 0.55, several: 0.4 };
-const LIKE_A_CODE = /^(?=.*\d).{4}/;
-const PRICE_OR_SIZE = /[.,]\d\d\d?$|^\d+[a-z]{1,3}$/;
-const CODE_MEANINGS = ['code', 'item', 'number', 'description', 'supplier', 'qualifier'];
 
 const meanScore = (tokens) =>
     sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);
-
-/** What opens a row like a code, though it was taken for nothing. */
-const spareCodeOf = ({ row, barcode, count, nameTokens }) =>
-    row.tokens
-        .slice(0, 2)
-        .find(
-            (token) =>
-                LIKE_A_CODE.test(token.text) &&
-                !PRICE_OR_SIZE.test(token.text) &&
-                token.left < nameTokens[0]?.left &&
-                token !== count.token &&
-                !barcode?.endsWith(token.text.slice(-4)),
-        );
-
-const isHeadedOtherwise = (token, heading) =>
-    heading?.lines
-        .flat(2)
-        .some(
-            ({ meanings, ...box }) =>
-                overlap(box, token) > 0 && meanings.some((one) => !CODE_MEANINGS.includes(one)),
-        );
 
 const driftOf = ({ row, count: { token }, nameTokens: [name] }) =>
     row.isOcr && [token, name].every((one) => row.tokens.includes(one))
@@ -93,14 +69,6 @@ export const PHOTO_CHECKS = [
         applies: (_, table) => table.isBlurred,
         confidence: 0.75,
         doubt: () => 'Much of the table was hard to read.',
-    },
-    {
-        applies: (item, { heading }) => {
-            const token = item.row.isOcr && !item.code && spareCodeOf(item);
-            return token && !isHeadedOtherwise(token, heading);
-        },
-        confidence: 0.75,
-        doubt: (item) => `The code may be ${spareCodeOf(item).text}.`,
     },
     {
         applies: (item, table) => table.mayHaveSlipped || table.drifting.has(item),

@@ -1,5 +1,6 @@
 import { isDate } from '../items/codes.js';
-import { countOf, shareOf } from '../lists.js';
+import { countOf, mostOf, shareOf } from '../lists.js';
+import { LIKELY, sideChanceOf, UNLIKELY } from '../opinion/chances.js';
 import { isNote, openingOf, speaksOfPayment } from '../page/openings.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 import { countsIn, provenCount } from './proof.js';
@@ -80,10 +81,29 @@ function hasItemShape(entry, layout, isOpen) {
     const { row, numbers, isIdentified: identified } = entry;
     const traits = traitsOf(entry, layout);
     const { fill, overrun, flush, isCounted, hasMoney } = traits;
+    const isLikelyCounted = entry.countChance > LIKELY;
+    const isComplete = identified && flush && isCounted && fill >= LEAST_FILL.closed;
+    if (!isComplete && isUnlikely(entry)) return false;
+    // An item's second row may have a rate or a discount under its price and amount.
+    const amount = numbers.get(layout.amount);
+    if (
+        !isCounted &&
+        !row.isOcr &&
+        amount?.decimals === 0 &&
+        mostOf(layout.amount.leaders ?? [], ({ number }) => number?.decimals === 2)
+    ) {
+        return false;
+    }
     const isLot = !hasMoney && !row.tokens.some(isWord) && row.tokens.some(({ text }) => isDate(text));
     if (
         !identified &&
-        (isLot || row.sumKind || (isNote(row.tokens) && !(hasMoney && isCounted && fill === 1)))
+        (isLot ||
+            row.sumKind ||
+            (isNote(row.tokens) &&
+                !(
+                    isCounted &&
+                    (hasMoney ? fill === 1 : isLikelyCounted && !layout.hasMoney && !layout.hasIdentifiers)
+                )))
     ) {
         return false;
     }
@@ -94,6 +114,20 @@ function hasItemShape(entry, layout, isOpen) {
         );
     }
     if (isCounted && isFree(entry, layout)) return true;
+    const standsAlone = (column) => numbers.get(column)?.token.tight === false;
+    const isBilled = flush && hasText(row.tokens) && standsAlone(layout.amount);
+    if (isBilled && identified && standsAlone(layout.price)) return true;
+    const hasAllFigures = layout.usual.every((column) => !column.holdsFigures || numbers.has(column));
+    if (isLikelyCounted && !layout.hasMoney && hasAllFigures && fill >= LEAST_FILL.open) return true;
+    if (
+        !layout.isNamedInRow &&
+        hasText(row.tokens) &&
+        !isLikelyCounted &&
+        !standsAlone(layout.amount) &&
+        !(standsAlone(layout.quantity) && !layout.hasDecks)
+    ) {
+        return false;
+    }
     // Other words too may stand in place of a price.
     const isLikely = identified
         ? hasMoney || flush
@@ -118,6 +152,12 @@ function hasItemShape(entry, layout, isOpen) {
                 !layout.isNamedInRow ||
                 (flush && !layout.hasMoney && !layout.hasIdentifiers)))
     );
+}
+
+/** Whether the network sees no count in a row, and takes its text for that of an item in another row. */
+function isUnlikely({ row, countChance }) {
+    const elsewhere = sideChanceOf(row, -1) + sideChanceOf(row, 1);
+    return countChance < UNLIKELY && elsewhere > Math.max(2 * UNLIKELY, 4 * sideChanceOf(row, 0));
 }
 
 /** Whether a row is the main one of an item. It takes more evidence once a total or a page end has closed the table. */

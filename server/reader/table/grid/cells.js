@@ -3,6 +3,7 @@ import { best, countOf, shareOf } from '../lists.js';
 import { centreOf, overlap, widthOf } from '../page/geometry.js';
 import { asDigits, parseNumber, readingsOf, readOtherwise } from '../page/numbers.js';
 import { isWord, textOf, withoutMarks } from '../page/tokens.js';
+import { measureOf } from '../vocabulary/measures.js';
 
 const ROUND_THOUSANDS = 1000;
 const LEAST_SHARE_WITH_THREE_DECIMALS = 0.4;
@@ -19,11 +20,12 @@ function nearness(token, column, row) {
 }
 
 /** A row's tokens, by column. Text that overruns its column stays with it. */
-export function cellsOf(row, columns) {
+export function cellsOf(row, columns, isOtherDeck) {
+    const deck = columns.filter((column) => column.isOtherDeck === isOtherDeck);
     const cells = new Map(columns.map((column) => [column, []]));
     let previous;
     row.tokens.forEach((token, at) => {
-        const nearest = best(columns, (column) => nearness(token, column, row));
+        const nearest = best(deck, (column) => nearness(token, column, row));
         const next = row.tokens[at + 1];
         const isText = isWord(token) || (next?.tight && isWord(next) && centreOf(next) < nearest.right);
         const isOutside = nearest.isEmpty || overlap(nearest, token) < -row.characterWidth;
@@ -41,10 +43,12 @@ export const filledCells = (column, seeds) =>
 export const isVaried = (cells) =>
     new Set(cells.map(textOf)).size > (cells.length > 1 ? Math.max(1, cells.length / 3) : 0);
 
-/** A token of a column of figures that OCR gave as "l2", "1O" or "3:50", read as a number. */
+/** A token of a column of figures that OCR gave as "l2", "1O", "3:50" or "kg6", read as a number. */
 function repaired(token) {
     const mayBeNumber = token.text.length === 1 || (/\d/.test(token.text) && !/\d{7}/.test(token.text));
-    const digits = asDigits(token.text).replace(/^[^\d-]|\D$/g, '');
+    const digits = asDigits(
+        token.text.replace(/^\p{L}{2,3}\.?(?=\d)/u, (unit) => (measureOf(unit) ? '' : unit)),
+    ).replace(/^[^\d-]|\D$/g, '');
     const number = mayBeNumber && parseNumber(digits.replace(/[:;]/, '.'));
     return number ? { ...token, number, isRepaired: true } : undefined;
 }
@@ -61,16 +65,20 @@ function figureIn(cell, mayRepair) {
  * How many decimals a number such as "3.180" has in this column, where its other cells tell: quantities and
  * money are often written differently, and OCR confuses points with commas.
  */
-export function decimalsOf(column, seeds, isOcr) {
+export function decimalsOf(column, seeds, { isOcr, isPerThousand }) {
     const numbers = filledCells(column, seeds).flatMap((cell) => figureIn(cell)?.number ?? []);
     const unclear = numbers.filter((number) => number.otherwise);
     const clear = numbers.filter((number) => !number.otherwise);
-    if (!unclear.length) return undefined;
+    if (!unclear.length || (isPerThousand && !MONEY_ROLES.includes(column.role) && !clear.length)) {
+        return undefined;
+    }
     const hasThree = ({ decimals }) => decimals === 3;
     if (isOcr && (clear.some(hasThree) || shareOf(numbers, hasThree) > LEAST_SHARE_WITH_THREE_DECIMALS)) {
         return 3;
     }
-    if (!isOcr && clear.some(({ mark }) => mark === unclear[0].mark)) return 3;
+    const marked = isOcr ? [] : clear.filter(({ mark }) => mark);
+    if (marked.some(({ mark }) => mark === unclear[0].mark)) return 3;
+    if (marked.length && unclear.every(({ mark }) => mark !== marked[0].mark)) return 0;
     // Where every cell reads like "12,000", few are thousands.
     const round = countOf(unclear, (number) =>
         readingsOf(number).every(({ value }) => Number.isInteger(value)),
@@ -78,9 +86,14 @@ export function decimalsOf(column, seeds, isOcr) {
     if (!clear.length && unclear.length > 2 && round > 1 && !MONEY_ROLES.includes(column.role)) return 3;
     if (!clear.length || clear.some(({ decimals }) => decimals)) return undefined;
     // Among whole numbers it is a whole number too, unless it may be a weight.
-    const areRound = unclear.every(
-        ({ value, otherwise }) => Math.max(value, otherwise.value) % ROUND_THOUSANDS === 0,
+    const isRound = ({ value, otherwise }) => Math.max(value, otherwise.value) % ROUND_THOUSANDS === 0;
+    const isWeighed = seeds.some((cells) =>
+        [...cells.values()].some(
+            (cell) =>
+                cell.length <= 2 && cell.some(({ text, number }) => measureOf(number?.unit ?? text) === 'kg'),
+        ),
     );
+    const areRound = isWeighed ? unclear.every(isRound) : unclear.some(isRound);
     return MONEY_ROLES.includes(column.role) || !unclear[0].decimals || areRound ? 0 : undefined;
 }
 

@@ -1,5 +1,5 @@
 import { isYear, looksLikeCode, withoutPunctuation } from '../items/codes.js';
-import { mostOf, shareOf } from '../lists.js';
+import { best, mostOf, shareOf } from '../lists.js';
 import { textOf } from '../page/tokens.js';
 import { isVaried } from './cells.js';
 import { countsUp } from './contents.js';
@@ -21,7 +21,7 @@ const CODE_PREFERENCE = {
     position: 1,
     buyerCode: 0.5,
 };
-const PREFERENCE = { filled: 3.5, shared: -1.2, late: -2, unknownWord: -0.5, clearLead: 0.75 };
+const PREFERENCE = { filled: 3.5, shared: -1.2, late: -2, unknownWord: -0.5 };
 
 const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
 const isSmallNumber = (cell) => /^\d\d?$/.test(textOf(cell));
@@ -63,7 +63,12 @@ function holdsCodes({ column, cells }, { name, quantity, isNameHeaded }) {
     const isShortName = (cell) => cell.length === 1 || (isShort(cell) && /\d/.test(textOf(cell)));
     return (
         isVaried(cells) &&
-        mostOf(cells, (cell) => isShortName(cell) && (column.role === 'item' || !isSmallNumber(cell)))
+        mostOf(
+            cells,
+            (cell) =>
+                isShortName(cell) &&
+                (column.role === 'item' || column.left > quantity?.left || !isSmallNumber(cell)),
+        )
     );
 }
 
@@ -86,7 +91,7 @@ function sourceOf({ role, left, hasUnknownWord }, name) {
     return role === 'position' || (!role && left > name?.left) ? 'guessed' : 'placed';
 }
 
-/** Picks the column of the supplier's codes, and a `rivalCode` column if nearly as much speaks for it. */
+/** Picks the column of the supplier's codes. */
 export function chooseCodeColumn(options, seeds, known) {
     const { name, quantity, price } = known;
     const scoreOf = ({ column, fill, shared }) =>
@@ -97,20 +102,18 @@ export function chooseCodeColumn(options, seeds, known) {
             ? PREFERENCE.late / (column.role && fill > 0.5 ? 2 : 1)
             : 0) +
         (column.role && column.hasUnknownWord ? PREFERENCE.unknownWord : 0);
-    const [first, second] = options
+    const candidates = options
         .filter(({ column }) => column !== name && column.role in CODE_PREFERENCE)
         .map((option) => ({ ...option, shared: sharedAmongGoods(option.column, name, seeds) }))
         .filter(
             ({ column, shared }) => ![undefined, 'buyerCode'].includes(column.role) || shared <= MOST_SHARED,
         )
-        .filter((option) => holdsCodes(option, known))
-        .map((option) => ({ ...option, score: scoreOf(option) }))
-        .sort((a, b) => b.score - a.score);
+        .filter((option) => holdsCodes(option, known));
+    const first = best(candidates, scoreOf);
     if (!first) return {};
     return {
         code: first.column,
         codeSource: sourceOf(first.column, name ?? quantity),
         isCodeWeak: isWeak(first, name, price),
-        rivalCode: first.score - second?.score < PREFERENCE.clearLead ? second.column : undefined,
     };
 }

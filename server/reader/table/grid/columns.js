@@ -1,8 +1,8 @@
 import { isGtin } from '@tallybay/rules';
 import { roleOf } from '../headings/roles.js';
 import { best, countOf, median, shareOf, splitRuns } from '../lists.js';
-import { mostOverlapping, overlap, widthOf } from '../page/geometry.js';
-import { lettersIn, withoutMarks } from '../page/tokens.js';
+import { boxAround, mostOverlapping, overlap, widthOf } from '../page/geometry.js';
+import { lettersIn, phrasesOf, withoutMarks } from '../page/tokens.js';
 
 // The share of rows that may run across a gutter, as an overlong name does.
 const MOST_CROSSING_SHARE = 0.15;
@@ -31,6 +31,22 @@ function coveredSpans(boxes, floor) {
     return spans;
 }
 
+const isCount = ([count, unit, more]) => count.kind === 'number' && !unit?.number && !more;
+
+/** Counts that are flush right together with their units start unevenly, so each takes up its whole cell. */
+function cellsOfRaggedCounts(rows) {
+    const counts = rows.flatMap(({ tokens }) => phrasesOf(tokens).filter(isCount));
+    const characterWidth = rows[0]?.characterWidth;
+    const united = counts.filter(([, unit]) => unit && unit.kind !== 'mark');
+    const isRagged = ([count, unit]) =>
+        counts.some(
+            (other) =>
+                Math.abs(other.at(-1).right - unit.right) < characterWidth / 2 &&
+                overlap(other[0], count) < 0,
+        );
+    return new Map(united.filter(isRagged).flatMap((cell) => cell.map((token) => [token, boxAround(cell)])));
+}
+
 /** The stretch of page that each token of the rows takes up. */
 function boxesOf(rows) {
     // In "2 Tea" over "12 Jam" the names start unevenly, so only the counts' first digits mark their column.
@@ -40,8 +56,10 @@ function boxesOf(rows) {
             next?.tight &&
             Math.abs(first.left - rows[0].left) < characterWidth / 2,
     );
+    const ragged = cellsOfRaggedCounts(rows);
     return rows.flatMap((row) =>
         withoutMarks(row.tokens).map((token, at) => {
+            if (ragged.has(token)) return { row, token, ...ragged.get(token) };
             const width = countsLead && at === 0 ? widthOf(token) / token.text.length : widthOf(token);
             const inset = Math.min(row.characterWidth * EDGE_ERROR[row.isOcr ? 'ocr' : 'text'], width / 4);
             return { row, token, left: token.left + inset, right: token.left + width - inset };
@@ -180,7 +198,8 @@ function toColumn(strips, rows) {
         isTight: strips[0].isTight,
         holdsFigures: leadsWithFigures || share('number') > 2 * share('word', 'code'),
         holdsWords: share('word') > 1 / 3 || cells.every(opensAsName),
-        holdsCodeGroups: boxes.every(({ token }) => CODE_GROUP.test(token.text) && !token.isFactor),
+        holdsCodeGroups:
+            shareOf(boxes, ({ token }) => CODE_GROUP.test(token.text) && !token.isFactor) >= UNIFORM_SHARE,
         holdsUnits: share('unit') > 1 / 2,
         leaders: cells.map(([first]) => first),
     };

@@ -22,7 +22,7 @@ export function countsUp(cells, { isHeaded }) {
     );
     if (values.length < 3) {
         return isHeaded
-            ? values.every((value) => value <= HIGHEST_FIRST_POSITION)
+            ? values.every((value) => value <= HIGHEST_FIRST_POSITION) && !(values[1] <= values[0])
             : POSITION_STEPS.some((step) => values.every((value, at) => value === step * (at + 1))) &&
                   cells[0][0].text.startsWith('0');
     }
@@ -82,10 +82,13 @@ function byCodes(column, cells, columns) {
 function byPacks(column, cells, columns) {
     const isContent = ([first, next]) =>
         ['kg', 'l', 'other'].includes(likelyMeasureOf(first.number?.unit ?? next?.text ?? ''));
+    const isTimesNext = columns[columns.indexOf(column) + 1]?.leaders?.every(isTimesSign);
+    if (column.role === 'pack' && column.meanings[0] === 'cases' && isTimesNext) return 'cases';
     const isPrice = ([token]) =>
         isMoney(token) && token.isFactor && token.number.decimals === 2 && token.number.value % 1;
-    if (column.role === 'pack' && !columns.some(({ role }) => role === 'price') && mostOf(cells, isPrice))
+    if (column.role === 'pack' && !columns.some(({ role }) => role === 'price') && mostOf(cells, isPrice)) {
         return 'price';
+    }
     if (column.role === 'pack') return column.holdsFigures && mostOf(cells, isContent) && 'aside';
     const hasOtherCount = columns.some(
         (other, at) =>
@@ -98,7 +101,10 @@ function byPacks(column, cells, columns) {
     return column.role === 'cases' && mostOf(cells, isPack) && 'pack';
 }
 
-function byUnits({ role, holdsFigures, holdsUnits }, cells) {
+function byUnits({ role, left, holdsFigures, holdsUnits }, cells, columns) {
+    // After the amount, "L" and "H" are classes of tax.
+    const isLast = columns.findLast((other) => other.role === 'amount')?.left < left;
+    if (isLast && role !== 'unit' && cells.every((cell) => textOf(cell).length === 1)) return undefined;
     const isNoWholeCount = ([{ number }]) => number?.money || number?.value % 1;
     if (holdsFigures) return role === 'unit' && (cells.some(isNoWholeCount) ? NO_ROLE : 'pieces');
     const isUnit = ([token, ...more]) =>

@@ -2,13 +2,15 @@ import { isLoneCapitals } from '../items/codes.js';
 import { holdsCode, isNaming, opensWithAside } from '../items/labelled.js';
 import { chargeNamed } from '../items/notGoods.js';
 import { isMoney } from '../items/times.js';
-import { countOf } from '../lists.js';
+import { countOf, tally } from '../lists.js';
+import { countChanceOf } from '../opinion/chances.js';
 import { signed } from '../page/numbers.js';
-import { isNote, reasonInTitle } from '../page/openings.js';
-import { hasText, isWord, textOf } from '../page/tokens.js';
+import { isNote, reasonInHeading, reasonInTitle } from '../page/openings.js';
+import { hasText, isWord, mayName, textOf } from '../page/tokens.js';
 import { printsCents } from '../totals.js';
 import { isIdentified, isItem } from './anchors.js';
 import { cellsOf, numbersOf } from './cells.js';
+import { countsIn } from './proof.js';
 import { isRemark, nameIn } from './text.js';
 
 const MOST_WORDS_IN_AN_INNER_TITLE = 2;
@@ -17,10 +19,12 @@ const WIDEST_GAP = 8;
 
 function toEntry(row, layout) {
     const cells = cellsOf(row, layout.columns);
+    const numbers = numbersOf(cells, row.isOcr);
     return {
         row,
         cells,
-        numbers: numbersOf(cells, row.isOcr),
+        numbers,
+        countChance: Math.max(0, ...countsIn(numbers, layout).map(({ token }) => countChanceOf(token))),
         isIdentified: isIdentified({ cells }, layout),
     };
 }
@@ -48,7 +52,7 @@ function markItems(entries, layout, startsOpen) {
             isOpen = false;
         }
         entry.isTitle = Boolean(above) && isInnerTitle(entry, above);
-        entry.reason = entry.isTitle ? reasonInTitle(row) : above?.reason;
+        entry.reason = (entry.isTitle ? reasonInTitle(row) : reasonInHeading(row)) ?? above?.reason;
         entry.isItem = isItem(entry, layout, isOpen);
         if (entry.isItem && above && completes(entry, above, layout)) {
             Object.assign(above, { isItem: false, numbers: new Map() });
@@ -65,13 +69,27 @@ function markItems(entries, layout, startsOpen) {
     });
 }
 
+/** A sum that recurs for each item, such as its net value after discounts, does not end the table. */
+function markItemSums(entries) {
+    const sums = entries.filter(({ row }) => row.sumKind === 'total');
+    const labelOf = ({ row }) => textOf(row.tokens.filter(isWord));
+    const uses = tally(sums.map(labelOf));
+    const least = Math.max(2, countOf(entries, (entry) => entry.isItem) - 1);
+    for (const entry of sums) entry.isItemSum = uses.get(labelOf(entry)) >= least;
+}
+
 function describeText(entry, layout) {
     const { row, numbers, isItem: isMain } = entry;
     const standsAlone = (column) => numbers.has(column) && !numbers.get(column).token.tight;
+    if (!isMain && layout.hasDecks) {
+        entry.cells = cellsOf(row, layout.columns, true);
+        entry.isIdentified = isIdentified(entry, layout);
+    }
     entry.name = nameIn(entry, layout);
     entry.isNote =
         !isMain &&
         (entry.isCharge ||
+            entry.isItemSum ||
             entry.isTitle ||
             row.isBanner ||
             isNote(row.tokens) ||
@@ -82,8 +100,10 @@ function describeText(entry, layout) {
         ([layout.quantity, layout.amount].some(standsAlone) ||
             (countOf(row.tokens, isMoney) > 1 && entry.name.some(isMoney)));
     const isCode = layout.hasCodesInNames && entry.name.length > 0 && isLoneCapitals(entry.name);
-    entry.hasName =
-        !entry.isNote && !isCode && isNaming(entry.name) && !(entry.hasFigures && layout.isNamedInRow);
+    const isName =
+        isNaming(entry.name) ||
+        (!hasText(entry.name) && layout.usual.includes(layout.code) && mayName(entry.name));
+    entry.hasName = !entry.isNote && !isCode && isName && !(entry.hasFigures && layout.isNamedInRow);
     // Where codes stand in the main rows, more in their column is only the rest of one.
     const isInCodeColumn =
         layout.usual.includes(layout.code) && entry.cells.get(layout.code)[0] === row.tokens[0];
@@ -102,6 +122,7 @@ function describeText(entry, layout) {
 export function readEntries(rows, layout, followHeading) {
     const entries = rows.map((row) => toEntry(row, layout));
     markItems(entries, layout, followHeading);
+    markItemSums(entries);
     entries.forEach((entry) => describeText(entry, layout));
     if (entries.length) entries[0].followsHeading = followHeading;
     return entries;

@@ -41,10 +41,9 @@ export function readGrid(section) {
         row: block.item.row,
         rows: entriesOf(block).map((entry) => entry.row),
         reason: section.reason ?? block.item.reason,
-        isNameUnsure: block.isUnsure,
-        mayLackStart: block.mayLackStart,
+        joining: block.joining,
+        position: block.item.numbers.get(layout.position)?.token,
         ...identities[at],
-        rivalCode: textOf(block.item.cells.get(layout.rivalCode) ?? []) || identities[at].rivalCode,
         ...readCount(withStrayFigures(block, layout), layout),
     }));
     return {

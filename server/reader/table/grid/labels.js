@@ -79,24 +79,48 @@ function pairUp(cells, columns, height, shift) {
     return above.at(-1);
 }
 
+const CODE_ROLES = ['code', 'supplierCode', 'barcode', 'taxCode'];
+const isOpenToCodes = ({ isHeaded, role }) => !isHeaded || ['item', 'number', 'code'].includes(role);
+
+/** A position or a count before a code is shorter than a group of digits in one. */
+const opensCode = (column) =>
+    CODE_ROLES.includes(column.role) ||
+    (isOpenToCodes(column) &&
+        column.leaders.every(({ text }) => /^([A-Z]{2,3}|\d{4,7})$/.test(text)) &&
+        !column.holdsUnits);
+
 /** Makes one column of a code such as "10 234 56", whose groups line up as columns of their own. */
 function joinCodeGroups(columns) {
     return splitRuns(columns, (column) => !column.isTight).flatMap((run) => {
         const [first, ...others] = run;
+        const headed = run.filter(({ role }) => CODE_ROLES.includes(role));
         const isOneCode =
-            ['code', 'supplierCode', 'barcode', 'taxCode'].includes(first.role) &&
+            opensCode(first) &&
+            headed.length <= 1 &&
+            run.some(({ role }) => role) &&
             others.every(
                 (column) =>
-                    column.holdsCodeGroups &&
+                    (column.holdsCodeGroups || column.leaders.every(({ text }) => text.startsWith('('))) &&
                     !column.holdsUnits &&
-                    (!column.isHeaded || column.role === 'item'),
+                    isOpenToCodes(column),
             );
-        return isOneCode ? { ...first, right: run.at(-1).right } : run;
+        const { role, meanings } = headed[0] ?? run.findLast((column) => column.role) ?? first;
+        return isOneCode ? { ...first, role, meanings, isHeaded: true, right: run.at(-1).right } : run;
     });
 }
 
+const toEmptyColumn = ({ left, right, role, meanings }) => ({
+    left,
+    right,
+    start: left,
+    role,
+    meanings,
+    isHeaded: true,
+    isEmpty: true,
+});
+
 /** Gives each column the `role` and `meanings` of its heading. A heading over nothing becomes an empty column. */
-export function labelColumns(columns, heading) {
+export function labelColumns(columns, { figures: heading, names }) {
     const cells = heading ? headingCells(heading, columns) : [];
     const pairings = SHIFTS.map((shift) => pairUp(cells, columns, heading?.rows[0].height, shift));
     const cellOver = new Map(best(pairings, ({ score }) => score).pairs);
@@ -119,14 +143,10 @@ export function labelColumns(columns, heading) {
     });
     const empty = cells
         .filter((cell) => !used.has(cell) && !columns.some((column) => overlap(cell, column) > 0))
-        .map(({ left, right, role, meanings }) => ({
-            left,
-            right,
-            start: left,
-            role,
-            meanings,
-            isHeaded: true,
-            isEmpty: true,
-        }));
-    return [...joinCodeGroups(labelled), ...empty].sort((a, b) => a.left - b.left);
+        .map(toEmptyColumn);
+    const otherDeck = (names ? headingCells(names, []) : []).map((cell) => ({
+        ...toEmptyColumn(cell),
+        isOtherDeck: true,
+    }));
+    return [...joinCodeGroups(labelled), ...empty, ...otherDeck].sort((a, b) => a.left - b.left);
 }

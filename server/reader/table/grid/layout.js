@@ -5,6 +5,7 @@ import { hasText, textOf } from '../page/tokens.js';
 import { cellsOf, decimalsOf, filledCells, fixedDecimalsOf, numbersOf } from './cells.js';
 import { findColumns, LEAST_ROWS_TO_SHOW_A_COLUMN } from './columns.js';
 import { settledRole } from './contents.js';
+import { decksOf } from './decks.js';
 import { chooseFigureColumns } from './figures.js';
 import { labelColumns } from './labels.js';
 import { chooseNameColumns } from './naming.js';
@@ -13,7 +14,7 @@ import { findSeeds } from './seeds.js';
 
 const MOST_SEEDS = 120;
 const USUAL_SHARE = 0.7;
-const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$/;
+const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$|\/(M|[tT][mno]?)$/;
 
 const isCountAndWord = (cell) => cell.length === 2 && countOf(cell, isFigure) === 1;
 
@@ -66,10 +67,11 @@ function isHeadedWell(usual, { names, code, quantity, price, amount }) {
  */
 export function learnLayout(section) {
     const allSeeds = findSeeds(section);
-    const found = findColumns(sample(allSeeds, MOST_SEEDS), section.heading);
+    const decks = decksOf(section.heading, allSeeds);
+    const found = findColumns(sample(allSeeds, MOST_SEEDS), decks.figures);
     if (!found.length) return null;
 
-    const columns = labelColumns(found, section.heading);
+    const columns = labelColumns(found, decks);
     const rows = allSeeds.slice(0, MOST_SEEDS);
     const [{ isOcr }] = rows;
     const seeds = rows.map((row) => cellsOf(row, columns));
@@ -81,7 +83,11 @@ export function learnLayout(section) {
         column.isPerThousand ||=
             !COUNT_ROLES.includes(column.role) &&
             filledCells(column, seeds).some((cell) => cell.length <= 3 && PER_THOUSAND.test(textOf(cell)));
-        column.decimals = decimalsOf(column, seeds, isOcr);
+    });
+    const isPerThousand =
+        columns.some((column) => column.isPerThousand) && columns.some(({ role }) => role === 'price');
+    columns.forEach((column) => {
+        column.decimals = decimalsOf(column, seeds, { isOcr, isPerThousand });
         column.fixedDecimals = isOcr ? fixedDecimalsOf(column, seeds) : undefined;
     });
 
@@ -104,6 +110,7 @@ export function learnLayout(section) {
         ...figures,
         ...naming,
         ...habitsOf(seedNumbers, { columns, ...figures }),
+        hasDecks: Boolean(decks.names),
         hasFewRows: seeds.length < LEAST_ROWS_TO_SHOW_A_COLUMN,
         hasIdentifiers: [naming.code, naming.barcode, naming.position].some((one) => usual.includes(one)),
         lacksPositions:

@@ -1,4 +1,5 @@
 import { best, shareOf } from '../lists.js';
+import { meanChanceOf } from '../opinion/chances.js';
 import { measureOf } from '../vocabulary/measures.js';
 
 const LEAST_COUNT_LIKENESS = 0.55;
@@ -14,6 +15,11 @@ export function countLikeness(column, columns, rows) {
         shareOf(numbers, ({ value, decimals }) => decimals === places && (2 * value) % 1);
     return (
         (units ? (units.left > column.left ? 0.3 : 0.2) : 0) +
+        3 *
+            meanChanceOf(
+                numbers.map(({ token }) => token),
+                'quantity',
+            ) +
         0.7 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
         0.3 * shareOf(numbers, (number) => number.decimals !== 2) +
         0.9 * Math.min(weighed, fractionsTo(3)) -

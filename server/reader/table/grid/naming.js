@@ -1,5 +1,6 @@
 import { FIGURE_ROLES } from '../headings/roles.js';
 import { best, mostOf, sum, takeWhile } from '../lists.js';
+import { meanChanceOf } from '../opinion/chances.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 import { filledCells, isVaried } from './cells.js';
 import { chooseCodeColumn } from './codeColumn.js';
@@ -8,6 +9,8 @@ import { chooseCodeColumn } from './codeColumn.js';
 const LEAST_LETTERS = { varied: 3, repeated: 8 };
 // The wordiest column is the name, as far as its heading allows.
 const NAME_WEIGHT = { item: 2, description: 1, undefined: 1, code: 0.3, other: 0.3 };
+
+const LEAST_CHANCE = 0.3;
 
 const isBareCount = (cell) => /^\d{1,3}$/.test(textOf(cell));
 
@@ -32,8 +35,10 @@ function chooseName(options) {
     );
     return best(
         headed.length ? [...headed, ...unheaded] : wordy,
-        ({ column, letters }) =>
-            letters * (column.role in NAME_WEIGHT ? NAME_WEIGHT[column.role] : NAME_WEIGHT.other),
+        ({ column, letters, cells }) =>
+            letters *
+            (LEAST_CHANCE + meanChanceOf(cells.flat(), 'name')) *
+            (column.role in NAME_WEIGHT ? NAME_WEIGHT[column.role] : NAME_WEIGHT.other),
     )?.column;
 }
 

@@ -1,21 +1,18 @@
+import { pairs } from 'd3-array';
 import { entriesOf } from '../items/blocks.js';
 import { gtinIn, isLoneCapitals, looksLikeCode } from '../items/codes.js';
 import { isMoney } from '../items/times.js';
 import { best, takeWhile } from '../lists.js';
+import { chanceOf, UNLIKELY } from '../opinion/chances.js';
 import { heightOf, widthOf } from '../page/geometry.js';
 import { hasText, isWord, lettersIn, phrasesOf, textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 
 const MOST_ROWS_TO_A_LABEL = 8;
 const LEAST_LENGTH_TO_WRAP = 10;
+const WIDEST_LEADING = 0.7;
 const LEAST_ROOM_IN_CHARACTERS = 3;
 const STACKED_WITH_CODES = ['buyer', 'aside', 'barcode', 'taxCode'];
-
-const FOREIGN_ROLES = ['aside', 'taxCode', 'buyerCode', 'makerCode'];
-const OPEN_ROLES = [undefined, 'description', 'item', 'code', 'supplierCode', 'number', 'barcode', 'unit'];
-
-const mayHoldCodes = ({ role, meanings }) =>
-    OPEN_ROLES.includes(role) || (role === 'aside' && meanings.includes('item'));
 
 const endsInHyphen = (tokens) => /\S[-_/]$/.test(textOf(tokens));
 
@@ -40,7 +37,13 @@ const linesIn = (column, entries) =>
 
 /** Whether the second line of a cell is the rest of a code that did not fit on the first. */
 function continuesCode([first, second], { code, columns }) {
-    if (second?.length !== 1) return false;
+    if (
+        second?.length !== 1 ||
+        second[0].tight ||
+        second[0].top - first[0].bottom > WIDEST_LEADING * heightOf(first[0])
+    ) {
+        return false;
+    }
     const [start, rest] = [textOf(first), textOf(second)];
     if (gtinIn(start) || gtinIn(rest) || /[(:]/.test(start + rest)) return false;
     if (endsInHyphen(first)) return true;
@@ -68,8 +71,9 @@ function fromOwnCode(entries, { code, usual }) {
     const above = entries[at - 1]?.cells.get(code) ?? [];
     const startsHere =
         usual.includes(code) &&
+        !(['makerCode', 'buyerCode'].includes(code.lowerRole) && code.lowerRole !== code.role) &&
         looksLikeCode(own?.text ?? '') &&
-        !(above.length === 1 && isLoneCapitals(above)) &&
+        !(above.length === 1 && isLoneCapitals(above) && chanceOf(above[0], 'code') > UNLIKELY) &&
         !endsInHyphen(above);
     return startsHere ? entries.slice(at) : entries;
 }
@@ -103,7 +107,10 @@ function codeLinesOf(entries, layout) {
     const lines = linesIn(layout.code, fromOwnCode(entries, layout)).map((line) =>
         withoutStrays(line, layout),
     );
-    const { meanings } = layout.code;
+    const { meanings, role } = layout.code;
+    if (role === 'barcode' && lines.length > 1 && gtinIn(textOf(linesIn(layout.code, entries).flat()))) {
+        return [];
+    }
     const isOwnSecond = ['buyer', 'maker'].some(
         (other) => meanings.includes(other) && meanings.indexOf('supplier') > meanings.indexOf(other),
     );
@@ -114,6 +121,8 @@ function codeLinesOf(entries, layout) {
     const [first] = lines;
     return [first.with(-1, { ...first.at(-1), text: first.at(-1).text + rests.map(textOf).join('') })];
 }
+
+const isPrice = (token) => isMoney(token) && (!token.tight || token.isFactor);
 
 /**
  * An item's lines of text, as far as the first note under its name. Rows with figures of their own, and then
@@ -128,7 +137,7 @@ function nameLinesOf(entries) {
         (entry) => !entry.isNote,
     );
     const choices = [
-        unnoted.filter((entry) => !entry.hasFigures || (entry.hasName && !entry.row.tokens.some(isMoney))),
+        unnoted.filter((entry) => !entry.hasFigures || (entry.hasName && !entry.row.tokens.some(isPrice))),
         unnoted,
     ];
     return (choices.find((some) => some.some((entry) => entry.hasName)) ?? entries).map(
@@ -158,15 +167,6 @@ function strayedName(entries) {
     return hasText(phrase) ? phrase.slice(phrase.findIndex(isWord)) : null;
 }
 
-/** The tokens of a row that their column accounts for. Off an item's main row, figures' columns account for none. */
-function explainedIn({ cells, isItem }, { quantity, price, amount, code }) {
-    const explains = (column) =>
-        column !== code &&
-        (isItem || FOREIGN_ROLES.includes(column.role)) &&
-        ([quantity, price, amount].includes(column) || !mayHoldCodes(column));
-    return [...cells].flatMap(([column, cell]) => (explains(column) ? cell : []));
-}
-
 /** Sorts the text of an item's rows into what `readIdentities` takes. */
 export function partsOf(block, layout) {
     const entries = entriesOf(block);
@@ -185,18 +185,13 @@ export function partsOf(block, layout) {
         isCodeWeak,
         codeSource: codeSource ?? (lotsOverCodes(layout) && 'stated'),
         expectsCode: layout.hasCodesInNames,
-        hasCodeHeading:
-            !code &&
-            layout.columns.some(
-                ({ meanings }) =>
-                    meanings.includes('code') &&
-                    !meanings.some((one) => ['tax', ...STACKED_WITH_CODES].includes(one)),
-            ),
-        unclaimed: block.unclaimed?.row.tokens,
-        explained: entries.flatMap((entry) => explainedIn(entry, layout)),
-        barcodeCell,
+        barcodeCell: code?.role === 'barcode' && gtinIn(textOf(codeCell)) ? codeCell : barcodeCell,
         runs: [
             codeCell,
+            // A label may end one line of a name, and its value start the next.
+            ...pairs(nameLines, (upper, lower) => [...upper.slice(-2), ...lower.slice(0, 1)]).filter(
+                (run) => run.length === 3 && /[.:]$/.test(run[1].text),
+            ),
             ...entries.flatMap(({ isItem, row }) => (isItem ? phrasesOf(row.tokens) : [row.tokens])),
         ],
     };

@@ -1,3 +1,5 @@
+import { mostOf } from '../lists.js';
+
 const MAKESHIFT_ROLES = ['ordered', 'weight'];
 const LARGEST_USUAL_COUNT = 999;
 
@@ -39,6 +41,8 @@ function swappedPrice({ numbers }, { count, pack }, layout) {
     const price = numbers.get(layout.price);
     if (!price || price.money || !count.token || count.unit || pack) return undefined;
     if (count.role === 'price') return price;
+    const areOthersWhole = mostOf(layout.quantity?.leaders ?? [], ({ number }) => number?.decimals === 0);
+    if (areOthersWhole && price.decimals > 1 && price.value % 1) return undefined;
     const isWhole = Number.isInteger(price.value);
     if (count.role || price.role) return count.value % 1 && isWhole && price.decimals !== 2 && price;
     const isFirst = price.token.left < count.token.left;
@@ -56,7 +60,12 @@ function competes(other, { count, evidence }, { code, names, quantity, twin }) {
     }
     if (count.role === 'shipped' || (isProven && count.role && count.role !== 'ordered')) return false;
     if (twin && [quantity, twin].includes(other.column)) return !isProven || count.column === twin;
-    if (other.role) return ['quantity', count.role].includes(other.role) && !isMultiple(other, count);
+    if (other.role) {
+        return (
+            ['quantity', count.role].includes(other.role) &&
+            !((count.role || !count.column?.isHeaded) && isMultiple(other, count))
+        );
+    }
     if (isProven || [code, ...names].includes(other.column)) return false;
     return MAKESHIFT_ROLES.includes(count.role) && other.value <= LARGEST_USUAL_COUNT;
 }

@@ -47,7 +47,12 @@ function spelledOutCount({ row, numbers, otherRows = [] }, layout) {
         .map((one) => (isPriceFirst(one) && !one.unit ? { count: one.price, price: one.count } : one));
     const telling = all.filter(({ count }) => count.number.value !== 1 || !numbers.has(layout.quantity));
     const times = telling.find((one) => countMaking(one, amount));
-    if (times) return { count: { ...countMaking(times, amount), unit: times.unit }, evidence: 'proven' };
+    if (times) {
+        return {
+            count: { ...countMaking(times, amount), unit: times.unit, token: times.count },
+            evidence: 'proven',
+        };
+    }
     const free = amount?.value === 0 && all.find(({ price }) => price.number.value === 0);
     return free && { count: { ...free.count.number, token: free.count }, evidence: 'printed' };
 }

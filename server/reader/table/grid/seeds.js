@@ -2,6 +2,7 @@ import { isGtin } from '@tallybay/rules';
 import { COUNT_ROLES, MONEY_ROLES, roleOf } from '../headings/roles.js';
 import { looksLikeCode } from '../items/codes.js';
 import { best, countOf, sample, sum, takeWhile } from '../lists.js';
+import { CLEAR, countChanceOf } from '../opinion/chances.js';
 import { overlap, widthOf } from '../page/geometry.js';
 import { isNote } from '../page/openings.js';
 import { hasText, isWord, phrasesOf } from '../page/tokens.js';
@@ -84,7 +85,12 @@ function findCandidates({ heading, stretches }) {
                 areas.some((area) => figures.some((one) => overlap(area, one) > widthOf(one) / 2));
             const weight =
                 (countOf(figures, ({ isFactor }) => isFactor) > 2 ? WEIGHT.arithmetic : 0) +
-                (fills(counts) || (!heading && hasBarcode(row) && hasText(row.tokens)) ? WEIGHT.count : 0) +
+                (fills(counts) ||
+                (!heading &&
+                    ((hasBarcode(row) && hasText(row.tokens)) ||
+                        figures.some((one) => countChanceOf(one) > CLEAR)))
+                    ? WEIGHT.count
+                    : 0) +
                 (fills(money) || hintsAtGoods(row) || (!heading && isListing(row, figures))
                     ? WEIGHT.hint
                     : 0);

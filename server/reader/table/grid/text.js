@@ -1,7 +1,7 @@
 import { findTimes, isFigure, isMoney, isTimesSign } from '../items/times.js';
 import { splitRuns, takeWhile } from '../lists.js';
 import { boxAround, overlap } from '../page/geometry.js';
-import { hasText, isWord, lettersIn, phrasesOf } from '../page/tokens.js';
+import { hasText, isWord, lettersIn, mayName, phrasesOf } from '../page/tokens.js';
 
 const WIDEST_GAP_IN_A_NAME = 2.5;
 const LEAST_WORDS_IN_A_REMARK = 9;
@@ -28,7 +28,7 @@ function loosePhrases(entry, layout) {
 function isName(phrase, entry, layout) {
     const { names, code } = layout;
     if (!names.length && phrase[0].left > layout.amount?.right) return false;
-    if (!names.length) return hasText(phrase) || (!code && !phrase.some(isMoney));
+    if (!names.length) return mayName(phrase) || (!code && !phrase.some(isMoney));
     if (
         startsName(phrase[0], entry, layout) ||
         phrase.some((token) => names.includes(homeOf(token, entry)))
@@ -41,7 +41,7 @@ function isName(phrase, entry, layout) {
     // A name with a row of its own may start anywhere, unless it is the wrapped cell of another column.
     const isWrappedCell =
         home !== code && home.isHeaded && !home.holdsFigures && overlap(home, boxAround(phrase)) > 0;
-    return (!code && phrase[0].kind === 'code') || (hasText(phrase) && !isWrappedCell);
+    return (!code && phrase[0].kind === 'code') || (mayName(phrase) && !isWrappedCell);
 }
 
 /** Whether a row is a sentence that runs on across the columns of figures. */
@@ -70,7 +70,7 @@ export function nameIn(entry, layout) {
               .filter((phrase) => isName(phrase, entry, layout))
               .flat();
     // The "x" of a pack cell such as "8 x" may stand nearer to the name.
-    if (name[0]?.tight && /^[x×]$/.test(name[0].text)) return name.slice(1);
+    if (name[0]?.tight && /^([x×]|of:)$/.test(name[0].text)) return name.slice(1);
     if (entry.isItem && !layout.price && isMoney(name.at(-2)) && isTimesSign(name.at(-1))) {
         return name.slice(0, name.at(-3)?.kind === 'mark' ? -3 : -2);
     }

@@ -1,4 +1,4 @@
-import { takeWhile } from '../lists.js';
+import { splitRuns } from '../lists.js';
 import { boxAround, mostOverlapping, sharesWidth } from '../page/geometry.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { meaningsIn, roleOf } from './roles.js';
@@ -16,7 +16,7 @@ const APART = [
 const UNDER_A_NAME = ['barcode', 'description', 'aside'];
 const SECOND_ROW_ROLES = {
     code: UNDER_A_NAME,
-    supplierCode: UNDER_A_NAME,
+    supplierCode: [...UNDER_A_NAME, 'buyerCode'],
     barcode: UNDER_A_NAME,
     description: UNDER_A_NAME,
     quantity: ['price', 'discount', 'tax', 'description', 'aside'],
@@ -69,16 +69,18 @@ function stack(above, cells) {
 
 function roleOfCell({ terms, topTerms }) {
     const [upper, lower] = [topTerms, terms.slice(topTerms.length)].map(meaningsIn);
-    // "Item / Your number" heads the supplier's code first.
-    const first = roleOf(meaningsIn(takeWhile(topTerms, ({ tokens }) => tokens[0].text !== '/')));
-    if (
-        ['buyerCode', 'makerCode'].includes(roleOf(upper)) &&
-        ['item', 'code', 'supplierCode'].includes(first)
-    ) {
-        return first;
-    }
+    // "Item / Your number" and "Brand / Ref" head the supplier's code, whatever else.
+    const own = splitRuns(topTerms, ({ tokens }) => tokens[0].text === '/')
+        .map((part) => roleOf(meaningsIn(part)))
+        .find(
+            (role, at) =>
+                ['code', 'supplierCode'].includes(role) ||
+                (role === 'item' && (at === 0 || roleOf(upper) === 'aside')),
+        );
+    if (own && ['buyerCode', 'makerCode', 'taxCode', 'aside'].includes(roleOf(upper))) return own;
     const others = SECOND_ROW_ROLES[roleOf(upper)];
-    const isWhole = others === UNDER_A_NAME && lower.filter((meaning) => meaning !== 'qualifier').length > 1;
+    const isWhole =
+        others?.includes('barcode') && lower.filter((meaning) => meaning !== 'qualifier').length > 1;
     return roleOf(isWhole || others?.includes(roleOf(lower)) ? upper : [...upper, ...lower]);
 }
 

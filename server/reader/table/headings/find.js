@@ -1,7 +1,8 @@
+import { isMoney } from '../items/times.js';
 import { best, countOf, shareOf, splitRuns } from '../lists.js';
 import { boxAround } from '../page/geometry.js';
 import { namesPaper } from '../page/openings.js';
-import { phrasesOf } from '../page/tokens.js';
+import { isWord, phrasesOf } from '../page/tokens.js';
 import { meaningsIn, readLoosely, termsOf } from './roles.js';
 
 const MOST_ROWS_EITHER_SIDE = 2;
@@ -40,6 +41,14 @@ function knownShare(terms) {
     const words = terms.filter((term) => term.meanings.length || term.tokens[0].spelling.length > 2);
     return words.length ? shareOf(words, (term) => term.meanings.length) : 1;
 }
+
+/** The second row of an item may read like headings, as "SKU: A1" beside "pcs" does. */
+const continuesItem = (row, above) =>
+    countOf(above?.tokens ?? [], isMoney) > 1 &&
+    !row.isRuledOff &&
+    row.page === above.page &&
+    row.middle - above.middle < WIDEST_PITCH * row.height &&
+    above.tokens.some((token) => isWord(token) && Math.abs(token.left - row.left) < row.characterWidth / 2);
 
 const isLabelAndValue = (terms) => terms.slice(0, -1).some((term) => term.tokens.at(-1).text.endsWith(':'));
 
@@ -82,6 +91,11 @@ const areReferences = (lines) =>
             [...TOPICS.name, ...TOPICS.count].includes(meaning) && !['code', 'ordered'].includes(meaning),
     );
 
+const withLooseTerms = ({ row, phrases }, isOcr) => ({
+    row,
+    phrases: phrases.map((terms) => terms.map((term) => readLoosely(term, isOcr))),
+});
+
 /** Makes a heading of the fullest of a run of lines, with those around it that complete its cells. */
 function toHeading(run) {
     const main = best(run, (line) => 2 * topicsOf([line]).size + termCount(line));
@@ -92,6 +106,7 @@ function toHeading(run) {
     const hasLabels = ({ row }) => row.tokens.some(({ text }) => text.endsWith(':'));
     const completes = (line) =>
         isInCells(line) &&
+        !line.row.tokens.some(({ text }) => /\d{5}/.test(text)) &&
         (hasLabels(main) || !hasLabels(line)) &&
         (line.phrases.length > 1 ||
             (line.phrases[0].length <= MOST_TERMS_IN_A_CELL && !namesPaper(line.row)));
@@ -101,10 +116,7 @@ function toHeading(run) {
             (line, index) =>
                 line === main || (Math.abs(index - at) <= MOST_ROWS_EITHER_SIDE && completes(line)),
         )
-        .map(({ row, phrases }) => ({
-            row,
-            phrases: phrases.map((terms) => terms.map((term) => readLoosely(term, row.isOcr))),
-        }));
+        .map((line) => withLooseTerms(line, false));
 
     const topics = topicsOf(lines);
     const hasMoney = topics.has('price') || topics.has('amount');
@@ -113,11 +125,12 @@ function toHeading(run) {
         : hasMoney && topics.has('count') && topics.size > 2;
     return {
         rows: lines.map((line) => line.row),
-        lines: lines.map((line) => line.phrases),
+        lines: lines.map((line) => withLooseTerms(line, line.row.isOcr).phrases),
         topics,
         opensItems,
         isCertain:
-            main.phrases.length > 2 || (opensItems && (termCount(main) > 2 || main.phrases.length > 1)),
+            main.phrases.length > 2 ||
+            (opensItems && !hasLabels(main) && (termCount(main) > 2 || main.phrases.length > 1)),
     };
 }
 
@@ -132,7 +145,11 @@ export function markHeadings(rows) {
         row.index !== above.index + 1 ||
         row.page !== above.page ||
         row.middle - above.middle > WIDEST_PITCH * row.height;
-    const headings = splitRuns(rows.flatMap(toLine), apart).flatMap(toHeading);
+    const headings = splitRuns(rows.flatMap(toLine), apart)
+        .flatMap(toHeading)
+        .filter(
+            ({ topics, rows: [first] }) => topics.size > 3 || !continuesItem(first, rows[first.index - 1]),
+        );
     for (const heading of headings.filter(({ isCertain }) => isCertain)) {
         for (const row of heading.rows) Object.assign(row, { isHeading: true, endsItems: true });
     }

@@ -59,9 +59,10 @@ export const roleOf = (meanings) =>
     RULES.find(({ needs }) => needs.every((options) => options.some((one) => meanings.includes(one))))?.role;
 
 function meaningsOfWord({ text, spelling }) {
-    // "Cases/Units" counts both, while "Units/Case" is the size of a pack.
+    // "Cases/Units" counts both, while "Units/Case" is the size of a pack. "N/Réf." is "our reference".
     const [over, under] = text.split('/').map((part) => HEADING_WORDS.meaningOf(spell(part)));
     if (over === 'cases' && ['pieces', 'each'].includes(under)) return [over];
+    if (/^n\//i.test(text) && under === 'code') return ['supplier', under];
     if (text.includes('/') && isCurrency(text.split('/')[0])) return ['price', under ?? 'each'];
     const whole = HEADING_WORDS.guess(spelling);
     if (text.includes('/') && whole[1] === 'cases') return [...whole, 'each'];

@@ -1,8 +1,9 @@
 import { best, countOf } from '../lists.js';
-import { withoutMarks } from '../page/tokens.js';
+import { lettersIn, textOf, withoutMarks } from '../page/tokens.js';
 import { isLoneCapitals, isYear, looksLikeCode, withoutPunctuation } from './codes.js';
 
 const LEAST_SHARE_WITH_CODES = 0.6;
+const MOST_GROUPS = 4;
 const MOST_WORDS_IN_BRACKETS = 3;
 
 const bare = (token) => withoutPunctuation(token?.text ?? '');
@@ -41,6 +42,12 @@ const PLACES = [
     (lines) => ifLongCode(withoutMarks(lines.at(-1)).at(-1)),
 ];
 
+const isCodeInGroups = (line) =>
+    line.length <= MOST_GROUPS &&
+    lettersIn(line) <= 3 &&
+    /^(?=.*\d)[^\p{Ll}]+$/u.test(textOf(line)) &&
+    line.slice(1).every(({ text, tight }) => tight && text.length <= 6);
+
 /** A code that square brackets, its many digits or a row of its own set apart at the start of a name. */
 function markedCode([line, ...more]) {
     const closing = line.slice(0, MOST_WORDS_IN_BRACKETS).findIndex(({ text }) => text.endsWith(']'));
@@ -59,10 +66,19 @@ function markedCode([line, ...more]) {
  */
 export function findBareCodes(items) {
     const codesAt = (place) =>
-        items.map(({ lines, code, asides, hasLabelledValue, expectsCode }) => {
-            if (code || !lines.length || (hasLabelledValue && place !== PLACES[0])) return undefined;
+        items.map(({ lines, code, asides, hasLabelledValue, expectsCode, isCharge }) => {
+            if (
+                code ||
+                !lines.length ||
+                (isCharge && !/\d/.test(lines[0][0].text)) ||
+                (hasLabelledValue && place !== PLACES[0])
+            ) {
+                return undefined;
+            }
             const tokens = markedCode(lines) ??
-                lines.find((line) => expectsCode && isLoneCapitals(line)) ?? [place(lines)];
+                lines.find(
+                    (line, at) => expectsCode && (isLoneCapitals(line) || (at === 0 && isCodeInGroups(line))),
+                ) ?? [place(lines)];
             return tokens[0] &&
                 !asides.includes(tokens[0]) &&
                 tokens.length < withoutMarks(lines.flat()).length

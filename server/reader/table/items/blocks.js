@@ -1,4 +1,5 @@
-import { best, mostOf } from '../lists.js';
+import { best, mostOf, sum } from '../lists.js';
+import { sideChanceOf } from '../opinion/chances.js';
 import { ARRANGEMENTS } from './arrangements.js';
 import { boundsOf } from './bounds.js';
 import {
@@ -16,6 +17,7 @@ const MERIT = {
     named: 2,
     coded: 1,
     cutAtSpace: 1.1,
+    likelyAbove: 2.5,
     strandedName: -1,
     strandedTitle: -0.4,
     startsMidSentence: -0.8,
@@ -30,7 +32,7 @@ const firstName = (block) => entriesOf(block).find((entry) => entry.hasName);
 const toBlock = ({ between, lower }, claimed, next, claimedByNext) => ({
     item: lower,
     above: between.slice(between.length - claimed),
-    below: next.down.slice(0, next.between.length - claimedByNext),
+    below: [...next.down.slice(0, next.between.length - claimedByNext), ...overleaf(next, claimedByNext)],
 });
 
 const toBlocks = (gaps, counts) =>
@@ -41,9 +43,9 @@ function overleaf({ upper, between, up }, claimed) {
     const afterHeading = between.findLastIndex((entry) => entry.followsHeading);
     const atPageTop = between.findIndex(({ row }) => row.page !== upper?.row.page);
     const start = afterHeading < 0 && between[atPageTop] === up[0] ? atPageTop : afterHeading;
-    return !upper || start < 0
-        ? []
-        : chainFrom(between[start], between.slice(start, between.length - claimed));
+    if (!upper || start < 0) return [];
+    const first = between[start].row.sumKind === 'carried' ? start + 1 : start;
+    return chainFrom(between[first], between.slice(first, between.length - claimed));
 }
 
 /** The text just above an item that no item claims. */
@@ -76,10 +78,20 @@ function meritOfBlock(block, { breaks }) {
 }
 
 /** A cut is good if it lies in a wide space and strands no text. */
-function meritOfCut(gap, claimed, stranding) {
+function meritOfCut(gap, claimed, { stranding, leanWeight }) {
     const isAtSpace =
-        gap.isShared && !(claimed && gap.between.at(-1).isNote) && aboveBySpace(gap) === claimed;
-    return (isAtSpace ? MERIT.cutAtSpace : 0) + (strandedIn(gap, claimed) ? stranding : 0);
+        gap.isShared &&
+        !(claimed && gap.between.at(-1).isNote && !gap.between.at(-1).hasCode) &&
+        aboveBySpace(gap) === claimed;
+    const lean = sum(
+        gap.between.slice(gap.between.length - claimed),
+        ({ row }) => sideChanceOf(row, -1) - sideChanceOf(row, 1),
+    );
+    return (
+        (gap.upper ? leanWeight * lean : 0) +
+        (isAtSpace ? MERIT.cutAtSpace : 0) +
+        (strandedIn(gap, claimed) ? stranding : 0)
+    );
 }
 
 /** The best cuts that keep to an arrangement but for exceptions that pay, found gap by gap as Viterbi's are. */
@@ -88,12 +100,16 @@ function cutBy(arrangement, gaps, bounds) {
     const stranding = gaps.slice(1).every(({ upper }) => upper.hasName)
         ? MERIT.strandedTitle
         : MERIT.strandedName;
+    // The network errs alike on all the rows of a table, so their number adds nothing to its word.
+    const leanWeight = MERIT.likelyAbove / gaps.length;
     let paths = [{ merit: arrangement.bias }];
-    arrangement.above(gaps).forEach((usual, at) => {
+    const usuals = arrangement.above(gaps);
+    usuals.forEach((usual, at) => {
         const [gap, { least, most }] = [gaps[at], bounds[at]];
         const tried = [usual, 0, usual + 1, gap.isShared ? (aboveBySpace(gap) ?? usual) : usual];
         paths = [...new Set(tried.map((count) => Math.max(least, Math.min(most, count))))].map((count) => {
-            const own = meritOfCut(gap, count, stranding) + (count === usual ? 0 : MERIT.exception);
+            const own =
+                meritOfCut(gap, count, { stranding, leanWeight }) + (count === usual ? 0 : MERIT.exception);
             const extended = paths.map((before) => ({
                 before,
                 count,
@@ -109,7 +125,13 @@ function cutBy(arrangement, gaps, bounds) {
     const counts = [];
     for (let path = last; path.before; path = path.before) counts.push(path.count);
     const blocks = toBlocks(gaps, counts.reverse());
-    return { counts, blocks, merit: last.merit + (isShifted(blocks) ? MERIT.shifted * blocks.length : 0) };
+    return {
+        counts,
+        blocks,
+        merit:
+            last.merit +
+            ([blocks, toBlocks(gaps, usuals)].some(isShifted) ? MERIT.shifted * blocks.length : 0),
+    };
 }
 
 const isUnlike = (block, rival) =>
@@ -129,7 +151,7 @@ function mayStartName(gap, claimed, block) {
 /**
  * Gives each item the wrapped rows that belong to it, whether they stand below its figures, above or around.
  * @param {{row, isItem, hasName, startsSmall, isIdentified, isNote}[]} entries the rows of a table
- * @returns {{item: object, above: object[], below: object[]}[]}
+ * @returns {{item: object, above: object[], below: object[], joining: object}[]}
  */
 export function findBlocks(entries) {
     const gaps = findGaps(entries);
@@ -141,22 +163,20 @@ export function findBlocks(entries) {
     const claimsBothEdges = counts[0] > 0 && blocks.every(({ below }) => below.length);
     // If names have rows of their own and one is left over at the top, each may have slipped by one item.
     const leavesFirstName =
-        counts[0] === 0 && gaps[0].up.at(-1)?.hasName && !gaps.some(({ lower }) => lower?.hasName);
-    const isUnsure =
-        (isAmbiguous(gaps) || leavesFirstName) &&
-        !claimsBothEdges &&
-        !mostOf(
-            gaps.slice(1, -1),
-            (gap, at) => aboveBySpace(gap) === counts[at + 1] || bounds[at + 1].least === bounds[at + 1].most,
-        );
+        counts[0] === 0 &&
+        gaps[0].up.slice(gaps[0].up[0]?.followsHeading ? 0 : -1).some(({ hasName }) => hasName) &&
+        !gaps.some(({ lower }) => lower?.hasName);
+    const isClear = (gap, at) =>
+        aboveBySpace(gap) === counts[at + 1] || bounds[at + 1].least === bounds[at + 1].most;
+    const areCutsClear = mostOf(gaps.slice(1, -1), isClear);
+    const isUnsure = (isAmbiguous(gaps) || leavesFirstName) && !claimsBothEdges && !areCutsClear;
     return blocks.map((block, at) => ({
         ...block,
-        isUnsure: isUnsure || rivals.some((rival) => isUnlike(block, rival.blocks[at])),
-        unclaimed: [gaps[at].up.at(-1 - counts[at])].find(
-            (entry) => entry && !gaps[at].isShared && !entry.isNote && (at > 0 || entry.followsHeading),
-        ),
+        joining: {
+            isClear: areCutsClear,
+            isUnsure: isUnsure || rivals.some((rival) => isUnlike(block, rival.blocks[at])),
+            mayLackStart: mayStartName(gaps[at], counts[at], block),
+        },
         following: gaps[at + 1].between,
-        mayLackStart: mayStartName(gaps[at], counts[at], block),
-        below: [...block.below, ...overleaf(gaps[at + 1], counts[at + 1])],
     }));
 }

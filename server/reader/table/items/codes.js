@@ -5,18 +5,20 @@ const DATE =
     /^(\d{1,2}[./-]\d{1,2}[./-](\d\d|20\d\d)|20\d\d-\d\d-\d\d|(0\d|1[0-2])[/-](20)?[23]\d|[0-3]\d\/[01]\d)$/;
 const SIZE =
     /^(\d+([.,]\d+)?[x×*/])*\d+([.,]\d+)?-?(%|[mck]?[glm]|gr|lt|oz|lbs?|pcs?|pk|pack|er|[gt]b|[wv]|x)$|^\d+([x×]\d+)+$|^(?!0\d\d)(\d+[.,]\d\d|\d{1,4}[.,]\d)$|^\d\/\d$|^\d{1,3}\/[a-z]{2,4}$/i;
+const LOT = /^L\.\d{5}/;
 const SIZE_AFTER_ITS_UNIT = /^(gr|kg|[mc]l|lt|[mc]m|mt|pz)\.\d{1,4}([,x]\d+)?$/i;
 
 export const isSize = (text) => SIZE.test(text) || SIZE_AFTER_ITS_UNIT.test(text);
 export const isYear = (text) => /^20[1-3]\d$/.test(text);
 export const isDate = (text) => DATE.test(text) || text.split('-').every((end) => DATE.test(end));
 
-/** Whether a word could be an article code, as against a word, a size, a price or a date. */
+/** Whether a word could be an article code, as against a word, a size, a price, a lot or a date. */
 export const looksLikeCode = (text) =>
     text.length >= 3 &&
     /^[\p{L}\d][\p{L}\d._/+-]*$/u.test(text) &&
     (/\d/.test(text) || /^\p{Lu}+([_-]\p{Lu}+)+$/u.test(text)) &&
     !isDate(text) &&
+    !LOT.test(text) &&
     !isSize(text);
 
 /** Under a heading that promises codes, one word in capitals with a row to itself is one. */

@@ -16,7 +16,7 @@ export const chainFrom = (start, entries) =>
         entries,
         (entry, at) =>
             entry.row.page === start.row.page &&
-            !entry.row.endsItems &&
+            (!entry.row.endsItems || entry.isItemSum) &&
             !entry.isFoot &&
             pitch(entry, entries[at - 1] ?? start) <=
                 (at || start.hasName ? WIDEST_PITCH : WIDEST_PITCH_TO_A_NAME),

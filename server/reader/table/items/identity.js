@@ -1,15 +1,20 @@
 import { isGtin } from '@tallybay/rules';
 import { mostOf, shareOf } from '../lists.js';
+import { chanceOf, LIKELY } from '../opinion/chances.js';
 import { textOf } from '../page/tokens.js';
 import { findBareCodes, isPositionOrFlag } from './bareCodes.js';
-import { findSpareCodes } from './spareCodes.js';
 import { asCode, readStated } from './stated.js';
 
 const LEAST_SHARE_NUMBERED = 0.75;
 
+/** A code at the end of a name may be its model or size, which the description cannot do without. */
+const mayBeModel = (token) => token.tight && chanceOf(token, 'name') > LIKELY / 2;
+
+export const descriptionOf = (tokens) => textOf(tokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,@\s]+$/g, '');
+
 /**
  * Reads the code, barcode and description of each item of a table. `codeSource` says how a code is known: `stated`
- * by a heading or label, `placed` where codes usually stand, or `guessed` from its looks.
+ * by a heading or label, `placed` where codes usually stand, or `guessed`.
  * @param {{nameLines: object[][], runs: object[][], codeLines?, codeCell?, barcodeCell?}[]} items
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */
@@ -18,30 +23,17 @@ export function readIdentities(items) {
     const bareCodes = findBareCodes(read);
     const codes = read.map(
         ({ code, lastResort }, at) =>
-            code ??
-            (bareCodes[at]
-                ? { ...asCode(bareCodes[at]), source: 'placed', isInText: bareCodes[at][0].tight }
-                : lastResort),
+            code ?? (bareCodes[at] ? { ...asCode(bareCodes[at]), source: 'placed' } : lastResort),
     );
-    const spareCodes = findSpareCodes(
-        read.map(({ unexplained, isCharge }, at) => ({ ...unexplained, isCharge, code: codes[at] })),
-    );
-    // Where a heading promises codes, and each item has just one word that can be its code, that is no guess.
-    const source = read.every(
-        ({ isCharge }, at) =>
-            items[at].hasCodeHeading && (isCharge || codes[at] || spareCodes[at]?.isOnlyOne),
-    )
-        ? 'placed'
-        : 'guessed';
     // Eight digits may pass for a barcode by chance, but hardly where the other items have theirs.
     const listsBarcodes = mostOf(
         read,
         ({ barcode }, at) => barcode && [undefined, barcode].includes(codes[at]?.text),
     );
-    return read.map(({ lines, barcode, badBarcode, otherCode, hasMoreInCodeCell }, at) => {
+    return read.map(({ lines, barcode, badBarcode, hasMoreInCodeCell }, at) => {
         const short =
             !barcode && listsBarcodes && [codes[at] ?? [], ...lines].flat().find(({ text }) => isGtin(text));
-        const code = codes[at] ?? (spareCodes[at] && { ...spareCodes[at], source });
+        const code = codes[at];
         const precedesCode = (token, index, all) =>
             bareCodes[at]?.includes(all[index + 1]) &&
             (index === 0 ? isPositionOrFlag(token) : /^\([^)]+$/.test(token.text));
@@ -50,8 +42,7 @@ export function readIdentities(items) {
             .filter(
                 (token, ...place) =>
                     token !== short &&
-                    !(code?.isApart && token.text === code.text) &&
-                    !bareCodes[at]?.includes(token) &&
+                    !(bareCodes[at]?.includes(token) && !mayBeModel(token)) &&
                     !precedesCode(token, ...place),
             );
         return {
@@ -60,9 +51,8 @@ export function readIdentities(items) {
             code: code?.text ?? '',
             codeSource: code?.source,
             hasMoreInCodeCell,
-            rivalCode: (otherCode || (codes[at] && code.source !== 'stated' && spareCodes[at]))?.text,
             codeConfidence: code?.confidence ?? 1,
-            description: textOf(nameTokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,@\s]+$/g, ''),
+            description: descriptionOf(nameTokens),
             nameTokens,
         };
     });

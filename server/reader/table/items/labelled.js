@@ -28,6 +28,7 @@ function labelBefore(tokens, at) {
         const terms = termsOf(label.filter((token) => token.spelling));
         const isKnown =
             label[0].spelling &&
+            !label.at(-1).text.endsWith(')') &&
             !label.slice(1).some(({ text }) => text.startsWith('(')) &&
             terms.every((term) => term.meanings.length) &&
             LABEL_ROLES.concat('number').includes(
@@ -64,7 +65,11 @@ export function labelledValues(run) {
     return tokens.flatMap((token, at) => {
         const text = withoutPunctuation(token.text);
         const followsColon = text && tokens[at - 1]?.text.endsWith(':');
-        const isCoded = at > 0 && (looksLikeCode(text) || (followsColon && isInCapitals(token)));
+        const isCoded =
+            at > 0 &&
+            (looksLikeCode(text) ||
+                (/^\d{4,}\.\d+$/.test(text) && !token.isFactor && token.tight) ||
+                (followsColon && isInCapitals(token)));
         const rest = takeWhile(tokens.slice(at + 1, at + 2 + MOST_WORDS_IN_A_LABEL), ({ tight }) => tight);
         const found = (isCoded || (followsColon && !rest.length)) && labelBefore(tokens, at);
         // A code that has a phrase to itself may be in small letters or hold spaces.

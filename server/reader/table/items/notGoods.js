@@ -36,9 +36,10 @@ export function chargeNamed(description) {
  * Why an invoice row is nothing to receive, or null if it is goods.
  * @returns {'freight' | 'deposit' | 'discount' | 'fee' | 'not-shipped' | 'return' | null}
  */
-export function reasonToLeaveOut({ description, quantity, amount }) {
+export function reasonToLeaveOut({ description, quantity, amount, barcode }) {
     const charge = chargeNamed(description);
-    if (charge) return charge;
+    // "Postage stamps" and "Discount stickers" come by the dozen and have barcodes. So may a deposit.
+    if (charge && (charge === 'deposit' || !(barcode && quantity > 1))) return charge;
     if (quantity === 0) return 'not-shipped';
     if (quantity < 0) return 'return';
     if (amount < 0) return quantity > 1 ? 'return' : 'discount';

@@ -1,13 +1,13 @@
+import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
 import { best } from '../lists.js';
 import { asDigits } from '../page/numbers.js';
-import { isNote, openingOf } from '../page/openings.js';
+import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { gtinIn, looksLikeCode, withoutPunctuation } from './codes.js';
+import { gtinIn, withoutPunctuation } from './codes.js';
 import { isNaming, labelledValues } from './labelled.js';
 import { chargeNamed } from './notGoods.js';
 
-const CODE_ROLES = ['supplierCode', 'code', 'item', 'unknown'];
 const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
 const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
 
@@ -15,6 +15,11 @@ const asOne = (tokens) => ({
     text: textOf(tokens),
     confidence: Math.min(...tokens.map((token) => token.confidence)),
 });
+
+/** Whether a note such as "(TARIC)" after a code says that it is not the supplier's. */
+const isOfOtherKind = ([, ...note]) =>
+    note[0]?.text.startsWith('(') &&
+    ['taxCode', 'buyerCode', 'makerCode'].includes(roleOf(meaningsIn(termsOf(note))));
 
 export function asCode(tokens) {
     const { text, confidence } = asOne(tokens);
@@ -41,6 +46,7 @@ function findBarcode({ barcodeCell = [], runs }, labelled) {
         .filter(
             (token) =>
                 !claimed.has(token) &&
+                /^97[89]|^[^-]+$/.test(withoutPunctuation(token.text)) &&
                 token.text.length >= LEAST_DIGITS_OF_A_BARE_GTIN &&
                 gtinIn(token.text)?.length >= LEAST_DIGITS_OF_A_BARE_GTIN,
         );
@@ -64,31 +70,6 @@ function statedName(lines) {
     return stated && [stated.slice(labelLength(stated))];
 }
 
-/** The tokens of an item that neither a heading nor a label explains, beside its name and in it. */
-function unexplainedIn({ runs, nameLines, barcodeCell = [], explained = [], unclaimed = [] }, labelled) {
-    const known = new Set([
-        ...explained,
-        ...(gtinIn(textOf(barcodeCell)) ? barcodeCell : []),
-        ...labelled.filter(({ role }) => !CODE_ROLES.includes(role)).flatMap(({ tokens }) => tokens),
-    ]);
-    // What stands apart or follows a label, even an unknown one, is no part of the name.
-    const name = new Set(
-        nameLines.flatMap((line) =>
-            line.filter(({ tight }, at) => (tight || at === 0) && !/[:#]$/.test(line[at - 1]?.text)),
-        ),
-    );
-    const others = [...runs, unclaimed]
-        .filter((run) => !openingOf(run))
-        .flat()
-        .filter((token) => !known.has(token));
-    return {
-        beside: others.filter((token) => !name.has(token)),
-        inName: others.filter((token) => name.has(token)),
-    };
-}
-
-const loneCode = ([token, more] = []) => !more && looksLikeCode(token?.text ?? '') && token;
-
 /** Where the code has a cell of its own, a "Model 12" in the first line of a name is part of it. */
 function nameLinesWithout(taken, nameLines, { barcodeToken, hasCodeCell }) {
     const lines = nameLines.filter((line) => line.length);
@@ -101,7 +82,7 @@ function nameLinesWithout(taken, nameLines, { barcodeToken, hasCodeCell }) {
         .filter((line) => line.some((token) => token.kind !== 'mark'));
 }
 
-/** What one item's cells and labels say of its code, barcode and name, and what they leave unexplained. */
+/** What one item's cells and labels say of its code, barcode and name. */
 export function readStated(parts) {
     const labelled = parts.runs.flatMap(labelledValues);
     const { token: barcodeToken, ...barcode } = findBarcode(parts, labelled);
@@ -114,9 +95,12 @@ export function readStated(parts) {
             labelled.filter(({ role }) => roles.includes(role)),
             ({ value }) => Number(value.text !== barcodeToken?.text),
         )?.value;
-    const cell = (parts.codeLines ?? [])
-        .map((line) => line.filter((token) => !taken.has(token)))
-        .find((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line)));
+    const cell = best(
+        (parts.codeLines ?? [])
+            .map((line) => line.filter((token) => !taken.has(token)))
+            .filter((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line))),
+        (line) => Number(!isOfOtherKind(line)),
+    );
     const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
     const inCell = cell && {
         ...asCode(cell),
@@ -134,9 +118,6 @@ export function readStated(parts) {
         ...barcode,
         code,
         lastResort: inCell ?? (barcodeAsCode && { ...barcodeAsCode, source: 'placed' }),
-        otherCode: isSure
-            ? [labelledAs('supplierCode', 'code')].find((value) => value && looksLikeCode(value.text))
-            : named && ((parts.codeSource === 'guessed' && inCell) || loneCode(lines[0])),
         asides: labelled.filter(({ role }) => role === 'aside').flatMap(({ tokens }) => tokens),
         hasMoreInCodeCell:
             isSure &&
@@ -146,7 +127,6 @@ export function readStated(parts) {
         isCharge: Boolean(chargeNamed(textOf(lines.flat()))),
         expectsCode: parts.expectsCode,
         hasLabelledValue: Boolean(labelledAs('unknown')),
-        unexplained: unexplainedIn(parts, labelled),
         lines: statedName(lines) ?? lines,
     };
 }

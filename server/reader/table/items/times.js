@@ -12,7 +12,10 @@ function spelledOut(tokens) {
         if (!isFigure(count)) continue;
         const between = takeWhile(
             tokens.slice(at + 1),
-            (token) => ['unit', 'mark'].includes(token.kind) || isTimesSign(token),
+            (token, index) =>
+                ['unit', 'mark'].includes(token.kind) ||
+                isTimesSign(token) ||
+                (index === 0 && /^\p{L}{1,3}$/u.test(token.text) && /^[x×@]$/i.test(tokens[at + 2]?.text)),
         );
         const price = tokens[at + 1 + between.length];
         if (!isMoney(price)) continue;
@@ -36,7 +39,13 @@ function spelledOut(tokens) {
 export function findTimes(tokens) {
     const [first, second] = multiplies(tokens, { plainly: true }) ?? spelledOut(tokens) ?? [];
     if (!first) return null;
-    const [count, price] = isMoney(first) && !second.number.decimals ? [second, first] : [first, second];
+    const isWeighedLast =
+        first.number.decimals === 2 &&
+        first.number.value % 1 &&
+        second.number.decimals === 3 &&
+        second.number.timesBefore;
+    const [count, price] =
+        isMoney(first) && (!second.number.decimals || isWeighedLast) ? [second, first] : [first, second];
     const next = tokens[tokens.indexOf(count) + 1];
     return { count, price, unit: count.number.unit ?? (next?.kind === 'unit' ? next.text : undefined) };
 }

@@ -11,7 +11,7 @@ const PRINTED_NUMBER = new RegExp(
     'iu',
 );
 const ENDING = new RegExp(
-    String.raw`^(?:[.,]-{1,2}|[.,:])?(?<percent>-?%)?(?<currency>${CURRENCY})?(?<sign>[-−)]|CR)?(?<per>/\S{1,7})?[*#]*$`,
+    String.raw`^(?:[.,]-{1,2}|[.,:])?(?<percent>-?%)?(?<currency>${CURRENCY})?(?<sign>[-−)]|CR)?(?<per>/\S{1,7})?[*#=]*$`,
     'u',
 );
 const GROUPED = /^[1-9]\d{0,2}(?:([.,'’ ])(?:\d{2}\1)*\d{3}(?:\1\d{3})*)$/;

@@ -1,6 +1,7 @@
 import { monthNamed } from '@tallybay/rules';
 import { findLabels } from '../../header/labels.js';
 import { countOf } from '../lists.js';
+import { CHARGE_NAMES, CHARGE_OPENINGS } from '../vocabulary/chargeWords.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { PAYMENT_WORDS, ROW_WORDS } from '../vocabulary/rowWords.js';
 import { phrasesOf, textOf, withoutMarks } from './tokens.js';
@@ -61,6 +62,15 @@ export function reasonInTitle({ tokens }) {
     return isTitle
         ? tokens.map((_, at) => REASON_BY_TITLE[openingOf(tokens.slice(at))]).find(Boolean)
         : undefined;
+}
+
+/** A heading that speaks of deposits, and of no goods, stands over an account of crates and kegs. */
+export function reasonInHeading({ isHeading, tokens }) {
+    const namesGoods = ({ spelling }) =>
+        HEADING_WORDS.guess(spelling).some((one) => ['description', 'item'].includes(one));
+    const namesDeposits = ({ spelling }) =>
+        (CHARGE_OPENINGS.meaningOf(spelling) ?? CHARGE_NAMES.meaningOf(spelling)) === 'deposit';
+    return isHeading && tokens.some(namesDeposits) && !tokens.some(namesGoods) ? 'deposit' : undefined;
 }
 
 /** The phrase, such as "Out of stock" or "To follow", by which rows say that their goods did not come. */

@@ -22,7 +22,7 @@ function isClutter(tokens, isOcr) {
 /** Marks the 8 of "8 x Oat drink" and of "8 x 1l", but not of "8 x 6". */
 function markMultipliers(tokens) {
     tokens.forEach((token, at) => {
-        const hasSign = tokens[at + 1]?.tight && /^[x×]$/i.test(tokens[at + 1].text);
+        const hasSign = tokens[at + 1]?.tight && /^([x×]|of:)$/i.test(tokens[at + 1].text);
         const next = tokens[at + (hasSign ? 2 : 1)];
         const timesFigure = next?.tight && next.number && !next.number.unit;
         if (token.number && (hasSign || token.number.timesAfter) && !timesFigure) token.isMultiplier = true;

@@ -16,9 +16,12 @@ const RULE_OR_LEADER = /\.{4,}|_{3,}|-{4,}|={3,}|[¦│║┃]/g;
 // Line printers draw a table's rules with these, too.
 const PRINTED_RULES = [/(?<!!)!(?!!)/g, /(?<!\S):(?!:)/g, /(?<!\S)I(?!\S)/g];
 const LEAST_RULES_IN_A_ROW = 4;
-// What is cut off the front of a word: the "2x" of "2x1.50", the code of "[A12]Tea" and the label of "Qty:2".
+// What is cut off the front of a word: a count, price or unit before its times sign ("2x1.50", "1.50*2",
+// "kg*1.50"), the code of "[A12]Tea" and the label of "Qty:2".
 const FRONTS = [
     /^[\d.,]+[x×*@](?=\d+[.,]\d\d$)/u,
+    /^\d+[.,]\d\d(?=[x×]\d{1,3}$|\*[\d.,]+$)/u,
+    /^\p{L}{1,4}\.?(?=\*\d+[.,]\d\d=?$)/u,
     /^\[[^\]|]+\](?=\p{L}{3})/u,
     /^(?:qt|cant)\p{L}*\.?:(?=\d)/u,
 ];

@@ -1,4 +1,4 @@
-import { splitRuns, sum } from '../lists.js';
+import { countOf, splitRuns, sum } from '../lists.js';
 import { spell } from '../vocabulary/lexicon.js';
 import { measureOf } from '../vocabulary/measures.js';
 import { isCurrency, parseNumber } from './numbers.js';
@@ -46,6 +46,16 @@ export const withoutMarks = (tokens) => tokens.filter((token) => token.kind !== 
 export const textOf = (tokens) => tokens.map((token) => token.text).join(' ');
 export const lettersIn = (tokens) => sum(tokens, (token) => (isWord(token) ? token.spelling.length : 0));
 export const hasText = (tokens) => lettersIn(tokens) > 2;
+
+const LEAST_LETTERS_OF_A_TYPE = 12;
+
+/** Whether tokens could name goods, if only by a type such as "H07RN-F 3G2,5 R100" or "NUT-HEX-DIN934-ZINC-M8". */
+export function mayName(tokens) {
+    if (hasText(tokens)) return true;
+    const codes = tokens.filter(({ kind }) => kind === 'code');
+    const letters = textOf(codes).replace(/\P{L}/gu, '').length;
+    return letters >= LEAST_LETTERS_OF_A_TYPE || (letters > 3 && countOf(codes, ({ tight }) => tight) > 1);
+}
 
 /** "AB-123" has the shape "AA-999". */
 export const shapeOf = (text) => text.replace(/\d/g, '9').replace(/\p{L}/gu, 'A');

@@ -1,5 +1,5 @@
 import { isProduct } from '../arithmetic.js';
-import { countMaking, isFigure, isTimesSign } from '../items/times.js';
+import { countMaking, isFigure, isMoney, isTimesSign } from '../items/times.js';
 import { takeWhile } from '../lists.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 
@@ -24,7 +24,7 @@ export function bareCount({ row, amount }, { isCountedFirst, printsTimes }) {
     );
     const [first, sign, last] = [tokens[0], tokens.at(-2), tokens.at(-1)];
     if (
-        isSmallCount(first) &&
+        (isSmallCount(first) || (first?.number?.unit && !tokens[1]?.tight)) &&
         (isCountedFirst || first.number.timesAfter || (tokens[1] && isTimesSign(tokens[1])))
     ) {
         return first;
@@ -37,16 +37,16 @@ export function bareCount({ row, amount }, { isCountedFirst, printsTimes }) {
 }
 
 /** An item's count and the evidence for it. A neighbour's "2 x 1.50" serves one item only. */
-export function readCount(entry, neighbours, unexplained) {
+export function readCount(entry, { neighbours, own, unexplained }) {
     const { amount, price, count: token, row } = entry;
-    const sources = [entry, ...neighbours.filter((other) => !other.isItem)].filter(
+    const sources = [entry, ...neighbours.filter((other) => !other.isItem), ...own].filter(
         ({ times, isUsed }) => times && !isUsed,
     );
     const source = sources.find(({ times }) => countMaking(times, amount.number));
     if (source) {
         source.isUsed = true;
         return {
-            count: countMaking(source.times, amount.number),
+            count: { ...countMaking(source.times, amount.number), token: source.times.count },
             unit: source.times.unit,
             evidence: 'proven',
         };
@@ -54,8 +54,28 @@ export function readCount(entry, neighbours, unexplained) {
     const times = sources.find(
         (other) => other === entry || (row.isOcr && unexplained.includes(other)),
     )?.times;
-    if (times) return { count: times.count.number, unit: times.unit, evidence: 'contradicted' };
-    if (token) return { count: { ...token.number, token }, evidence: 'printed' };
+    if (times) {
+        return {
+            count: { ...times.count.number, token: times.count },
+            unit: times.unit,
+            evidence: 'contradicted',
+        };
+    }
+    const prices = own.flatMap((one) => one.row.tokens).filter((one) => one !== amount && isMoney(one));
+    const isBorneOut = ({ value }) => prices.some(({ number }) => isProduct(value, number, amount.number));
+    if (token) {
+        return {
+            count: { ...token.number, token },
+            unit: token.number.unit,
+            evidence: isBorneOut(token.number) ? 'proven' : (price && 'contradicted') || 'printed',
+        };
+    }
+    // A count may be glued to a unit that is not known.
+    const glued = row.tokens
+        .filter(({ number }) => !number)
+        .map((one) => ({ value: parseInt(one.text, 10), token: one }))
+        .find(isBorneOut);
+    if (glued) return { count: glued, evidence: 'proven' };
     const implied = price && Math.round(amount.number.value / price.number.value);
     if (implied > 1 && isProduct(implied, price.number, amount.number)) {
         return { count: { value: implied, token: price }, evidence: 'implied' };

@@ -3,11 +3,14 @@ import { findTimes, isMoney, isTimesSign } from '../items/times.js';
 import { median, mostOf, shareOf, takeWhile } from '../lists.js';
 import { signed } from '../page/numbers.js';
 import { isNote, speaksOfPayment } from '../page/openings.js';
-import { hasText, phrasesOf } from '../page/tokens.js';
+import { hasText, lettersIn, phrasesOf } from '../page/tokens.js';
+import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { bareCount, isSmallCount, labelledCount } from './count.js';
 
 const MOST_ROWS_ABOVE_AN_AMOUNT = 2;
+const MOST_ROWS_TO_A_COUNT = 3;
 const MOST_WORDS_IN_A_LABEL = 2;
+const MOST_LETTERS_OF_A_SIGN = 5;
 const MOST_FLAG_CHARACTERS = 2;
 const LEAST_SHARE_COUNTED_FIRST = 0.8;
 
@@ -19,6 +22,10 @@ function sumsUpTax(tokens) {
     return !hasText(tokens) && tokens.some(isRate);
 }
 
+const isPriceAlone = (tokens) =>
+    tokens.length === 2 &&
+    tokens.some((token) => /^[à@]$/.test(token.text) || HEADING_WORDS.meaningOf(token.spelling) === 'each');
+
 function toEntry(row) {
     const { tokens } = row;
     const times = findTimes(tokens);
@@ -27,7 +34,11 @@ function toEntry(row) {
             token.kind !== 'mark' && !token.number?.percent && token.text.length > MOST_FLAG_CHARACTERS,
     );
     const amount =
-        isMoney(last) && last !== times?.price && !last.number.timesBefore && (times || !sumsUpTax(tokens))
+        isMoney(last) &&
+        !isPriceAlone(tokens) &&
+        last !== times?.price &&
+        !last.number.timesBefore &&
+        (times || !sumsUpTax(tokens))
             ? last
             : null;
     const price = tokens.findLast(
@@ -83,6 +94,7 @@ function beforeTotal(entries) {
 
 /** What is left of a row without its figures. */
 function nameIn({ row, times, label, labelled, count, price, amount }) {
+    if (isPriceAlone(row.tokens) && row.tokens.some(isMoney)) return [];
     const tokens = row.tokens.slice(row.tokens[0].kind === 'mark' ? 1 : 0);
     const figures = [times?.count, times?.price, label, labelled, count, price, amount];
     const after = (figure) =>
@@ -93,6 +105,15 @@ function nameIn({ row, times, label, labelled, count, price, amount }) {
         followsPrice && hasText(after(times.price))
             ? after(times.price)
             : after(figures.find((figure) => figure === tokens[0]));
+    // Nor is the "AT 1 FOR" between a count and its price a name.
+    if (
+        times?.count === tokens[0] &&
+        name.length &&
+        isTimesSign(name[0]) &&
+        lettersIn(name) <= MOST_LETTERS_OF_A_SIGN
+    ) {
+        return [];
+    }
     const text = name.filter(
         (token, at) =>
             !((at === 0 || at === name.length - 1) && (isTimesSign(token) || token.kind === 'mark')),
@@ -119,7 +140,11 @@ export function readEntries(rows) {
         entry.at = at;
         entry.isItem &&= !entry.row.sumKind && Boolean(entry.times || !speaksOfPayment(entry.row));
         const next = entries[at + 1];
-        const labelledBelow = entry.isItem && !next?.isItem ? next?.labelled : undefined;
+        const below = takeWhile(
+            entries.slice(at + 1, at + 1 + MOST_ROWS_TO_A_COUNT),
+            ({ isItem }) => entry.isItem && !isItem,
+        );
+        const labelledBelow = below.find(({ labelled }) => labelled)?.labelled;
         entry.count = entry.labelled ?? labelledBelow ?? bareCount(entry, { isCountedFirst, printsTimes });
         entry.name = nameIn(entry);
         entry.isNote =

@@ -14,9 +14,9 @@ import { readEntries } from './entries.js';
 export function readRoll(rows) {
     const entries = readEntries(rows);
     if (!entries.length) return null;
-    const blocks = findBlocks(entries).map(({ above, item, below, isUnsure }) => ({
+    const blocks = findBlocks(entries).map(({ above, item, below, joining }) => ({
         item,
-        isUnsure,
+        joining: { ...joining, mayLackStart: false },
         own: [...above, item, ...below].filter((entry) => !entry.isNote),
         notes: below.filter((entry) => entry.isNote).map(({ row }) => row.tokens),
     }));
@@ -28,13 +28,13 @@ export function readRoll(rows) {
     );
     const isExplained = ({ times, at }) =>
         [entries[at - 1], entries[at + 1]].some((other) => countMaking(times, other?.amount?.number));
-    const items = blocks.map(({ item, own, isUnsure }, at) => {
+    const items = blocks.map(({ item, own, joining }, at) => {
         const neighbours = [entries[item.at - 1], entries[item.at + 1]].filter(Boolean);
-        const { count, unit, evidence } = readCount(
-            item,
+        const { count, unit, evidence } = readCount(item, {
             neighbours,
-            own.filter((entry) => !isExplained(entry)),
-        );
+            own,
+            unexplained: own.filter((entry) => !isExplained(entry)),
+        });
 
         return {
             ...identities[at],
@@ -44,8 +44,15 @@ export function readRoll(rows) {
             measure: unit && measureOf(unit),
             evidence,
             amount: signed(item.amount.number),
-            isNameUnsure: isUnsure,
-            mayHaveCount: neighbours.some(isUnreadCount) || (item.row.isOcr && own.length > 1),
+            joining,
+            mayHaveCount:
+                neighbours.some(isUnreadCount) ||
+                own.some(
+                    ({ name, labelled }) =>
+                        labelled ||
+                        name.some(({ text, number }) => !number?.unit && /\d[.,]\d\d(?!\p{L})/u.test(text)),
+                ) ||
+                (item.row.isOcr && own.length > 1),
             row: item.row,
             rows: own.map((entry) => entry.row),
         };

@@ -21,7 +21,7 @@ export const CHARGE_OPENINGS = new Lexicon({
     discount: `έκπτωση skonto remise ristourne escompte descuento dto dcto desconto sconto rabat rabais rappel
         pronto-pago`,
     fee: `surcharge service-charge frais-de éco-participation éco-contribution écotaxe cotis cotisation recargo
-        punto-verde ecotasa ecovalor spese contributo imposta-di-bollo opłata round-off rounding-off
+        punto-verde ecotasa ecovalor spese contributo eco-contributo imposta-di-bollo opłata round-off rounding-off
         rounding-adjustment minimum-order small-order αντικαταβολή έξοδα τέλος-ανακύκλωσης περιβαλλοντικό-τέλος
         εισφορά εφκ maut éco-part surtaxe supplément-carburant droits-d'accise gastos-de canon-digital despesas
         encargos addebito maggiorazione dopłata`,

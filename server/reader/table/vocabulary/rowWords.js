@@ -15,7 +15,8 @@ export const ROW_WORDS = new Lexicon({
         αξία-προ-έκπτωσης υποσύνολο summen bruttobetrag bruttosumme zahlbetrag nettowarenwert gesamtwert gesamtnetto
         auftragswert montant-ttc montant-net net-ht net-commercial base-ht importe-neto importe-bruto neto-gravado
         monto-neto monto-total total-a-pagar mercadoria-serviços valor-líquido netto-a-pagare netto-merce
-        factuurbedrag factuurtotaal eindtotaal wartość-netto wartość-brutto podsumowanie sumas`,
+        factuurbedrag factuurtotaal eindtotaal wartość-netto wartość-brutto podsumowanie sumas
+        sprzedaż-opodatkowana sprzed-opod sprzedaż-opod sp-op`,
     carried: `carried-forward brought-forward carry-over balance-forward page-total continued σε-μεταφορά
         από-μεταφορά εκ-μεταφοράς übertrag à-reporter report suma-y-sigue suma-anterior a-transportar transportado
         a-riportare riporto transporteren do-przeniesienia z-przeniesienia carry-forward balance-bf balance-cf
@@ -54,6 +55,17 @@ export const ROW_WORDS = new Lexicon({
         leergutrückgabe leergutrücknahme retours retour reprise reprises devoluciones devolución devoluções
         devolução resi reso zwroty zwrot επιστρεφόμενα rücknahmen rücklieferung rückgaben retournés déconsignes
         devueltos abonos devolvidos geretourneerd retourgoederen zwrócone`,
+});
+
+/** The titles of papers that have figures in rows, though no goods come with them. */
+export const OTHER_PAPERS = new Lexicon({
+    payslip: `payslip pay-slip pay-stub earnings-statement μισθοδοσία απόδειξη-μισθοδοσίας lohnabrechnung
+        gehaltsabrechnung entgeltabrechnung bulletin-de-paie bulletin-de-salaire fiche-de-paie nómina recibo-de-salarios
+        recibo-de-vencimento folha-de-vencimento holerite busta-paga cedolino loonstrook salarisspecificatie lista-płac`,
+    statement: `bank-statement account-statement statement-of-account κίνηση-λογαριασμού kontoauszug relevé-de-compte
+        extracto-de-cuenta estado-de-cuenta extrato-de-conta estratto-conto rekeningafschrift wyciąg-bankowy`,
+    priceList: `price-list τιμοκατάλογος preisliste liste-de-prix lista-de-precios tabela-de-preços listino-prezzi
+        prijslijst cennik`,
 });
 
 /** Words of the sentences that say how or when to pay. */

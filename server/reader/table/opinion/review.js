@@ -1,0 +1,29 @@
+import { mean, tally } from '../lists.js';
+import { reviewCode, withLikelierCode } from './code.js';
+import { withLikelierCount } from './count.js';
+import { reviewName, withoutStrayRows } from './name.js';
+import { placesOf } from './places.js';
+
+function withReviews(items) {
+    // What many items share is an order number or a class, and no code.
+    const wordsOf = ({ rows }) => [...new Set(rows.flatMap(({ tokens }) => tokens.map(({ text }) => text)))];
+    const uses = tally(items.flatMap(wordsOf));
+    const isCommon = ({ text }) => uses.get(text) > Math.max(1, items.length / 3);
+
+    const reviews = items.map((item) => {
+        const places = placesOf(item);
+        return { places, code: reviewCode(item, places, isCommon), name: reviewName(item, places) };
+    });
+    for (const part of ['code', 'name']) {
+        const usual = mean(reviews, (review) => review[part].agreement);
+        for (const review of reviews) review[part].usual = usual;
+    }
+    return items.map((item, at) => ({ ...item, review: reviews[at] }));
+}
+
+/**
+ * Lets the network mend a table's items where it is clearly right, and gives each its `review` of the `code` and
+ * `name`: an `agreement` from 0 to 1, beside the `usual` one of the table.
+ */
+export const reviewed = (items) =>
+    withReviews(withReviews(items).map(withLikelierCode).map(withLikelierCount).map(withoutStrayRows));
