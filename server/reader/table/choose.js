@@ -68,17 +68,17 @@ function meritOf(tables, rows) {
 }
 
 /** Sums of tax may follow the goods with no known word before them. */
-function withoutUnlikelyEnd(table) {
+function withoutUnlikelyEnd(table, rows) {
     const isKept = (item) =>
-        isProven(item) || item.barcode || reasonToLeaveOut(item) || itemChanceOf(item) > UNLIKELY;
-    return table.items.some(isProven)
-        ? { ...table, items: table.items.slice(0, table.items.findLastIndex(isKept) + 1) }
-        : table;
+        isProven(item) || !item.amount || reasonToLeaveOut(item) || itemChanceOf(item) > UNLIKELY;
+    const shorter = { ...table, items: table.items.slice(0, table.items.findLastIndex(isKept) + 1) };
+    const isBetter = shorter.items.length < table.items.length && checkTotal([shorter], rows) === 'agrees';
+    return isBetter ? shorter : table;
 }
 
 /** Reads under the headings. If that leaves much unexplained, the other ways of reading compete. */
 function readSheet(rows, sections) {
-    const trimmed = (table) => table && withoutUnlikelyEnd(withoutFoot(table, rows));
+    const trimmed = (table) => table && withoutUnlikelyEnd(withoutFoot(table, rows), rows);
     const headed = withoutOverlaps(
         sections
             .map(readGrid)

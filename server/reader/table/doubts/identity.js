@@ -9,7 +9,7 @@ const LEAST_CODES_ALIKE = { count: 3, share: 0.7 };
 const LEAST_AGREEMENT = { code: 0.63, noCode: 0.8, name: 0.5 };
 
 /** A fault in reading a table mostly spoils all its items, so the others' agreement counts as much as an item's own. */
-const agreementOf = ({ agreement, usual }) => (agreement + usual) / 2;
+const agreementOf = ({ agreement, usual }) => (agreement + usual.agreement) / 2;
 
 function doubtAboutCode({ code, overruledCode, review }) {
     const other = overruledCode || (review.code.rivalry > UNLIKELY && review.code.rival);
@@ -52,7 +52,7 @@ export const namingHabitsOf = (items) => ({
         new Set(items.map((item) => item.description)).size <=
         new Set(items.map((item) => item.code)).size / 3,
     isMostlyCoded: shareOf(items, (item) => item.code) >= 0.5,
-    isMostlyBarcoded: mostOf(items, (item) => item.barcode),
+    isMostlyBarcoded: shareOf(items, (item) => item.barcode) >= LEAST_CODES_ALIKE.share,
 });
 
 export const IDENTITY_CHECKS = [

@@ -64,6 +64,9 @@ function traitsOf(entry, layout) {
 
 function isUncountedItem({ row, numbers, isIdentified: identified }, { fill, flush, hasMoney }, layout) {
     if (!layout.quantity) return hasMoney && (identified || hasText(row.tokens));
+    const isBilled = numbers.has(layout.price) && numbers.get(layout.amount)?.negative === false;
+    // OCR may miss a lone digit.
+    if (row.isOcr && !layout.isNamedInRow && !hasText(row.tokens) && isBilled) return layout.hasMoney;
     if (!layout.hasIdentifiers) {
         return (
             layout.hasMoney && hasText(row.tokens) && numbers.has(layout.price) && numbers.has(layout.amount)

@@ -1,14 +1,9 @@
-import { MONEY_ROLES } from '../headings/roles.js';
-import { best, countOf, shareOf } from '../lists.js';
+import { best, countOf } from '../lists.js';
 import { centreOf, overlap, widthOf } from '../page/geometry.js';
-import { asDigits, parseNumber, readingsOf, readOtherwise } from '../page/numbers.js';
+import { asDigits, parseNumber } from '../page/numbers.js';
 import { isWord, textOf, withoutMarks } from '../page/tokens.js';
 import { measureOf } from '../vocabulary/measures.js';
-
-const ROUND_THOUSANDS = 1000;
-const LEAST_SHARE_WITH_THREE_DECIMALS = 0.4;
-
-const lacksMark = ({ text }, decimals) => /^\d+$/.test(text) && text.length > decimals;
+import { numberIn } from './decimals.js';
 
 function nearness(token, column, row) {
     const shared = overlap(column, token);
@@ -61,65 +56,8 @@ function figureIn(cell, mayRepair) {
     return cell.find((token) => token.kind === 'number') ?? (mayRepair ? repaired(first) : undefined);
 }
 
-/**
- * How many decimals a number such as "3.180" has in this column, where its other cells tell: quantities and
- * money are often written differently, and OCR confuses points with commas.
- */
-export function decimalsOf(column, seeds, { isOcr, isPerThousand }) {
-    const numbers = filledCells(column, seeds).flatMap((cell) => figureIn(cell)?.number ?? []);
-    const unclear = numbers.filter((number) => number.otherwise);
-    const clear = numbers.filter((number) => !number.otherwise);
-    if (!unclear.length || (isPerThousand && !MONEY_ROLES.includes(column.role) && !clear.length)) {
-        return undefined;
-    }
-    const hasThree = ({ decimals }) => decimals === 3;
-    if (isOcr && (clear.some(hasThree) || shareOf(numbers, hasThree) > LEAST_SHARE_WITH_THREE_DECIMALS)) {
-        return 3;
-    }
-    const marked = isOcr ? [] : clear.filter(({ mark }) => mark);
-    if (marked.some(({ mark }) => mark === unclear[0].mark)) return 3;
-    if (marked.length && unclear.every(({ mark }) => mark !== marked[0].mark)) return 0;
-    // Where every cell reads like "12,000", few are thousands.
-    const round = countOf(unclear, (number) =>
-        readingsOf(number).every(({ value }) => Number.isInteger(value)),
-    );
-    if (!clear.length && unclear.length > 2 && round > 1 && !MONEY_ROLES.includes(column.role)) return 3;
-    if (!clear.length || clear.some(({ decimals }) => decimals)) return undefined;
-    // Among whole numbers it is a whole number too, unless it may be a weight.
-    const isRound = ({ value, otherwise }) => Math.max(value, otherwise.value) % ROUND_THOUSANDS === 0;
-    const isWeighed = seeds.some((cells) =>
-        [...cells.values()].some(
-            (cell) =>
-                cell.length <= 2 && cell.some(({ text, number }) => measureOf(number?.unit ?? text) === 'kg'),
-        ),
-    );
-    const areRound = isWeighed ? unclear.every(isRound) : unclear.some(isRound);
-    return MONEY_ROLES.includes(column.role) || !unclear[0].decimals || areRound ? 0 : undefined;
-}
-
-/** How many decimals a column's numbers have, if all have as many but for a few that OCR gave with no mark. */
-export function fixedDecimalsOf(column, seeds) {
-    const tokens = filledCells(column, seeds).flatMap((cell) => figureIn(cell) ?? []);
-    const marked = tokens.filter(({ number }) => number.decimals);
-    const decimals = marked[0]?.number.decimals;
-    const conforms = (token) => token.number.decimals === decimals || lacksMark(token, decimals);
-    const isUsual = marked.length >= Math.max(2, tokens.length / 2);
-    return decimals > 1 && isUsual && tokens.every(conforms) ? decimals : undefined;
-}
-
-function numberIn(token, { decimals, fixedDecimals }) {
-    const { number } = token;
-    if (lacksMark(token, fixedDecimals)) {
-        const otherwise = { value: number.value / 10 ** fixedDecimals, decimals: fixedDecimals };
-        return { ...readOtherwise({ ...number, otherwise }), guessed: true };
-    }
-    const reading = readingsOf(number).find((one) => one.decimals === decimals) ?? number;
-    if (token.confidence < 1) return reading === number ? number : { ...reading, guessed: true };
-    // A column settles what the document leaves open, but may be wrong to overrule its decimal mark.
-    return reading.decimals === decimals
-        ? { ...reading, guessed: reading !== number && !number.guessed && decimals > 0 }
-        : reading;
-}
+export const figuresIn = (column, seeds) =>
+    filledCells(column, seeds).flatMap((cell) => figureIn(cell) ?? []);
 
 /** The number in each of a row's cells that holds one, by column. */
 export function numbersOf(cells, isOcr) {

@@ -88,7 +88,8 @@ const isWeak = ({ column: { role, isHeaded, isTight, left }, cells }, name, pric
 
 function sourceOf({ role, left, hasUnknownWord }, name) {
     if (OWN_ROLES.includes(role) && !hasUnknownWord) return 'stated';
-    return role === 'position' || (!role && left > name?.left) ? 'guessed' : 'placed';
+    if (role === 'position' || (!role && left > name?.left)) return 'guessed';
+    return role ? 'placed' : 'bare';
 }
 
 /** Picks the column of the supplier's codes. */

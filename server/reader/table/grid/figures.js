@@ -125,7 +125,10 @@ function byHeadings(columns, rows) {
     );
     const [price, amount] = ['price', 'amount'].map((role) =>
         best(
-            columns.filter((column) => column.role === role),
+            columns.filter(
+                (column) =>
+                    column.role === role && (column.isEmpty || column.leaders.some(({ number }) => number)),
+            ),
             filled,
         ),
     );

@@ -2,9 +2,11 @@ import { COUNT_ROLES, MONEY_ROLES } from '../headings/roles.js';
 import { isFigure } from '../items/times.js';
 import { countOf, mostOf, sample, shareOf } from '../lists.js';
 import { hasText, textOf } from '../page/tokens.js';
-import { cellsOf, decimalsOf, filledCells, fixedDecimalsOf, numbersOf } from './cells.js';
+import { measureOf } from '../vocabulary/measures.js';
+import { cellsOf, figuresIn, filledCells, numbersOf } from './cells.js';
 import { findColumns, LEAST_ROWS_TO_SHOW_A_COLUMN } from './columns.js';
 import { settledRole } from './contents.js';
+import { decimalsOf, fixedDecimalsOf } from './decimals.js';
 import { decksOf } from './decks.js';
 import { chooseFigureColumns } from './figures.js';
 import { labelColumns } from './labels.js';
@@ -17,6 +19,27 @@ const USUAL_SHARE = 0.7;
 const PER_THOUSAND = /(^|[/ ])1[.,]?000( |$)|‰|^(M|TH)$|\/(M|[tT][mno]?)$/;
 
 const isCountAndWord = (cell) => cell.length === 2 && countOf(cell, isFigure) === 1;
+
+function learnDecimals(columns, seeds, isOcr) {
+    const isWeight = (cell) =>
+        cell.length <= 2 && cell.some(({ text, number }) => measureOf(number?.unit ?? text) === 'kg');
+    const table = {
+        isOcr,
+        isPerThousand:
+            columns.some((column) => column.isPerThousand) && columns.some(({ role }) => role === 'price'),
+        isWeighed: seeds.some((cells) => [...cells.values()].some(isWeight)),
+    };
+    for (const column of columns) {
+        const figures = figuresIn(column, seeds);
+        Object.assign(
+            column,
+            decimalsOf(figures, column, table),
+            isOcr && { fixedDecimals: fixedDecimalsOf(figures) },
+        );
+    }
+    const money = columns.filter(({ role }) => MONEY_ROLES.includes(role));
+    if (money.some(({ decimals }) => decimals === 0)) for (const column of money) column.decimals ??= 0;
+}
 
 /** How the table does its sums. Only the `forms` that it is known to use may excuse or correct a misread row. */
 function habitsOf(seedNumbers, figures) {
@@ -84,17 +107,7 @@ export function learnLayout(section) {
             !COUNT_ROLES.includes(column.role) &&
             filledCells(column, seeds).some((cell) => cell.length <= 3 && PER_THOUSAND.test(textOf(cell)));
     });
-    const isPerThousand =
-        columns.some((column) => column.isPerThousand) && columns.some(({ role }) => role === 'price');
-    columns.forEach((column) => {
-        column.decimals = decimalsOf(column, seeds, { isOcr, isPerThousand });
-        column.fixedDecimals = isOcr ? fixedDecimalsOf(column, seeds) : undefined;
-    });
-
-    const hasNoCents = columns.some(({ role, decimals }) => MONEY_ROLES.includes(role) && decimals === 0);
-    for (const column of columns.filter(({ role }) => hasNoCents && MONEY_ROLES.includes(role))) {
-        column.decimals ??= 0;
-    }
+    learnDecimals(columns, seeds, isOcr);
 
     const seedNumbers = seeds.map((cells) => numbersOf(cells, isOcr));
     const figures = chooseFigureColumns(columns, seedNumbers);

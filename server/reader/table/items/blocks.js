@@ -1,3 +1,4 @@
+import { isGtin } from '@tallybay/rules';
 import { best, mostOf, sum } from '../lists.js';
 import { sideChanceOf } from '../opinion/chances.js';
 import { ARRANGEMENTS } from './arrangements.js';
@@ -77,12 +78,17 @@ function meritOfBlock(block, { breaks }) {
     );
 }
 
-/** A cut is good if it lies in a wide space and strands no text. */
+/** A cut is good if it lies in a wide space and strands no text or barcode. */
 function meritOfCut(gap, claimed, { stranding, leanWeight }) {
     const isAtSpace =
         gap.isShared &&
         !(claimed && gap.between.at(-1).isNote && !gap.between.at(-1).hasCode) &&
         aboveBySpace(gap) === claimed;
+    const unclaimed = gap.upper ? [] : gap.up.slice(0, gap.up.length - claimed).slice(-2);
+    const strandsBarcode = unclaimed.some(
+        ({ row }) =>
+            row.tokens.length <= 3 && row.tokens.some(({ text }) => text.length > 11 && isGtin(text)),
+    );
     const lean = sum(
         gap.between.slice(gap.between.length - claimed),
         ({ row }) => sideChanceOf(row, -1) - sideChanceOf(row, 1),
@@ -90,6 +96,7 @@ function meritOfCut(gap, claimed, { stranding, leanWeight }) {
     return (
         (gap.upper ? leanWeight * lean : 0) +
         (isAtSpace ? MERIT.cutAtSpace : 0) +
+        (strandsBarcode ? MERIT.strandedName : 0) +
         (strandedIn(gap, claimed) ? stranding : 0)
     );
 }

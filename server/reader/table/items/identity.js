@@ -14,7 +14,8 @@ export const descriptionOf = (tokens) => textOf(tokens).replace(/^[-–—•*:|
 
 /**
  * Reads the code, barcode and description of each item of a table. `codeSource` says how a code is known: `stated`
- * by a heading or label, `placed` where codes usually stand, or `guessed`.
+ * by a heading or label, `placed` under a vaguer heading or in square brackets, `bare` where codes usually
+ * stand, or `guessed`.
  * @param {{nameLines: object[][], runs: object[][], codeLines?, codeCell?, barcodeCell?}[]} items
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */
@@ -23,7 +24,13 @@ export function readIdentities(items) {
     const bareCodes = findBareCodes(read);
     const codes = read.map(
         ({ code, lastResort }, at) =>
-            code ?? (bareCodes[at] ? { ...asCode(bareCodes[at]), source: 'placed' } : lastResort),
+            code ??
+            (bareCodes[at]
+                ? {
+                      ...asCode(bareCodes[at]),
+                      source: bareCodes[at][0].text.startsWith('[') ? 'placed' : 'bare',
+                  }
+                : lastResort),
     );
     // Eight digits may pass for a barcode by chance, but hardly where the other items have theirs.
     const listsBarcodes = mostOf(

@@ -123,7 +123,13 @@ export function readStated(parts) {
             isSure &&
             parts.codeLines
                 .slice(1)
-                .some(([token, more]) => !more && !taken.has(token) && !cell.includes(token)),
+                .some(
+                    ([token, more]) =>
+                        !more &&
+                        (token.text.length > 1 || token.confidence === 1) &&
+                        !taken.has(token) &&
+                        !cell.includes(token),
+                ),
         isCharge: Boolean(chargeNamed(textOf(lines.flat()))),
         expectsCode: parts.expectsCode,
         hasLabelledValue: Boolean(labelledAs('unknown')),

@@ -1,3 +1,4 @@
+import { isGtin } from '@tallybay/rules';
 import { looksLikeCode, withoutPunctuation } from '../items/codes.js';
 import { descriptionOf } from '../items/identity.js';
 import { best, mean, splitRuns } from '../lists.js';
@@ -7,7 +8,8 @@ import { chanceOf, CLEAR, FAINT, LIKELY, shareAgainst, UNLIKELY } from './chance
 const LONGEST_GROUP = 7;
 // What a heading or label adds to the chance of the code that it states.
 const WITNESS = 0.1;
-const MOST_AGREEMENT_OVERRULED = 0.4;
+const MOST_AGREEMENT_OVERRULED = 0.45;
+const LEAST_SUPPORT = 0.15;
 
 const codeChance = ({ token, side }) => chanceOf(token, 'code', side);
 
@@ -16,6 +18,8 @@ function rivalIn(places, { code, barcode, position }, isCommon) {
     const isNew = ({ token, part }) =>
         part !== 'code' &&
         token !== position &&
+        !(token.text.length > 11 && isGtin(token.text)) &&
+        /[^0]/.test(token.text) &&
         !(token.text.length > 2 && barcode?.includes(token.text) && !code) &&
         ![code, barcode].includes(withoutPunctuation(token.text)) &&
         (token.tight || !isCommon(token));
@@ -49,40 +53,56 @@ export function reviewCode(item, places, isCommon) {
     return {
         agreement: isWeighed ? agreementOn(item, support, rivalry) : 1 - rivalry,
         rival: withoutPunctuation(textOf(tokens).replace(/^\S*[:#]/, '')),
+        isFound: own.length > 0,
         support,
         rivalry,
         tokens,
     };
 }
 
-const addsGroups = (rival, code) => rival.startsWith(code) && /^( \S{1,5})+$/.test(rival.slice(code.length));
+const addsGroups = (rival, code) =>
+    rival.includes(code) && /^(\d{4,5} )?•( \S{1,5})*$/.test(rival.replace(code, '•'));
 
 function overrules({ agreement, usual, support, rival, rivalry }, code) {
-    const inAll = Math.min(rivalry, 1 - usual);
-    if (!code) {
+    const inAll = Math.min(rivalry, 1 - usual.agreement);
+    if (!code)
         return looksLikeCode(rival)
             ? rivalry > LIKELY || inAll > LIKELY / 2
             : rivalry > CLEAR || inAll > LIKELY;
-    }
-    if (rivalry < CLEAR || !/\d/.test(rival)) return false;
-    if (rival.includes(code)) return addsGroups(rival, code);
-    return support < LIKELY && Math.min(usual, 2 * agreement) < MOST_AGREEMENT_OVERRULED;
+    if (rivalry < LIKELY || !/\d/.test(rival)) return false;
+    if (rival.includes(code)) return rivalry > CLEAR && addsGroups(rival, code);
+    return support < rivalry && Math.min(usual.agreement, 2 * agreement) < MOST_AGREEMENT_OVERRULED;
 }
 
-/** An item with the code that the network sees, if the rules found none or one that it clearly rejects. */
+function likelierCode({ code, codeSource, barcode, review: { code: review } }) {
+    if (overrules(review, code)) {
+        return {
+            tokens: review.tokens,
+            code: review.rival,
+            overruledCode: addsGroups(review.rival, code) ? undefined : code,
+        };
+    }
+    // Shelf places, lots and types of crate look like codes and stand where codes do.
+    const isFalse =
+        ['bare', 'guessed'].includes(codeSource) &&
+        code !== barcode &&
+        review.isFound &&
+        Math.max(review.usual.support, review.support / 2) < LEAST_SUPPORT;
+    return isFalse && { tokens: [], code: '' };
+}
+
+/** An item with the code that the network sees, or with none, if it clearly rejects what the rules found. */
 export function withLikelierCode(item) {
-    const { code: review, places } = item.review;
-    if (!overrules(review, item.code)) return item;
+    const { tokens, ...likelier } = likelierCode(item) || {};
+    if (!tokens) return item;
     const isName = ({ token, part }) =>
-        !review.tokens.includes(token) &&
-        (part === 'name' || (part === 'code' && chanceOf(token, 'name') > LIKELY));
-    const nameTokens = places.filter(isName).map(({ token }) => token);
+        !tokens.includes(token) && (part === 'name' || (part === 'code' && chanceOf(token, 'name') > LIKELY));
+    const nameTokens = item.review.places.filter(isName).map(({ token }) => token);
     return {
         ...item,
-        code: review.rival,
+        ...likelier,
         codeSource: 'guessed',
-        overruledCode: addsGroups(review.rival, item.code) ? undefined : item.code,
-        codeConfidence: Math.min(...review.tokens.map(({ confidence }) => confidence)),
+        codeConfidence: Math.min(1, ...tokens.map(({ confidence }) => confidence)),
         nameTokens,
         description: descriptionOf(nameTokens),
     };

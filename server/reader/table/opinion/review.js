@@ -14,10 +14,17 @@ function withReviews(items) {
         const places = placesOf(item);
         return { places, code: reviewCode(item, places, isCommon), name: reviewName(item, places) };
     });
-    for (const part of ['code', 'name']) {
-        const usual = mean(reviews, (review) => review[part].agreement);
-        for (const review of reviews) review[part].usual = usual;
-    }
+    const usualOf = (part, trait, some = reviews) => mean(some, (review) => review[part][trait]);
+    const usualCode = {
+        agreement: usualOf('code', 'agreement'),
+        support: usualOf(
+            'code',
+            'support',
+            reviews.filter(({ code }) => code.isFound),
+        ),
+    };
+    const usualName = { agreement: usualOf('name', 'agreement') };
+    for (const { code, name } of reviews) [code.usual, name.usual] = [usualCode, usualName];
     return items.map((item, at) => ({ ...item, review: reviews[at] }));
 }
 

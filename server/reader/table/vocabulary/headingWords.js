@@ -84,7 +84,7 @@ export const HEADING_WORDS = new Lexicon({
         merce beni towar towaru produktu usługi usługa asortyment itm parts merchandise είδη προϊόντα εμπόρευμα
         εμπορεύματος produkte marchandises mercadería mercancías mercadoria mercadorias artigos prodotti artikelen
         producten goederen towary towarów artykuł artykułu teil teile commodity espèce species variety variedad
-        sorte género medicamento médicament specie varietà variété especie modello modell modèle produce`,
+        sorte género medicamento médicament specie varietà variété especie modello modell modèle produce soort gewas wine wein wijn`,
     code: `code codes sku ref reference references id pn plu mpn asin catalog catalogue cat-no style κωδικός κωδ
         referenz referenzen bestellnummer bestell-nr best-nr sachnummer código cód codi referencia clave
         identificación codice riferimento referentie kod indeks index symbol skus partno part-number stock-no
@@ -113,7 +113,8 @@ export const HEADING_WORDS = new Lexicon({
         colore magazzino herkomst locatie magazijn houdbaarheid opmerking opmerkingen partii serii ważności kraj
         pochodzenia magazyn kolor order-ref order-reference order-id tara tare zapas on-hand cod-tipo codice-tipo
         ubicazione qualität qualité calidad qualità kwaliteit quality grade slot shelf rack καταγωγή commessa
-        kommission chantier job passaporto aspetto aspetto-dei-beni aspetto-beni aspetto-esteriore-dei-beni`,
+        kommission chantier job passaporto maat potmaat hoogte taille talla taglia rozmiar
+        aspetto aspetto-dei-beni aspetto-beni aspetto-esteriore-dei-beni`,
     expiryOrShipped: 'exp',
     qualifier: `net nett gross incl excl inc ex with without of and or the list taxable invoice facture factura
         original now this jetzt nu eur euro euros usd gbp chf pln rm rs inr καθαρή καθ μικτή προ μετά με netto
