@@ -10,8 +10,10 @@ import { DRAWN_HEIGHT, printSheet } from './sheet.js';
 import { writerOf } from './texts.js';
 import { wear } from './wear.js';
 
-const SHARE = { greek: 0.3, closeLook: 0.2 };
+const SHARE = { greek: 0.22, closeLook: 0.18 };
 const LEAST_PIXELS_A_SIGN = 12;
+/** In letter heights. A ring or a tick makes a box taller, but any beyond these has missed its text. */
+const BOX_SIZE = { least: 0.6, most: 1.8 };
 
 /** The outputs that stand for each letter of a text. One that has none gets -1. */
 function labelsOf(text) {
@@ -30,7 +32,8 @@ function asFound({ text, ...drawn }, ink, letterHeight) {
     const box = clip(ink, Object.fromEntries(scaled));
     const core = clip(ink, grow(box, 0, -0.2 * letterHeight));
     const [found = box] = letterBoxes(ink, { ...core, runs: [] }, letterHeight);
-    const { top, bottom } = Math.abs(heightOf(found) / letterHeight - 1) < 0.4 ? found : box;
+    const size = heightOf(found) / letterHeight;
+    const { top, bottom } = size > BOX_SIZE.least && size < BOX_SIZE.most ? found : box;
     return { ...box, top, bottom, text };
 }
 
@@ -49,7 +52,8 @@ export async function examplesOf(seed, material, network) {
 
     const letterHeight = between(12, 16);
     const size = [page.width, page.height].map((side) => Math.round((side * letterHeight) / DRAWN_HEIGHT));
-    const ink = withoutBackground(await resize(await wear(page, dice), ...size), letterHeight);
+    const worn = await wear(page, dice, new Set(cells.map(({ bottom }) => bottom)));
+    const ink = withoutBackground(await resize(worn, ...size), letterHeight);
     const setting = isCloseLook
         ? { height: 48, fill: between(0.56, 0.64), stretch: between(0.95, 1.25), gap: 2 * whole(12, 16) }
         : { height: 32, fill: between(0.62, 0.7), stretch: between(1.1, 1.4), gap: 2 * whole(9, 12) };

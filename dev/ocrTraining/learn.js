@@ -1,30 +1,17 @@
 import { FEATURE_COUNT, LAYERS } from '@tallybay/server/reader/ocr/networks/head.js';
-import { deviation, mean, range, shuffler, sum } from 'd3-array';
+import { shuffler, sum } from 'd3-array';
 import { diceOf } from './dice.js';
 import { Layer } from './layer.js';
 import { toSlopes } from './loss.js';
+import { BYTE } from './packing.js';
 import { matrix } from './products.js';
 
-const STRIPS_A_LESSON = 24;
-const RATE = { peak: 0.002, warmUp: 0.03 };
+const STRIPS_A_LESSON = 12;
+const RATE = { peak: 0.001, warmUp: 0.03 };
 /** The share of features hidden from each strip, so that the head leans on none too much. */
 const DROPPED = 0.1;
 
-/** The middle of each feature's values, and the scale that gives them a spread of one. */
-function normsOf(examples) {
-    const sample = examples.slice(0, 120);
-    const columns = range(FEATURE_COUNT).map((feature) =>
-        sample.flatMap(({ features, steps }) =>
-            range(steps).map((step) => features[step * FEATURE_COUNT + feature]),
-        ),
-    );
-    return {
-        middles: Float32Array.from(columns, (values) => mean(values)),
-        scales: Float32Array.from(columns, (values) => 1 / (deviation(values) + 0.01)),
-    };
-}
-
-function inputOf(lesson, { middles, scales }, { chance }) {
+function inputOf(lesson, { chance }) {
     const input = matrix(
         sum(lesson, ({ steps }) => steps),
         FEATURE_COUNT,
@@ -32,20 +19,14 @@ function inputOf(lesson, { middles, scales }, { chance }) {
     const { data } = input;
     let to = 0;
     for (const { features } of lesson) {
-        const kept = scales.map((scale) => (chance(DROPPED) ? 0 : scale / (1 - DROPPED)));
+        const kept = new Float32Array(FEATURE_COUNT).map(() =>
+            chance(DROPPED) ? 0 : 1 / BYTE.spread / (1 - DROPPED),
+        );
         for (let from = 0; from < features.length; from += FEATURE_COUNT) {
-            for (let i = 0; i < FEATURE_COUNT; i++) data[to++] = (features[from + i] - middles[i]) * kept[i];
+            for (let i = 0; i < FEATURE_COUNT; i++) data[to++] = (features[from + i] - BYTE.middle) * kept[i];
         }
     }
     return input;
-}
-
-/** Has the first layer take features as they come. */
-function absorb({ weights: { data }, biases }, { middles, scales }) {
-    for (let at = 0; at < data.length; at++) {
-        data[at] *= scales[at % FEATURE_COUNT];
-        biases[Math.floor(at / FEATURE_COUNT)] -= data[at] * middles[at % FEATURE_COUNT];
-    }
 }
 
 async function teach(layers, input, lesson, rate) {
@@ -59,11 +40,10 @@ async function teach(layers, input, lesson, rate) {
     return loss;
 }
 
-/** Trains the head in so many `rounds` through the examples. Gives each layer's weights and biases. */
+/** Trains the head in so many `rounds` through the examples. Gives its layers. */
 export async function learn(examples, rounds, onRound) {
     const dice = diceOf(0);
     const shuffle = shuffler(() => dice.between(0, 1));
-    const norms = normsOf(shuffle(examples));
     const layers = LAYERS.map((shape) => new Layer(shape, shape === LAYERS.at(-1), dice));
     for (let round = 0; round < rounds; round++) {
         let loss = 0;
@@ -72,10 +52,9 @@ export async function learn(examples, rounds, onRound) {
             const lesson = examples.slice(first, first + STRIPS_A_LESSON);
             const progress = (round + first / examples.length) / rounds;
             const rate = RATE.peak * Math.min(progress / RATE.warmUp, 1 - progress);
-            loss += await teach(layers, inputOf(lesson, norms, dice), lesson, rate);
+            loss += await teach(layers, inputOf(lesson, dice), lesson, rate);
         }
         onRound(round + 1, loss / sum(examples, ({ labels }) => labels.length));
     }
-    absorb(layers[0], norms);
-    return layers.map(({ values }) => values);
+    return layers;
 }

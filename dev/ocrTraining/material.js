@@ -1,8 +1,11 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import { basename, join } from 'node:path';
+import { join, parse } from 'node:path';
 import { GlobalFonts } from '@napi-rs/canvas';
 
-const WORD_LISTS = 'american-english ngerman french spanish portuguese italian dutch polish'.split(' ');
+// Polish has the most letters of its own to learn.
+const WORD_LISTS = 'american-english ngerman french spanish portuguese italian dutch polish polish'.split(
+    ' ',
+);
 const LONGEST_WORD = 10;
 
 // Font files by name. The faces that most invoices use stand here more than once.
@@ -15,11 +18,13 @@ const WITH_GREEK = `
     FreeSans FreeSans FreeSansBold FreeSerif Carlito-Regular Carlito-Regular Carlito-Bold
     DejaVuSans DejaVuSans DejaVuSans-Bold DejaVuSansCondensed DejaVuSansMono DejaVuSansMono-Bold DejaVuSerif
     OpenSans-Regular OpenSans-Semibold OpenSans-CondBold Roboto-Regular Roboto-Light RobotoCondensed-Regular
-    Lato-Regular NotoMono-Regular NotoSansMono-Regular TerminusTTF-4.46.0 TerminusTTF-4.46.0`;
+    Lato-Regular NotoMono-Regular NotoSansMono-Regular TerminusTTF-4.46.0 TerminusTTF-4.46.0
+    unifont unifont AnonymousPro`;
 const LATIN_ONLY = `
     NimbusSans-Regular NimbusSans-Bold NimbusSansNarrow-Regular NimbusMonoPS-Regular NimbusMonoPS-Bold
     NimbusRoman-Regular Caladea-Regular C059-Roman P052-Roman URWGothic-Book URWBookman-Light Inconsolata
-    tahoma tahoma tahomabd`;
+    tahoma tahoma tahomabd NimbusSans-Regular NimbusSans-Regular CourierPrime CourierPrimeSans OCRB
+    DotGothic16-Regular DotGothic16-Regular LeagueMono-Condensed PTN57F PTM55F`;
 
 const namesIn = (list) => list.trim().split(/\s+/);
 
@@ -31,9 +36,11 @@ function wordsIn(path, encoding) {
 /** The fonts and words of each script, from Debian packages whose files lie under `share`. */
 export function loadMaterial(share) {
     const fonts = namesIn(WITH_GREEK + LATIN_ONLY);
-    const files = readdirSync(share, { recursive: true });
+    const files = readdirSync(share, { recursive: true })
+        .filter((path) => /\.[ot]tf$/.test(path))
+        .sort();
     for (const name of new Set(fonts)) {
-        const file = files.find((path) => basename(path).replace(/\.[ot]tf$/, '') === name);
+        const file = files.find((path) => parse(path).name.replaceAll(' ', '') === name);
         if (!file) throw new Error(`The font ${name} is missing. docs/photo-reading.md lists the packages.`);
         GlobalFonts.registerFromPath(join(share, file), name);
     }

@@ -24,9 +24,9 @@ export function writerOf({ whole, pick, some, chance }, { words, brands, isGreek
     function code() {
         const letters = isGreek && chance(0.4) ? GREEK : LATIN;
         if (chance(0.15)) return run(letters + '0123456789'.repeat(2), 5, 10);
-        const parts = some(2, 3, () =>
-            chance(0.45) ? run(letters, 1, 3) : pick(['', '', '0']) + digits(1, 4),
-        );
+        const initials = () =>
+            chance(0.4) ? pick(brands).slice(0, whole(2, 4)).toUpperCase() : run(letters, 1, 3);
+        const parts = some(2, 3, () => (chance(0.45) ? initials() : pick(['', '', '0']) + digits(1, 4)));
         const text = parts.join(pick(['', '', '', '-', '-', '-', '.', '/', ' ', pick('-_')]));
         return chance(0.05) ? text.toLowerCase() : text;
     }
@@ -65,7 +65,7 @@ export function writerOf({ whole, pick, some, chance }, { words, brands, isGreek
         unit();
     const date = () => [digits(2, 2), digits(2, 2), digits(2, 4)].join(pick('./-:'));
     const dressed = (make, forms) => () => pick(forms.split('~')).replace('^', make);
-    const money = dressed(decimal, '^ €~^€~€^~€ ^~$^~£^~^%~^ %~-^~^-~^ EUR~^ zł');
+    const money = dressed(decimal, '^ €~^€~€^~€ ^~$^~$^~R$ ^~US$^~RM^~£^~^%~^ %~-^~^-~^ EUR~^ zł');
     const marked = dressed(
         () => pick([phrase, code, integer])(),
         '(^)~(^)~[^]~^:~^:~#^~*^~^"~"^"~N° ^~^!~^?~+^~= ^~<^>~^%',
@@ -88,6 +88,7 @@ export function writerOf({ whole, pick, some, chance }, { words, brands, isGreek
     return {
         word,
         figure: () => pick(figures)(),
+        countAndName: () => [pick([integer, decimal])(), pick([phrase, unit, decimal])()],
         anything: () =>
             chance(isGreek ? 0.65 : 0.42) ? phrase() : pick([...figures, marked, marked, unit])(),
     };

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { ACCENTS, SIGNS } from './signs.js';
 
-export const FEATURE_COUNT = 840;
-const WIDTH = 160;
+export const FEATURE_COUNT = 1080;
+const WIDTH = 192;
 
 /**
  * Our own last layers, which tell signs and accents from the recogniser's features. A layer with a `reach` also
