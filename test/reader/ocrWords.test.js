@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { alphabetOf, withAccents } from '../../server/reader/ocr/text/accents.js';
 import { settleByColumn } from '../../server/reader/ocr/text/columnMates.js';
 import { readingsOf, splitAtSpaces } from '../../server/reader/ocr/text/readings.js';
-import { isBrand, isGreekPage, asWritten } from '../../server/reader/ocr/text/scripts.js';
+import { asWritten, isGreekPage, leansGreek } from '../../server/reader/ocr/text/scripts.js';
 import { confidenceOf, pooled } from '../../server/reader/ocr/text/verdict.js';
 
 const stepsOf = (...chances) => chances.map((signs, x) => ({ x, signs, accents: { '': 1 } }));
@@ -96,6 +96,7 @@ describe('the verdict on a word', () => {
         ['Butos', 'Bultos'],
         ['T0MATO', 'TOMATO'],
         ['2O8.50', '208.50'],
+        ['KLI3', 'KL13'],
         ['lced', 'Iced'],
         ['famiLy', 'family'],
     ]) {
@@ -104,6 +105,18 @@ describe('the verdict on a word', () => {
             assert.equal(verdictOn([[chances, chances]])[0], meant);
         });
     }
+
+    it('does not let the published head outvote a Greek letter that it cannot know', () => {
+        const look = [{ IAN2: 0.55, ΓAN2: 0.45 }, { IAN2: 1 }];
+        const closer = [{ ΓAN2: 0.9, IAN2: 0.1 }, { IAN2: 1 }];
+        assert.equal(verdictOn([look, closer], true)[0], 'ΓAN2');
+    });
+
+    it('doubts a mark only where it changes a number', () => {
+        const between = (chances) => verdictOn([[chances, chances]])[1];
+        assert.equal(between({ 'AB-12.': 0.6, AB12: 0.4 }), 'sure');
+        assert.equal(between({ '1,5kg': 0.6, '15kg': 0.4 }), 'unsure');
+    });
 
     it('keeps a word to one script', () => {
         assert.equal(verdictOn([[{ ωrapper: 0.7, wrapper: 0.3 }, { wrapper: 1 }]])[0], 'wrapper');
@@ -150,8 +163,11 @@ describe('a word among those of its column', () => {
 });
 
 describe('scripts', () => {
-    const spelt = (text, isGreek) =>
-        asWritten(likeliest(sureSteps([...text].join('_'))), { isGreek, alphabet: '' });
+    const spelt = (text, isGreek, around) =>
+        asWritten(likeliest(sureSteps([...text].join('_'))), {
+            isGreek: isGreek && leansGreek(text, { cell: [], column: [], ...around }),
+            alphabet: '',
+        });
 
     it('gives shared letters in Greek in Greek words, and in Latin in brands and codes', () => {
         const words = ['ΠATATEΣ', 'KAPOTA', 'SPUNTA', 'AB-12', 'ΔA-12'];
@@ -163,9 +179,14 @@ describe('scripts', () => {
     });
 
     it('knows a brand in shared letters by its spelling and its neighbours', () => {
-        assert.equal(isBrand('HEINEKEN', ['HEINEKEN', '33CL']), true);
-        assert.equal(isBrand('KAPOTA', ['KAPOTA', '1KG']), false);
-        assert.equal(isBrand('NEKTAP', ['NEKTAP', 'POΔAKINO']), false);
+        assert.equal(spelt('HEINEKEN', true, { cell: ['33CL'] }), 'HEINEKEN');
+        assert.equal(spelt('KAPOTA', true, { cell: ['1KG'] }), 'ΚΑΡΟΤΑ');
+        assert.equal(spelt('NEKTAP', true, { cell: ['POΔAKINO'] }), 'ΝΕΚΤΑΡ');
+    });
+
+    it('gives a code of shared letters in the script of the other codes of its column', () => {
+        assert.equal(spelt('X-207', true, { column: ['KΩΔIKOΣ', 'Δ-310'] }), 'Χ-207');
+        assert.equal(spelt('X-207', true, { column: ['KΩΔIKOΣ', 'D-310'] }), 'X-207');
     });
 
     it('puts an accent only on a letter that can carry it', () => {

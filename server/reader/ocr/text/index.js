@@ -1,4 +1,5 @@
 import { groups, sort } from 'd3-array';
+import { sharesWidth } from '../../table/page/geometry.js';
 import { lengthOf } from '../cells/boxes.js';
 import { alphabetOf } from './accents.js';
 import { settleByColumn } from './columnMates.js';
@@ -6,8 +7,8 @@ import { settleLookalikes } from './lookalikes.js';
 import { firstLook, secondLook } from './looks.js';
 import { withoutNoise } from './noise.js';
 import { isBarcode } from './plausibility.js';
-import { isBrand, isGreekPage, asWritten } from './scripts.js';
-import { confidenceOf, pooled } from './verdict.js';
+import { asWritten, isGreekPage, leansGreek } from './scripts.js';
+import { confidenceOf, LEAST_RIVAL, pooled } from './verdict.js';
 import { printedBox } from './wordBoxes.js';
 
 /** Sums check prices, and a barcode checks itself, but nothing checks a code or a bare count. */
@@ -16,7 +17,6 @@ const PRICE_OR_DATE = /\d[.,]\d\d\D*$|^\d\d?([./-])\d\d\1\d{2,4}$/;
 /** In letter heights: how much of a page is read again at most. */
 const SECOND_LOOK_LENGTH = 360;
 const LONGEST_HEADING = 11;
-const LEAST_RIVAL = 0.02;
 
 const mayHoldDigit = ({ candidates }) =>
     candidates.some(({ text, chance }) => chance > LEAST_RIVAL && /\d/.test(text));
@@ -41,16 +41,24 @@ const languageOf = (readings) => ({
     alphabet: alphabetOf(readings.flatMap(({ glyphs }) => glyphs)),
 });
 
-function asPrinted(ink, wordsOfCell, language) {
-    const texts = wordsOfCell.map(({ candidates }) => candidates[0].text);
-    return wordsOfCell.map((word, at) => ({
-        text: asWritten(word.candidates[0], {
-            ...language,
-            isGreek: language.isGreek && !isBrand(texts[at], texts),
+function textsAround(word, words) {
+    const textsOf = (isNear) => words.filter(isNear).map(({ candidates }) => candidates[0].text);
+    return {
+        cell: textsOf(({ cell }) => cell === word.cell),
+        column: textsOf(({ box }) => sharesWidth(box, word.box)),
+    };
+}
+
+function asPrinted(ink, word, words, { isGreek, alphabet }) {
+    const [best] = word.candidates;
+    return {
+        text: asWritten(best, {
+            alphabet,
+            isGreek: isGreek && leansGreek(best.text, textsAround(word, words)),
         }),
-        ...printedBox(ink, word.box, word.candidates[0]),
+        ...printedBox(ink, word.box, best),
         confidence: confidenceOf(word),
-    }));
+    };
 }
 
 /** Reads the cells of a page into words, `{ text, left, top, right, bottom, confidence }`. */
@@ -62,6 +70,11 @@ export async function readCells({ ink, cells }) {
     const twice = once.map((word) =>
         again.has(word) ? pooled({ ...word, looks: [...word.looks, again.get(word)] }, language) : word,
     );
-    const settled = groups(settleLookalikes(ink, settleByColumn(twice)), ({ cell }) => cell);
-    return withoutNoise(settled.map(([cell, words]) => ({ cell, words: asPrinted(ink, words, language) })));
+    const settled = settleLookalikes(ink, settleByColumn(twice));
+    return withoutNoise(
+        groups(settled, ({ cell }) => cell).map(([cell, words]) => ({
+            cell,
+            words: words.map((word) => asPrinted(ink, word, settled, language)),
+        })),
+    );
 }

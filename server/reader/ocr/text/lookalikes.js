@@ -42,6 +42,6 @@ export function settleLookalikes(ink, words) {
                 return isCompared ? (odds * fit(glyph, other.text[at])) / fit(glyph, glyph.sign) : odds;
             }, 1);
         const candidates = weighed(word.candidates, (other) => other.chance * oddsOf(other));
-        return { ...word, candidates, isOverruled: candidates[0].text !== best.text };
+        return { ...word, candidates };
     });
 }

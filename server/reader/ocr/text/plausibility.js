@@ -26,12 +26,14 @@ const TRAITS = [
     ...[3, 4, 6].map((letters) => ({ odds: 6, has: invoiceWordOf(letters) })),
     { odds: 6, has: (text) => measureOf(/\d(\p{L}{2,3})$/u.exec(text)?.[1] ?? '') },
     // A blurred "ł" and "t" are one shape.
-    { odds: 0.2, has: matching(/ł/i) },
-    { odds: 25, has: (text, { alphabet }) => /ł/i.test(text) && alphabet.includes('ł') },
+    { odds: 0.05, has: matching(/ł/i) },
+    { odds: 80, has: (text, { alphabet }) => /ł/i.test(text) && alphabet.includes('ł') },
     // "T0MATO" and "PR1CE"
     { odds: 0.05, has: matching(/^(?=(.*\p{L}){3})(\p{L}*[01]\p{L}+|\p{L}{4,}00?)\p{P}?$/u) },
     // "2O8.50" and "l6.84"
     { odds: 0.05, has: matching(/^\p{Sc}?(\d*[OoIl]\d*[.,]\d\d|\d+[.,]\d*[Ooi]\d*)$/u) },
+    // Those who make up codes keep O and I away from digits.
+    { odds: 0.3, has: matching(/[OI]\d/) },
     // A minus that is more likely a pen's tick.
     { odds: 0.2, has: matching(/\d-$/) },
     // "ltem" and "famiLy"

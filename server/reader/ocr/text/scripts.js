@@ -12,9 +12,22 @@ const UNLIKE_GREEK = /^H[AEIO]|[A-Z]{3}[BKMNPTXZ]$/;
 
 const countIn = (text, letters) => text.match(letters)?.length ?? 0;
 
-/** Whether a word of a Greek page stands in a cell with no Greek, and looks like "HEINEKEN" more than like "KAPOTA". */
-export const isBrand = (text, textsOfCell) =>
+const CODE = /^\p{L}+\p{P}?\d/u;
+
+/** Whether a word stands in a cell with no Greek, and looks like "HEINEKEN" more than like "KAPOTA". */
+const isBrand = (text, textsOfCell) =>
     UNLIKE_GREEK.test(text) && !textsOfCell.some((other) => countIn(other, GREEK));
+
+/**
+ * Whether the letters that both scripts share are Greek in a word of a Greek page, given the texts of its `cell`
+ * and `column`. Among digits they are Latin, unless the word or the other codes of its column show otherwise.
+ */
+export function leansGreek(text, { cell, column }) {
+    if (countIn(text, ONLY_LATIN) || isBrand(text, cell)) return false;
+    if (countIn(text, GREEK) || !/\d/.test(text)) return true;
+    const codes = column.filter((other) => CODE.test(other)).join();
+    return CODE.test(text) && countIn(codes, GREEK) > countIn(codes, ONLY_LATIN);
+}
 
 export function isGreekPage(readings) {
     const worded = readings.filter(({ text }) => /\p{L}{4}/u.test(text));
@@ -36,11 +49,9 @@ export function oddsOfScripts(text, isGreek) {
     }, 1);
 }
 
-/** Letters that both scripts share stay Latin in a code, as they are on its label. */
 function inOwnScript(text, isGreek) {
-    const leansGreek = isGreek && !countIn(text, ONLY_LATIN) && (countIn(text, GREEK) || !/\d/.test(text));
     return text.replace(/\p{L}+/gu, (letters) =>
-        leansGreek || countIn(letters, GREEK) > countIn(letters, ONLY_LATIN)
+        isGreek || countIn(letters, GREEK) > countIn(letters, ONLY_LATIN)
             ? letters.replace(/./g, (letter) => TWINS.greek[TWINS.latin.indexOf(letter)] ?? letter)
             : letters,
     );

@@ -1,26 +1,35 @@
-import { greatest, min, rollup, sort, sum } from 'd3-array';
+import { greatest, mean, rollup, sort, sum } from 'd3-array';
 import { plausibilityOf } from './plausibility.js';
 
 /** How much each head's opinion counts in one look, and in each of two. They err alike, so none counts in full. */
 const SAY = [
     [{ own: 1, plain: 0.5 }],
     [
-        { own: 0.5, plain: 0.3 },
-        { own: 0.5, plain: 0.6 },
+        { own: 0.55, plain: 0.2 },
+        { own: 0.65, plain: 0.4 },
     ],
 ];
 /** No opinion can rule a reading out altogether. */
 const LEAST_CHANCE = 0.0005;
-/** What a reading loses when one opinion sees nothing of it, or when it won only by the page's typeface. */
-const DISSENT = 0.25;
+/** What a reading loses when no opinion saw anything of it. */
+const DISSENT = 0.12;
+/** Pooling overstates: a reading whose rivals keep even this `share` is wrong often enough to take this `loss`. */
+const RIVALRY = { share: 0.015, loss: 0.1 };
 /** Only a PDF's own text is certain. */
 const SUREST = 0.999;
+export const LEAST_RIVAL = 0.02;
 const SETTLED = 0.995;
 const NEGLIGIBLE = 0.0002;
 
+const isGreekRival = ({ text, chance }) => chance > LEAST_RIVAL && /\p{Script=Greek}/u.test(text);
+
 const exact = (text) => text;
-/** What is left of a text when letter case and point against comma do not matter. */
-const gist = (text) => text.toLowerCase().replaceAll(',', '.');
+/** What is left of a text without letter case, point against comma, and the marks that change no number. */
+const gist = (text) =>
+    text
+        .toLowerCase()
+        .replaceAll(',', '.')
+        .replace(/(?<=\p{L})[^\p{L}\d]|[^\p{L}\d](?!\d)/gu, '');
 /** The published head drops faint marks, and tells 0 from O and 1 from I by their neighbours only. */
 const outline = (text) =>
     gist(text)
@@ -62,7 +71,9 @@ export function pooled(word, language) {
         word.looks[0].own,
         ({ text, chance }) => chance * plausibilityOf(text, language),
     );
-    const isPlain = !/[^ -~€£°]/.test(likeliest.text);
+    const mayBeGreek = language.isGreek && word.looks.some(({ own }) => own.some(isGreekRival));
+    // The published head knows no other letters, and would outvote "ΓAN" with "IAN".
+    const isPlain = !/[^ -~€£°]/.test(likeliest.text) && !mayBeGreek;
     const says = SAY[word.looks.length - 1];
     const opinions = word.looks.flatMap(({ own, plain }, at) => [
         opinion(own, exact, says[at].own),
@@ -80,9 +91,11 @@ export function pooled(word, language) {
     return { ...word, opinions, candidates: weighed([...distinct.values()], weightOf) };
 }
 
-/** How sure a word's best reading is in all that matters. It is never sure unless every opinion bears it out. */
-export function confidenceOf({ candidates, opinions, isOverruled }) {
+/** How sure a word's best reading is in all that matters. It is never sure unless the opinions bear it out. */
+export function confidenceOf({ candidates, opinions }) {
     const alike = candidates.filter(({ text }) => gist(text) === gist(candidates[0].text));
-    const support = min(opinions, ({ chanceOf }) => chanceOf(...alike.map(({ text }) => text)));
-    return sum(alike, ({ chance }) => chance) * (SUREST - DISSENT * (isOverruled ? 1 : (1 - support) ** 2));
+    const share = sum(alike, ({ chance }) => chance);
+    const rivalry = Math.min(1, (1 - share) / RIVALRY.share);
+    const support = mean(opinions, ({ chanceOf }) => chanceOf(...alike.map(({ text }) => text)));
+    return share * (SUREST - RIVALRY.loss * rivalry - DISSENT * (1 - support));
 }
