@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { reads, readTyped } from './typedPage.js';
+import { finds, reads, readTyped } from './typedPage.js';
 
 reads(
     'codes without the positions that touch them',
@@ -86,7 +86,7 @@ D-23      Gebaksdoos           300     20,00   /100       60,00`,
     ['Z-26 | Papieren zak | 2500 pcs', 'D-23 | Gebaksdoos | 300 pcs'],
 );
 
-reads(
+finds(
     'names under their figures although a remark stands above the first',
     `
 Item           Qty     Price    Amount
@@ -144,8 +144,9 @@ BRASS NOZZLE`);
             ['BN-001', 3],
         ],
     );
-    for (const { doubts } of lines)
+    for (const { doubts } of lines) {
         assert.match(doubts.join(), /description may belong to the line above or below/);
+    }
 });
 
 reads(

@@ -1,4 +1,4 @@
-import { reads } from './typedPage.js';
+import { finds, reads } from './typedPage.js';
 
 reads(
     'a table with tax rows inside it and a summary by tax code',
@@ -147,7 +147,7 @@ Date         Order No   Code     Details             Qty     Each      Net     V
     ['4410 | Whole milk 2L | 18 pcs', '4472 | Salted butter | 6 pcs'],
 );
 
-reads(
+finds(
     'a table beside a column of addresses',
     `
 Example Tools Ltd        Description             Qty      Price      Total

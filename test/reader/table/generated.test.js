@@ -8,6 +8,7 @@ import { numberWriter } from '../../fixtures/invoices/cells.js';
 import { LANGUAGES, LAYOUT_NAMES, makeInvoice } from '../../fixtures/invoices/index.js';
 import { misread } from '../../fixtures/invoices/misread.js';
 
+const LOST = '(lost)';
 const LINE_COUNTS = [1, 3, 7, 16];
 
 const agrees = (wanted, line) =>
@@ -78,6 +79,7 @@ test('gives only valid lines, whatever is done to the words of an invoice', () =
         fc.string({ unit: 'binary', maxLength: 8 }),
         fc.stringMatching(/^[-(]?[\d.,]{1,12}[-x%]?$/),
         fc.constantFrom('Total', 'Qty', '|', 'x', 'EAN:', 'word '.repeat(60)),
+        fc.constant(LOST),
     );
     const edits = fc.array(fc.record({ at: fc.nat(), text, shift: fc.integer({ min: -30, max: 30 }) }), {
         maxLength: 60,
@@ -91,7 +93,9 @@ test('gives only valid lines, whatever is done to the words of an invoice', () =
                 const word = words[at % words.length];
                 Object.assign(word, { text: changed, left: word.left + shift, right: word.right + shift });
             }
-            const { lines, leftOut } = readTable([{ ...page, origin, words }]);
+            const { lines, leftOut } = readTable([
+                { ...page, origin, words: words.filter((word) => word.text !== LOST) },
+            ]);
             for (const line of [...lines, ...leftOut]) {
                 assert.ok(line.quantity > 0 && line.quantity <= LIMITS.quantity);
                 assert.ok(UNITS.includes(line.unit) && fitsUnit(line.quantity, line.unit));

@@ -29,8 +29,9 @@ test('reads a count and a pack size that no heading tells apart, with a doubt', 
             ['40277', 18],
         ],
     );
-    for (const { doubts, packSize } of lines)
+    for (const { doubts, packSize } of lines) {
         assert.deepEqual(doubts, [`The quantity could also be ${packSize}.`]);
+    }
 });
 
 reads(

@@ -1,6 +1,4 @@
-import assert from 'node:assert/strict';
-import { test } from 'node:test';
-import { reads, readTyped } from './typedPage.js';
+import { finds, reads } from './typedPage.js';
 
 reads(
     'a code after a label that it does not know',
@@ -61,17 +59,15 @@ C.N.       Descripción        Cant    Precio   Importe
     ['141105.7 | Crema dental | 3 pcs', '103862.3 | Jabón neutro | 2 pcs'],
 );
 
-test('reads the column whose codes keep to their goods, rather than the delivery numbers', () => {
-    const { lines } = readTyped(`
+finds(
+    'the column whose codes keep to their goods, rather than the delivery numbers',
+    `
 Ref       Product         Code      Qty    Price    Amount
 D44120    White loaf      WL800      10     1.00     10.00
 D44120    Brown loaf      BL800       5     1.20      6.00
-D44188    White loaf      WL800      12     1.00     12.00`);
-    assert.deepEqual(
-        lines.map(({ code }) => code),
-        ['WL800', 'BL800', 'WL800'],
-    );
-});
+D44188    White loaf      WL800      12     1.00     12.00`,
+    ['WL800 | White loaf | 10 pcs', 'BL800 | Brown loaf | 5 pcs', 'WL800 | White loaf | 12 pcs'],
+);
 
 reads(
     'codes with more letters than the names',

@@ -32,3 +32,9 @@ export function inShort({ code, barcode, description, quantity, freeQuantity, un
 export function reads(what, pages, expected, origin) {
     test(`reads ${what}`, () => assert.deepEqual(readTyped(pages, origin).lines.map(inShort), expected));
 }
+
+/** As `reads`, for a page so unclear that a doubt is allowed. */
+export function finds(what, pages, expected) {
+    const withoutDoubts = (line) => inShort({ ...line, doubts: [] });
+    test(`finds ${what}`, () => assert.deepEqual(readTyped(pages).lines.map(withoutDoubts), expected));
+}

@@ -1,5 +1,6 @@
 import { LIMITS } from '@tallybay/rules';
 import { isNarrow, isRead } from '../credible.js';
+import { countChanceOf, UNLIKELY } from '../opinion/chances.js';
 import { absenceIn, openingOf } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 
@@ -47,6 +48,15 @@ export const QUANTITY_CHECKS = [
             !item.count.token?.isMultiplier,
         confidence: 0.7,
         doubt: () => 'No heading or price shows that this is the quantity.',
+    },
+    {
+        applies: (item, table) =>
+            !table.isRoll &&
+            item.evidence === 'printed' &&
+            item.rivalCount === undefined &&
+            countChanceOf(item.count.token) < UNLIKELY,
+        confidence: 0.7,
+        doubt: () => 'It is not clear that this is the quantity.',
     },
     {
         applies: ({ evidence, count }) => evidence !== 'proven' && count.guessed,

@@ -1,5 +1,6 @@
 import { COUNT_ROLES } from '../headings/roles.js';
-import { entriesOf, findBlocks } from '../items/blocks.js';
+import { findBlocks } from '../items/blocks.js';
+import { entriesOf } from '../items/cuts.js';
 import { readIdentities, withDittos, withoutPositions } from '../items/identity.js';
 import { isWord, textOf } from '../page/tokens.js';
 import { readCount } from './count.js';

@@ -1,11 +1,12 @@
-import { best, shareOf } from '../lists.js';
-import { meanChanceOf } from '../opinion/chances.js';
+import { best, mean, shareOf } from '../lists.js';
+import { countChanceOf } from '../opinion/chances.js';
 import { measureOf } from '../vocabulary/measures.js';
 
 const LEAST_COUNT_LIKENESS = 0.55;
+const WEIGHT_OF_CHANCE = 3;
 const LARGEST_USUAL_COUNT = 1000;
 
-/** How much a column's cells look like counts and unlike money, from about -1 to 1. */
+/** How much a column's cells look like counts and unlike money, to the eye and to the network. */
 export function countLikeness(column, columns, rows) {
     const numbers = rows.flatMap((row) => row.get(column) ?? []);
     const at = columns.indexOf(column);
@@ -15,11 +16,7 @@ export function countLikeness(column, columns, rows) {
         shareOf(numbers, ({ value, decimals }) => decimals === places && (2 * value) % 1);
     return (
         (units ? (units.left > column.left ? 0.3 : 0.2) : 0) +
-        3 *
-            meanChanceOf(
-                numbers.map(({ token }) => token),
-                'quantity',
-            ) +
+        WEIGHT_OF_CHANCE * mean(numbers, ({ token }) => countChanceOf(token)) +
         0.7 * shareOf(numbers, (number) => Number.isInteger(number.value)) +
         0.3 * shareOf(numbers, (number) => number.decimals !== 2) +
         0.9 * Math.min(weighed, fractionsTo(3)) -

@@ -1,5 +1,5 @@
 import { pairs } from 'd3-array';
-import { entriesOf } from '../items/blocks.js';
+import { entriesOf } from '../items/cuts.js';
 import { gtinIn, isLoneCapitals, looksLikeCode } from '../items/codes.js';
 import { isMoney } from '../items/times.js';
 import { best, takeWhile } from '../lists.js';

@@ -1,5 +1,6 @@
 import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
 import { best } from '../lists.js';
+import { chanceOf, FAINT } from '../opinion/chances.js';
 import { asDigits } from '../page/numbers.js';
 import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
@@ -20,6 +21,12 @@ const asOne = (tokens) => ({
 const isOfOtherKind = ([, ...note]) =>
     note[0]?.text.startsWith('(') &&
     ['taxCode', 'buyerCode', 'makerCode'].includes(roleOf(meaningsIn(termsOf(note))));
+
+/** A speck in a photo is not, nor is a word that titles the next group of goods. */
+function mayBeRestOfCode([token, more]) {
+    if (!token || more || (token.text.length === 1 && token.confidence < 1)) return false;
+    return !/^\p{L}{6,}$/u.test(token.text) || chanceOf(token, 'code') > FAINT;
+}
 
 export function asCode(tokens) {
     const { text, confidence } = asOne(tokens);
@@ -123,13 +130,7 @@ export function readStated(parts) {
             isSure &&
             parts.codeLines
                 .slice(1)
-                .some(
-                    ([token, more]) =>
-                        !more &&
-                        (token.text.length > 1 || token.confidence === 1) &&
-                        !taken.has(token) &&
-                        !cell.includes(token),
-                ),
+                .some((line) => mayBeRestOfCode(line) && !taken.has(line[0]) && !cell.includes(line[0])),
         isCharge: Boolean(chargeNamed(textOf(lines.flat()))),
         expectsCode: parts.expectsCode,
         hasLabelledValue: Boolean(labelledAs('unknown')),

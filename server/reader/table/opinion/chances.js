@@ -6,13 +6,18 @@ export const UNLIKELY = 0.1;
 export const LIKELY = 0.5;
 export const CLEAR = 0.7;
 
-/** The chance that a token is a `quantity`, `code` or `name`: on a given `side` of its item's main row, or on any. */
-export const chanceOf = ({ chances }, part, side = '') =>
-    sum(PARTS, (one, at) => (one.startsWith(part + side) ? chances[at] : 0));
+const PLACE_OF = { code: PARTS.indexOf('code0'), name: PARTS.indexOf('name0') };
+const PLACE_OF_COUNTS = PARTS.indexOf('quantity');
 
-export const countChanceOf = (token) => chanceOf(token, 'quantity');
+/** The chance that a token is a `code` or `name`: on a given `side` of its item's main row, or on any. */
+export function chanceOf({ chances }, part, side) {
+    const at = PLACE_OF[part];
+    return side === undefined ? chances[at - 1] + chances[at] + chances[at + 1] : chances[at + side];
+}
 
-/** The same for several tokens, of which the longer count for more. */
+export const countChanceOf = ({ chances }) => chances[PLACE_OF_COUNTS];
+
+/** The chance of several tokens, of which the longer count for more. */
 export const meanChanceOf = (tokens, part, side) =>
     sum(tokens, (token) => token.text.length * chanceOf(token, part, side)) /
         sum(tokens, ({ text }) => text.length) || 0;

@@ -1,6 +1,5 @@
 import { isGtin } from '@tallybay/rules';
-import { looksLikeCode, withoutPunctuation } from '../items/codes.js';
-import { descriptionOf } from '../items/identity.js';
+import { withoutPunctuation } from '../items/codes.js';
 import { best, mean, splitRuns } from '../lists.js';
 import { textOf } from '../page/tokens.js';
 import { chanceOf, CLEAR, FAINT, LIKELY, shareAgainst, UNLIKELY } from './chances.js';
@@ -8,21 +7,20 @@ import { chanceOf, CLEAR, FAINT, LIKELY, shareAgainst, UNLIKELY } from './chance
 const LONGEST_GROUP = 7;
 // What a heading or label adds to the chance of the code that it states.
 const WITNESS = 0.1;
-const MOST_AGREEMENT_OVERRULED = 0.45;
-const LEAST_SUPPORT = 0.15;
 
 const codeChance = ({ token, side }) => chanceOf(token, 'code', side);
 
 /** The likeliest code other than the one that was read, with any further groups that a space parts from it. */
 function rivalIn(places, { code, barcode, position }, isCommon) {
-    const isNew = ({ token, part }) =>
-        part !== 'code' &&
-        token !== position &&
-        !(token.text.length > 11 && isGtin(token.text)) &&
-        /[^0]/.test(token.text) &&
-        !(token.text.length > 2 && barcode?.includes(token.text) && !code) &&
-        ![code, barcode].includes(withoutPunctuation(token.text)) &&
-        (token.tight || !isCommon(token));
+    const isOfBarcode = (text) =>
+        (text.length > 11 && isGtin(text)) ||
+        text === barcode ||
+        (!code && text.length > 2 && barcode?.includes(text));
+    const isNew = ({ token, part }) => {
+        const text = withoutPunctuation(token.text);
+        const isKnown = part === 'code' || token === position || text === code || isOfBarcode(text);
+        return !isKnown && /[^0]/.test(text) && (token.tight || !isCommon(token));
+    };
     const first = best(places.filter(isNew), codeChance);
     if (!first || codeChance(first) < FAINT) return { rivalry: 0, run: [] };
     const belongs = (place) =>
@@ -57,53 +55,5 @@ export function reviewCode(item, places, isCommon) {
         support,
         rivalry,
         tokens,
-    };
-}
-
-const addsGroups = (rival, code) =>
-    rival.includes(code) && /^(\d{4,5} )?•( \S{1,5})*$/.test(rival.replace(code, '•'));
-
-function overrules({ agreement, usual, support, rival, rivalry }, code) {
-    const inAll = Math.min(rivalry, 1 - usual.agreement);
-    if (!code)
-        return looksLikeCode(rival)
-            ? rivalry > LIKELY || inAll > LIKELY / 2
-            : rivalry > CLEAR || inAll > LIKELY;
-    if (rivalry < LIKELY || !/\d/.test(rival)) return false;
-    if (rival.includes(code)) return rivalry > CLEAR && addsGroups(rival, code);
-    return support < rivalry && Math.min(usual.agreement, 2 * agreement) < MOST_AGREEMENT_OVERRULED;
-}
-
-function likelierCode({ code, codeSource, barcode, review: { code: review } }) {
-    if (overrules(review, code)) {
-        return {
-            tokens: review.tokens,
-            code: review.rival,
-            overruledCode: addsGroups(review.rival, code) ? undefined : code,
-        };
-    }
-    // Shelf places, lots and types of crate look like codes and stand where codes do.
-    const isFalse =
-        ['bare', 'guessed'].includes(codeSource) &&
-        code !== barcode &&
-        review.isFound &&
-        Math.max(review.usual.support, review.support / 2) < LEAST_SUPPORT;
-    return isFalse && { tokens: [], code: '' };
-}
-
-/** An item with the code that the network sees, or with none, if it clearly rejects what the rules found. */
-export function withLikelierCode(item) {
-    const { tokens, ...likelier } = likelierCode(item) || {};
-    if (!tokens) return item;
-    const isName = ({ token, part }) =>
-        !tokens.includes(token) && (part === 'name' || (part === 'code' && chanceOf(token, 'name') > LIKELY));
-    const nameTokens = item.review.places.filter(isName).map(({ token }) => token);
-    return {
-        ...item,
-        ...likelier,
-        codeSource: 'guessed',
-        codeConfidence: Math.min(1, ...tokens.map(({ confidence }) => confidence)),
-        nameTokens,
-        description: descriptionOf(nameTokens),
     };
 }

@@ -1,10 +1,12 @@
 import { descriptionOf } from '../items/identity.js';
 import { sum } from '../lists.js';
 import { heightOf } from '../page/geometry.js';
+import { lettersIn } from '../page/tokens.js';
 import { chanceOf, LIKELY, meanChanceOf, UNLIKELY } from './chances.js';
 
 // So that a description of which no letter is likely a name does not pass for want of a better one.
 const LEAST_LETTERS_MISSED = 0.5;
+const LEAST_LETTERS_KEPT = 8;
 const LEAST_CHANGE_OF_SIZE = 0.05;
 const LEAST_CHARACTERS_OUTDENTED = 4;
 
@@ -15,7 +17,7 @@ const LEAST_CHARACTERS_OUTDENTED = 4;
 export function reviewName({ joining }, places) {
     const letters = ({ token }, side) => token.text.length * chanceOf(token, 'name', side);
     const read = sum(places, (place) =>
-        place.part === 'name' ? letters(place, joining.isClear ? '' : place.side) : 0,
+        place.part === 'name' ? letters(place, joining.isClear ? undefined : place.side) : 0,
     );
     const seen = sum(places, (place) => (place.part === 'code' ? 0 : letters(place)));
     const isElsewhere = !places.some(({ part }) => part === 'name');
@@ -53,5 +55,6 @@ export function withoutStrayRows(item) {
     ].flatMap(({ tokens }) => tokens);
     if (!strays.length) return item;
     const nameTokens = item.nameTokens.filter((token) => !strays.includes(token));
+    if (lettersIn(nameTokens) < LEAST_LETTERS_KEPT) return item;
     return { ...item, nameTokens, description: descriptionOf(nameTokens) };
 }

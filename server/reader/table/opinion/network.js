@@ -1,4 +1,3 @@
-import { readFileSync } from 'node:fs';
 import { sum } from '../lists.js';
 
 export const WEIGHTS_FILE = new URL('./weights.tsv', import.meta.url);
@@ -9,9 +8,9 @@ export const WIDTH = 32;
 /** What a token can be. A code or name stands above, beside or below its item's main row. */
 export const PARTS = ['other', 'quantity', 'code-1', 'code0', 'code1', 'name-1', 'name0', 'name1'];
 
-export const loadWeights = () =>
+export const weightsIn = (text) =>
     new Map(
-        readFileSync(WEIGHTS_FILE, 'utf8')
+        text
             .trimEnd()
             .split('\n')
             .map((line) => line.split('\t'))

@@ -1,4 +1,5 @@
-import { entriesOf, findBlocks } from '../items/blocks.js';
+import { findBlocks } from '../items/blocks.js';
+import { entriesOf } from '../items/cuts.js';
 import { readIdentities } from '../items/identity.js';
 import { isFigure } from '../items/times.js';
 import { best } from '../lists.js';

@@ -1,6 +1,7 @@
 import { mean, tally } from '../lists.js';
-import { reviewCode, withLikelierCode } from './code.js';
+import { reviewCode } from './code.js';
 import { withLikelierCount } from './count.js';
+import { withLikelierCode } from './likelierCode.js';
 import { reviewName, withoutStrayRows } from './name.js';
 import { placesOf } from './places.js';
 

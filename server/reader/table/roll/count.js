@@ -64,10 +64,11 @@ export function readCount(entry, { neighbours, own, unexplained }) {
     const prices = own.flatMap((one) => one.row.tokens).filter((one) => one !== amount && isMoney(one));
     const isBorneOut = ({ value }) => prices.some(({ number }) => isProduct(value, number, amount.number));
     if (token) {
+        const unproven = price ? 'contradicted' : 'printed';
         return {
             count: { ...token.number, token },
             unit: token.number.unit,
-            evidence: isBorneOut(token.number) ? 'proven' : (price && 'contradicted') || 'printed',
+            evidence: isBorneOut(token.number) ? 'proven' : unproven,
         };
     }
     // A count may be glued to a unit that is not known.
