@@ -1,7 +1,6 @@
 import { LIMITS } from '@tallybay/rules';
 import { cause, failedReading } from './causes.js';
 import { contentTypeOf, PDF } from './fileSet.js';
-import { fromPdf } from './fromPdf.js';
 import { fromPhotos } from './fromPhotos.js';
 import { headerOf } from './header/sources.js';
 import { inspectFiles } from './inspect.js';
@@ -19,7 +18,8 @@ export async function readDocument(files, { buyer, withPages, onProgress } = {})
 
     const onPageRead = (pagesRead) => onProgress?.({ pagesRead, pageCount });
     onPageRead(0);
-    const from = contentTypeOf(files[0]) === PDF ? fromPdf : fromPhotos;
+    // The PDF libraries are slow to load, and a photo need not wait for them.
+    const from = contentTypeOf(files[0]) === PDF ? (await import('./fromPdf.js')).fromPdf : fromPhotos;
     const document = await from(files, { buyer, withPages, onPageRead }).catch((error) => {
         // This is how pdf.js reports damage inside a page.
         if (error.name !== 'UnknownErrorException') throw error;
