@@ -32,8 +32,8 @@ const TRAITS = [
     { odds: 0.05, has: matching(/^(?=(.*\p{L}){3})(\p{L}*[01]\p{L}+|\p{L}{4,}00?)\p{P}?$/u) },
     // "2O8.50" and "l6.84"
     { odds: 0.05, has: matching(/^\p{Sc}?(\d*[OoIl]\d*[.,]\d\d|\d+[.,]\d*[Ooi]\d*)$/u) },
-    // Those who make up codes keep O and I away from digits.
-    { odds: 0.3, has: matching(/[OI]\d/) },
+    // "KLI3" and "5O0"
+    { odds: 0.3, has: matching(/I\d|\dO\d/) },
     // A minus that is more likely a pen's tick.
     { odds: 0.2, has: matching(/\d-$/) },
     // "ltem" and "famiLy"
