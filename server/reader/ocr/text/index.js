@@ -12,7 +12,7 @@ import { confidenceOf, LEAST_RIVAL, pooled } from './verdict.js';
 import { printedBox } from './wordBoxes.js';
 
 /** Sums check prices, and a barcode checks itself, but nothing checks a code or a bare count. */
-const SURE = { unchecked: 0.98, other: 0.8 };
+const SURE = { unchecked: 0.97, other: 0.75 };
 const PRICE_OR_DATE = /\d[.,]\d\d\D*$|^\d\d?([./-])\d\d\1\d{2,4}$/;
 /** In letter heights: how much of a page is read again at most. */
 const SECOND_LOOK_LENGTH = 360;
