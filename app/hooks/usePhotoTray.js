@@ -31,8 +31,8 @@ export function usePhotoTray(receiptId, kept) {
         if (isHandedIn.current || (await confirm(question))) navigation.dispatch(data.action);
     });
 
-    async function add(uri) {
-        const photo = await shrinkPhoto(uri);
+    async function add(picture) {
+        const photo = await shrinkPhoto(picture);
         setPhotos((all) =>
             all.includes(retaking)
                 ? all.map((old) => (old === retaking ? photo : old))
@@ -41,14 +41,18 @@ export function usePhotoTray(receiptId, kept) {
         setRetaking(null);
     }
 
-    async function addAll(uris) {
-        if (uris.length > room) {
-            toast(`An invoice takes at most ${MOST} photos, so ${uris.length - room} did not fit.`, {
+    async function addAll(pictures) {
+        if (pictures.length > room) {
+            toast(`An invoice takes at most ${MOST} photos, so ${pictures.length - room} did not fit.`, {
                 tone: 'warning',
             });
         }
+        let failure;
         // One at a time, since a decoded photo takes some 50 MB.
-        for (const uri of uris.slice(0, room)) await add(uri);
+        for (const picture of pictures.slice(0, room)) {
+            await add(picture).catch((error) => (failure ??= error));
+        }
+        if (failure) throw failure;
     }
 
     return {
@@ -59,7 +63,7 @@ export function usePhotoTray(receiptId, kept) {
         retaking,
         retake: setRetaking,
 
-        /** `source(room)` resolves to the uris of new pictures. */
+        /** `source(room)` resolves to new pictures, each `{ uri, width, height }`. */
         addFrom(source) {
             setIsBusy(true);
             return source(room)

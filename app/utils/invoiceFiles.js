@@ -9,6 +9,8 @@ const PDF = 'application/pdf';
 const MEGABYTE = 2 ** 20;
 // Any lower, and JPEG's ringing starts to join the letters of small print.
 const JPEG_QUALITY = 0.85;
+// A picture is decoded whole before it is shrunk, and a larger one would take more memory than a phone gives.
+const MOST_MEGAPIXELS = 110;
 
 const keep = (files, file) => files.keep(file).catch((cause) => Promise.reject(new StorageFault(cause)));
 
@@ -39,7 +41,7 @@ export async function keepPdf(files, { uri, name }) {
     throw new ShownError(problem);
 }
 
-/** The uris of the pictures that the user chose. Older pickers ignore `most`, so there may be more. */
+/** The pictures that the user chose. Older pickers ignore `most`, so there may be more. */
 export async function pickPictures(most) {
     const { assets } = await launchImageLibraryAsync({
         allowsMultipleSelection: most > 1,
@@ -48,12 +50,18 @@ export async function pickPictures(most) {
     }).catch((cause) => {
         throw new ShownError('That picture could not be opened.', { cause });
     });
-    return assets?.map(({ uri }) => uri) ?? [];
+    return assets ?? [];
 }
 
 /** An upright JPEG within the long edge that the reader takes, whatever the picture's format. */
-export async function shrinkPhoto(uri) {
-    const context = ImageManipulator.manipulate(uri);
+export async function shrinkPhoto(picture) {
+    const megapixels = Math.ceil((picture.width * picture.height) / 1e6);
+    if (megapixels > MOST_MEGAPIXELS) {
+        throw new ShownError(
+            `That picture is ${megapixels} megapixels, and the most is ${MOST_MEGAPIXELS}. Photograph the page here instead.`,
+        );
+    }
+    const context = ImageManipulator.manipulate(picture.uri);
     const images = [];
     try {
         // The size that a camera or picker reports may be from before the picture was turned upright.
@@ -68,9 +76,12 @@ export async function shrinkPhoto(uri) {
         }
         return await images.at(-1).saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
     } catch (cause) {
-        throw new ShownError('That picture could not be opened. It may be damaged or far too large.', {
-            cause,
-        });
+        throw new ShownError(
+            'That picture could not be opened. It may be damaged, so photograph the page here.',
+            {
+                cause,
+            },
+        );
     } finally {
         for (const held of [context, ...images]) held.release();
     }

@@ -1,5 +1,5 @@
 import { Zoomable } from '@tallybay/app/components/invoicePages/Zoomable.js';
-import { keepPdf, pickPdf } from '@tallybay/app/utils/invoiceFiles.js';
+import { keepPdf, pickPdf, shrinkPhoto } from '@tallybay/app/utils/invoiceFiles.js';
 import { render, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 
@@ -23,6 +23,12 @@ test('a cancelled picker gives nothing, and a failing one or a full disk says so
     await expect(pickPdf()).rejects.toThrow('could not be opened');
     await expect(keepPdf({ keep: () => Promise.reject(new Error('ENOSPC')) }, PICKED)).rejects.toThrow(
         'storage is full',
+    );
+});
+
+test('a picture too large for a phone’s memory is refused before it is decoded', async () => {
+    await expect(shrinkPhoto({ uri: 'file:///cache/1.png', width: 14_000, height: 14_000 })).rejects.toThrow(
+        'That picture is 196 megapixels',
     );
 });
 

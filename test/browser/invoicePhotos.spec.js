@@ -49,9 +49,11 @@ test('photos taken offline wait on the phone, go by themselves, and are kept whe
     await phone.tap('Take photo');
 
     await test.step('at most five, each of which can be removed or retaken', async () => {
-        await phone.pick('Choose from gallery', jpegFile(Buffer.from('no picture')));
+        const blank = jpegFile(await blankPage(60, 80).toBuffer());
+        await phone.pick('Choose from gallery', [jpegFile(Buffer.from('no picture')), blank]);
         await phone.sees('That picture could not be opened');
-        await phone.pick('Choose from gallery', Array(6).fill(jpegFile(await blankPage(60, 80).toBuffer())));
+        await expect(phone.button('Read 1 page')).toBeEnabled();
+        await phone.pick('Choose from gallery', Array(5).fill(blank));
         await phone.sees('at most 5 photos');
         await expect(phone.button('Read 5 pages')).toBeEnabled();
         await expect(phone.button('Photograph this page')).toBeDisabled();

@@ -69,10 +69,10 @@ export function PageCamera({ tray, children }) {
     const [torch, setTorch] = useState(false);
 
     async function shoot() {
-        const { uri } = await camera.current.takePictureAsync().catch((cause) => {
+        const picture = await camera.current.takePictureAsync().catch((cause) => {
             throw new ShownError('The camera took no picture. Try again.', { cause });
         });
-        return [uri];
+        return [picture];
     }
 
     return (
