@@ -10,6 +10,7 @@ import { useEffect, useMemo } from 'react';
 import { useColorScheme } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
+import { TapShield } from './components/buttons/index.js';
 import { SafetyNet } from './components/common/index.js';
 import { ToastProvider } from './components/modals/index.js';
 import { DeviceContext } from './contexts/DeviceContext.js';
@@ -44,11 +45,13 @@ export function App({ vault, storage, files, crashReporter, apiUrl }) {
                 <DeviceContext value={device}>
                     <PaletteContext value={colors}>
                         <SafetyNet crashReporter={crashReporter}>
-                            <ToastProvider>
-                                <ShiftProvider>
-                                    <BayNavigator />
-                                </ShiftProvider>
-                            </ToastProvider>
+                            <TapShield>
+                                <ToastProvider>
+                                    <ShiftProvider>
+                                        <BayNavigator />
+                                    </ShiftProvider>
+                                </ToastProvider>
+                            </TapShield>
                         </SafetyNet>
                     </PaletteContext>
                 </DeviceContext>

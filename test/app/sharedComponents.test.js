@@ -1,7 +1,6 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { ActionButton } from '@tallybay/app/components/buttons/index.js';
 import { BayText, SafetyNet } from '@tallybay/app/components/common/index.js';
-import { LineFormSheet } from '@tallybay/app/components/lines/index.js';
 import {
     LayerHost,
     QuestionProvider,
@@ -66,19 +65,6 @@ test('a button ignores taps until its work is done', async () => {
     await act(async () => finish());
     await tap('Save');
     expect(save).toHaveBeenCalledTimes(2);
-});
-
-test('the second half of a double tap does not confirm the line that has just opened', async () => {
-    const save = jest.fn(async () => {});
-    const line = { description: 'Green tea', expectedQty: 4, unit: 'pcs' };
-    await show(<LineFormSheet title="Check this line" line={line} onSave={save} onClose={() => {}} />);
-
-    await tap('Save');
-    expect(save).not.toHaveBeenCalled();
-
-    await act(async () => jest.advanceTimersByTime(500));
-    await tap('Save');
-    expect(save).toHaveBeenCalledTimes(1);
 });
 
 test('a button does not spin while its question waits for an answer', async () => {

@@ -126,3 +126,18 @@ test('weighed goods take a confirmed scale label or a typed weight', async ({ op
     await bay.tap('Save');
     await expect(bay.row('Feta')).toHaveAccessibleName('Feta, 5 of 5 kg, Correct');
 });
+
+test('a double tap is one tap, except on + and −', async ({ openPhone, manager }) => {
+    const receipt = await createReceipt(manager, Array(12).fill({}));
+    const bay = await openCheckIn(await openPhone({ as: manager, permissions: [] }), receipt);
+
+    await bay.scan(STRANGER);
+    await bay.button(/^Match to a line/).dblclick();
+    await bay.button(/^Product 2 /).dblclick();
+    await bay.row('Product 1').dblclick();
+    await bay.button('One more').dblclick();
+    await bay.button('Done').dblclick();
+
+    await expect(bay.strip).toBeVisible();
+    await expect.poll(() => countsOf(manager, receipt)).toEqual([2, 1, ...Array(10).fill(0)]);
+});

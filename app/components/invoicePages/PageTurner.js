@@ -9,6 +9,7 @@ export function PageTurner({ number, count, onTurn }) {
             <RoundButton
                 icon="chevron-back"
                 label="Previous page"
+                repeats
                 kind="tinted"
                 disabled={number === 0}
                 onPress={() => onTurn(number - 1)}
@@ -19,6 +20,7 @@ export function PageTurner({ number, count, onTurn }) {
             <RoundButton
                 icon="chevron-forward"
                 label="Next page"
+                repeats
                 kind="tinted"
                 disabled={number === count - 1}
                 onPress={() => onTurn(number + 1)}

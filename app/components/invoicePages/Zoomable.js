@@ -61,6 +61,7 @@ export function Zoomable({ label, size: { width, height }, frame, children }) {
                 <RoundButton
                     icon="add"
                     label="Zoom in"
+                    repeats
                     kind="glass"
                     onPress={() => zoomBy(STEP)}
                     style={styles.button}
@@ -68,6 +69,7 @@ export function Zoomable({ label, size: { width, height }, frame, children }) {
                 <RoundButton
                     icon="remove"
                     label="Zoom out"
+                    repeats
                     kind="glass"
                     onPress={() => zoomBy(1 / STEP)}
                     style={styles.button}

@@ -11,7 +11,7 @@ const ROOM_FOR_DIGITS = 4;
 /** Minus, the typed quantity and plus, then "All arrived" and undo. */
 export function CountControls({ line, counting }) {
     const { error, ...field } = counting.quantity.field;
-    const step = { kind: 'tinted', size: STEP_SIZE };
+    const step = { kind: 'tinted', size: STEP_SIZE, repeats: true };
     return (
         <View style={styles.controls}>
             {line.needsRecount && (

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { extraLineFormSchema, fieldInDoubt, lineFormSchema, lineFormValues } from '@tallybay/rules';
-import { Fragment, useEffect, useRef, useState } from 'react';
+import { Fragment, useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { useBarcodeEntry } from '../../hooks/useBarcodeEntry.js';
@@ -15,18 +15,6 @@ import { BarcodeField } from './BarcodeField.js';
 import { DescriptionField } from './DescriptionField.js';
 import { DoubtedField } from './DoubtedField.js';
 import { GuardedField } from './GuardedField.js';
-
-const DOUBLE_TAP_MS = 400;
-
-/** Whether a tap may still be the second half of the one that opened the sheet, which would settle a line unseen. */
-function useIsTooSoon() {
-    const [isTooSoon, setIsTooSoon] = useState(true);
-    useEffect(() => {
-        const timer = setTimeout(() => setIsTooSoon(false), DOUBLE_TAP_MS);
-        return () => clearTimeout(timer);
-    }, []);
-    return isTooSoon;
-}
 
 /**
  * A sheet that adds a line or corrects `line`; mount it only while it is open. `onSave(fields)` closes it
@@ -53,7 +41,6 @@ export function LineFormSheet({
     });
     const { isDirty, isSubmitting, errors } = formState;
     const takeBarcode = useBarcodeEntry(setValue, 'barcode');
-    const isTooSoon = useIsTooSoon();
 
     const submitTo = (keep) =>
         isSubmitting
@@ -74,7 +61,7 @@ export function LineFormSheet({
         <>
             <HandheldInput onScan={takeBarcode} />
             {errors.root && <Notice tone="danger" message={errors.root.message} />}
-            <View style={[styles.actions, isTooSoon && styles.deaf]}>
+            <View style={styles.actions}>
                 {onDelete && (
                     <RoundButton
                         icon="trash-outline"
@@ -152,6 +139,5 @@ export function LineFormSheet({
 
 const styles = StyleSheet.create({
     actions: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-    deaf: { pointerEvents: 'box-only' },
     wide: { flex: 1, alignSelf: 'stretch' },
 });

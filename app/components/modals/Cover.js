@@ -2,12 +2,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { Animated, BackHandler, Platform, Pressable, StyleSheet, View } from 'react-native';
 import { useEntrance } from '../../hooks/useEntrance.js';
 import { themed } from '../../utils/themed.js';
+import { useShielded } from '../buttons/index.js';
 
 /** Dims the app behind a sheet or dialog. A tap outside, Android's Back and VoiceOver's escape dismiss it. */
 export function Cover({ onDismiss, children }) {
     const styles = useStyles();
     const { fade } = useEntrance();
     const goBack = useEffectEvent(() => onDismiss());
+    const tapOutside = useShielded(onDismiss);
 
     useEffect(() => {
         if (Platform.OS !== 'android') return;
@@ -21,7 +23,7 @@ export function Cover({ onDismiss, children }) {
     return (
         <View style={styles.cover} onAccessibilityEscape={() => onDismiss()}>
             <Animated.View aria-hidden style={[styles.scrim, fade]}>
-                <Pressable tabIndex={-1} onPress={() => onDismiss()} style={styles.cover} />
+                <Pressable tabIndex={-1} onPress={tapOutside} style={styles.cover} />
             </Animated.View>
             {children}
         </View>

@@ -36,6 +36,7 @@ function PeriodChoices({ period, onChoose }) {
                 <RoundButton
                     icon="chevron-back"
                     label="Earlier year"
+                    repeats
                     kind="tinted"
                     onPress={() => setYear(year - 1)}
                 />
@@ -45,6 +46,7 @@ function PeriodChoices({ period, onChoose }) {
                 <RoundButton
                     icon="chevron-forward"
                     label="Later year"
+                    repeats
                     kind="tinted"
                     disabled={isThisYear}
                     onPress={() => setYear(year + 1)}

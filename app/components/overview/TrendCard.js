@@ -39,6 +39,7 @@ export function TrendCard({ overview, open }) {
             icon={icon}
             label={`${label} ${overview.step}`}
             tone="brand"
+            repeats
             disabled={!target}
             onPress={() => setChosenDay(target.firstDay)}
         />
