@@ -1,3 +1,4 @@
+import { hasGoods } from './lineState.js';
 import { addQuantities } from './quantity.js';
 
 /**
@@ -9,8 +10,8 @@ export function countEvent(count, { qtyAdded }) {
     return sum < 0 ? { count: 0, balance: -sum } : { count: sum, balance: 0 };
 }
 
-/** A draft, or an open receipt on which nothing was ever counted. */
-export const canDiscard = (receipt) => receipt.status !== 'closed' && !receipt.eventCount;
+/** A draft, or an open receipt whose counts are all 0. */
+export const canDiscard = (receipt) => receipt.status !== 'closed' && !hasGoods(receipt.tally);
 
 const isTyped = (event) => event.typedQty != null;
 

@@ -53,6 +53,8 @@ export const countDiscrepancies = (tally) => tally.missing + tally.partial + tal
 
 export const countLines = (tally) => tally.correct + countDiscrepancies(tally);
 
+export const hasGoods = (tally) => countLines(tally) > tally.missing;
+
 /** Sums `quantityOf(line)` for each unit apart, since pieces and kilograms do not add up. */
 export function totalsByUnit(lines, quantityOf) {
     const totals = new Map();

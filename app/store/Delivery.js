@@ -1,4 +1,4 @@
-import { indexLines, retally, tallyLines } from '@tallybay/rules';
+import { hasGoods, indexLines, retally, tallyLines } from '@tallybay/rules';
 import isEqual from 'fast-deep-equal';
 import { foresee } from './foresee.js';
 import { Ledger } from './Ledger.js';
@@ -116,7 +116,7 @@ export class Delivery {
     }
 
     #show(header) {
-        const figures = this.isWhole && { tally: this.#tally, eventCount: this.ledger.scanCount };
+        const figures = this.isWhole && { tally: this.#tally };
         this.receipt = unlessEqual(this.receipt, { ...header, ...figures });
     }
 
@@ -158,7 +158,7 @@ export class Delivery {
         );
         this.isWhole = sources.isWhole();
 
-        if (header && (!header.removed || this.ledger.waiting().length)) this.#show(header);
+        if (header && (!header.removed || hasGoods(this.#tally))) this.#show(header);
         else this.receipt = null;
     }
 }

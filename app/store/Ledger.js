@@ -86,10 +86,6 @@ export class Ledger {
         return touched;
     }
 
-    get scanCount() {
-        return this.#scans.size;
-    }
-
     waiting = () => [...this.#lines.values()].flatMap((line) => [...line.waiting.values()]);
 
     count = (lineId) => this.#lines.get(lineId)?.count ?? 0;

@@ -51,7 +51,7 @@ export const receiptRoutes = [
     },
     {
         route: 'DELETE /receipts/:id',
-        summary: 'Discards a draft, or an open Receipt with no scans.',
+        summary: 'Discards a draft, or an open Receipt whose counts are all 0.',
         access: 'member',
         handle: discardReceipt,
     },

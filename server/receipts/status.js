@@ -42,7 +42,7 @@ export async function discardReceipt({ books, params }) {
     const receipt = await lockReceipt(books, params.id, { evenDiscarded: true });
     refuseIfClosed(receipt);
     if (!canDiscard(receipt)) {
-        throw conflict('receipt_counted', 'Goods have been scanned on this receipt, so it stays.');
+        throw conflict('receipt_counted', 'Goods are counted on this receipt, so it stays.');
     }
     for (const table of ['InvoiceFile', 'InvoicePage']) {
         await books.table(table).destroy({ receiptId: receipt.id });

@@ -103,7 +103,7 @@ test('a replayed edit does not undo a later one', async () => {
     assert.equal((await manager.get(`/receipts/${receipt.id}`)).lines[0].note, 'Replaced');
 });
 
-test('a receipt with scans cannot be discarded', async () => {
+test('a receipt with goods counted on it cannot be discarded', async () => {
     const manager = await newManager();
     const receipt = await createReceipt(manager);
     await sendScans(manager, receipt, [scanEvent(receipt.lines[0])]);

@@ -103,6 +103,23 @@ test('a receipt opened before the first pull misses nothing that follows', async
     assert.deepEqual(await countsOnPhone(phone, receipt.id), [1]);
 });
 
+test('a receipt whose scans were undone can be discarded, and a colleague’s scan brings it back', async () => {
+    const { manager, receipt, phones, syncBoth } = await twoPhones([{}]);
+    const [mine, theirs] = phones;
+    await theirs.scan(receipt.id, ean(1));
+    const { scanId } = await mine.scan(receipt.id, ean(1));
+    await assert.rejects(mine.discardReceipt(receipt.id), /so it stays/);
+
+    await mine.undoScan(receipt.id, scanId);
+    await mine.discardReceipt(receipt.id);
+    assert.deepEqual(mine.receipts(), []);
+    await syncFully(mine);
+    assert.equal((await manager.call('GET', `/receipts/${receipt.id}`)).status, 404);
+
+    await syncBoth();
+    assert.deepEqual(await countsOnPhone(mine, receipt.id), [1]);
+});
+
 test('a first copy that could not be stored leaves no discarded receipt behind', async () => {
     const [manager] = await staffShop(server, 1);
     const receipt = await createReceipt(manager);

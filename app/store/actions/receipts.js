@@ -20,7 +20,7 @@ export const receiptActions = {
     async discardReceipt(context, receiptId) {
         const { receipt } = await context.loadDelivery(receiptId);
         if (!receipt) return;
-        if (!canDiscard(receipt)) throw new Refusal('Goods have been scanned on this receipt, so it stays');
+        if (!canDiscard(receipt)) throw new Refusal('Goods are counted on this receipt, so it stays');
         await context.commit({ type: 'discardReceipt', receiptId });
     },
 
