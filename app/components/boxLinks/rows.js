@@ -12,7 +12,7 @@ function CatalogueRow({ icon, tone, product, barcode, onPress, children }) {
         <Card onPress={onPress} style={styles.row}>
             <IconDisc icon={icon} tone={tone} />
             <View style={styles.words}>
-                <BayText variant="strong" numberOfLines={3} maxFontSizeMultiplier={growth.control}>
+                <BayText variant="strong" maxFontSizeMultiplier={growth.control}>
                     {productName(product)}
                 </BayText>
                 <BayText variant="caption" numberOfLines={2} maxFontSizeMultiplier={growth.control}>

@@ -22,12 +22,7 @@ export const CountRow = memo(function CountRow({ receiptId, lineId, onOpen, onAr
     return (
         <View style={[styles.row, isComplete ? styles.complete : styles.open]}>
             <Touch label={spoken(line)} onPress={() => onOpen(lineId)} style={styles.main}>
-                <BayText
-                    variant="strong"
-                    tone={ink}
-                    numberOfLines={3}
-                    style={isCountedByEye && !isShort && styles.sameWidth}
-                >
+                <BayText variant="strong" tone={ink} style={isCountedByEye && !isShort && styles.sameWidth}>
                     {line.description}
                 </BayText>
                 <View style={styles.facts}>
