@@ -38,7 +38,7 @@ export function parseQuantity(text, unit) {
     if (quantity > LIMITS.quantity) return { error: `The most is ${formatQuantity(LIMITS.quantity)}` };
     // "1.000" pieces may be one or a thousand, so it is refused with the other decimals.
     if (!allowsDecimals(unit) && (decimals.length === 3 || !Number.isInteger(quantity))) {
-        return { error: 'Enter a whole number with no comma or point; only kg and l take decimals' };
+        return { error: 'Enter a whole number with no comma or point; only kilos and litres take decimals' };
     }
     if (/[1-9]/.test(decimals.slice(3))) return { error: 'Use at most three decimals' };
     return { quantity };

@@ -31,14 +31,14 @@ export const lineFields = {
 export function expectedQtyProblem({ expectedQty, unit, isExtra }) {
     if (isExtra) return expectedQty === 0 ? null : 'An extra line expects 0';
     if (expectedQty <= 0) return 'The expected quantity must be more than 0';
-    return fitsUnit(expectedQty, unit) ? null : 'Only kg and l take decimals';
+    return fitsUnit(expectedQty, unit) ? null : 'Only kilos and litres take decimals';
 }
 
 /** Why a line that is being received cannot take these changed fields, or null. */
 export function lineEditProblem(line, fields, { isBoxCode }) {
     if (isBoxCode) return 'That barcode is a box’s. Use the one on a single piece';
     if (fields.unit && !fitsUnit(line.receivedQty, fields.unit)) {
-        return 'The count has decimals, which only kg and l take';
+        return 'The count has decimals, which only kilos and litres take';
     }
     return expectedQtyProblem({ ...line, ...fields });
 }

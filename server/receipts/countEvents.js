@@ -47,7 +47,7 @@ export function countEvents(receipt, batch, { lines, related }) {
         known.set(event.id, event);
         if (!line) continue;
 
-        if (!fitsUnit(event.qtyAdded, line.unit)) throw invalid('Only kg and l take decimals');
+        if (!fitsUnit(event.qtyAdded, line.unit)) throw invalid('Only kilos and litres take decimals');
         const { count, balance } = countEvent(counts.get(line) ?? line.receivedQty, event);
         counts.set(line, count);
         if (balance) events.push(balancing(event, balance));

@@ -36,7 +36,7 @@ test('a PDF’s lines are checked against the invoice, corrected, and outlive a 
     await expectAccessible(page);
 
     await phone.tap('Start receiving');
-    await phone.sees('Thyme honey: Only kg and l take decimals');
+    await phone.sees('Thyme honey: Only kilos and litres take decimals');
     await phone.fill({ Quantity: '6' });
 
     await test.step('its strip opens the page, which zooms, and what was typed is still there', async () => {

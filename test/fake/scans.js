@@ -12,7 +12,7 @@ function takeEvents(call) {
         lineId && found(shop.partsOf('lines', receipt).find(({ id }) => id === lineId));
     // Checked first, since a refused batch stores nothing.
     if (body.events.some((event) => event.lineId && !fitsUnit(event.qtyAdded, lineOf(event).unit))) {
-        throw invalid('Only kg and l take decimals');
+        throw invalid('Only kilos and litres take decimals');
     }
 
     const before = receipt.eventCount;

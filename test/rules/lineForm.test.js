@@ -29,7 +29,7 @@ test('each fault is named beside its field', () => {
         'description: Enter a description; quantity: Enter a quantity',
     );
     assert.match(errorsOf({ quantity: '0' }), /^quantity: .*more than 0/);
-    assert.match(errorsOf({ quantity: '1.5' }), /^quantity: .*only kg and l/);
+    assert.match(errorsOf({ quantity: '1.5' }), /^quantity: .*only kilos and litres/);
     assert.match(errorsOf({ unit: 'case', packSize: '1e1' }), /^packSize: .*2 to 9999/);
     assert.match(
         errorsOf({ quantity: '1.000', unit: 'case', packSize: '6' }),

@@ -32,7 +32,7 @@ test('a bad line is refused with its cause and place, and nothing is stored', as
     const cases = [
         [{ expectedQty: 0 }, /more than 0 \(lines.1.expectedQty\)/],
         [{ expectedQty: 1_000_000 }, /The most is/],
-        [{ expectedQty: 1.5 }, /Only kg and l/],
+        [{ expectedQty: 1.5 }, /Only kilos and litres/],
         [{ description: '  ' }, /Enter a description/],
         [{ description: 'x'.repeat(201) }, /at most 200/],
     ];

@@ -67,7 +67,7 @@ test('a batch with one bad event is refused whole, with the cause', async () => 
     const receipt = await createReceipt(manager);
     const [line] = receipt.lines;
     const cases = [
-        [scanEvent(line, 1.5), /^400 Only kg and l/],
+        [scanEvent(line, 1.5), /^400 Only kilos and litres/],
         [scanEvent(line, -1, { kind: 'unit' }), /^400 A scan cannot be negative/],
         [scanEvent(line, 9520000000011), /^400 The most is/],
         [scanEvent(line, 1, { scannedCode: '9'.repeat(600) }), /^400 A barcode has at most/],

@@ -200,7 +200,7 @@ test('confirming a line clears its doubts, and an uncountable quantity is a prob
     const untouched = draft.row(1);
     assert.deepEqual(draft.correct({}).row().doubts, []);
     assert.equal(draft.row(1), untouched);
-    assert.equal(untouched.problem, 'Only kg and l take decimals');
+    assert.equal(untouched.problem, 'Only kilos and litres take decimals');
     assert.equal(draft.correct({ unit: 'kg' }, 1).row(1).problem, null);
 });
 

@@ -82,7 +82,7 @@ test('a refused change is set aside with its reason, the rest go on, and Retry s
 
     assert.deepEqual(
         phone.refused().map(({ message }) => message),
-        ['Only kg and l take decimals'],
+        ['Only kilos and litres take decimals'],
     );
     assert.equal(phone.sync.status.state, 'attention');
     assert.deepEqual([await countsOf(manager, receipt), await countsOnPhone(phone, receipt.id)], [[4], [4]]);

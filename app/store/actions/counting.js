@@ -29,7 +29,7 @@ export function scanChanges({ newId, deviceId }, receiptId, events) {
 function checkCount(count, unit) {
     if (!(count >= 0)) throw new Refusal('A count cannot go below 0');
     if (count > LIMITS.quantity) throw new Refusal(`The most is ${formatQuantity(LIMITS.quantity)}`);
-    if (!fitsUnit(count, unit)) throw new Refusal('Only kg and l take decimals');
+    if (!fitsUnit(count, unit)) throw new Refusal('Only kilos and litres take decimals');
 }
 
 /** Stores a matched scan, after any changes that it depends on. Gives the match with its `scanId`. */
