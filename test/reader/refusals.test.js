@@ -88,7 +88,7 @@ test('a reading past its caps fails with the cause, and files can still be check
     t.after(() => hurried.close());
     assert.deepEqual((await hurried.read([pdf])).failure, {
         code: 'timed-out',
-        message: 'The file took too long to read.',
+        message: 'The file took too long to read. Try again, or send fewer pages.',
     });
     assert.equal((await hurried.check([jpeg])).pageCount, 1);
 });
