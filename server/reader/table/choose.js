@@ -1,4 +1,4 @@
-import { isCredible, isNamed, isNarrow, isOtherPaper, isProven, isRead } from './credible.js';
+import { isCredible, isNamed, isNarrow, isOtherPaper, isProven, isRead, showsNoGoods } from './credible.js';
 import { readGrid } from './grid/index.js';
 import { reasonToLeaveOut } from './items/notGoods.js';
 import { best, countOf, mean, mostOf, shareOf, splitRuns, sum } from './lists.js';
@@ -139,7 +139,8 @@ function withoutSideTables(tables) {
 export function chooseTables(rows, headings) {
     if (isOtherPaper(rows)) return [];
     const sheets = splitRuns(rows, (row, above) => row.page !== above.page && (row.isOcr || above.isOcr));
-    return withoutSideTables(
+    const tables = withoutSideTables(
         sheets.flatMap((sheet) => rereadPages(sheet, readSheet(sheet, findSections(sheet, headings)))),
     );
+    return showsNoGoods(itemsOf(tables), rows) ? [] : tables;
 }

@@ -7,6 +7,7 @@ import { checkTotal } from './totals.js';
 import { OTHER_PAPERS } from './vocabulary/rowWords.js';
 
 const LEAST_UNPROVEN_ITEMS = 3;
+const LEAST_CHANCE_OF_GOODS = 0.3;
 const MOST_ROWS_ABOVE_A_TITLE = 30;
 const MOST_CHARACTERS_ACROSS_A_ROLL = 60;
 
@@ -44,6 +45,11 @@ export function isOtherPaper(rows) {
     const top = takeWhile(rows.slice(0, MOST_ROWS_ABOVE_A_TITLE), (row) => !row.multiplies);
     return top.some((row) => !row.isHeading && phrasesOf(row.tokens).some(isTitle)) && !rows.some(namesPaper);
 }
+
+/** A parcel's label or a card slip has figures in rows too, but no title, arithmetic or item that looks like one. */
+export const showsNoGoods = (items, rows) =>
+    items.every((item) => !isProven(item) && !item.barcode && itemChanceOf(item) < LEAST_CHANCE_OF_GOODS) &&
+    !rows.some(namesPaper);
 
 const addsUp = (table, rows) => mostOf(table.items, isNamed) && checkTotal([table], rows) === 'agrees';
 

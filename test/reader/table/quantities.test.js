@@ -175,3 +175,62 @@ DR-3316    Distributieriem             1         1 st
 MO-5305    Motorolie                   2     2 bussen`,
     ['OF-7008 | Oliefilter | 3 pcs', 'DR-3316 | Distributieriem | 1 pcs', 'MO-5305 | Motorolie | 2 pcs'],
 );
+
+reads(
+    'thousands by the language of a note with no prices, whatever its standards look like',
+    `
+Lieferschein 80417
+Material   Bezeichnung                       Liefermenge   ME
+104020     Flachstahl, Zeugnis 3.1                   377   KG
+150160     Träger, Zeugnis 3.1                     1.194   KG
+710212     Rohr 1.4301                                73   KG`,
+    [
+        '104020 | Flachstahl, Zeugnis 3.1 | 377 kg',
+        '150160 | Träger, Zeugnis 3.1 | 1194 kg',
+        '710212 | Rohr 1.4301 | 73 kg',
+    ],
+);
+
+reads(
+    'no decimal comma in an English invoice that has points',
+    `
+Invoice number 5512
+Item no.    Description            Shipped      Price      Amount
+GL-2338     Gloss text paper         6,000     182.40    1,094.40
+CV-1218     Smooth cover             2,500     139.75      349.38
+EN-1024     Window envelopes        10,000      31.20      312.00`,
+    [
+        'GL-2338 | Gloss text paper | 6000 pcs',
+        'CV-1218 | Smooth cover | 2500 pcs',
+        'EN-1024 | Window envelopes | 10000 pcs',
+    ],
+);
+
+for (const [heading, counts] of [
+    ['Delivered/Ordered', ['2/3', '6/6', '1/2']],
+    ['Ordered/Delivered', ['3/2', '6/6', '2/1']],
+]) {
+    reads(
+        `what came under "${heading}"`,
+        `
+Code     Description         ${heading}
+40112    Natural yoghurt            ${counts[0]}
+40277    Whole milk                 ${counts[1]}
+40391    Mild cheddar               ${counts[2]}`,
+        ['40112 | Natural yoghurt | 2 pcs', '40277 | Whole milk | 6 pcs', '40391 | Mild cheddar | 1 pcs'],
+    );
+}
+
+reads(
+    'pieces beside the length that they multiply with',
+    `
+Material    Description         Pieces    Length mm    Total LM
+CO42-MON    Corrugated sheet        24        5,850     140.400
+RC55-MON    Roll top ridge           6        6,000      36.000
+VG40-MON    Valley gutter            2        4,800       9.600`,
+    [
+        'CO42-MON | Corrugated sheet | 24 pcs',
+        'RC55-MON | Roll top ridge | 6 pcs',
+        'VG40-MON | Valley gutter | 2 pcs',
+    ],
+);

@@ -210,3 +210,26 @@ reads('an invoice that names its price list', `INVOICE 4471      Price list 2\n$
     'Night shifts | 4 pcs',
     'Meal vouchers | 20 pcs',
 ]);
+
+reads(
+    'no goods in a card slip',
+    `
+CORNER STORES
+TERMINAL 44120877
+VISA DEBIT        CONTACTLESS
+SALE                GBP 64.37
+CASHBACK            GBP 50.00
+TOTAL              GBP 114.37`,
+    [],
+);
+
+reads(
+    'no item in a total that opens with its unit',
+    `
+Lieferschein 2204
+Nr.   Artikel                 Menge
+112   Brioche                   120
+340   Bauernkruste                5
+Stück gesamt                    125`,
+    ['112 | Brioche | 120 pcs', '340 | Bauernkruste | 5 pcs'],
+);

@@ -1,5 +1,5 @@
 import { isProduct } from '../arithmetic.js';
-import { COUNT_ROLES, roleOf } from '../headings/roles.js';
+import { COUNT_ROLES, meaningsIn, roleOf } from '../headings/roles.js';
 import { isPackSize, packSizeIn } from '../items/packSize.js';
 import { overlap } from '../page/geometry.js';
 import { parseNumber } from '../page/numbers.js';
@@ -10,15 +10,18 @@ import { numberWithRole } from './proof.js';
 const FRACTIONS = { '1/4': 0.25, '1/2': 0.5, '3/4': 0.75, '¼': 0.25, '½': 0.5, '¾': 0.75 };
 const STROKED = /^(?:(\d{1,3})\/(\d{1,2}|\p{L}+)|(\d*)([¼½¾]))$/u;
 
-function readStroked(row, token, countsCases) {
+function readStroked(row, token, meanings) {
     const [, cases, loose, whole, sign] = STROKED.exec(token.text);
     const before = row.tokens[row.tokens.indexOf(token) - 1];
     const asNumber = (value) => ({ kind: 'number', number: parseNumber(String(value)) });
     const fraction = FRACTIONS[sign ?? token.text];
-    if (fraction && !whole && token.tight && /^\d{1,4}$/.test(before.text)) {
+    const [shippedAt, orderedAt] = ['shipped', 'ordered'].map((meaning) => meanings.indexOf(meaning));
+    if (Math.min(shippedAt, orderedAt) >= 0 && Number(loose) >= 0) {
+        Object.assign(token, asNumber(shippedAt < orderedAt ? cases : loose));
+    } else if (fraction && !whole && token.tight && /^\d{1,4}$/.test(before.text)) {
         Object.assign(before, asNumber(before.number.value + fraction), { right: token.right });
         row.tokens.splice(row.tokens.indexOf(token), 1);
-    } else if (fraction && (sign || !countsCases)) {
+    } else if (fraction && (sign || !meanings.includes('cases'))) {
         Object.assign(token, asNumber(Number(whole ?? 0) + fraction));
     } else if (measureOf(loose)) Object.assign(token, asNumber(cases + loose));
     else if (!token.tight && Number(loose)) {
@@ -26,15 +29,18 @@ function readStroked(row, token, countsCases) {
     }
 }
 
-/** Under a heading for quantities, reads "1 1/2" as a fraction and "2/6" as two cases and six `loose` pieces. */
+/**
+ * Under a heading for quantities, reads "1 1/2" as a fraction and "2/6" as two cases and six `loose` pieces, or
+ * under "Delivered / Ordered" as two.
+ */
 export function readStrokedCounts({ heading, stretches }) {
     const terms = (heading?.lines.flat(2) ?? []).filter(({ meanings }) =>
         COUNT_ROLES.includes(roleOf(meanings)),
     );
     for (const row of stretches.flat()) {
         for (const token of row.tokens.filter(({ number, text }) => !number && STROKED.test(text))) {
-            const term = terms.find((one) => overlap(one, token) > 0);
-            if (term) readStroked(row, token, term.meanings.includes('cases'));
+            const meanings = meaningsIn(terms.filter((one) => overlap(one, token) > 0));
+            if (meanings.length) readStroked(row, token, meanings);
         }
     }
 }

@@ -5,6 +5,7 @@ import { measureOf } from '../vocabulary/measures.js';
 
 const SHORTEST_ABBREVIATION = 3;
 const STEM_LETTERS = 6;
+const UNITS_OF_SIZE = ['mm', 'cm'];
 const MEANING_BY_MEASURE = { pcs: 'pieces', case: 'cases', kg: 'weight', l: 'weight' };
 
 /** The roles of columns that say how much arrived, the most telling first. */
@@ -104,6 +105,7 @@ export const meaningsIn = (terms) => terms.flatMap((term) => term.meanings);
  */
 export function readLoosely(term, isOcr) {
     const [{ text, spelling }] = term.tokens;
+    if (UNITS_OF_SIZE.includes(spelling)) return { ...term, meanings: ['aside'] };
     if (term.meanings.length || spelling.length < SHORTEST_ABBREVIATION) return term;
     const meaning =
         (spelling.length > SHORTEST_ABBREVIATION && MEANING_BY_MEASURE[measureOf(text)]) ||

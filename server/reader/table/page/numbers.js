@@ -81,16 +81,6 @@ export const readOtherwise = (number) => ({
 
 export const readingsOf = (number) => (number.otherwise ? [number, readOtherwise(number)] : [number]);
 
-/** The decimal mark of the numbers that can be read one way only, or null if they do not say. */
-export function decimalMarkOf(numbers) {
-    const votes = { '.': 0, ',': 0 };
-    for (const { mark, otherwise, decimals } of numbers) {
-        if (mark && !otherwise) votes[mark] += decimals === 1 ? 1 : 3;
-    }
-    if (votes['.'] > 1.5 * votes[',']) return '.';
-    return votes[','] > 1.5 * votes['.'] ? ',' : null;
-}
-
 const DIGIT_LOOKALIKES = {
     O: 0,
     o: 0,

@@ -10,6 +10,8 @@ const MOST_WORDS_IN_A_TITLE = 5;
 const MOST_WORDS_IN_A_BARE_NOTE = 3;
 const LEAST_WORDS_IN_A_SENTENCE = 4;
 const SHORTEST_NAME_OF_A_PAPER = 5;
+const OWNERS = ['buyer', 'supplier'];
+const COUNTS = ['quantity', 'pieces', 'cases', 'weight'];
 const REASON_BY_TITLE = { returns: 'return', outstanding: 'not-shipped' };
 
 const LABELLED_SUM = /: -?[\d.,]+[.,]\d\d( \p{Sc})?$/u;
@@ -20,9 +22,10 @@ export function openingOf(tokens) {
     const words = withoutMarks(tokens);
     if (!words.length || words[0].number) return undefined;
     const spellings = words.map((word) => word.spelling);
-    const isOwned = ['buyer', 'supplier'].includes(HEADING_WORDS.meaningOf(spellings[0]));
-    const meaning =
-        ROW_WORDS.opening(spellings) ?? (isOwned ? ROW_WORDS.opening(spellings.slice(1)) : undefined);
+    const [first, rest] = [HEADING_WORDS.meaningOf(spellings[0]), ROW_WORDS.opening(spellings.slice(1))];
+    // "Your order", and "Stück gesamt".
+    const leadsOn = OWNERS.includes(first) || (rest === 'total' && COUNTS.includes(first));
+    const meaning = ROW_WORDS.opening(spellings) ?? (leadsOn ? rest : undefined);
     return meaning ?? (words[0].confidence < 1 ? ROW_WORDS.misread(words[0].spelling) : undefined);
 }
 

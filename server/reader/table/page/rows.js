@@ -1,10 +1,10 @@
 import { multiplies } from '../arithmetic.js';
-import { countOf, median } from '../lists.js';
+import { median } from '../lists.js';
+import { settleNumbers } from './decimalMark.js';
 import { markFooters } from './footers.js';
 import { boxAround, heightOf, middleOf } from './geometry.js';
 import { groupWords } from './grouping.js';
 import { unfoldHalves } from './halves.js';
-import { decimalMarkOf, readOtherwise } from './numbers.js';
 import { sumKindOf } from './openings.js';
 import { withRuling } from './ruling.js';
 import { tokenise } from './tokenise.js';
@@ -53,30 +53,6 @@ function toRow({ words, isRuledOff }, page, isOcr) {
         endsItems: Boolean(sumKind) && (tokens.length <= 2 || tokens.some(isSum)),
         ...boxAround(tokens),
     };
-}
-
-/** Where money has no cents, only the arithmetic shows that "4.555" is thousands and so the decimal mark a comma. */
-function markThatMultiplies(rows) {
-    const isUnclear = ({ number }) => number?.otherwise;
-    const asThousands = (token) =>
-        isUnclear(token) ? { ...token, number: readOtherwise(token.number) } : token;
-    const unclear = rows.map((row) => row.tokens).filter((tokens) => tokens.some(isUnclear));
-    const worksOut = (tokens) => multiplies(tokens, { plainly: true });
-    if (countOf(unclear, (tokens) => worksOut(tokens.map(asThousands))) <= countOf(unclear, worksOut)) {
-        return null;
-    }
-    return unclear[0].find(isUnclear).number.mark === '.' ? ',' : '.';
-}
-
-/** Reads numbers such as "3.180" by the decimal mark that the rest of the document uses. */
-function settleNumbers(rows) {
-    const tokens = rows.flatMap((row) => row.tokens).filter((token) => token.number);
-    const mark = decimalMarkOf(tokens.map((token) => token.number)) ?? markThatMultiplies(rows);
-    const isThin = countOf(tokens, ({ number }) => number.mark && !number.otherwise) === 1;
-    for (const token of tokens.filter(({ number }) => number.otherwise)) {
-        if (mark && token.number.mark !== mark) token.number = readOtherwise(token.number);
-        token.number.guessed = !mark || isThin;
-    }
 }
 
 /** The rows of print of a whole document, in reading order. One `multiplies` if it holds a product and its factors. */
