@@ -31,6 +31,13 @@ export const isMultipliedOut = ({ unit, expectedQty, billedCases, packSize }) =>
     inPieces({ unit: 'case', expectedQty: billedCases }, packSize)?.expectedQty === expectedQty &&
     expectedQty > 0;
 
+/** A line's count once it is `edited`: cases that were counted become their pieces, and the other way round. */
+export function countAfterEdit(line, edited) {
+    if (line.unit === 'case' && isMultipliedOut(edited)) return line.receivedQty * edited.packSize;
+    if (edited.unit === 'case' && isMultipliedOut(line)) return line.receivedQty / line.packSize;
+    return line.receivedQty;
+}
+
 /** "5 × 12 = 60" for a line that was billed in cases, or null. */
 export const casesSum = (line) =>
     isMultipliedOut(line)

@@ -124,6 +124,25 @@ test('an edit sends only the fields that changed', async () => {
     assert.deepEqual(store.unsent().at(-1).body, { expectedQty: 7, sawOpen: true });
 });
 
+test('goods that were counted keep their worth when a line gains or loses its pieces per case', async () => {
+    const store = await openLoneStore();
+    const inCases = { unit: 'case', expectedQty: 5, billedCases: null, packSize: null };
+    const inPieces = { unit: 'pcs', expectedQty: 120, billedCases: 5, packSize: 24 };
+    const { receipt, lines } = await receiveOnPhone(store, [inCases]);
+    const countAfter = (fields) =>
+        store
+            .editLine(receipt.id, lines[0].id, fields)
+            .then(() => store.delivery(receipt.id).lines[0].receivedQty);
+    await store.setCount(receipt.id, lines[0].id, 4);
+
+    assert.equal(await countAfter(inPieces), 96);
+    assert.equal(await countAfter({ description: 'Cola' }), 96);
+    assert.equal(await countAfter(inCases), 4);
+    assert.equal(await countAfter({ unit: 'pcs' }), 4);
+    assert.equal(await countAfter(inPieces), 4);
+    await assert.rejects(countAfter(inCases), /whole cases/);
+});
+
 test('a scan cannot take a count past the most that could be typed back down', async () => {
     const store = await openLoneStore();
     const { receipt, lines } = await receiveOnPhone(store);

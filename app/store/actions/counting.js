@@ -26,7 +26,7 @@ export function scanChanges({ newId, deviceId }, receiptId, events) {
     return changes;
 }
 
-function checkCount(count, unit) {
+export function checkCount(count, unit) {
     if (!(count >= 0)) throw new Refusal('A count cannot go below 0');
     if (count > LIMITS.quantity) throw new Refusal(`The most is ${formatQuantity(LIMITS.quantity)}`);
     if (!fitsUnit(count, unit)) throw new Refusal('Only kilos and litres take decimals');
@@ -65,6 +65,15 @@ export const addsOf = (events) => events.map(({ lineId, qtyAdded }) => ({ lineId
 
 export const isUndoable = (event, userId) =>
     event.userId === userId && event.kind !== 'undo' && !event.isUndone;
+
+/** A total is stored as the difference, so other phones' scans still add. Two at once ask for a recount. */
+export const typedTotal = (line, { ledger }, typedQty) => ({
+    lineId: line.id,
+    kind: 'manual',
+    qtyAdded: subtractQuantities(typedQty, line.receivedQty),
+    typedQty,
+    seen: ledger.latestTypedIds(line.id),
+});
 
 async function countByHand(context, receiptId, lineId, eventFor) {
     const delivery = await context.openDelivery(receiptId);
@@ -127,13 +136,9 @@ export const countingActions = {
     adjustCount: (context, receiptId, lineId, qtyAdded) =>
         countByHand(context, receiptId, lineId, () => ({ qtyAdded })),
 
-    /** A typed quantity, or "All arrived". It is stored as the difference, so other phones' scans still add. */
+    /** A typed quantity, or "All arrived". */
     setCount: (context, receiptId, lineId, typedQty) =>
-        countByHand(context, receiptId, lineId, (line, { ledger }) => ({
-            qtyAdded: subtractQuantities(typedQty, line.receivedQty),
-            typedQty,
-            seen: ledger.latestTypedIds(line.id),
-        })),
+        countByHand(context, receiptId, lineId, (line, delivery) => typedTotal(line, delivery, typedQty)),
 
     undoScan,
 

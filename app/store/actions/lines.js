@@ -1,5 +1,13 @@
-import { LIMITS, lineEditProblem, lineEditSchema, newLineSchema, withoutBoxCode } from '@tallybay/rules';
+import {
+    countAfterEdit,
+    LIMITS,
+    lineEditProblem,
+    lineEditSchema,
+    newLineSchema,
+    withoutBoxCode,
+} from '@tallybay/rules';
 import { checked, Refusal } from '../faults.js';
+import { checkCount, scanChanges, typedTotal } from './counting.js';
 
 /** Those of `fields` whose value is not the record's already. */
 export const differingFields = (record, fields) =>
@@ -39,6 +47,16 @@ export function editLineChange({ catalogue }, receiptId, line, fields) {
     };
 }
 
+function recountChanges(context, delivery, line, edited) {
+    const count = countAfterEdit(line, edited);
+    if (count === line.receivedQty) return [];
+    if (!Number.isInteger(count)) {
+        throw new Refusal('The pieces counted do not make whole cases. Change the count first');
+    }
+    checkCount(count, edited.unit);
+    return scanChanges(context, delivery.receipt.id, [typedTotal(line, delivery, count)]);
+}
+
 export const lineActions = {
     /** Adds a line that the reader missed, or with `isExtra` one that expects 0. Gives its id. */
     async addLine(context, receiptId, fields) {
@@ -48,9 +66,11 @@ export const lineActions = {
     },
 
     async editLine(context, receiptId, lineId, fields) {
-        const line = context.lineOf(await context.openDelivery(receiptId), lineId);
+        const delivery = await context.openDelivery(receiptId);
+        const line = context.lineOf(delivery, lineId);
         const change = editLineChange(context, receiptId, line, fields);
-        if (change) await context.commit(change);
+        if (!change) return;
+        await context.commit(change, ...recountChanges(context, delivery, line, { ...line, ...change.body }));
     },
 
     async removeLine(context, receiptId, lineId) {

@@ -1,6 +1,7 @@
 import {
     addQuantities,
     barcodeField,
+    countAfterEdit,
     hasBarcode,
     indexBoxLinks,
     indexLines,
@@ -12,7 +13,7 @@ import {
 } from '@tallybay/rules';
 import { checked } from '../faults.js';
 import { linkBoxChange } from './catalogue.js';
-import { addsOf, isUndoable, recordMatch, reversalOf, scanChanges } from './counting.js';
+import { addsOf, isUndoable, recordMatch, reversalOf, scanChanges, typedTotal } from './counting.js';
 import { addLineChange, editLineChange } from './lines.js';
 
 /** Matches a scan to lines that answer to nothing but the one barcode, or the one box link. */
@@ -45,20 +46,18 @@ function chosenLine(context, delivery, { lineId, extra, piecesPerBox }, barcode)
 }
 
 /** Turns a line that is billed in cases into one of pieces, where a case is a box or itself a piece. */
-function countInPieces(context, { receipt, ledger }, line, { billedIn, piecesPerBox }) {
+function countInPieces(context, delivery, line, { billedIn, piecesPerBox }) {
+    const { receipt } = delivery;
     const fields = { boxes: inPieces(line, piecesPerBox), pieces: { unit: 'pcs' } }[billedIn];
     if (!fields) return { line, changes: [] };
     const { unit, expectedQty, billedCases, packSize } = line;
-    const qtyAdded = billedIn === 'boxes' ? line.receivedQty * (piecesPerBox - 1) : 0;
-    const typedQty = line.receivedQty + qtyAdded;
-    // Stored as a typed total, so that the line asks for a recount if another phone does the same.
-    const seen = ledger.latestTypedIds(line.id);
-    const recount = { id: context.newId(), lineId: line.id, kind: 'manual', qtyAdded, typedQty, seen };
+    const typedQty = countAfterEdit(line, { ...line, ...fields });
+    const recount = { id: context.newId(), ...typedTotal(line, delivery, typedQty) };
     return {
         line: { ...line, ...fields, receivedQty: typedQty },
         changes: [
             editLineChange(context, receipt.id, line, fields),
-            ...scanChanges(context, receipt.id, qtyAdded ? [recount] : []),
+            ...scanChanges(context, receipt.id, recount.qtyAdded ? [recount] : []),
         ],
         lesson: { lineBefore: { unit, expectedQty, billedCases, packSize }, recountId: recount.id },
     };
