@@ -8,6 +8,7 @@ import {
     ReviewList,
     ReviewNotices,
     ReviewPaperwork,
+    StrayScans,
     Verdict,
 } from '../components/review/index.js';
 import { SyncMark } from '../components/sync/index.js';
@@ -46,6 +47,7 @@ function Review({ receiptId, navigation }) {
                 }
                 below={<ReviewPaperwork receipt={receipt} />}
             />
+            {receipt.status === 'receiving' && <StrayScans receiptId={receiptId} />}
         </Page>
     );
 }

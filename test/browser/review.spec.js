@@ -21,7 +21,10 @@ test('acceptance 7: review groups', async ({ openPhone, manager }) => {
         manager,
         [2, 1, 0].map((counted) => ({ expectedQty: 2, counted })),
     );
-    const { page, tap } = await openCheckIn(await openPhone({ as: manager }), receipt);
+    const { page, tap, scan, handheld, strip, sounds } = await openCheckIn(
+        await openPhone({ as: manager }),
+        receipt,
+    );
     await tap('Review');
 
     await expect(page.getByRole('heading', { name: '2 of 3 lines are short' })).toBeVisible();
@@ -36,6 +39,15 @@ test('acceptance 7: review groups', async ({ openPhone, manager }) => {
     await tap('All arrived');
     await tap('Back');
     await expect(groups(page)).toHaveText([/Partial1 line/, /Correct2 lines/]);
+
+    await test.step('a handheld’s scan is refused aloud, with the way back to Scan', async () => {
+        await expect(handheld).toBeFocused();
+        await scan(receipt.lines[1].barcode);
+        await expect(page.getByText('That barcode was not counted')).toBeVisible();
+        await expect.poll(sounds).toEqual(['error']);
+        await tap('Scan');
+        await expect(strip).toBeVisible();
+    });
 });
 
 test('Review folds a long Correct group, and shows one group alone until it is empty', async ({
