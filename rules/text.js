@@ -7,6 +7,9 @@ export const tidyText = (text) =>
         .replace(/[\p{Cc}\p{Cs}\s]+/gu, ' ')
         .trim();
 
+/** A code or address without the marks that come along unseen when it is copied from a page or a contact. */
+export const withoutUnseen = (text) => text.replace(/\p{Cf}/gu, '');
+
 /** Text without letter case, accents or stray spaces, for comparing and searching. */
 export function foldText(text) {
     const tidy = tidyText(text);

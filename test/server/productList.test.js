@@ -53,6 +53,9 @@ test('a list as people save it gives the same rows', () => {
         CLEAN.replace(ean(1), `${ean(1)}.00`).replace(',12\n', ',12.0\n'),
         CLEAN.replace(ean(1), '9 520000 000011').replace(',12\n', ',12 pcs\n'),
         CLEAN.replace('036000291452,,,', '36000291452,-,N/A,1'),
+        CLEAN.replace('036000291452,,,', '036000291452,#REF!,#NV,500 g').replace(',12\n', ',12 x 330 ml\n'),
+        CLEAN.replace('0042', '\u200b0042').replace(ean(1), `\u202d${ean(1)}\u202c`),
+        CLEAN.replace(', thin', ',\nthin'),
     ];
     for (const file of files) assert.deepEqual(rowsOf(file), rowsOf(CLEAN), file);
 });
@@ -77,6 +80,25 @@ test('other columns are passed over', () => {
         'No,Tax code,SKU,Supplier SKU,Category name,Name,Quantity,Barcode (unit)\n1,S,2,3,a,b,4,',
     ).preview;
     assert.deepEqual(columns, { code: 'Supplier SKU', description: 'Name', barcode: 'Barcode (unit)' });
+});
+
+test('the pieces in a box are never taken from the stock or an item’s size', () => {
+    const piecesIn = (headings, cells) =>
+        plan(`Name,UPC,Case UPC,${headings}\nCola,${ean(1)},${ean(90)},${cells}`).preview.firstRows[0]
+            ?.pieces;
+    for (const headings of [
+        'Size,Pack',
+        'Quantity,Per box',
+        'Qty,Pieces',
+        'Pack size,Case qty',
+        'Inhalt,VPE',
+    ]) {
+        assert.equal(piecesIn(headings, '330,24'), 24, headings);
+    }
+    for (const heading of ['Case size', 'Qty', 'Kartoninhalt', 'Ilość w opak.', 'Case pack']) {
+        assert.equal(piecesIn(heading, '24'), 24, heading);
+    }
+    assert.equal(piecesIn('Size', '330'), undefined);
 });
 
 test('each bad row is named, and the good ones stay', () => {
@@ -111,6 +133,7 @@ test('a file that cannot be read is refused with its cause', () => {
     assert.match(plan(ROWS).refusal, /No row of headings/);
     assert.match(plan(HEADINGS).refusal, /no rows/);
     assert.match(plan(`${CLEAN}C,"Tea,\nD,Milk,`).refusal, /Row 4 opens a quotation mark/);
+    assert.match(plan(`${CLEAN}C,"Tea,${ean(2)},,,\nD,Pipe 3",${ean(3)},,,`).refusal, /Row 4 opens a quot/);
 });
 
 test('no file makes the reader throw', () => {

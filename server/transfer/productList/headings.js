@@ -26,15 +26,20 @@ function meaningsIn(heading) {
 
 /**
  * What a column holds, by the meanings that its heading must have and those that it may have besides.
- * Where two columns could hold one field, the earlier rule wins.
+ * Where two columns could hold one field, the earlier rule wins. A rule's fourth part names a field without
+ * which it does not hold: in a list with no box barcodes, a bare "Quantity" is the stock.
  */
 const RULES = [
     ['boxBarcode', 'box barcode', 'boxBarcode code number'],
     ['boxBarcode', 'boxBarcode', 'box barcode code'],
     ['boxBarcode', 'box code'],
     ['barcode', 'barcode', 'code number product'],
-    ['pieces', 'box pieces', 'number'],
-    ['pieces', 'pieces', 'number'],
+    ['pieces', 'box pieces', 'number size amount'],
+    ['pieces', 'box amount', 'number size'],
+    ['pieces', 'box size', 'number'],
+    ['pieces', 'pieces', 'number size amount', 'boxBarcode'],
+    ['pieces', 'box', '', 'boxBarcode'],
+    ['pieces', 'amount', 'number', 'boxBarcode'],
     ['code', 'supplier productCode', 'product code number'],
     ['code', 'supplier product code'],
     ['code', 'supplier product number'],
@@ -47,8 +52,9 @@ const RULES = [
     ['description', 'description', 'product'],
     ['description', 'product'],
     ['code', 'product'],
-].map(([field, must, may = '']) => ({
+].map(([field, must, may = '', beside]) => ({
     field,
+    beside,
     must: must.split(' '),
     may: `${must} ${may} filler`.split(' '),
 }));
@@ -61,13 +67,11 @@ export function columnsOf(cells) {
             (meaningsIn(cell.replace('#', 'no')) ?? meaningsIn(cell.split('(')[0])),
     );
     const columns = {};
-    for (const { field, must, may } of RULES) {
+    for (const { field, must, may, beside } of RULES) {
         const place = headings.findIndex(
             (has) => has && must.every((one) => has.includes(one)) && has.every((one) => may.includes(one)),
         );
-        if (place < 0 || field in columns) continue;
-        // Without boxes, a bare "Quantity" is the stock.
-        if (field === 'pieces' && !must.includes('box') && !('boxBarcode' in columns)) continue;
+        if (place < 0 || field in columns || (beside && !(beside in columns))) continue;
         columns[field] = place;
         headings[place] = null;
     }

@@ -13,6 +13,8 @@ const MOST_RECORDS = 1_100_000;
 
 const SAVE_AGAIN = 'In your spreadsheet, save it as “CSV UTF-8” and choose that file.';
 
+const unclosedQuote = (row) => new BadFile(`Row ${row} opens a quotation mark and does not close it.`);
+
 function decode(bytes) {
     const text = new TextDecoder().decode(bytes);
     const garbledAt = text.search(/[\0\ufffd]/);
@@ -67,7 +69,7 @@ function recordsBelow(text, { delimiter, place }) {
         return records;
     } catch (error) {
         if (!(error instanceof CsvError)) throw error;
-        throw new BadFile(`Row ${error.records + 1} opens a quotation mark that is never closed.`);
+        throw unclosedQuote(error.records + 1);
     }
 }
 
@@ -89,6 +91,8 @@ export function readList(bytes, take) {
     const isShifted = (cells) =>
         cells.length > headings.cells.length &&
         (cells.length > usualWidth || cells.slice(headings.cells.length).some(tidyText));
+    const holdsRows = (cell = '') =>
+        /[\r\n]/.test(cell) && cell.split(headings.delimiter).length >= headings.cells.length;
 
     const problems = [];
     for (const { row, cells } of records) {
@@ -100,6 +104,7 @@ export function readList(bytes, take) {
                     'It has more cells than there are headings. Put text that holds a separator in quotation marks.',
                 );
             }
+            if (places.some(([, place]) => holdsRows(cells[place]))) throw unclosedQuote(row);
             take({ row, ...readRow(fields) });
         } catch (fault) {
             if (!(fault instanceof BadRow)) throw fault;

@@ -1,13 +1,16 @@
-import { barcodeKey, isGtin, LIMITS, piecesPerBoxField, recogniseUnit } from '@tallybay/rules';
+import { barcodeKey, isGtin, LIMITS, piecesPerBoxField, recogniseUnit, withoutUnseen } from '@tallybay/rules';
 import { BadRow, quoted } from './faults.js';
 
-const STANDS_FOR_NOTHING = /^([-–—?]*|0|#?n\/?a|none|null)$/i;
+// Among them are a spreadsheet's marks for a formula that failed: #N/A, #NV, #Δ/Υ, #REF!
+const STANDS_FOR_NOTHING = /^([-–—?]*|0|#?n\/?a|none|null|#nv|#\p{L}\/\p{L}!?|#¡?\p{L}+!)$/iu;
 const SCIENTIFIC = /^\d([.,]\d+e\+?|e\+)\d+$/i;
 const ZERO_DECIMALS = /[.,]0{1,2}$/;
 
 /** A cell's value without what keeps it text in a spreadsheet; empty if it only marks a gap. */
 function valueOf(cell) {
-    const value = cell.replace(/^="(.*)"$|^'/, '$1');
+    const value = withoutUnseen(cell)
+        .trim()
+        .replace(/^="(.*)"$|^'/, '$1');
     return STANDS_FOR_NOTHING.test(value) ? '' : value;
 }
 
@@ -40,12 +43,16 @@ function readBarcodes(cell) {
     return parts.every(isGtin) ? parts : [readBarcode(text, 'barcode')];
 }
 
+/** Takes "24", "x24", "24 pcs" and "24 x 330 ml". */
 function readPieces(cell, boxBarcode) {
     const text = valueOf(cell);
-    const [, number, unit] = /^[x×]? ?([\d.,]+) ?(\D*)$/i.exec(text.replace(/ (?=\d{3})/, '')) ?? [];
+    const count = text.replace(/ (?=\d{3})/, '').replace(/ ?[x×*] ?[\d.,]+ ?([km]?g|[cm]?l|oz)$/i, '');
+    const [, number, unit] = /^[x×]? ?([\d.,]+) ?(\D*)$/i.exec(count) ?? [];
     const digits = number?.replace(ZERO_DECIMALS, '');
-    const pieces = /^\d+$/.test(digits) && (!unit || recogniseUnit(unit) === 'pcs') ? Number(digits) : NaN;
-    if (!boxBarcode && (!text || pieces <= 1)) return null;
+    const isMeasure = unit && recogniseUnit(unit) !== 'pcs';
+    const pieces = /^\d+$/.test(digits) && !isMeasure ? Number(digits) : NaN;
+    // "Pack size" also holds the likes of "500 g" and "each", which say nothing of a box.
+    if (!boxBarcode && (!/\d/.test(text) || isMeasure || pieces <= 1)) return null;
     if (!text) throw new BadRow('It has a box barcode, but not the pieces in the box.');
     if (piecesPerBoxField.safeParse(pieces).success) return pieces;
     const { min, max } = LIMITS.piecesPerBox;
