@@ -8,16 +8,16 @@ export const INVITE_CODE = Object.freeze({ length: 8, alphabet: '34679ACDEFHJKMN
 
 export const MOST_MANAGEMENT_EMAILS = 20;
 
-// On a Greek or Cyrillic keyboard, people type the letter that looks the same.
 const LATIN_LETTERS = 'AEHKMNPTXY' + 'ACEHKMPTXY';
 const SAME_LOOKING = 'ΑΕΗΚΜΝΡΤΧΥ' + 'АСЕНКМРТХУ';
 
+/** On a Greek or Cyrillic keyboard, people type the capital that looks the same. */
+export const withLatinLetters = (code) =>
+    code.replace(/./gu, (letter) => LATIN_LETTERS[SAME_LOOKING.indexOf(letter)] ?? letter);
+
 /** An invite code as typed, without its letter case, spaces and dashes. */
 export const plainInviteCode = (text) =>
-    text
-        .toUpperCase()
-        .replace(/[\s\p{Pd}]/gu, '')
-        .replace(/./gu, (letter) => LATIN_LETTERS[SAME_LOOKING.indexOf(letter)] ?? letter);
+    withLatinLetters(text.toUpperCase().replace(/[\s\p{Pd}\p{Cf}]/gu, ''));
 
 /** "ACDE 3467" */
 export const formatInviteCode = (code) => `${code.slice(0, 4)} ${code.slice(4)}`;
@@ -31,7 +31,7 @@ export const linkedInviteCode = (text) =>
 
 /** What the invite field keeps of typing, or of a whole invitation pasted into it. */
 export function inviteCodeIn(text) {
-    const named = /code:\s+([A-Z\d]{4} ?[A-Z\d]{4})\b/.exec(text)?.[1];
+    const named = /code:\s*([A-Z\d]{4}[ -]?[A-Z\d]{4})\b/i.exec(text)?.[1];
     return plainInviteCode(linkedInviteCode(text) ?? named ?? text)
         .replace(/[^A-Z\d]/g, '')
         .slice(0, INVITE_CODE.length);

@@ -26,7 +26,7 @@ export function readAddressList(text) {
     const addresses = new Set();
     const bad = [];
     for (const candidate of entries.flatMap((entry, place) => candidatesIn(entry, entries[place + 1]))) {
-        const { data } = emailField.safeParse(candidate.replace(/^mailto:|^(['"])(.*)\1$/i, '$2'));
+        const { data } = emailField.safeParse(candidate.replace(/^(['"])(.*)\1$/, '$2'));
         if (data) addresses.add(data);
         else bad.push(candidate);
     }

@@ -8,7 +8,7 @@ export const addressSchema = z.object({ email: emailField });
 export const signInCodeSchema = addressSchema.extend({
     code: z
         .string('Enter the six digits')
-        .overwrite((code) => code.replace(/[\s-]/g, ''))
+        .overwrite((code) => code.replace(/[\s\p{Pd}\p{Cf}]/gu, ''))
         .regex(/^\d{6}$/, 'Enter the six digits'),
 });
 

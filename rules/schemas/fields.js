@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits.js';
 import { formatQuantity, fromThousandths, toThousandths } from '../quantity.js';
-import { tidyText } from '../text.js';
+import { tidyText, withoutUnseen } from '../text.js';
 import { recogniseUnit } from '../units.js';
 
 export const idField = z.guid('Not a valid id').toLowerCase();
@@ -24,13 +24,29 @@ export const blankAsNull = (field) =>
 /** Text that is never null: a missing value reads as the empty string. */
 export const textOrEmpty = (most) => z.preprocess((value) => value ?? '', textField(most));
 
+/** An address without what a keyboard or a paste puts in and around it. */
+const plainAddress = (text) =>
+    tidyText(withoutUnseen(text))
+        .replace(/[.,;]$/, '')
+        .replace(/^[^<>@]*<([^<>]*)>$/, '$1')
+        .replace(/^mailto:/i, '')
+        .replace(/’/g, "'")
+        .toLowerCase();
+
+// A Greek “ο” among Latin letters cannot be seen, so it is named.
+function addressProblem({ input }) {
+    const [foreign] = /[^ -~]/u.exec(input) ?? [];
+    return foreign
+        ? `Write the address in plain Latin letters, without “${foreign}”`
+        : 'Enter an e-mail address such as name@shop.com';
+}
+
 export const emailField = z
     .string('Enter an e-mail address')
-    .trim()
-    .toLowerCase()
+    .overwrite(plainAddress)
     .min(1, { error: 'Enter an e-mail address', abort: true })
     .max(254, { error: 'That e-mail address is too long', abort: true })
-    .check(z.email('Enter an e-mail address such as name@shop.com'));
+    .check(z.email({ error: addressProblem }));
 
 export const unitField = textField(16).overwrite((unit) => recogniseUnit(unit) ?? (unit || 'pcs'));
 

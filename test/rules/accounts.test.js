@@ -20,10 +20,16 @@ test('an invite code is found however it is typed, scanned or pasted', () => {
     fc.assert(
         fc.property(textOf(INVITE_CODE.alphabet, 8), (code) => {
             const shown = formatInviteCode(code);
-            for (const typed of [code, ` ${shown.toLowerCase()}\n`, shown.replace(' ', '–')]) {
+            for (const typed of [
+                code,
+                ` ${shown.toLowerCase()}\n`,
+                shown.replace(' ', '–'),
+                `\u200e${shown}`,
+            ]) {
                 assert.equal(inviteSchema.parse({ inviteCode: typed }).inviteCode, code);
                 assert.equal(inviteCodeIn(typed), code);
             }
+            assert.equal(inviteCodeIn(`Code: ${shown.toLowerCase()}`), code);
             assert.equal(linkedInviteCode(inviteLink(code)), code);
             assert.equal(inviteCodeIn(`Join Barcode MART 2000 on Tallybay.\nInvite code: ${shown}`), code);
         }),

@@ -5,6 +5,15 @@ import fc from 'fast-check';
 
 const [A, B] = ['ana@example.com', 'ben@example.org'];
 
+test('one address is taken as it is pasted, and a letter from another keyboard is named', () => {
+    for (const pasted of [`\u202a${A}\u202c`, `${A}\u200b `, `mailto:${A}`, `Ana Lima <${A}>,`, `${A}. `]) {
+        assert.equal(emailField.parse(pasted), A);
+    }
+    assert.equal(emailField.parse('O’Neill@example.com'), "o'neill@example.com");
+    assert.throws(() => emailField.parse('ana@example.cοm'), /Latin letters, without “ο”/);
+    assert.throws(() => emailField.parse(`${A}, Ben <${B}>`), /such as/);
+});
+
 test('a pasted list gives its addresses, however it is written', () => {
     const pastes = [
         `${A},${B}`,

@@ -47,6 +47,26 @@ test('a valid number is taken as people type it, with or without its prefix', ()
     }
 });
 
+test('a number is taken with its label, from a Greek keyboard, and in the form that is used at home', () => {
+    const cases = [
+        ['GR', 'Α.Φ.Μ.: 123456783', '123456783'],
+        ['GR', '\u202d123456783\u202c', '123456783'],
+        ['GR', 'ελ123456783', 'EL123456783'],
+        ['CY', '10259033Ρ', '10259033P'],
+        ['PL', 'NIP 856-734-62-15', '8567346215'],
+        ['DE', 'USt-IdNr. DE136695976', 'DE136695976'],
+        ['GB', 'VAT Reg. No. 980 7806 84', '980780684'],
+        ['IT', 'P.IVA 00743110157', '00743110157'],
+        ['DE', '181/815/08155', '18181508155'],
+        ['FR', '303 265 045', '303265045'],
+        ['SE', '123456-7897', '1234567897'],
+    ];
+    for (const [country, vatNumber, stored] of cases) {
+        assert.equal(checkedVatNumber({ vatNumber, country }), stored);
+    }
+    assert.throws(() => checkedVatNumber({ vatNumber: 'ΑΦΜ 123456789', country: 'GR' }), refusal);
+});
+
 test('one wrong digit is caught, by the country or by the prefix alone', () => {
     for (const [country, prefix, number] of VALID) {
         const wrong = number.slice(0, 5) + ((Number(number[5]) + 1) % 10) + number.slice(6);
