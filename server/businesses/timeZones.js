@@ -21,7 +21,9 @@ export async function usableTimeZone({ services, body: { timeZone } }) {
     const { name, aliasOf } = (timeZone && zones.getTimezone(timeZone)) || {};
     // A zone newer than the library is tried too; an offset is not, as PostgreSQL turns its sign round.
     const given = name ?? /^[A-Z]\w+\/[A-Z][\w/-]+$/.exec(timeZone)?.[0];
-    for (const candidate of [given, aliasOf].filter(Boolean)) {
+    // PostgreSQL takes the likes of "CET" for a fixed offset, with no summer time.
+    const candidates = /^[A-Z]ET$/.test(given) ? [aliasOf] : [given, aliasOf];
+    for (const candidate of candidates.filter(Boolean)) {
         if (await isUsable(services.database, candidate)) return candidate;
     }
     return null;

@@ -41,6 +41,7 @@ test('the time zone comes from the phone, never stops a creation, and can be cha
         (await manager.patch('/business', { timeZone: 'Asia/Calcutta' })).timeZone,
         /Calcutta|Kolkata/,
     );
+    assert.equal((await manager.patch('/business', { timeZone: 'EET' })).timeZone, 'Europe/Athens');
     for (const timeZone of ['+02:00', 'Mars/Olympus', '', 'constructor', '__proto__']) {
         assert.equal(await refusalOf(manager, 'PATCH', '/business', { timeZone }), 'invalid_input', timeZone);
     }
