@@ -1,5 +1,5 @@
 import { createLog } from './log.js';
-import { createMailer } from './mail/mailer.js';
+import { checkMailer, createMailer } from './mail/mailer.js';
 import { readSettings, SettingError } from './settings.js';
 import { startServer } from './startServer.js';
 
@@ -9,14 +9,10 @@ const STOP_WITHIN_MS = 25_000;
 try {
     const settings = readSettings(process.env);
     const log = createLog(settings.logLevel);
-    const server = await startServer({
-        settings,
-        log,
-        fetch,
-        mailer: createMailer(settings),
-        clock: () => new Date(),
-    });
+    const mailer = createMailer(settings);
+    const server = await startServer({ settings, log, fetch, mailer, clock: () => new Date() });
     log.info({ port: server.port, role: settings.role }, 'ready');
+    checkMailer(mailer, log);
 
     const signal = await new Promise((resolve) => process.on('SIGTERM', resolve).on('SIGINT', resolve));
     log.info({ signal }, 'stopping');

@@ -10,12 +10,23 @@ const wholeNumber = (least, most) => {
 const address = (protocol, example) =>
     z.url({ protocol, error: `must be set to an address like ${example}` });
 
+function isEncoded(url) {
+    try {
+        return Boolean(decodeURIComponent(url));
+    } catch {
+        return false;
+    }
+}
+
 const oneOf = (values) => z.enum(values, `must be one of ${values.join(', ')}`).default(values[0]);
 
 const SENDER = 'must be set to a sender like "Tallybay <receipts@example.com>"';
 
 const environmentSchema = z.object({
-    DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@localhost:5432/tallybay'),
+    DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@localhost:5432/tallybay').refine(
+        isEncoded,
+        'must have each % in its password written as %25',
+    ),
     DATABASE_POOL_SIZE: wholeNumber(2, 200).default(10),
     SMTP_URL: address(/^smtps?$/, 'smtps://user:password@mail.example.com:465'),
     MAIL_FROM: z.string(SENDER).regex(/^([^<>\r\n]*<[^\s<>@]+@[^\s<>@]+>|[^\s<>@]+@[^\s<>@]+)$/, SENDER),

@@ -10,11 +10,17 @@ import { SettingError } from './settings.js';
 import { openChangeFeed } from './sync/changeFeed.js';
 import { createThreads } from './threads.js';
 
-async function reachDatabase({ sequelize }) {
-    try {
-        await sequelize.authenticate();
-    } catch (error) {
+const FITNESS = `SELECT to_regclass('migrations') IS NULL AS "isEmpty", getdatabaseencoding() AS encoding,
+    has_database_privilege(current_database(), 'CREATE') AND has_schema_privilege(current_schema(), 'CREATE') AS "isOwn"`;
+
+async function checkDatabase({ sequelize }) {
+    const { isEmpty, encoding, isOwn } = await sequelize.query(FITNESS, { plain: true }).catch((error) => {
         throw new SettingError(`DATABASE_URL leads to no database: ${error.message || error.parent?.code}`);
+    });
+    if (!isEmpty) return;
+    if (!isOwn) throw new SettingError('DATABASE_URL must name a user who owns the database');
+    if (!['UTF8', 'SQL_ASCII'].includes(encoding)) {
+        throw new SettingError(`DATABASE_URL must name a database whose encoding is UTF8, not ${encoding}`);
     }
 }
 
@@ -63,7 +69,7 @@ export async function startServer({ settings, mailer, clock, fetch, log }) {
     }
 
     try {
-        await reachDatabase(database);
+        await checkDatabase(database);
         await migrate(services);
         if (settings.role !== 'api') stopWorkers = await startWorkers(services);
         if (settings.role !== 'worker') {

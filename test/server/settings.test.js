@@ -33,4 +33,8 @@ test('a wrong setting is named, and its value is not repeated', () => {
             ({ message }) => message.startsWith(`${name} must`) && !message.includes('secret'),
         );
     }
+    assert.throws(
+        () => readSettings({ ...LEAST, DATABASE_URL: 'postgres://tally:50%off@db/tallybay' }),
+        /%25/,
+    );
 });

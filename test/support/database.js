@@ -23,8 +23,8 @@ export async function query(url, text, values) {
 export const administer = (text, values) => query(urlOf('postgres'), text, values);
 
 /** An empty throw-away database on the server that DATABASE_URL names. */
-export async function createDatabase() {
+export async function createDatabase(options = '') {
     const name = `tallybay_test_${randomUUID().replaceAll('-', '')}`;
-    await administer(`CREATE DATABASE ${name}`);
+    await administer(`CREATE DATABASE ${name} ${options}`);
     return { name, url: urlOf(name), drop: () => administer(`DROP DATABASE ${name} WITH (FORCE)`) };
 }

@@ -7,13 +7,14 @@ import { createMailbox } from './mailbox.js';
  * A real SMTP server on loopback. `mails` holds what it took, parsed, each with its `recipients`.
  * Set `refuse` to a function from an address to an SMTP code to have that address turned down.
  */
-export async function startInbox() {
+export async function startInbox(smtpOptions) {
     const inbox = { ...createMailbox(), refuse: () => null };
 
     const smtp = new SMTPServer({
         disabledCommands: ['STARTTLS', 'AUTH'],
         disableReverseLookup: true,
         closeTimeout: 50,
+        ...smtpOptions,
         async onRcptTo({ address }, _session, done) {
             const responseCode = await inbox.refuse(address);
             done(responseCode ? Object.assign(new Error('Mailbox unavailable'), { responseCode }) : null);

@@ -1,0 +1,36 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { checkMailer, createMailer } from '@tallybay/server/mail/mailer.js';
+import { startServer } from '@tallybay/server/startServer.js';
+import { createDatabase } from '../support/database.js';
+import { startInbox } from '../support/inbox.js';
+
+const mailFrom = 'tallybay@example.com';
+
+test('mail goes through a relay on this machine that has a self-signed certificate', async (t) => {
+    const inbox = await startInbox({ disabledCommands: ['AUTH'] });
+    t.after(inbox.close);
+    await createMailer({ smtpUrl: inbox.url, mailFrom }).sendMail({ to: 'ana@example.com', text: 'Hello' });
+    assert.equal(inbox.mailsTo('ana@example.com').length, 1);
+});
+
+test('a mail server that turns the password down is named in the log, without the account', async (t) => {
+    const inbox = await startInbox({
+        disabledCommands: [],
+        onAuth: ({ username }, _session, done) => done(new Error(`Wrong password for ${username}`)),
+    });
+    t.after(inbox.close);
+    const smtpUrl = inbox.url.replace('//', '//office%40example.com:secret@');
+    const logged = [];
+    await checkMailer(createMailer({ smtpUrl, mailFrom }), { error: (line) => logged.push(line) });
+    assert.match(logged.join(), /^SMTP_URL does not work.* Wrong password for …$/);
+});
+
+test('an empty database that could not hold a Greek name is refused at the start', async (t) => {
+    const database = await createDatabase(`ENCODING 'LATIN1' LOCALE 'C' TEMPLATE template0`);
+    t.after(database.drop);
+    await assert.rejects(
+        startServer({ settings: { databaseUrl: database.url, databasePoolSize: 2 } }),
+        /UTF8, not LATIN1/,
+    );
+});
