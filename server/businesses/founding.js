@@ -1,4 +1,5 @@
 import { lockCaller, membershipOf } from '../accounts/users.js';
+import { findRequest } from '../deletion/requests.js';
 import { conflict } from '../http/errors.js';
 import { newInviteCode, unknownInvite } from './invites.js';
 import { presentBusiness } from './present.js';
@@ -33,6 +34,12 @@ export async function foundBusiness(call) {
         role === 'manager' && business.name === name && business.vatNumber === vatNumber;
     const earlier = await earlierResult(call, isSame);
     if (earlier) return earlier;
+    if (await findRequest(call, call.user.id)) {
+        throw conflict(
+            'deletion_open',
+            'Your data is due to be deleted, and a new business would go with it. Cancel that under “Delete my data” first.',
+        );
+    }
 
     const business = await models.Business.create(
         {

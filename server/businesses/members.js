@@ -1,7 +1,8 @@
 import { afterLeaving } from '@tallybay/rules';
 import { conflict, notFound } from '../http/errors.js';
 import { CHANGE_CHANNEL } from '../sync/changeLog.js';
-import { replaceInviteCode } from './invites.js';
+import { updateBusiness } from './details.js';
+import { newInviteCode } from './invites.js';
 import { presentMember } from './present.js';
 
 // All of these run under the business's lock, so two managers cannot each count on the other to stay.
@@ -40,11 +41,14 @@ export async function changeRole(call) {
     return presentMember(await setRole(call.books, member, role));
 }
 
-/** The invite code is replaced too, or the removed member could walk back in with it. */
+/** The removed member must not walk back in with the old invite code, nor go on getting every report. */
 export async function removeMember(call) {
     const member = await spareMember(call);
     await dropMember(call, member, { wasRemoved: member.userId !== call.user.id });
-    await replaceInviteCode(call);
+    await updateBusiness(call, {
+        inviteCode: newInviteCode(),
+        managementEmails: call.business.managementEmails.filter((address) => address !== member.email),
+    });
 }
 
 /** Takes a member out. The last manager hands over, and the last member takes the business along. */

@@ -77,7 +77,7 @@ export const businessRoutes = [
     },
     {
         route: 'DELETE /members/:id',
-        summary: 'Removes a Member and replaces the invite code.',
+        summary: 'Removes a Member, also from the management e-mails, and replaces the invite code.',
         access: 'manager',
         handle: removeMember,
     },

@@ -7,7 +7,7 @@ const successorMail = ({ name }) =>
         subject: `You now manage ${name}`,
         heading: `You now manage ${name}`,
         blocks: [
-            { text: 'Its last manager has left Tallybay, and you take over. Every receipt is still there.' },
+            { text: 'Its last manager has left, and you take over. Every receipt is still there.' },
             {
                 text: 'Under Settings you can now invite colleagues, change roles and choose who gets reports.',
             },

@@ -133,6 +133,7 @@ test('a removed member is out at once, is told why, cannot walk back in, and lea
     const receiver = await addReceiver(server, manager);
     const receipt = await createReceipt(manager);
     await sendScans(receiver, receipt, [scanEvent(receipt.lines[0], 3)]);
+    await manager.patch('/business', { managementEmails: [receiver.email, manager.email] });
     const { cursor } = await receiver.get('/receipts?since=');
     const waiting = refusalOf(receiver, 'GET', `/receipts?since=${cursor}&wait=10`);
 
@@ -142,6 +143,7 @@ test('a removed member is out at once, is told why, cannot walk back in, and lea
     assert.deepEqual([business, removedFrom], [null, 'Harbour Market']);
     assert.equal(await refusalOf(receiver, 'POST', '/businesses/join', manager.business), 'invite_unknown');
     assert.deepEqual(await countsOf(manager, receipt), [3]);
+    assert.deepEqual((await manager.get('/me')).business.managementEmails, [manager.email]);
 
     await receiver.post('/businesses/join', (await manager.get('/me')).business);
     await receiver.post('/business/leave', {});

@@ -77,6 +77,15 @@ test('a cancelled request erases nothing, and its job does not hasten a later on
     assert.deepEqual(await stranger.get(`/erasures/${later.userId}`), { erased: false });
 });
 
+test('no business is created under a request that would erase it', async () => {
+    const user = await signIn(server);
+    const details = { name: 'Harbour Market', vatNumber: 'EL123456783' };
+    await user.post('/me/deletion-request', {});
+    assert.equal((await user.call('POST', '/businesses', details)).body.error.code, 'deletion_open');
+    await user.delete('/me/deletion-request');
+    assert.equal((await user.post('/businesses', details)).name, details.name);
+});
+
 test('erasure leaves no trace in any business, past or present, and changes no count', async () => {
     const [former, present, customer] = await Promise.all([1, 2, 3].map(() => openShop(server)));
     const user = await addReceiver(server, former, newAddress("o'neil+bay"));
@@ -270,14 +279,30 @@ test('with no days of grace, the request is answered as open and carried out at 
     await assertNoTrace([manager.email]);
 });
 
+async function submit(fields) {
+    const response = await fetch(`${server.url}/delete-my-data`, {
+        method: 'POST',
+        body: new URLSearchParams(fields),
+    });
+    return `${response.status} ${await response.text()}`;
+}
+
+test('the public page erases an address that has no account but gets reports', async () => {
+    const manager = await openShop(server);
+    const email = newAddress('accountant');
+    await manager.patch('/business', { managementEmails: [email] });
+    await submit({ email });
+    const code = (await server.inbox.waitFor(email)).subject.slice(0, 6);
+    assert.match(await submit({ email, code, wish: 'delete' }), /We have your request/);
+    const [request] = await server.sql(
+        'SELECT id FROM deletion_requests WHERE user_id = (SELECT id FROM users WHERE email = $1)',
+        [email],
+    );
+    await endGrace(server, request);
+    await assertNoTrace([email, hashOf(email)]);
+});
+
 test('the public page needs the mailed code, keeps typed text as text, and makes no account', async () => {
-    async function submit(fields) {
-        const response = await fetch(`${server.url}/delete-my-data`, {
-            method: 'POST',
-            body: new URLSearchParams(fields),
-        });
-        return `${response.status} ${await response.text()}`;
-    }
     const typed = await submit({ email: '"><script>alert(1)</script>' });
     assert.match(typed, /^400 [^]*&lt;script&gt;[^]*Enter an e-mail address/);
     assert.doesNotMatch(typed, /<script/);

@@ -19,7 +19,7 @@ const STEP_DOWN = {
 const REMOVE = {
     title: 'Remove from the team?',
     message:
-        'They lose access at once, and scans that their phone has not sent do not arrive. Their counts stay. The invite code is replaced, so that they cannot come back with it.',
+        'They lose access and reports at once, and scans that their phone has not sent do not arrive. Their counts stay. The invite code is replaced, so that they cannot come back with it.',
     confirmLabel: 'Remove',
     icon: 'person-remove',
     danger: true,

@@ -5,6 +5,7 @@ import { lockUser } from '../../accounts/users.js';
 import { ApiError, invalid } from '../../http/errors.js';
 import { consequenceOf, formatDue } from '../mails.js';
 import { outlookOf } from '../outlook.js';
+import { businessesListing } from '../removeAddress.js';
 import { openRequest, withdrawRequest } from '../requests.js';
 import { publicPage } from './render.js';
 
@@ -71,10 +72,18 @@ async function mailCode(call) {
     return codePage(pageValues(call));
 }
 
+/** Someone who only gets reports has no account, so one is made for the erasure to work on. */
+async function accountFor(work, email, wish) {
+    const { models, transaction, now } = work;
+    const user = await lockUser(work, { email });
+    const isOnlyListed = !user && wish === 'delete' && (await businessesListing(work, email)).length > 0;
+    return isOnlyListed ? models.User.create({ email, createdAt: now }, { transaction }) : user;
+}
+
 async function carryOutWish(call) {
     const attempt = checked(signInCodeSchema, call.body);
     const outcome = await redeemCode(call, attempt, async (work) => {
-        const user = await lockUser(work, { email: attempt.email });
+        const user = await accountFor(work, attempt.email, call.body.wish);
         return user ? WISHES[call.body.wish](work, user) : NO_ACCOUNT;
     });
     return outcomePage(outcome);
