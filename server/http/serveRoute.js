@@ -44,7 +44,7 @@ export function serveRoute(app, definition, services) {
     async function doWork(work, call) {
         if (!needsBusiness(access)) return handle({ ...work, ...call });
         const inBusiness = await enterBusiness(work, call, { access, lock: !readOnly });
-        const isRepeat = !readOnly && call.actId && !(await claimAct(inBusiness.books, call.actId));
+        const isRepeat = !readOnly && call.actId && !(await claimAct(inBusiness.books, route, call));
         return isRepeat ? REPEATED : handle({ ...work, ...call, ...inBusiness });
     }
 

@@ -92,6 +92,18 @@ test('a closed receipt is read-only, only a manager reopens it, and a replayed c
     assert.equal((await manager.get(path)).status, 'receiving');
 });
 
+test('an id used again on another receipt closes that too, and an act noted by 1.0 is still a repeat', async () => {
+    const manager = await newManager();
+    const [id, oldId] = [randomUUID(), randomUUID()];
+    for (const receipt of [await createReceipt(manager), await createReceipt(manager)]) {
+        assert.equal((await closeReceipt(manager, receipt, { id })).status, 'closed');
+    }
+    await server.sql('INSERT INTO acts VALUES ($1, $2)', [manager.business.id, oldId]);
+    assert.deepEqual(await closeReceipt(manager, await createReceipt(manager), { id: oldId }), {
+        repeated: true,
+    });
+});
+
 test('a replayed edit does not undo a later one', async () => {
     const manager = await newManager();
     const receipt = await createReceipt(manager);
