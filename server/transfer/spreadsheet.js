@@ -1,8 +1,8 @@
 import { describeBarcode, lineState, subtractQuantities } from '@tallybay/rules';
 import { stringify } from 'csv-stringify/sync';
 
-// What a spreadsheet would turn into a number or a date: 0042, 5201234567890, 12E3, 3-4, MAR1.
-const TAKEN_FOR_A_VALUE = /^([a-z]{3}[ ./-]?\d{1,2}|\d[\w ./:-]{0,200})$/i;
+// What a spreadsheet would turn into a number or a date: 0042, 5201234567890, 12E3, 3-4, (12), DEC-2026.
+const TAKEN_FOR_A_VALUE = /^([a-z]{3,9}[ ./-]?(20)?\d{1,2}|[(.]?\d[\w .,/:%)-]{0,200})$/i;
 
 class Verbatim {
     constructor(value) {

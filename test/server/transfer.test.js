@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, before, test } from 'node:test';
+import spreadsheetRows from '@tallybay/server/transfer/spreadsheet.js';
 import { resolveScan } from '@tallybay/rules';
 import { parse } from 'csv-parse/sync';
 import { receiveDelivery, importList, previewList } from '../fixtures/deliveries.js';
@@ -109,6 +110,13 @@ test('an export keeps codes and text as they are in a spreadsheet', async () => 
     ]);
     assert.deepEqual(await linesOf('/export?period=2024-02'), [headings, ...rows]);
     assert.match((await linesOf('/export?period=2024&decimalMark=,'))[3], /;"kg";0,3;0,1;-0,2;/);
+});
+
+test('an export guards every code that a spreadsheet would take for a value', () => {
+    for (const code of ['(12)', '1,5', '.5', '5%', 'DEC-2026', 'SEPT2']) {
+        const lines = [{ json: JSON.stringify({ code, expectedQty: 1, receivedQty: 1 }) }];
+        assert.ok(spreadsheetRows({ lines, decimalMark: '.' }).includes(`,"=""${code}""",`), code);
+    }
 });
 
 test('a list and an export longer than one slice lose no row', async () => {
