@@ -13,11 +13,16 @@ export const businessesListing = ({ sql }, address) =>
         { address },
     );
 
+// What follows an address when a space is left out: ".Thanks", "-driver", "...ok". A ".au" is part of another.
+const RUN_ON = /^(\.[a-z]{4,}|(-|\.\.+)[a-z\d-]*)?$/i;
+
 /** A text without the address. A longer address that merely holds it is someone else's, and stays. */
-function strikeOut(text, address) {
-    const isTheOne = (found) => found.toLowerCase().replace(/^['.-]+/, '') === address;
-    return text.replace(ADDRESSES_IN_TEXT, (found) => (isTheOne(found) ? IN_ITS_PLACE : found));
-}
+const strikeOut = (text, address) =>
+    text.replace(ADDRESSES_IN_TEXT, (found) => {
+        const bare = found.replace(/^['.-]+/, '');
+        const rest = bare.slice(address.length);
+        return bare.toLowerCase().startsWith(address) && RUN_ON.test(rest) ? IN_ITS_PLACE + rest : found;
+    });
 
 async function removeFromReports(books, address) {
     const reports = await books.sql(

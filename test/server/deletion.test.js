@@ -30,7 +30,10 @@ async function assertNoTrace(traces) {
 
 /** Leaves a user's address, id and phone in every place of a business that can hold them. */
 async function workIn(manager, user, deviceId) {
-    const receipt = await createReceipt(user, [{}, { unit: 'kg', note: `Ask ${user.email.toUpperCase()}.` }]);
+    const receipt = await createReceipt(user, [
+        {},
+        { unit: 'kg', note: `Ask ${user.email.toUpperCase()}. Or ${user.email}.Thanks` },
+    ]);
     const [oil, feta] = receipt.lines;
     await sendScans(user, receipt, [scanEvent(oil, 4, { deviceId }), scanEvent(feta, 1.25, { deviceId })]);
     await sendScans(manager, receipt, [scanEvent(oil, 1, { deviceId }), scanEvent(feta, 1)]);
@@ -147,7 +150,7 @@ test('erasure leaves no trace in any business, past or present, and changes no c
     } = await former.get(`/receipts?since=${cursor}`);
     assert.deepEqual(
         [profileChanged, suppliers[0].email, changed.lines[0].note],
-        [true, null, 'Ask [address removed].'],
+        [true, null, 'Ask [address removed]. Or [address removed].Thanks'],
     );
     assert.deepEqual(
         changed.reports.map(({ recipients }) => recipients),
