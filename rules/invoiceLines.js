@@ -31,11 +31,46 @@ export const isMultipliedOut = ({ unit, expectedQty, billedCases, packSize }) =>
     inPieces({ unit: 'case', expectedQty: billedCases }, packSize)?.expectedQty === expectedQty &&
     expectedQty > 0;
 
-/** A line's count once it is `edited`: cases that were counted become their pieces, and the other way round. */
-export function countAfterEdit(line, edited) {
-    if (line.unit === 'case' && isMultipliedOut(edited)) return line.receivedQty * edited.packSize;
-    if (edited.unit === 'case' && isMultipliedOut(line)) return line.receivedQty / line.packSize;
-    return line.receivedQty;
+/** The number that the invoice bills, before any multiplying out. */
+export const billedQtyOf = (line) => (isMultipliedOut(line) ? line.billedCases : line.expectedQty);
+
+/** A line's packing is the pieces in each billed unit: 0 for cases of unknown size, and none for kg or l. */
+export const packingOf = (line) => (isMultipliedOut(line) ? line.packSize : { case: 0, pcs: 1 }[line.unit]);
+
+/** The fields that give a line another packing, or null if it cannot be counted that way. */
+export function repacked(line, packing) {
+    const cases = { unit: 'case', expectedQty: billedQtyOf(line), billedCases: null, packSize: null };
+    return packing ? inPieces(cases, packing) : cases;
+}
+
+/** The packing that a correction replaced, if any. Turning "60" into "5 × 12" only says the same anew. */
+export function replacedPacking(before, after) {
+    const [from, to] = [before, after].map(packingOf);
+    const isRestated = (from === 1 || to === 1) && billedQtyOf(before) !== billedQtyOf(after);
+    return to === undefined || to === from || isRestated ? undefined : from;
+}
+
+/** The fields that say how much a line expects. They only make sense together, so they change together. */
+export const AMOUNT_FIELDS = ['unit', 'expectedQty', 'billedCases', 'packSize'];
+
+export const amountOf = (line) => Object.fromEntries(AMOUNT_FIELDS.map((name) => [name, line[name] ?? null]));
+
+/**
+ * What a line's count may be once a correction changes its packing: converted, then as it stands if that is
+ * as likely. The list is empty if the correction has no bearing on the count.
+ */
+export function countsAfterEdit(line, edited) {
+    const { receivedQty, expectedQty } = line;
+    const [from, to] = [line, edited].map(packingOf);
+    const isSpeltOut = from === 0 && to === 1;
+    if (!receivedQty || line.isExtra || (!isSpeltOut && replacedPacking(line, edited) === undefined)) {
+        return [];
+    }
+    const converted = isSpeltOut
+        ? (receivedQty * edited.expectedQty) / expectedQty
+        : (receivedQty * (to || 1)) / (from || 1);
+    const isSure = !to || converted === receivedQty || (!from && to > 1 && receivedQty <= expectedQty);
+    return isSure ? [converted] : [converted, receivedQty].filter(Number.isInteger);
 }
 
 /** "5 × 12 = 60" for a line that was billed in cases, or null. */
@@ -47,10 +82,3 @@ export const casesSum = (line) =>
 /** A line's barcode if it stands for one piece. What an invoice prints beside cases may be the case's own. */
 export const pieceBarcodeOf = ({ barcode, unit, billedCases }) =>
     unit === 'case' || billedCases ? null : (barcode ?? null);
-
-/** Whether a correction says that what was read as so many cases is just so many pieces. */
-export const casesArePieces = (before, after) =>
-    before.unit === 'case' &&
-    after.unit === 'pcs' &&
-    before.expectedQty === after.expectedQty &&
-    !after.billedCases;

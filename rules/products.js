@@ -1,13 +1,15 @@
-import { casesArePieces, pieceBarcodeOf } from './invoiceLines.js';
+import { areVariants, goodsName, shapeOf, shareAWord } from './goodsNames.js';
+import { pieceBarcodeOf, replacedPacking } from './invoiceLines.js';
 import { LIMITS } from './limits.js';
+import { learnPacking } from './packings.js';
 import { barcodeKey, describeBarcode } from './scanning/index.js';
-import { foldText, searchWords } from './text.js';
+import { foldText } from './text.js';
 
 /** Equal for two lines with the same code and description. */
 export const wordingOf = ({ code, description }) => `${foldText(code)}\t${foldText(description)}`;
 
 const byCode = (supplierId, code) => `code ${supplierId ?? ''} ${foldText(code)}`;
-const byName = (supplierId, description) => `name ${supplierId ?? ''} ${foldText(description)}`;
+const byName = (supplierId, description) => `name ${supplierId ?? ''} ${goodsName(description)}`;
 const byMisreading = (supplierId, line) => `read ${supplierId ?? ''} ${wordingOf(line)}`;
 
 export const barcodeLookupKey = (barcode) => `bar ${barcodeKey(barcode)}`;
@@ -35,31 +37,35 @@ export const hasBarcode = (product, barcode) =>
 export const newestBarcode = (product) =>
     product?.barcodes.filter((barcode) => describeBarcode(barcode) === barcode).at(-1) ?? null;
 
-export function shareAWord(a, b) {
-    const words = searchWords(a).filter((word) => /\p{L}{3}/u.test(word));
-    return searchWords(b).some((word) => words.includes(word));
-}
-
 /** The lookups that lead from an invoice line to its product, best first, each with what must also hold. */
 function lookups(line, supplierId) {
     const any = () => true;
     const sameBarcode = (product) =>
         !pieceBarcodeOf(line) || !product.barcodes.length || hasBarcode(product, line.barcode);
-    const sameCode = (product) =>
-        !line.code || !product.code || foldText(line.code) === foldText(product.code);
+    const likeCode = (product) => !line.code || !product.code || shapeOf(line.code) === shapeOf(product.code);
     // A code with no supplier behind it may be anyone's, so the description has to agree too.
     const alike = (product) => sameBarcode(product) && shareAWord(line.description, product.description);
     // An imported list may hold the shop's own codes, which can equal one of the supplier's by chance.
     const plausible = ({ isListed, description }) => !isListed || shareAWord(line.description, description);
+    const sameName = (product) => goodsName(line.description) === goodsName(product.description);
+    const sameGoods = (product) => plausible(product) && !areVariants(line.description, product.description);
+    // Under a code that stands for one product only, any description is that product's.
+    const soleGoods = (product, _, all) =>
+        plausible(product) && !line.isCodeShared && (product.isListed || all.length === 1);
     // A person who puts a corrected wording back says that it was no misreading.
     const isReadRight = (product) => wordingOf(correctionOf(product, line) ?? {}) === wordingOf(line);
     return [
         [byMisreading(supplierId, line), isReadRight],
         !line.readAs && [byMisreading(supplierId, line), any],
-        supplierId && line.code && [byCode(supplierId, line.code), plausible],
+        ...[sameName, sameGoods, soleGoods].map(
+            (accepts) => supplierId && line.code && [byCode(supplierId, line.code), accepts],
+        ),
         line.barcode && [barcodeLookupKey(line.barcode), any],
-        [byName(supplierId, line.description), (product) => sameCode(product) && sameBarcode(product)],
-        line.code && [byCode(null, line.code), alike],
+        [byName(supplierId, line.description), (product) => likeCode(product) && sameBarcode(product)],
+        line.code && [
+            byCode(null, line.code),
+            (product) => alike(product) && (!line.isCodeShared || sameGoods(product)),
+        ],
         supplierId && [byName(null, line.description), sameBarcode],
     ]
         .filter(Boolean)
@@ -111,10 +117,9 @@ const MISREADINGS_KEPT = 10;
  * The product with what a confirmed line teaches about it: its barcode, the pieces in its case, and
  * how the reader spelt it before a person put that right. The same object if nothing is new.
  */
-export function learnFromLine(product, line) {
-    let learned = pieceBarcodeOf(line) ? withBarcode(product, line.barcode) : product;
-    const packSize = line.casesArePieces ? 1 : line.billedCases && line.packSize;
-    if (packSize && packSize !== product.packSize) learned = { ...learned, packSize };
+export function learnFromLine(product, line, supplierId) {
+    let learned = learnPacking(product, line, supplierId);
+    if (pieceBarcodeOf(line)) learned = withBarcode(learned, line.barcode);
     if (line.readAs) {
         const key = wordingOf(line.readAs);
         const others = product.misreadings.filter((misreading) => wordingOf(misreading) !== key);
@@ -130,18 +135,17 @@ export function learnFromLine(product, line) {
 }
 
 /** The product after a person corrected one of its lines. A barcode or pack size struck out is forgotten. */
-export function learnFromEdit(product, before, after) {
+export function learnFromEdit(product, before, after, supplierId) {
     const struckOut = before.barcode && before.barcode !== after.barcode;
     const { code, description } = before;
     const reworded = code !== after.code || description !== after.description;
-    const backInCases = before.unit === 'pcs' && after.unit === 'case';
-    const kept = backInCases ? { ...product, packSize: null } : product;
-    return learnFromLine(struckOut ? withoutBarcode(kept, before.barcode) : kept, {
-        ...after,
-        casesArePieces: casesArePieces(before, after),
+    const lessons = {
+        packedAs: replacedPacking(before, after),
         barcode: before.barcode === after.barcode ? null : after.barcode,
         readAs: reworded ? { code, description } : null,
-    });
+    };
+    const kept = struckOut ? withoutBarcode(product, before.barcode) : product;
+    return learnFromLine(kept, { ...after, ...lessons }, supplierId);
 }
 
 /** The code and description that a person once gave to this very reading, if any. */

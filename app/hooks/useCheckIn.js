@@ -97,7 +97,7 @@ export function useCheckIn(receiptId) {
         const { lesson, scanId } = latest.result;
         const undone = lesson ? store.takeBackMatch(receiptId, lesson) : store.undoScan(receiptId, scanId);
         return undone.then(
-            (result) => confirm({ ...result, forgotMatch: Boolean(lesson) && !lesson.keepsLink }),
+            (result) => confirm({ ...result, forgotMatch: Boolean(lesson) && !lesson.wasKnown }),
             (error) => toast(explain(error), { tone: 'danger' }),
         );
     }

@@ -3,6 +3,7 @@ import {
     barcodeLookupKey,
     isPartOfDelivery,
     likelyLines,
+    packingOf,
     scaleLabelChoices,
 } from '@tallybay/rules';
 import { useRef, useState } from 'react';
@@ -22,6 +23,16 @@ function cluesTo({ code, boxLink }, delivery, catalogue) {
         : catalogue.productsAt(barcodeLookupKey(code))[0];
     const firstStep = (boxLink && 'strayBox') || (isPrinted && 'pieceOrCase') || 'options';
     return { candidates, likely, product, scale: scaleLabelChoices(code), firstStep };
+}
+
+/** Whether a box leaves open what the invoice's number counts: such boxes, other cases or their pieces. */
+function unsettles(line, piecesPerBox, candidates) {
+    const packing = packingOf(line);
+    if (line.isExtra || packing === undefined) return false;
+    if (packing !== 1) return packing !== piecesPerBox;
+    const twins = candidates.filter((other) => other.line.productId === line.productId);
+    const withFreeGoods = twins.reduce((sum, twin) => sum + twin.line.expectedQty, 0);
+    return [line.expectedQty, withFreeGoods].every((pieces) => pieces % piecesPerBox !== 0);
 }
 
 /** The way through the Unknown code sheet: its current `step`, what is known, and what each answer does. */
@@ -57,7 +68,8 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
     function matchUnit(line) {
         // On a line of pieces, the prefix is more often a shop's own fixed code, until a second label differs.
         const mayBeScaleLabel = clues.scale && (allowsDecimals(line.unit) || line === clues.likely);
-        return mayBeScaleLabel ? go('scaleLabel', { line }) : teach(line);
+        if (mayBeScaleLabel) return go('scaleLabel', { line });
+        return line.unit === 'case' && !line.isExtra ? go('pieceOfCase', { line }) : teach(line);
     }
 
     function mayOverwrite(line, piecesPerBox) {
@@ -72,7 +84,7 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
 
     async function linkBox(line, piecesPerBox) {
         if (!(await mayOverwrite(line, piecesPerBox))) return;
-        if (line.unit === 'case' && !line.isExtra) go('casesOrPieces', { line, piecesPerBox });
+        if (unsettles(line, piecesPerBox, clues.candidates)) go('casesOrPieces', { line, piecesPerBox });
         else await teach(line, { piecesPerBox });
     }
 

@@ -1,6 +1,7 @@
 import {
     barcodeKey,
     indexBoxLinks,
+    learnFromBoxEdit,
     learnFromEdit,
     learnFromLine,
     matchProduct,
@@ -134,7 +135,7 @@ export class Catalogue {
     #learn = (line, supplierId) =>
         this.#changeProduct(
             line.productId,
-            (product) => learnFromLine(product, line),
+            (product) => learnFromLine(product, line, supplierId),
             newProduct(line.productId, line, supplierId),
         );
 
@@ -157,9 +158,9 @@ export class Catalogue {
         },
         editReceipt: ({ body }) => this.#nameSupplier(body),
         addLine: ({ body, supplierId }) => this.#learn(body.line, supplierId),
-        editLine: ({ body, before }) =>
-            this.#changeProduct(before.productId, (product) =>
-                learnFromEdit(product, before, { ...before, ...body }),
+        editLine: ({ body, before, supplierId }) =>
+            this.#changeProduct(body.productId ?? before.productId, (product) =>
+                learnFromEdit(product, before, { ...before, ...body }, supplierId),
             ),
         teachBarcode: ({ targetId, body }) =>
             this.#changeProduct(targetId, (product) => withBarcode(product, body.barcode)),
@@ -168,7 +169,14 @@ export class Catalogue {
         linkBox: ({ body, userId, at }) =>
             this.#stored.links.has(body.id) ||
             putLink(this.#own, { ...body, createdBy: userId, createdAt: at }),
-        editBoxLink: ({ targetId, body }) => this.#changeLink(targetId, body),
+        editBoxLink: ({ targetId, body }) => {
+            const link = this.boxLink(targetId);
+            if (!link) return;
+            this.#changeProduct(body.productId ?? link.productId, (product) =>
+                learnFromBoxEdit(product, link, body),
+            );
+            this.#changeLink(targetId, body);
+        },
         removeBoxLink: ({ targetId }) => this.#changeLink(targetId, { removed: true }),
         takeBackBoxLink: ({ targetId }) => this.#changeLink(targetId, { removed: true }),
         addSupplier: ({ body }) => this.#addSupplier(body),

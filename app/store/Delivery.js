@@ -96,7 +96,7 @@ export class Delivery {
     #withCount(line) {
         const counted = {
             ...line,
-            receivedQty: this.ledger.count(line.id),
+            receivedQty: this.ledger.count(line),
             needsRecount: this.ledger.needsRecount(line.id),
         };
         return unlessEqual(this.#counted.get(line.id), counted);
@@ -127,9 +127,9 @@ export class Delivery {
 
         // Counted goods keep a line, and its receipt, that someone else removed meanwhile.
         const rows = [...lines.values()]
-            .filter((line) => !line.removed || this.ledger.count(line.id) > 0)
+            .filter((line) => !line.removed || this.ledger.count(line) > 0)
             .sort((a, b) => a.position - b.position)
-            .map(({ receivedQty, revision, receiptId, sawOpen, readAs, ...line }) => {
+            .map(({ receivedQty, revision, receiptId, sawOpen, readAs, packedAs, isCodeShared, ...line }) => {
                 const product = sources.product(line.productId);
                 return {
                     ...line,

@@ -1,6 +1,18 @@
-import { addQuantities, countEvent, latestTypedIds, needsRecount } from '@tallybay/rules';
+import {
+    addQuantities,
+    countAfresh,
+    countEvent,
+    latestTypedIds,
+    needsRecount,
+    perCaseOf,
+} from '@tallybay/rules';
 
 export const scanIdOf = (event) => event.scanId ?? event.id;
+
+const inOrder = ({ stored, waiting }) => [
+    ...stored.sort((a, b) => a.ordinal - b.ordinal),
+    ...waiting.values(),
+];
 
 /**
  * One receipt's events: those that the server has stored and those still waiting on this phone. An event
@@ -19,6 +31,7 @@ export class Ledger {
                 storedSum: 0,
                 waiting: new Map(),
                 corrections: new Map(),
+                perCases: new Set(),
                 count: 0,
             });
         }
@@ -30,6 +43,8 @@ export class Ledger {
         const others = this.eventsOf(scanIdOf(event)).filter(({ id }) => id !== event.id);
         this.#scans.set(scanIdOf(event), [...others, event]);
         if (event.typedQty != null || event.undoes) line.corrections.set(event.id, event);
+        // A balance that the server added for a change of unit is in no unit that a line can have.
+        if (event.perCase) line.perCases.add(event.isBalancing ? 0 : event.perCase);
         line.history = null;
         return line;
     }
@@ -88,7 +103,13 @@ export class Ledger {
 
     waiting = () => [...this.#lines.values()].flatMap((line) => [...line.waiting.values()]);
 
-    count = (lineId) => this.#lines.get(lineId)?.count ?? 0;
+    /** A line's count in its present unit. The running sum holds while everything was counted in that one. */
+    count(line) {
+        const own = this.#lines.get(line.id);
+        if (!own) return 0;
+        const isConverted = [...own.perCases].some((perCase) => perCase !== perCaseOf(line));
+        return isConverted ? countAfresh(inOrder(own), line) : own.count;
+    }
 
     #corrections = (lineId) => [...(this.#lines.get(lineId)?.corrections.values() ?? [])];
 
@@ -105,7 +126,7 @@ export class Ledger {
     history(lineId) {
         const line = this.#line(lineId);
         if (!line.history) {
-            const events = [...line.stored.sort((a, b) => a.ordinal - b.ordinal), ...line.waiting.values()];
+            const events = inOrder(line);
             const undone = new Set(events.map(({ undoes }) => undoes));
             line.history = events.reverse().map((event) => ({ ...event, isUndone: undone.has(event.id) }));
         }

@@ -1,3 +1,5 @@
+import { AMOUNT_FIELDS } from '../invoiceLines.js';
+
 /**
  * What a person has done to a draft. It lies over the reading and never copies it, so it stays small and a
  * new reading cannot overwrite it. Rows are named by their `key`.
@@ -16,11 +18,7 @@ export const NO_EDITS = {
 };
 
 // Fields that only make sense together are stored together.
-const FIELD_GROUPS = [
-    ['code', 'description'],
-    ['barcode'],
-    ['unit', 'expectedQty', 'billedCases', 'packSize'],
-];
+const FIELD_GROUPS = [['code', 'description'], ['barcode'], AMOUNT_FIELDS];
 
 function differences(row, fields) {
     const differs = (name) => name in fields && fields[name] !== (row[name] ?? null);

@@ -1,4 +1,3 @@
-import { casesArePieces } from '../invoiceLines.js';
 import { wordingOf } from '../products.js';
 
 const isUnnamed = ({ code, doubts }) => !code && doubts.some((doubt) => doubt.startsWith('No description'));
@@ -22,13 +21,13 @@ function ambiguousReadings(rows) {
 export function linesToConfirm(rows) {
     const ambiguous = ambiguousReadings(rows.filter(({ isTyped }) => !isTyped));
     return rows.map((row) => {
-        const { id, code, description, expectedQty, unit, packSize, billedCases, note, origin } = row;
+        const { id, code, description, expectedQty, unit, packSize, billedCases, packedAs, note, origin } =
+            row;
         const teachesWording = row.isReworded && !isUnnamed(origin) && !ambiguous.has(wordingOf(origin));
         return {
-            ...{ id, code, description, expectedQty, unit, packSize, billedCases, note },
+            ...{ id, code, description, expectedQty, unit, packSize, billedCases, packedAs, note },
             barcode: row.barcode ?? row.boxBarcode,
             ...(teachesWording && { readAs: { code: origin.code, description: origin.description } }),
-            ...(!origin.isTyped && casesArePieces(origin, row) && { casesArePieces: true }),
             ...(row.struckOutBarcode && { struckOutBarcode: row.struckOutBarcode }),
         };
     });

@@ -1,5 +1,7 @@
-import { inPieces } from '../invoiceLines.js';
+import { areVariants, shareAWord } from '../goodsNames.js';
+import { packingOf, repacked, replacedPacking } from '../invoiceLines.js';
 import { TRUSTED_CONFIDENCE } from '../limits.js';
+import { learnedPacking } from '../packings.js';
 import { correctionOf, newestBarcode, wordingOf } from '../products.js';
 import { expectedQtyProblem, lineEditSchema } from '../schemas/index.js';
 import { foldText } from '../text.js';
@@ -29,7 +31,30 @@ function boxDoubts({ unit, billedCases, expectedQty }, box) {
         : [];
 }
 
-const problemOf = (line) =>
+/** A misread code can be another product's, whose barcodes and cases the line would then take. */
+function strangerDoubts({ code, description }, product, { catalogue, supplierId }) {
+    if (!code || foldText(code) !== foldText(product?.code)) return [];
+    const names = [product, ...product.misreadings.map(({ as }) => as)].map((known) => known.description);
+    if (!names.every((name) => areVariants(description, name))) return [];
+    const namesake = catalogue.matchProduct({ code: '', description }, supplierId);
+    if (namesake?.code && namesake.code !== product.code) return [`The code may be ${namesake.code}.`];
+    return names.some((name) => shareAWord(description, name))
+        ? []
+        : [`This code stood for “${product.description}” before.`];
+}
+
+function asLearned(line, knowledge) {
+    const packing = learnedPacking(line, knowledge);
+    return packing === packingOf(line) ? line : { ...line, ...repacked(line, packing) };
+}
+
+/** A number that fills whole cases may be the pieces this time. */
+const packingDoubts = (origin, { billedCases, packSize }) =>
+    packingOf(origin) === 1 && billedCases && billedCases % packSize === 0
+        ? [`Last time this quantity meant cases of ${packSize}. Check whether it counts pieces or cases.`]
+        : [];
+
+const problemOf = ({ productId, ...line }) =>
     lineEditSchema.safeParse(line).error?.issues[0].message ?? expectedQtyProblem(line);
 
 /**
@@ -48,11 +73,12 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
     const correction = product && !origin.isTyped && !wasTyped('code') && rememberedWording(product, origin);
     const learnedBarcode = box || !given.barcode ? newestBarcode(product) : null;
     const isStruckOut = wasTyped('barcode') && !given.barcode;
-    const packSize = box ? box.piecesPerBox : product?.packSize;
+    const knowledge = { product, supplierId, box, isTyped: origin.isTyped };
+    const uncorrected = asLearned(origin, knowledge);
+    const isTyped = origin.isTyped || wasTyped('unit');
     const line = {
-        ...given,
+        ...(given.staysInCases ? given : asLearned(given, { ...knowledge, isTyped })),
         ...correction,
-        ...(!given.staysInCases && inPieces(given, packSize)),
         barcode: isStruckOut ? null : (learnedBarcode ?? (box ? null : given.barcode)),
     };
 
@@ -65,11 +91,19 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
         boxBarcode: box ? given.barcode : null,
         struckOutBarcode: isStruckOut ? (origin.barcode ?? learnedBarcode) : null,
         wasInCases: origin.unit === 'case' || Boolean(line.billedCases),
+        packedAs: origin.isTyped ? (line.billedCases ? 0 : undefined) : replacedPacking(uncorrected, line),
         isReworded: wasTyped('code') && !origin.isTyped,
-        isCorrectedAsBefore: Boolean(correction) && wordingOf(correction) !== wordingOf(origin),
+        isCorrectedAsBefore:
+            (Boolean(correction) && wordingOf(correction) !== wordingOf(origin)) ||
+            (uncorrected !== origin && origin.unit !== 'case' && !wasTyped('unit')),
         doubts: change
             ? []
-            : [...readersDoubts(origin).filter((doubt) => !isAnswered(doubt)), ...boxDoubts(line, box)],
+            : [
+                  ...readersDoubts(origin).filter((doubt) => !isAnswered(doubt)),
+                  ...boxDoubts(line, box),
+                  ...packingDoubts(origin, line),
+                  ...strangerDoubts(line, product, { catalogue, supplierId }),
+              ],
         problem: problemOf(line),
     };
 }

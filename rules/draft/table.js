@@ -1,3 +1,4 @@
+import { markSharedCodes } from '../goodsNames.js';
 import { draftRow } from './row.js';
 
 /** A read row is known by what it says, so a correction outlives reading the same page again. */
@@ -18,7 +19,7 @@ function withKeys(rows) {
  * @param knowledge what `draftRow` takes
  */
 export function createDraftTable(reading, knowledge) {
-    const read = withKeys([...reading.lines, ...reading.leftOut]);
+    const read = withKeys([...markSharedCodes(reading.lines), ...reading.leftOut]);
     const worked = new WeakMap();
 
     return function table(edits) {

@@ -34,11 +34,13 @@ export function expectedQtyProblem({ expectedQty, unit, isExtra }) {
     return fitsUnit(expectedQty, unit) ? null : 'Only kilos and litres take decimals';
 }
 
-/** Why a line that is being received cannot take these changed fields, or null. */
+/** Why a line cannot take these changed fields, or null. Its `receivedQty` is what it would then count. */
 export function lineEditProblem(line, fields, { isBoxCode }) {
     if (isBoxCode) return 'That barcode is a box’s. Use the one on a single piece';
     if (fields.unit && !fitsUnit(line.receivedQty, fields.unit)) {
-        return 'The count has decimals, which only kilos and litres take';
+        return line.unit === 'pcs'
+            ? 'The pieces counted do not make whole cases. Change the count first'
+            : 'The count has decimals, which only kilos and litres take';
     }
     return expectedQtyProblem({ ...line, ...fields });
 }
@@ -56,6 +58,13 @@ const line = z
         note: lineFields.note.default(null),
         isExtra: z.boolean().default(false),
         casesArePieces: z.boolean().optional().describe('What the invoice called cases are single pieces'),
+        packedAs: z
+            .int()
+            .min(0)
+            .max(LIMITS.piecesPerBox.max)
+            .optional()
+            .describe('The pieces per billed unit that a person corrected; 0 for cases of unknown size'),
+        isCodeShared: z.boolean().optional().describe('Other goods on the invoice have the same code'),
         readAs: z
             .object({ code: lineFields.code, description: lineFields.description })
             .optional()
@@ -99,7 +108,13 @@ export const receiptSchema = receiptEditSchema.extend({
 
 export const newLineSchema = z.object({ line, sawOpen });
 
-export const lineEditSchema = z.object(lineFields).partial().extend({ sawOpen });
+export const lineEditSchema = z
+    .object(lineFields)
+    .partial()
+    .extend({
+        productId: idField.optional().describe('A known product that the line turned out to be'),
+        sawOpen,
+    });
 
 const scanEvent = z
     .object({
@@ -107,6 +122,12 @@ const scanEvent = z
         lineId: idField.nullish(),
         scannedCode: scanField.nullish(),
         qtyAdded: amountField,
+        perCase: z
+            .int()
+            .min(1)
+            .max(LIMITS.piecesPerBox.max)
+            .nullish()
+            .describe('How many of the counted units made a billed case; 1 if cases were counted'),
         kind: z.enum(['unit', 'box', 'manual', 'undo']),
         deviceId: textField(100).nullish(),
         at: momentField,

@@ -1,7 +1,7 @@
-import { barcodeKey, canTakeBackBoxLink } from '@tallybay/rules';
+import { barcodeKey, canTakeBackBoxLink, learnFromBoxEdit } from '@tallybay/rules';
 import { checkRole } from '../http/access.js';
 import { notFound } from '../http/errors.js';
-import { getProduct } from './products.js';
+import { changeProduct, getProduct } from './products.js';
 import { presentBoxLink } from './records.js';
 
 async function getLink(books, where) {
@@ -53,7 +53,9 @@ export async function linkBox({ books, body, user, now }) {
 
 export async function editBoxLink({ books, params, body }) {
     const link = await getLink(books, { id: params.id, removed: false });
-    const { id: productId } = await getProduct(books, body.productId ?? link.productId);
+    const { id: productId } = await changeProduct(books, body.productId ?? link.productId, (product) =>
+        learnFromBoxEdit(product, link, body),
+    );
     return presentBoxLink(await update(books, { ...body, productId }, { id: link.id }));
 }
 

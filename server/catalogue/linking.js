@@ -50,7 +50,7 @@ export async function linkToProducts(books, given, supplierId, settled = new Map
         if (known && proposedId && !index.get(proposedId)) {
             keep({ ...fresh, removed: true, mergedInto: known.id });
         }
-        const product = learnFromLine(known ?? fresh, line);
+        const product = learnFromLine(known ?? fresh, line, supplierId);
         keep(product);
         const barcode = line.barcode ?? (proposedId ? null : newestBarcode(product));
         return { ...line, barcode, productId: product.id };

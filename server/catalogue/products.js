@@ -39,29 +39,36 @@ export async function saveProducts(books, products) {
         `WITH given AS (
             SELECT * FROM jsonb_to_recordset($products::jsonb) AS given (
                 id uuid, "supplierId" uuid, code text, description text, unit text, "packSize" int,
-                barcodes text[], misreadings jsonb, "isListed" boolean, "mergedInto" uuid, removed boolean,
-                keys text[])
+                barcodes text[], misreadings jsonb, packings jsonb, "isListed" boolean, "mergedInto" uuid,
+                removed boolean, keys text[])
         ), keyed AS (
             INSERT INTO product_keys (business_id, key, product_id) SELECT $businessId::uuid, unnest(keys), id FROM given
         )
         INSERT INTO products
-            (business_id, id, supplier_id, code, description, unit, pack_size, barcodes, misreadings, is_listed,
-                merged_into, removed)
+            (business_id, id, supplier_id, code, description, unit, pack_size, barcodes, misreadings, packings,
+                is_listed, merged_into, removed)
         SELECT $businessId::uuid, id, "supplierId", code, description, unit, "packSize", barcodes, misreadings,
-            coalesce("isListed", false), "mergedInto", coalesce(removed, false) FROM given
+            packings, coalesce("isListed", false), "mergedInto", coalesce(removed, false) FROM given
         ON CONFLICT (business_id, id) DO UPDATE SET supplier_id = excluded.supplier_id, code = excluded.code,
             description = excluded.description, unit = excluded.unit, pack_size = excluded.pack_size,
-            barcodes = excluded.barcodes, misreadings = excluded.misreadings`,
+            barcodes = excluded.barcodes, misreadings = excluded.misreadings, packings = excluded.packings`,
         { products: JSON.stringify(keyed) },
     );
     books.changes.catalogue('products', ids);
 }
 
+/** Stores what `revise` makes of a product, and gives that. */
+export async function changeProduct(books, id, revise) {
+    const product = await getProduct(books, id);
+    const revised = revise(product);
+    if (revised !== product) await saveProducts(books, [revised]);
+    return revised;
+}
+
 const changeBarcodes =
     (change) =>
     async ({ books, params, body }) => {
-        const product = change(await getProduct(books, params.id), body.barcode);
-        await saveProducts(books, [product]);
+        const product = await changeProduct(books, params.id, (known) => change(known, body.barcode));
         return (await catalogueRecords(books, 'products', [product.id]))[0];
     };
 

@@ -9,11 +9,12 @@ export const presentSupplier = (supplier) => pick(supplier, [...SYNCED, 'name', 
 export const PRODUCT_FIELDS = [
     ...SYNCED,
     ...['supplierId', 'code', 'description', 'unit', 'packSize', 'barcodes', 'misreadings', 'mergedInto'],
-    'isListed',
+    ...['packings', 'isListed'],
 ];
 
 const presentProduct = (product) => ({
     ...pick(product, PRODUCT_FIELDS),
+    packings: product.packings ?? undefined,
     isListed: product.isListed || undefined,
     unitBarcode: product.barcodes[0] ?? null,
 });

@@ -22,6 +22,7 @@ export const catalogueModels = () => ({
         description: TEXT,
         unit: TEXT,
         packSize: INTEGER,
+        packings: JSONB,
         barcodes: texts(),
         misreadings: JSONB,
         isListed: flag(),

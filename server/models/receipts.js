@@ -64,6 +64,7 @@ export const receiptModels = () => ({
         lineId: UUID,
         scannedCode: TEXT,
         qtyAdded: quantity(),
+        perCase: INTEGER,
         kind: TEXT,
         scanId: UUID,
         undoes: UUID,

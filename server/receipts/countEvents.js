@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { countEvent, fitsUnit, retally } from '@tallybay/rules';
+import { countEvent, fitsUnit, perCaseOf, retally } from '@tallybay/rules';
 import { ApiError, invalid, notFound } from '../http/errors.js';
 
 function checkUndo(undo, target) {
@@ -12,11 +12,13 @@ function checkUndo(undo, target) {
     }
 }
 
-const balancing = ({ lineId, at }, qtyAdded) => ({
+/** Keeps a count the plain sum of its events. One that makes up for a change of unit has a `perCase`. */
+export const balancing = ({ lineId, at }, qtyAdded, perCase) => ({
     id: randomUUID(),
     lineId,
     kind: 'manual',
     qtyAdded,
+    perCase,
     isBalancing: true,
     at,
 });
@@ -47,10 +49,14 @@ export function countEvents(receipt, batch, { lines, related }) {
         known.set(event.id, event);
         if (!line) continue;
 
-        if (!fitsUnit(event.qtyAdded, line.unit)) throw invalid('Only kilos and litres take decimals');
-        const { count, balance } = countEvent(counts.get(line) ?? line.receivedQty, event);
+        if (!fitsUnit(event.typedQty ?? event.qtyAdded, line.unit)) {
+            throw invalid('Only kilos and litres take decimals');
+        }
+        const { count, balance } = countEvent(counts.get(line) ?? line.receivedQty, event, line);
         counts.set(line, count);
-        if (balance) events.push(balancing(event, balance));
+        if (balance) {
+            events.push(balancing(event, balance, event.perCase === perCaseOf(line) ? null : event.perCase));
+        }
     }
 
     const changed = [...counts]

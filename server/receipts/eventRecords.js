@@ -46,6 +46,7 @@ const PLAIN_COLUMNS = [
     'id',
     'lineId',
     'qtyAdded',
+    'perCase',
     'kind',
     'scanId',
     'undoes',
@@ -70,17 +71,18 @@ const STORE_COUNTED = `
             AND EXISTS (SELECT ${MEMBER} FOR KEY SHARE)
         RETURNING id
     ), stored AS (
-        INSERT INTO scan_events (business_id, receipt_id, ordinal, id, line_id, qty_added, kind, scan_id, undoes,
-            typed_qty, is_balancing, user_id, at, scanned_code, device_id, seen)
+        INSERT INTO scan_events (business_id, receipt_id, ordinal, id, line_id, qty_added, per_case, kind, scan_id,
+            undoes, typed_qty, is_balancing, user_id, at, scanned_code, device_id, seen)
         SELECT $businessId::uuid, $receiptId::uuid, ordinal, id::uuid, line_id::uuid,
-            qty::numeric, kind, scan_id::uuid, undoes::uuid, typed_qty::numeric, balancing IS NOT NULL,
+            qty::numeric, per_case::int, kind, scan_id::uuid, undoes::uuid, typed_qty::numeric, balancing IS NOT NULL,
             CASE WHEN balancing IS NULL THEN $userId::uuid END, to_timestamp(at::float8 / 1000),
             coalesce(code, ''), device_id, seen::uuid[]
         FROM (
             SELECT ${PLAIN_COLUMNS.map(valuesOf).join(', ')},
                 json_array_elements_text($codes::json), json_array_elements_text($deviceIds::json),
                 json_array_elements_text($seen::json), generate_series($firstOrdinal::int, $countAfter)
-        ) AS given (id, line_id, qty, kind, scan_id, undoes, typed_qty, balancing, at, code, device_id, seen, ordinal)
+        ) AS given (id, line_id, qty, per_case, kind, scan_id, undoes, typed_qty, balancing, at,
+            code, device_id, seen, ordinal)
         WHERE ${IS_CLAIMED}
     ), counted AS (
         UPDATE receipt_lines SET received_qty = ($counts::numeric[])[array_position($countedIds::uuid[], id)],

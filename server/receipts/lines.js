@@ -1,10 +1,17 @@
-import { learnFromEdit, lineEditProblem } from '@tallybay/rules';
+import { countAfresh, learnFromEdit, LIMITS, lineEditProblem, subtractQuantities } from '@tallybay/rules';
 import { findBoxLinks } from '../catalogue/boxLinks.js';
-import { getProduct, saveProducts } from '../catalogue/products.js';
+import { changeProduct } from '../catalogue/products.js';
 import { conflict, invalid, notFound } from '../http/errors.js';
+import { balancing } from './countEvents.js';
 import { appendLines, CURRENT_LINES } from './lineRecords.js';
 import { presentLine } from './present.js';
-import { lockReceipt, noteChangedLines, refuseIfClosed, refuseIfDraft } from './receiptRecords.js';
+import {
+    lockReceipt,
+    noteChangedLines,
+    refuseIfClosed,
+    refuseIfDraft,
+    updateReceipt,
+} from './receiptRecords.js';
 
 async function lockOpenReceipt({ books, params, body }) {
     const sawOpen = body?.sawOpen;
@@ -33,6 +40,24 @@ async function updateLine(books, receipt, line, values) {
     await noteChangedLines(books, receipt, [line.id]);
 }
 
+async function countOnceEdited(books, line, edited) {
+    if (line.unit === edited.unit && line.packSize === edited.packSize) return line.receivedQty;
+    const where = { receiptId: line.receiptId, lineId: line.id };
+    return countAfresh(await books.table('ScanEvent').findAll(where, { order: ['ordinal'] }), edited);
+}
+
+/** A statement of its own, since a line's revision stays as it is whenever its count changes. */
+async function convertCount({ books, now }, receipt, line, receivedQty) {
+    const balance = subtractQuantities(receivedQty, line.receivedQty);
+    if (!balance) return;
+    if (Math.abs(balance) > LIMITS.quantity) throw invalid('That would make the count too large');
+    const [receiptId, ordinal] = [receipt.id, receipt.eventCount + 1];
+    const event = balancing({ lineId: line.id, at: now }, balance, 1);
+    await books.table('ScanEvent').create({ ...event, receiptId, ordinal });
+    await books.table('ReceiptLine').update({ receivedQty }, { receiptId, id: line.id });
+    await updateReceipt(books, receipt, { eventCount: ordinal }, { events: [ordinal, ordinal] });
+}
+
 export async function editLine(call) {
     const {
         books,
@@ -41,17 +66,20 @@ export async function editLine(call) {
     } = call;
     const receipt = await lockOpenReceipt(call);
     const line = await getLine(books, receipt.id, params.lineId);
+    const edited = { ...line, ...fields };
+    const receivedQty = await countOnceEdited(books, line, edited);
     const isNewBarcode = fields.barcode && fields.barcode !== line.barcode;
     const isBoxCode = isNewBarcode && (await findBoxLinks(books, [fields.barcode])).length > 0;
-    const problem = lineEditProblem(line, fields, { isBoxCode });
+    const problem = lineEditProblem({ ...line, receivedQty }, fields, { isBoxCode });
     if (problem) throw invalid(problem);
 
-    await updateLine(books, receipt, line, fields);
-    if (line.productId) {
-        const product = await getProduct(books, line.productId);
-        const learned = learnFromEdit(product, line, { ...line, ...fields });
-        if (learned !== product) await saveProducts(books, [learned]);
-    }
+    const product =
+        edited.productId &&
+        (await changeProduct(books, edited.productId, (known) =>
+            learnFromEdit(known, line, edited, receipt.supplierId),
+        ));
+    await convertCount(call, receipt, line, receivedQty);
+    await updateLine(books, receipt, line, { ...fields, productId: product?.id });
     return getLine(books, receipt.id, line.id);
 }
 

@@ -23,6 +23,8 @@ export const presentLine = (line) => pick(line, LINE);
 /** Phones hold many of these, so fields that do not apply are left out. */
 export function presentEvent(event) {
     const shown = pick(event, EVENT);
-    for (const name of ['scanId', 'undoes', 'typedQty', 'seen']) shown[name] = event[name] ?? undefined;
+    for (const name of ['perCase', 'scanId', 'undoes', 'typedQty', 'seen']) {
+        shown[name] = event[name] ?? undefined;
+    }
     return event.isBalancing ? { ...shown, isBalancing: true } : shown;
 }

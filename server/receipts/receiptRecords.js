@@ -5,7 +5,7 @@ import { presentReport } from '../reports/present.js';
 import { presentLine, presentReceipt } from './present.js';
 
 /** What the counting rules need of a row of `receipt_lines`. */
-export const COUNTED_COLUMNS = `unit, is_extra AS "isExtra",
+export const COUNTED_COLUMNS = `unit, pack_size AS "packSize", is_extra AS "isExtra",
     expected_qty::float8 AS "expectedQty", received_qty::float8 AS "receivedQty"`;
 
 export async function getReceipt(books, id, { evenDiscarded = false, lock } = {}) {

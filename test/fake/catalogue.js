@@ -39,7 +39,7 @@ export function productIdOf(shop, line, supplierId) {
         shop.find('products', line.productId) ??
         matchProduct(line, supplierId, new ProductIndex(shop.products).at) ??
         newProduct(line.productId ?? randomUUID(), line, supplierId);
-    return keepProduct(shop, learnFromLine(product, line)).id;
+    return keepProduct(shop, learnFromLine(product, line, supplierId)).id;
 }
 
 function addBoxLink({ shop, body, userId, now }) {

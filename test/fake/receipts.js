@@ -54,7 +54,7 @@ export const revise = (shop, receipt, fields) =>
 
 export function setLines(shop, receipt, lines) {
     for (const line of linesOf(shop, receipt)) shop.change(line, { removed: true });
-    lines.forEach(({ id = randomUUID(), readAs, casesArePieces, ...fields }, position) => {
+    lines.forEach(({ id = randomUUID(), readAs, packedAs, isCodeShared, ...fields }, position) => {
         const line =
             shop.find('lines', id) ?? shop.add('lines', { ...BLANK_LINE, id, receiptId: receipt.id });
         shop.change(line, { ...fields, position, removed: false });

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { Refusal, StorageFault } from '@tallybay/app/store/faults.js';
-import { addQuantities, tallyLines } from '@tallybay/rules';
+import { addQuantities, countsAfterEdit, repacked, tallyLines } from '@tallybay/rules';
 import fc from 'fast-check';
 import { ean } from '../fixtures/receipts.js';
 import { memoryStorage } from '../support/memoryStorage.js';
@@ -117,11 +117,21 @@ test('a closed receipt is read-only on the phone', async () => {
     assert.deepEqual(await countsOnPhone(store, receipt.id), [0]);
 });
 
-test('an edit sends only the fields that changed', async () => {
+test('an edit sends only the fields that changed, but an amount whole', async () => {
     const store = await openLoneStore();
     const { receipt, lines } = await receiveOnPhone(store);
-    await store.editLine(receipt.id, lines[0].id, { description: ' Product 1 ', expectedQty: 7 });
-    assert.deepEqual(store.unsent().at(-1).body, { expectedQty: 7, sawOpen: true });
+    await store.editLine(receipt.id, lines[0].id, { description: ' Product 1 ', note: 'Dented' });
+    await store.editLine(receipt.id, lines[0].id, { expectedQty: 7 });
+    assert.deepEqual(
+        store
+            .unsent()
+            .slice(-2)
+            .map(({ body }) => body),
+        [
+            { note: 'Dented', sawOpen: true },
+            { unit: 'pcs', expectedQty: 7, billedCases: null, packSize: null, sawOpen: true },
+        ],
+    );
 });
 
 test('goods that were counted keep their worth when a line gains or loses its pieces per case', async () => {
@@ -139,8 +149,43 @@ test('goods that were counted keep their worth when a line gains or loses its pi
     assert.equal(await countAfter({ description: 'Cola' }), 96);
     assert.equal(await countAfter(inCases), 4);
     assert.equal(await countAfter({ unit: 'pcs' }), 4);
-    assert.equal(await countAfter(inPieces), 4);
+    assert.equal(await countAfter({ ...inPieces, expectedQty: 60, packSize: 12 }), 48);
+    assert.equal(await countAfter({ expectedQty: 58, billedCases: null }), 48);
+    assert.equal(await countAfter(inPieces), 96);
+    assert.equal(await countAfter({ expectedQty: 5, billedCases: null }), 4);
+    await countAfter(inPieces);
+    await store.adjustCount(receipt.id, lines[0].id, 1);
     await assert.rejects(countAfter(inCases), /whole cases/);
+    for (let piece = 1; piece < 24; piece += 1) await store.adjustCount(receipt.id, lines[0].id, 1);
+    assert.equal(await countAfter(inCases), 5);
+});
+
+test('an undo after a change of unit takes back what the scan is worth now, or nothing', async () => {
+    const store = await openLoneStore();
+    const delivery = await receiveOnPhone(store, [{ unit: 'case' }, { unit: 'kg' }]);
+    const [{ id }, [cola, ham]] = [delivery.receipt, delivery.lines];
+    for (const weight of [1.5, 3]) {
+        await store.scan(id, cola.barcode);
+        await store.setCount(id, ham.id, weight);
+    }
+    await store.editLine(id, cola.id, repacked(cola, 24));
+    await store.editLine(id, ham.id, { unit: 'pcs' });
+    await store.undoLast(id, cola.id);
+    await assert.rejects(store.undoLast(id, ham.id), /another unit/);
+    assert.deepEqual(countsOf(delivery), [24, 3]);
+});
+
+test('a correction converts a count where that is certain, and offers both where it is not', () => {
+    const counts = (from, receivedQty, to) => {
+        const line = { ...repacked({ expectedQty: 5 }, from), receivedQty };
+        return countsAfterEdit(line, { ...line, ...(to.unit ? to : repacked(line, to)) });
+    };
+    assert.deepEqual([counts(0, 4, 12), counts(12, 24, 0), counts(0, 4, 1)], [[48], [2], [4]]);
+    assert.deepEqual(counts(0, 60, 12), [720, 60]);
+    assert.deepEqual(counts(1, 5, 12), [60, 5]);
+    assert.deepEqual(counts(12, 60, 24), [120, 60]);
+    assert.deepEqual(counts(0, 3, { unit: 'pcs', expectedQty: 60 }), [36, 3]);
+    assert.deepEqual([counts(12, 7, 1), counts(1, 3, { unit: 'pcs', expectedQty: 60 })], [[7], []]);
 });
 
 test('a scan cannot take a count past the most that could be typed back down', async () => {

@@ -39,7 +39,7 @@ const submitted = (row, typed) => lineFormSchema.parse({ ...lineFormValues(row),
 const namesOf = (rows) => rows.map(({ description }) => description);
 
 /** Works a draft as the Extraction screen does. */
-function openDraft(store, rows) {
+function openDraft(store, rows, invoice = INVOICE) {
     let edits = NO_EDITS;
     let table;
     const draft = {
@@ -52,7 +52,7 @@ function openDraft(store, rows) {
             };
             table = createDraftTable(reading, {
                 catalogue: store.catalogue,
-                supplierId: store.catalogue.matchSupplier(INVOICE)?.id,
+                supplierId: store.catalogue.matchSupplier(invoice)?.id,
             });
             return draft;
         },
@@ -68,7 +68,7 @@ function openDraft(store, rows) {
             draft.edit(draftEdits.addLine, submitted(undefined, { quantity: '1', ...typed }), beside),
         async start() {
             const id = await store.startDraft({ source: 'manual' });
-            await store.startReceiving(id, { ...INVOICE, lines: linesToConfirm(table(edits).lines) });
+            await store.startReceiving(id, { ...invoice, lines: linesToConfirm(table(edits).lines) });
             return {
                 id,
                 lines: store.delivery(id).lines,
@@ -117,7 +117,7 @@ test('a correction is applied next time and answers the doubts about wording, bu
     const unsure = openDraft(store, [
         { code: 'T-1', description: 'B1ack pepper', doubts: [CODE_DOUBT, NAME_DOUBT] },
     ]).row();
-    assert.deepEqual([unsure.description, unsure.doubts.length], ['B1ack pepper', 2]);
+    assert.deepEqual([unsure.description, unsure.doubts.length], ['B1ack pepper', 3]);
 });
 
 test('a correction that is put back is not applied again, and the two products stay apart', async () => {
@@ -161,6 +161,86 @@ test('that an invoice’s cases are single pieces is remembered too', async () =
         .start();
     const [line] = (await openDraft(store, [{ ...TEA, unit: 'case' }]).start()).lines;
     assert.deepEqual([line.expectedQty, line.unit, line.billedCases], [5, 'pcs', null]);
+});
+
+test('a corrected packing is applied to the same reading, until it is put back', async () => {
+    for (const [read, typed, sum] of [
+        [{ unit: 'pcs' }, { unit: 'case', packSize: '12' }, '3 × 12 = 36'],
+        [{ unit: 'case', packSize: 24 }, { packSize: '4' }, '3 × 4 = 12'],
+        [{ unit: 'case', packSize: 6 }, { unit: 'pcs' }, null],
+    ]) {
+        const store = await openLoneStore();
+        const next = (fields) => openDraft(store, [{ ...TEA, ...read, quantity: 3, ...fields }]);
+        const asRead = lineFormValues(next().row());
+        await next({ quantity: 5 }).correct(typed).start();
+        await next().start();
+        assert.deepEqual([casesSum(next().row()), next().row().isCorrectedAsBefore], [sum, true]);
+        assert.equal(casesSum(next({ unit: 'case', packSize: 10 }).row()), '3 × 10 = 30');
+        await next().correct(asRead).start();
+        assert.deepEqual(lineFormValues(next().row()), asRead);
+    }
+});
+
+test('pieces are taken for cases only if a person said so, and are doubted where they fill whole cases', async () => {
+    const store = await openLoneStore();
+    const draftOf = (quantity) => openDraft(store, [{ ...TEA, quantity }]);
+    const fiveCases = { quantity: '5', unit: 'case', packSize: '12' };
+    await draftOf(60).correct(fiveCases).start();
+    assert.equal(draftOf(7).row().expectedQty, 7);
+    await draftOf(5).correct(fiveCases).start();
+    assert.match(draftOf(24).row().doubts[0], /meant cases of 12/);
+    assert.equal(openDraft(store, []).type(TEA).row().expectedQty, 1);
+});
+
+test('each supplier of one product keeps its own case size', async () => {
+    const store = await openLoneStore();
+    const cases = [{ ...TEA, unit: 'case', barcode: ean(1) }];
+    const rival = { supplierName: 'Hill Wholesale' };
+    await openDraft(store, [{ ...TEA, barcode: ean(1) }]).start();
+    await openDraft(store, cases).correct({ packSize: '12' }).start();
+    assert.equal(openDraft(store, cases, rival).row().unit, 'case');
+    await openDraft(store, cases, rival).correct({ packSize: '20' }).start();
+    assert.deepEqual(
+        [INVOICE, rival].map((invoice) => openDraft(store, cases, invoice).row().expectedQty),
+        [60, 100],
+    );
+});
+
+test('what was learned is found under another lot number or a look-alike code, but not for other goods', async () => {
+    const store = await openLoneStore();
+    await teach(store, { description: 'Feta 400g Lot: A2291 exp 03/05/27' }, ean(1));
+    await teach(store, { ...TEA, code: 'TO-18' }, ean(2));
+    await teach(store, { description: 'Sponges lot 3' }, ean(3));
+    const { lines } = openDraft(store, [
+        { description: 'FETA 400G (lot no. B0017, 12.06.2027)' },
+        { ...TEA, code: 'Τ0-1B' },
+        { description: 'Feta 200g Lot: A2291 exp 03/05/27' },
+        { ...TEA, code: 'TO-19' },
+        { description: 'Sponges lot 6' },
+    ]).shown();
+    assert.deepEqual(
+        lines.map(({ barcode }) => barcode),
+        [ean(1), ean(2), null, null, null],
+    );
+});
+
+test('a code that is known for other goods is doubted, and a shared one finds each of its own', async () => {
+    const store = await openLoneStore();
+    const shirts = ['M', 'L', 'XL'].map((size) => ({ code: 'S-1', description: `Shirt ${size}` }));
+    await openDraft(
+        store,
+        [TEA, JAM, shirts[0], shirts[1]].map((row, place) => ({ ...row, barcode: ean(place) })),
+    ).start();
+    const doubtsOf = (description) => openDraft(store, [{ ...TEA, description }]).row().doubts;
+    assert.deepEqual([JAM.description, 'Rock salt', 'Tea, green, 20 bags'].map(doubtsOf), [
+        ['The code may be J-2.'],
+        ['This code stood for “Green tea” before.'],
+        [],
+    ]);
+    assert.deepEqual(
+        shirts.map((shirt) => openDraft(store, [shirt]).row().barcode),
+        [ean(2), ean(3), null],
+    );
 });
 
 test('a barcode printed beside cases never counts one piece until a person says that it is one', async () => {

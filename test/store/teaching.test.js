@@ -13,7 +13,7 @@ async function receive(lines) {
 }
 
 test('a box that is taught splits over paid and free lines, and one undo takes it all back', async () => {
-    const twin = { code: 'OIL', barcode: null };
+    const twin = { code: 'OIL', description: 'Olive oil', barcode: null };
     const { store, counts, receiptId, lineId } = await receive([
         { ...twin, expectedQty: 10 },
         { ...twin, expectedQty: 2 },
@@ -24,16 +24,16 @@ test('a box that is taught splits over paid and free lines, and one undo takes i
     assert.deepEqual(counts(), ['0/10 pcs', '0/2 pcs']);
 });
 
-for (const [billedIn, taught, expectedNext] of [
-    ['boxes', '18/30 pcs', 30],
-    ['pieces', '8/5 pcs', 5],
+for (const [billedIn, packSize, taught, expectedNext] of [
+    ['boxes', 6, '18/30 pcs', 30],
+    ['pieces', 1, '8/5 pcs', 5],
 ]) {
     const inCases = [{ unit: 'case', barcode: null }];
 
     test(`cases that mean ${billedIn} are recounted, and restored if the match is taken back`, async () => {
         const { store, counts, receiptId, lineId } = await receive(inCases);
         await store.adjustCount(receiptId, lineId, 2);
-        const { lesson } = await store.teach(receiptId, CODE, { lineId, piecesPerBox: 6, billedIn });
+        const { lesson } = await store.teach(receiptId, CODE, { lineId, piecesPerBox: 6, packSize });
         assert.deepEqual(counts(), [taught]);
         await store.takeBackMatch(receiptId, lesson);
         assert.deepEqual(counts(), ['2/5 case']);
@@ -42,7 +42,7 @@ for (const [billedIn, taught, expectedNext] of [
 
     test(`that cases mean ${billedIn} is remembered for the next invoice`, async () => {
         const { store, receiptId, lineId } = await receive(inCases);
-        const { boxLink } = await store.teach(receiptId, CODE, { lineId, piecesPerBox: 6, billedIn });
+        const { boxLink } = await store.teach(receiptId, CODE, { lineId, piecesPerBox: 6, packSize });
         assert.equal(5 * store.catalogue.product(boxLink.productId).packSize, expectedNext);
     });
 }
@@ -64,4 +64,63 @@ test('a typed weight replaces the 1 of its scan and is shared over twins', async
     await assert.rejects(store.amendScan(receiptId, scan, 0), /count nothing/);
     await store.amendScan(receiptId, scan, 6.25);
     assert.deepEqual(counts(), ['5/5 kg', '1.25/5 kg']);
+});
+
+test('a piece that is taught on cases turns the paid and the free ones into pieces, until it is undone', async () => {
+    const twin = { code: 'OIL', description: 'Olive oil', barcode: null, unit: 'case' };
+    const { store, counts, receiptId, lineId } = await receive([twin, { ...twin, expectedQty: 1 }]);
+    const { lesson } = await store.teach(receiptId, CODE, { lineId, packSize: 6 });
+    assert.deepEqual(counts(), ['1/30 pcs', '0/6 pcs']);
+    await store.takeBackMatch(receiptId, lesson);
+    assert.deepEqual(counts(), ['0/5 case', '0/1 case']);
+});
+
+test('two sizes under one code are counted apart, and free goods with their paid ones', async () => {
+    const named = (code) => (description) => ({ code, description, barcode: null, expectedQty: 1 });
+    const { store, counts, receiptId } = await receive([
+        ...['Disc grit 30', 'Disc grit 60', 'Disc grit 60 as agreed'].map(named('D-1')),
+        ...['Rye bread', 'Rye bread (free)'].map(named('')),
+    ]);
+    for (const place of [1, 3]) {
+        await store.teach(receiptId, ean(place), { lineId: store.delivery(receiptId).lines[place].id });
+        await store.scan(receiptId, ean(place));
+    }
+    assert.deepEqual(counts(), ['0/1 pcs', ...Array(4).fill('1/1 pcs')]);
+});
+
+test('undoing an extra of a known product leaves its barcode known', async () => {
+    const { store } = await receive([{ barcode: CODE }]);
+    const [{ id: productId, code, description }] = store.catalogue.products;
+    const { receipt } = await receiveOnPhone(store, [{ code: 'B', description: 'Salt' }]);
+    const { lesson } = await store.teach(receipt.id, CODE, {
+        extra: { productId, code, description, unit: 'pcs' },
+    });
+    await store.takeBackMatch(receipt.id, lesson);
+    assert.equal(store.delivery(receipt.id).lines.length, 1);
+    assert.deepEqual(store.catalogue.product(productId).barcodes, [CODE]);
+});
+
+test('a wrong match that has filled in on a later invoice can be taken back there', async () => {
+    const { store, counts, receiptId, lineId } = await receive([{ barcode: CODE }]);
+    await store.scan(receiptId, CODE);
+    await store.takeBackMatch(receiptId, { lineId, barcode: CODE });
+    assert.deepEqual([counts(), store.preview(receiptId, CODE).outcome], [['0/5 pcs'], 'unknown']);
+});
+
+test('a line that is corrected into another known product takes its codes, and leaves the first one’s alone', async () => {
+    const [tea, jam] = [
+        { code: 'T-1', description: 'Green tea' },
+        { code: 'T-7', description: 'Apricot jam' },
+    ];
+    const { store } = await receive([tea, jam]);
+    const { receipt, lines } = await receiveOnPhone(store, [{ ...jam, code: tea.code }]);
+    await store.editLine(receipt.id, lines[0].id, { code: jam.code });
+    assert.deepEqual(
+        [1, 2].map((number) => store.preview(receipt.id, ean(number)).outcome),
+        ['unknown', 'unit'],
+    );
+    assert.deepEqual(
+        store.catalogue.products.map(({ barcodes }) => barcodes),
+        [[ean(1)], [ean(2)]],
+    );
 });

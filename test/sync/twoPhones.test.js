@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
+import { learnedPacking, repacked } from '@tallybay/rules';
 import { countsOf, createReceipt, ean, scanEvent, sendScans } from '../fixtures/receipts.js';
 import { memoryStorage } from '../support/memoryStorage.js';
 import { countsOnPhone, openPhoneStore, receiveOnPhone, syncFully } from '../support/phoneStore.js';
@@ -233,14 +234,50 @@ test('lines typed alike on two phones pair off one to one, and extras only withi
     assert.deepEqual(await countsOf(manager, { id }), [1, 1, 3, 4]);
 });
 
-test('counted cases that two phones both turn into pieces ask for a recount', async () => {
-    const { receipt, phones, syncBoth } = await twoPhones([{ unit: 'case', barcode: null }]);
+test('counted cases that two phones both turn into pieces are multiplied once', async () => {
+    const { manager, receipt, phones, syncBoth } = await twoPhones([{ unit: 'case', barcode: null }]);
     const lineId = receipt.lines[0].id;
     await phones[0].adjustCount(receipt.id, lineId, 2);
     await syncBoth();
     for (const phone of phones) {
-        await phone.teach(receipt.id, 'BOX-1', { lineId, piecesPerBox: 12, billedIn: 'boxes' });
+        await phone.teach(receipt.id, 'BOX-1', { lineId, piecesPerBox: 12, packSize: 12 });
     }
     await syncBoth();
-    assert.equal(phones[0].delivery(receipt.id).line(lineId).needsRecount, true);
+    for (const phone of phones) assert.deepEqual(await countsOnPhone(phone, receipt.id), [48]);
+    assert.deepEqual(await countsOf(manager, receipt), [48]);
+});
+
+test('cases that one phone counts while the other gives their size become pieces, whichever is sent first', async () => {
+    for (const first of [0, 1]) {
+        const { manager, receipt, phones, syncBoth } = await twoPhones([{ unit: 'case' }]);
+        const [line] = receipt.lines;
+        await phones[0].editLine(receipt.id, line.id, repacked(line, 24));
+        await phones[1].setCount(receipt.id, line.id, 5);
+        await syncFully(phones[first]);
+        await syncBoth();
+        for (const phone of phones) assert.deepEqual(await countsOnPhone(phone, receipt.id), [120]);
+        assert.equal((await manager.get(`/receipts/${receipt.id}`)).tally.correct, 1);
+    }
+});
+
+test('what one phone corrects of a product’s cases, or learns of a shared code, reaches the other', async () => {
+    const { phones, syncBoth } = await twoPhones();
+    const shirts = ['Shirt M', 'Shirt L'].map((description) => ({ code: 'S', description, barcode: null }));
+    const { receipt, lines } = await receiveOnPhone(phones[0], shirts);
+    const { boxLink } = await phones[0].teach(receipt.id, 'BOX-1', {
+        lineId: lines[1].id,
+        piecesPerBox: 21,
+        packSize: 21,
+    });
+    await syncBoth();
+    await phones[0].editBoxLink(phones[0].catalogue.boxLinkFor(boxLink.boxBarcode).id, { piecesPerBox: 12 });
+    await syncBoth();
+
+    await phones[1].loadCatalogue();
+    const { catalogue } = phones[1];
+    const supplierId = catalogue.suppliers[0].id;
+    const packings = lines.map((line) =>
+        learnedPacking(line, { product: catalogue.matchProduct(line, supplierId), supplierId }),
+    );
+    assert.deepEqual(packings, [1, 12]);
 });

@@ -1,9 +1,10 @@
+import { repacked } from '@tallybay/rules';
 import { ean } from '../fixtures/receipts.js';
 
 const GOODS = [0, 1, 2, 3, 4].map((number) => ({
     code: `G-${number}`,
     description: `Goods ${number}`,
-    unit: number === 4 ? 'kg' : 'pcs',
+    unit: ['pcs', 'pcs', 'case', 'case', 'kg'][number],
     barcode: number % 2 ? null : ean(number),
     unitCode: ean(number),
     boxCode: `BOX-${number}`,
@@ -96,6 +97,14 @@ const ACTS = [
                 line.id,
                 dice.pick([{ note: `Note ${dice.below(9)}` }, { expectedQty: 1 + dice.below(9) }]),
             ),
+        ),
+    ],
+    [
+        3,
+        onLine((store, dice, id, line) =>
+            line.unit === 'kg' || line.isExtra
+                ? null
+                : store.editLine(id, line.id, repacked(line, dice.pick([0, 1, 6, 12]))),
         ),
     ],
     [1, onReceipt('receiving', (store, dice, id) => store.addLine(id, someLines(dice)[0]))],

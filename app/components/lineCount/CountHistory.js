@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useColleagueName } from '../../hooks/useColleagueName.js';
 import { formatMoment } from '../../utils/dates.js';
-import { signed } from '../../utils/lineWords.js';
+import { signed, UNIT_LABELS } from '../../utils/lineWords.js';
 import { ActionButton } from '../buttons/index.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 import { BayText } from '../common/index.js';
@@ -21,14 +21,18 @@ const KINDS = {
 const BALANCING = { icon: 'git-compare', label: 'Kept at 0', tone: 'neutral' };
 
 /** A line's events, newest first, with who and when. */
-export function CountHistory({ events, unit }) {
+export function CountHistory({ events: all, unit }) {
+    // Each event is shown in the unit that it was counted in, so what makes up for a change of unit is left out.
+    const events = all.filter(({ isBalancing, perCase }) => !(isBalancing && perCase));
     const nameOf = useColleagueName();
     const [shown, setShown] = useState(FIRST_SHOWN);
 
-    function rowOf({ id, kind, typedQty, qtyAdded, userId, at, isUndone, isBalancing }) {
+    function rowOf({ id, kind, typedQty, qtyAdded, perCase, userId, at, isUndone, isBalancing }) {
         const { icon, label, tone } = isBalancing ? BALANCING : KINDS[kind];
         const who = isBalancing ? 'Two phones took away the same goods' : nameOf(userId);
-        const act = typedQty == null ? label : `Set to ${formatAmount(typedQty, unit)}`;
+        const countedIn = (perCase === 1 && 'case') || (perCase && 'pcs') || unit;
+        const named = countedIn === unit ? label : `${label}, in ${UNIT_LABELS[countedIn].toLowerCase()}`;
+        const act = typedQty == null ? named : `Set to ${formatAmount(typedQty, countedIn)}`;
         return (
             <IconRow
                 key={id}

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
+import { countsAfterEdit, formatAmount, formatQuantity } from '@tallybay/rules';
 import { useState } from 'react';
 import { useSinglePress } from '../../hooks/useSinglePress.js';
 import { useStore } from '../../hooks/useStore.js';
-import { differingFields } from '../../store/actions/lines.js';
+import { changedFields } from '../../store/actions/lines.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 import { LineFormSheet, MissedLineSheet } from '../lines/index.js';
 import { useConfirm, useToast } from '../modals/index.js';
@@ -14,6 +15,24 @@ function CorrectionSheet({ receiptId, line, onClose }) {
     const toast = useToast();
     // Only what was typed is saved, since a colleague may change the rest while the form is open.
     const [opened] = useState(line);
+
+    async function countOnceEdited(edited) {
+        const [converted, unchanged] = countsAfterEdit(line, edited);
+        if (unchanged === undefined) return converted;
+        const isConverted = await confirm({
+            title: 'Does the count change too?',
+            message: `It stands at ${formatQuantity(unchanged)}. Keep that if single pieces were counted, and change it if they were counted by the case.`,
+            confirmLabel: `Change to ${formatAmount(converted, edited.unit)}`,
+            cancelLabel: `Keep ${formatAmount(unchanged, edited.unit)}`,
+        });
+        return isConverted ? converted : unchanged;
+    }
+
+    async function save(typed) {
+        const fields = changedFields(opened, typed);
+        await store.editLine(receiptId, line.id, fields, await countOnceEdited({ ...line, ...fields }));
+        onClose();
+    }
 
     const [remove] = useSinglePress(async () => {
         const question = {
@@ -32,9 +51,7 @@ function CorrectionSheet({ receiptId, line, onClose }) {
         <LineFormSheet
             title="Correct this line"
             line={opened}
-            onSave={(fields) =>
-                store.editLine(receiptId, line.id, differingFields(opened, fields)).then(onClose)
-            }
+            onSave={save}
             onDelete={line.receivedQty === 0 ? remove : undefined}
             onClose={onClose}
         />

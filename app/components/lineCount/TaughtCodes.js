@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { barcodeKey, canTakeBackBoxLink, describeBarcode, pieceBarcodeOf } from '@tallybay/rules';
+import { canTakeBackBoxLink, describeBarcode } from '@tallybay/rules';
 import { useShift } from '../../contexts/ShiftContext.js';
 import { useStored } from '../../hooks/useStore.js';
 import { ActionButton } from '../buttons/index.js';
 import { IconRow, RowGroup } from '../cards/index.js';
 import { useConfirm, useToast } from '../modals/index.js';
 
-/** The barcodes that people matched to a line's product, and the boxes scanned onto it. Each can be taken back. */
+/** The barcodes of a line's product, and the boxes scanned onto it. Each can be taken back. */
 export function TaughtCodes({ receiptId, line, events }) {
     const { store, profile, isManager } = useShift();
     const navigation = useNavigation();
@@ -22,11 +22,13 @@ export function TaughtCodes({ receiptId, line, events }) {
     // Links change apart from the line, so they are followed too.
     useStored((current) => linksIn(current).length);
 
-    const printed = !line.isExtra && barcodeKey(pieceBarcodeOf(line));
     const codes = [
-        ...line.barcodes
-            .filter((barcode) => barcodeKey(barcode) !== printed)
-            .map((barcode) => ({ barcode, icon: 'barcode', label: 'Single item', canForget: true })),
+        ...line.barcodes.map((barcode) => ({
+            barcode,
+            icon: 'barcode',
+            label: 'Single item',
+            canForget: true,
+        })),
         ...linksIn(store).map((link) => ({
             barcode: link.boxBarcode,
             icon: 'cube',

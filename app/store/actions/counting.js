@@ -1,9 +1,11 @@
 import {
+    addEvent,
     addQuantities,
     fitsUnit,
     LIMITS,
     formatQuantity,
     matchScan,
+    perCaseOf,
     scanField,
     shareAmongTwins,
     subtractQuantities,
@@ -33,11 +35,10 @@ export function checkCount(count, unit) {
 }
 
 /** Stores a matched scan, after any changes that it depends on. Gives the match with its `scanId`. */
-export async function recordMatch(context, receiptId, match, ...earlier) {
+export async function recordMatch(context, { receipt, line }, match, ...earlier) {
     if (!match.adds.length) throw new Refusal('That would count nothing');
-    const { ledger } = await context.loadDelivery(receiptId);
     // A larger count could not be typed back down, since no one event takes away that much.
-    if (match.adds.some(({ lineId, qty }) => ledger.count(lineId) + qty > LIMITS.quantity)) {
+    if (match.adds.some(({ lineId, qty }) => line(lineId).receivedQty + qty > LIMITS.quantity)) {
         throw new Refusal(`That would take the count over ${formatQuantity(LIMITS.quantity)}`);
     }
     const scanId = context.newId();
@@ -47,14 +48,16 @@ export async function recordMatch(context, receiptId, match, ...earlier) {
         lineId,
         scannedCode,
         qtyAdded: qty,
+        perCase: perCaseOf(line(lineId)),
         kind: match.outcome,
     }));
-    await context.commit(...earlier, ...scanChanges(context, receiptId, events));
+    await context.commit(...earlier, ...scanChanges(context, receipt.id, events));
     return { ...match, scanId };
 }
 
-export const reversalOf = ({ id, lineId, qtyAdded, scannedCode }) => ({
+export const reversalOf = ({ id, lineId, qtyAdded, perCase, scannedCode }) => ({
     lineId,
+    perCase,
     scannedCode,
     qtyAdded: subtractQuantities(0, qtyAdded),
     kind: 'undo',
@@ -66,11 +69,11 @@ export const addsOf = (events) => events.map(({ lineId, qtyAdded }) => ({ lineId
 export const isUndoable = (event, userId) =>
     event.userId === userId && event.kind !== 'undo' && !event.isUndone;
 
+const byHand = (line, qtyAdded) => ({ lineId: line.id, kind: 'manual', qtyAdded, perCase: perCaseOf(line) });
+
 /** A total is stored as the difference, so other phones' scans still add. Two at once ask for a recount. */
 export const typedTotal = (line, { ledger }, typedQty) => ({
-    lineId: line.id,
-    kind: 'manual',
-    qtyAdded: subtractQuantities(typedQty, line.receivedQty),
+    ...byHand(line, subtractQuantities(typedQty, line.receivedQty)),
     typedQty,
     seen: ledger.latestTypedIds(line.id),
 });
@@ -78,21 +81,29 @@ export const typedTotal = (line, { ledger }, typedQty) => ({
 async function countByHand(context, receiptId, lineId, eventFor) {
     const delivery = await context.openDelivery(receiptId);
     const line = context.lineOf(delivery, lineId);
-    const event = { id: context.newId(), lineId: line.id, kind: 'manual', ...eventFor(line, delivery) };
+    const event = { id: context.newId(), ...eventFor(line, delivery) };
     checkCount(addQuantities(line.receivedQty, event.qtyAdded), line.unit);
     await context.commit(...scanChanges(context, receiptId, [event]));
     return { scanId: event.id, adds: [{ lineId: line.id, qty: event.qtyAdded }] };
 }
 
-function reversalsOfScan({ userId }, { ledger }, scanId) {
+function reversalsOfScan({ userId, lineOf }, delivery, scanId) {
+    const { ledger } = delivery;
     const events = ledger.eventsOf(scanId).map((event) => ({ ...event, isUndone: ledger.isUndone(event) }));
     if (!events.length || !events.every((event) => isUndoable(event, userId))) {
         throw new Refusal('There is no scan of yours to undo');
     }
-    if (events.some(({ lineId, qtyAdded }) => ledger.count(lineId) < qtyAdded)) {
-        throw new Refusal('The count was lowered since, so that scan cannot be undone');
+    const reversals = events.map(reversalOf);
+    for (const reversal of reversals) {
+        const line = lineOf(delivery, reversal.lineId);
+        if (addEvent(line.receivedQty, reversal, line) < 0) {
+            throw new Refusal('The count was lowered since, so that scan cannot be undone');
+        }
+        if (!fitsUnit(reversal.qtyAdded, line.unit)) {
+            throw new Refusal('That was counted in another unit. Type the right count instead');
+        }
     }
-    return events.map(reversalOf);
+    return reversals;
 }
 
 async function undoScan(context, receiptId, scanId) {
@@ -106,7 +117,7 @@ export const countingActions = {
     async scan(context, receiptId, text) {
         const delivery = await context.openDelivery(receiptId);
         const match = matchScan(text, context.scanTables(delivery));
-        return match.adds.length ? recordMatch(context, receiptId, match) : match;
+        return match.adds.length ? recordMatch(context, delivery, match) : match;
     },
 
     /** Replaces the 1 that a scan added for want of a weight or count with the real `quantity`. */
@@ -121,12 +132,12 @@ export const countingActions = {
             quantity,
             {
                 lineIndex: delivery.lineIndex,
-                receivedOf: (line) => addQuantities(delivery.ledger.count(line.id), takenBack(line)),
+                receivedOf: (line) => addQuantities(delivery.ledger.count(line), takenBack(line)),
             },
         );
         return recordMatch(
             context,
-            receiptId,
+            delivery,
             { outcome, code, adds },
             ...scanChanges(context, receiptId, reversals),
         );
@@ -134,7 +145,7 @@ export const countingActions = {
 
     /** The + and − buttons. */
     adjustCount: (context, receiptId, lineId, qtyAdded) =>
-        countByHand(context, receiptId, lineId, () => ({ qtyAdded })),
+        countByHand(context, receiptId, lineId, (line) => byHand(line, qtyAdded)),
 
     /** A typed quantity, or "All arrived". */
     setCount: (context, receiptId, lineId, typedQty) =>

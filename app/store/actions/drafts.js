@@ -1,6 +1,7 @@
 import {
     hasBarcode,
     learnFromLine,
+    markSharedCodes,
     matchProduct,
     newProduct,
     ProductIndex,
@@ -17,7 +18,7 @@ export const supplierIdFor = ({ catalogue, newId }, fields) =>
 function withProducts({ catalogue, newId }, lines, supplierId) {
     const fresh = new ProductIndex();
     const productsAt = (key) => [...catalogue.productsAt(key), ...fresh.at(key)];
-    return lines.map((given) => {
+    return markSharedCodes(lines).map((given) => {
         const line = withoutBoxCode(given, (barcode) => catalogue.boxLinkFor(barcode));
         const known = catalogue.product(line.productId) ?? matchProduct(line, supplierId, productsAt);
         const product = known ?? learnFromLine(newProduct(newId(), line, supplierId), line);

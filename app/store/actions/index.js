@@ -19,7 +19,7 @@ const ACTIONS = {
 export const scanTables = (delivery, catalogue) => ({
     lineIndex: delivery.lineIndex,
     boxIndex: catalogue.boxIndex,
-    receivedOf: (line) => delivery.ledger.count(line.id),
+    receivedOf: (line) => delivery.line(line.id).receivedQty,
 });
 
 /**

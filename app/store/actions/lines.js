@@ -1,10 +1,15 @@
 import {
-    countAfterEdit,
+    AMOUNT_FIELDS,
+    amountOf,
     LIMITS,
     lineEditProblem,
     lineEditSchema,
+    markSharedCodes,
     newLineSchema,
+    packingOf,
+    replacedPacking,
     withoutBoxCode,
+    wordingOf,
 } from '@tallybay/rules';
 import { checked, Refusal } from '../faults.js';
 import { checkCount, scanChanges, typedTotal } from './counting.js';
@@ -25,36 +30,56 @@ export function addLineChange(context, { receipt, outline }, fields) {
         ),
         sawOpen: true,
     });
+    body.line = markSharedCodes([...outline, body.line]).at(-1);
     body.line.productId ??=
         context.catalogue.matchProduct(body.line, receipt.supplierId)?.id ?? context.newId();
     return { type: 'addLine', receiptId: receipt.id, supplierId: receipt.supplierId, body };
 }
 
-/** Null if the fields change nothing. */
-export function editLineChange({ catalogue }, receiptId, line, fields) {
+/** The whole amount goes if any of it changed, or two phones' corrections could mix into one that nobody made. */
+export function changedFields(line, fields) {
     const changed = differingFields(line, checked(lineEditSchema, fields));
+    if (!AMOUNT_FIELDS.some((name) => name in changed)) return changed;
+    const edited = { ...line, ...changed };
+    const casesArePieces = packingOf(edited) === 1 && replacedPacking(line, edited) !== undefined;
+    return { ...changed, ...amountOf(edited), ...(casesArePieces && { packSize: null }) };
+}
+
+/** Null if the fields change nothing. */
+export function editLineChange(receipt, line, fields) {
+    const changed = changedFields(line, fields);
     if (!Object.keys(changed).length) return null;
-    const isBoxCode = changed.barcode && catalogue.boxLinkFor(changed.barcode);
-    const problem = lineEditProblem(line, changed, { isBoxCode });
-    if (problem) throw new Refusal(problem);
-    const { productId, code, barcode, description, unit, expectedQty, packSize, billedCases } = line;
+    const { productId, code, barcode, description } = line;
     return {
         type: 'editLine',
-        receiptId,
+        receiptId: receipt.id,
+        supplierId: receipt.supplierId,
         targetId: line.id,
-        before: { productId, code, barcode, description, unit, expectedQty, packSize, billedCases },
+        before: { productId, code, barcode, description, ...amountOf(line) },
         body: { ...changed, sawOpen: true },
     };
 }
 
-function recountChanges(context, delivery, line, edited) {
-    const count = countAfterEdit(line, edited);
-    if (count === line.receivedQty) return [];
-    if (!Number.isInteger(count)) {
-        throw new Refusal('The pieces counted do not make whole cases. Change the count first');
-    }
-    checkCount(count, edited.unit);
-    return scanChanges(context, delivery.receipt.id, [typedTotal(line, delivery, count)]);
+/** A line as it will be with these fields, its count included. Refuses fields that it cannot take. */
+export function lineAfterEdit({ catalogue }, { ledger }, line, fields) {
+    const receivedQty = ledger.count({ ...line, ...fields });
+    const isBoxCode = fields.barcode && catalogue.boxLinkFor(fields.barcode);
+    const problem = lineEditProblem({ ...line, receivedQty }, fields, { isBoxCode });
+    if (problem) throw new Refusal(problem);
+    if (receivedQty !== line.receivedQty) checkCount(receivedQty, fields.unit);
+    return { ...line, ...fields, receivedQty };
+}
+
+/** A line whose wording is corrected to that of another known product becomes that product's. */
+function relinking({ catalogue }, { receipt, outline }, line, fields) {
+    const edited = { ...line, ...fields, barcode: null, readAs: line };
+    if (wordingOf(edited) === wordingOf(line)) return null;
+    const others = outline.filter(({ id }) => id !== line.id);
+    const product = catalogue.matchProduct(markSharedCodes([...others, edited]).at(-1), receipt.supplierId);
+    if (!product || product.id === line.productId) return null;
+    // Unless the first product was made from this very line, the line's barcode came from it.
+    const isBorrowed = wordingOf(catalogue.product(line.productId) ?? line) !== wordingOf(line);
+    return { productId: product.id, ...(isBorrowed && { barcode: null }) };
 }
 
 export const lineActions = {
@@ -65,12 +90,20 @@ export const lineActions = {
         return change.body.line.id;
     },
 
-    async editLine(context, receiptId, lineId, fields) {
+    /** `count` is what the person says has been counted, where the correction leaves that open. */
+    async editLine(context, receiptId, lineId, fields, count) {
         const delivery = await context.openDelivery(receiptId);
         const line = context.lineOf(delivery, lineId);
-        const change = editLineChange(context, receiptId, line, fields);
+        const change = editLineChange(delivery.receipt, line, {
+            ...relinking(context, delivery, line, fields),
+            ...fields,
+        });
         if (!change) return;
-        await context.commit(change, ...recountChanges(context, delivery, line, { ...line, ...change.body }));
+        const edited = lineAfterEdit(context, delivery, line, change.body);
+        const isRecounted = count !== undefined && count !== edited.receivedQty;
+        if (isRecounted) checkCount(count, edited.unit);
+        const recount = isRecounted ? [typedTotal(edited, delivery, count)] : [];
+        await context.commit(change, ...scanChanges(context, receiptId, recount));
     },
 
     async removeLine(context, receiptId, lineId) {

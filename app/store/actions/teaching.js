@@ -1,20 +1,21 @@
 import {
-    addQuantities,
+    addEvent,
+    amountOf,
     barcodeField,
-    countAfterEdit,
+    barcodeKey,
     hasBarcode,
     indexBoxLinks,
     indexLines,
-    inPieces,
     isTaughtScaleLabel,
     matchScan,
+    packingOf,
+    repacked,
     scannedBarcode,
-    subtractQuantities,
 } from '@tallybay/rules';
-import { checked } from '../faults.js';
+import { checked, Refusal } from '../faults.js';
 import { linkBoxChange } from './catalogue.js';
-import { addsOf, isUndoable, recordMatch, reversalOf, scanChanges, typedTotal } from './counting.js';
-import { addLineChange, editLineChange } from './lines.js';
+import { addsOf, isUndoable, recordMatch, reversalOf, scanChanges } from './counting.js';
+import { addLineChange, editLineChange, lineAfterEdit } from './lines.js';
 
 /** Matches a scan to lines that answer to nothing but the one barcode, or the one box link. */
 const matchAsTaught = (text, lines, barcode, link) =>
@@ -45,54 +46,80 @@ function chosenLine(context, delivery, { lineId, extra, piecesPerBox }, barcode)
         : { line: { ...change.body.line, receivedQty: 0 }, changes: [change] };
 }
 
-/** Turns a line that is billed in cases into one of pieces, where a case is a box or itself a piece. */
-function countInPieces(context, delivery, line, { billedIn, piecesPerBox }) {
-    const { receipt } = delivery;
-    const fields = { boxes: inPieces(line, piecesPerBox), pieces: { unit: 'pcs' } }[billedIn];
-    if (!fields) return { line, changes: [] };
-    const { unit, expectedQty, billedCases, packSize } = line;
-    const typedQty = countAfterEdit(line, { ...line, ...fields });
-    const recount = { id: context.newId(), ...typedTotal(line, delivery, typedQty) };
-    return {
-        line: { ...line, ...fields, receivedQty: typedQty },
-        changes: [
-            editLineChange(context, receipt.id, line, fields),
-            ...scanChanges(context, receipt.id, recount.qtyAdded ? [recount] : []),
-        ],
-        lesson: { lineBefore: { unit, expectedQty, billedCases, packSize }, recountId: recount.id },
-    };
+/** The chosen line with those that bill the same goods in the same way, such as its free goods. */
+function twinsOf(line, { lines }) {
+    const isTwin = (other) =>
+        other.productId === line.productId && other.barcode === line.barcode && other.unit === line.unit;
+    return lines.includes(line) ? lines.filter(isTwin) : [line];
+}
+
+/** Gives a line and its twins `packSize` pieces in each billed unit, if that is new. */
+function repack(context, delivery, line, packSize) {
+    const twins = twinsOf(line, delivery);
+    const packing = packingOf(line);
+    const [changes, amountsBefore] = [[], {}];
+    const lines = twins.map((twin) => {
+        if (!packSize || packSize === packing || twin.isExtra || packingOf(twin) !== packing) return twin;
+        const fields = repacked(twin, packSize);
+        if (!fields) throw new Refusal('This line cannot be counted in cases of that size');
+        changes.push(editLineChange(delivery.receipt, twin, fields));
+        amountsBefore[twin.id] = amountOf(twin);
+        return lineAfterEdit(context, delivery, twin, fields);
+    });
+    return { lines, changes, amountsBefore };
 }
 
 function remember(context, { productId }, barcode, piecesPerBox) {
-    if (!piecesPerBox) return { changes: [{ type: 'teachBarcode', targetId: productId, body: { barcode } }] };
+    if (!piecesPerBox) {
+        const product = context.catalogue.product(productId);
+        return product && hasBarcode(product, barcode)
+            ? { changes: [], lesson: { wasKnown: true } }
+            : { changes: [{ type: 'teachBarcode', targetId: productId, body: { barcode } }] };
+    }
     const link = { boxBarcode: barcode, productId, piecesPerBox };
     const known = context.catalogue.boxLinkFor(barcode);
     return known?.productId === productId && known.piecesPerBox === piecesPerBox
-        ? { link, changes: [], lesson: { keepsLink: true } }
+        ? { link, changes: [], lesson: { wasKnown: true } }
         : { link, changes: [linkBoxChange(context, link)], lesson: { replacedLink: known } };
 }
 
-/** Reversals of the user's own events on a line that pass a test, as far as its count allows. */
-function reversalsOn(line, { ledger }, userId, passes) {
+/** The `reversals` of the user's own events on a line that pass a test, as far as its count allows, and what is `left`. */
+function reverseOn(line, { ledger }, userId, passes) {
     let left = line.receivedQty;
-    return ledger.history(line.id).flatMap((event) => {
-        if (!isUndoable(event, userId) || event.qtyAdded > left || !passes(event)) return [];
-        left = subtractQuantities(left, event.qtyAdded);
+    const reversals = ledger.history(line.id).flatMap((event) => {
+        const after = addEvent(left, reversalOf(event), line);
+        if (!isUndoable(event, userId) || after < 0 || !passes(event)) return [];
+        left = after;
         return reversalOf(event);
     });
+    return { line, reversals, left };
 }
 
-const countAfter = ({ id, receivedQty }, events) =>
-    events.reduce(
-        (count, { lineId, qtyAdded }) => addQuantities(count, lineId === id ? qtyAdded : 0),
-        receivedQty,
-    );
+function forgettingChanges(context, { productId }, link, { barcode, replacedLink, wasKnown }) {
+    if (wasKnown) return [];
+    return link
+        ? [
+              { type: 'takeBackBoxLink', targetId: link.id },
+              replacedLink && linkBoxChange(context, replacedLink),
+          ]
+        : [{ type: 'forgetBarcode', targetId: productId, body: { barcode } }];
+}
+
+/** A barcode that was learned earlier stands on the line too, and would go on counting from there. */
+function restoringChanges(receipt, { line, left }, { barcode, amountsBefore, wasKnown }) {
+    const isStruckOut =
+        !wasKnown && (line.isExtra || !amountsBefore) && barcodeKey(line.barcode) === barcodeKey(barcode);
+    return [
+        editLineChange(receipt, line, { ...amountsBefore?.[line.id], ...(isStruckOut && { barcode: null }) }),
+        line.isExtra && !left && { type: 'removeLine', receiptId: receipt.id, targetId: line.id },
+    ];
+}
 
 export const teachingActions = {
     /**
      * Resolves an unknown scan and counts it, in one write. The line is `lineId`, or a new `extra`
-     * `{ description, unit, code, productId }`. With `piecesPerBox` the code becomes a box link, and `billedIn`
-     * says whether the line's cases are such 'boxes' or their 'pieces'; otherwise it becomes a unit barcode.
+     * `{ description, unit, code, productId }`. With `piecesPerBox` the code becomes a box link, and otherwise
+     * a unit barcode. `packSize` says how many pieces each unit that the invoice bills turned out to hold.
      * `barcode` is what to remember, if not the scanned code. Gives what `scan` gives, and the `lesson`
      * for `takeBackMatch`.
      */
@@ -100,17 +127,14 @@ export const teachingActions = {
         const delivery = await context.openDelivery(receiptId);
         const barcode = checked(barcodeField, answer.barcode ?? scannedBarcode(text) ?? '');
         const chosen = chosenLine(context, delivery, answer, barcode);
-        const { line, ...recounted } = countInPieces(context, delivery, chosen.line, answer);
-        const { link, ...remembered } = remember(context, line, barcode, answer.piecesPerBox);
+        const { lines, amountsBefore, ...edited } = repack(context, delivery, chosen.line, answer.packSize);
+        const { link, ...remembered } = remember(context, chosen.line, barcode, answer.piecesPerBox);
 
-        const isTwin = (other) =>
-            other.productId === line.productId && other.barcode === line.barcode && other.unit === line.unit;
-        const twins = delivery.lines.map((other) => (other.id === line.id ? line : other)).filter(isTwin);
-        const match = matchAsTaught(text, twins.includes(line) ? twins : [line], barcode, link);
-        const changes = [chosen, recounted, remembered].flatMap((part) => part.changes);
+        const taught = { receipt: delivery.receipt, line: (id) => lines.find((line) => line.id === id) };
+        const changes = [chosen, edited, remembered].flatMap((part) => part.changes);
         return {
-            ...(await recordMatch(context, receiptId, match, ...changes)),
-            lesson: { lineId: line.id, barcode, ...recounted.lesson, ...remembered.lesson },
+            ...(await recordMatch(context, taught, matchAsTaught(text, lines, barcode, link), ...changes)),
+            lesson: { lineId: chosen.line.id, barcode, amountsBefore, ...remembered.lesson },
         };
     },
 
@@ -119,29 +143,20 @@ export const teachingActions = {
      * Takes a `lesson` from `teach`, or just `{ lineId, barcode }`.
      */
     async takeBackMatch(context, receiptId, lesson) {
-        const { lineId, barcode, replacedLink, keepsLink, lineBefore, recountId } = lesson;
+        const { lineId, barcode } = lesson;
         const delivery = await context.openDelivery(receiptId);
         const line = context.lineOf(delivery, lineId);
         const link = hasBarcode(line, barcode) ? null : context.catalogue.boxLinkFor(barcode);
-        const cameOfIt = ({ id, scannedCode }) =>
-            id === recountId || matchAsTaught(scannedCode, [line], barcode, link).adds.length > 0;
-        const reversals = delivery.lines
+        const cameOfIt = ({ scannedCode }) =>
+            matchAsTaught(scannedCode, [line], barcode, link).adds.length > 0;
+        const reversed = delivery.lines
             .filter(({ productId }) => productId === line.productId)
-            .flatMap((twin) => reversalsOn(twin, delivery, context.userId, cameOfIt));
-
-        const forgetting = link
-            ? !keepsLink && { type: 'takeBackBoxLink', targetId: link.id }
-            : { type: 'forgetBarcode', targetId: line.productId, body: { barcode } };
+            .map((twin) => reverseOn(twin, delivery, context.userId, cameOfIt));
+        const reversals = reversed.flatMap((twin) => twin.reversals);
         const changes = [
             ...scanChanges(context, receiptId, reversals),
-            forgetting,
-            replacedLink && linkBoxChange(context, replacedLink),
-            line.isExtra &&
-                line.barcode === barcode &&
-                editLineChange(context, receiptId, line, { barcode: null }),
-            lineBefore && editLineChange(context, receiptId, line, lineBefore),
-            line.isExtra &&
-                !countAfter(line, reversals) && { type: 'removeLine', receiptId, targetId: line.id },
+            ...forgettingChanges(context, line, link, lesson),
+            ...reversed.flatMap((twin) => restoringChanges(delivery.receipt, twin, lesson)),
         ];
         await context.commit(...changes.filter(Boolean));
         return { adds: addsOf(reversals) };

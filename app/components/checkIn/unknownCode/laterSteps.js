@@ -1,9 +1,17 @@
-import { allowsDecimals, formatQuantity, piecesPerBoxField } from '@tallybay/rules';
+import {
+    allowsDecimals,
+    billedQtyOf,
+    formatAmount,
+    formatQuantity,
+    packingOf,
+    piecesPerBoxField,
+} from '@tallybay/rules';
 import { checked } from '../../../store/faults.js';
-import { unitName } from '../../../utils/lineWords.js';
 import { EntryForm } from '../EntryForm.js';
 import { ExtraForm } from './ExtraForm.js';
 import { LinePicker } from './LinePicker.js';
+
+const typedPieces = (text) => checked(piecesPerBoxField, /^\s*\d+\s*$/.test(text) && Number(text));
 
 /** The questions that follow a first answer. Each takes what `useTeaching` gives. */
 export const laterSteps = {
@@ -36,41 +44,91 @@ export const laterSteps = {
                 icon="cube-outline"
                 hint={
                     line.packSize
-                        ? `The invoice says ${line.packSize}.`
+                        ? `This line has ${line.packSize} in a case.`
                         : 'Each scan of such a box adds this many.'
                 }
                 inputMode="numeric"
                 initial={String(line.packSize ?? boxLink?.piecesPerBox ?? '')}
                 action="Link box"
-                onEnter={(text) =>
-                    linkBox(line, checked(piecesPerBoxField, /^\s*\d+\s*$/.test(text) && Number(text)))
-                }
+                onEnter={(text) => linkBox(line, typedPieces(text))}
             />
         ),
     }),
 
-    casesOrPieces({ step: { line, piecesPerBox }, teach }) {
-        const billed = formatQuantity(line.expectedQty);
+    casesOrPieces({ step: { line, piecesPerBox }, go, teach }) {
+        const [billed, packing] = [billedQtyOf(line), packingOf(line)];
+        const holding = (packSize) => ({
+            detail:
+                packSize === 1
+                    ? `Expect ${formatQuantity(billed)} in all`
+                    : `Expect ${formatQuantity(billed)} × ${packSize} = ${formatQuantity(billed * packSize)} pieces`,
+            onPress: () => teach(line, { piecesPerBox, packSize }),
+        });
+        const boxes = {
+            icon: 'cube',
+            tone: 'warning',
+            label: 'Boxes like this one',
+            ...holding(piecesPerBox),
+        };
+        const pieces = { icon: 'barcode', label: 'The pieces inside it', ...holding(1) };
+        const cases = packing
+            ? { label: `Cases of ${packing}`, ...holding(packing) }
+            : {
+                  label: 'Cases of another size',
+                  detail: 'Such as several of these boxes',
+                  onPress: () => go('caseSize', { line, piecesPerBox }),
+              };
         return {
-            title: `What does “${billed} ${unitName('case', line.expectedQty)}” mean here?`,
+            title: `What does “${formatAmount(billed, packing === 1 ? 'pcs' : 'case')}” mean here?`,
             subtitle: line.description,
-            choices: [
-                {
-                    icon: 'cube',
-                    tone: 'warning',
-                    label: 'Boxes like this one',
-                    detail: `Expect ${billed} × ${piecesPerBox} = ${formatQuantity(line.expectedQty * piecesPerBox)} pieces`,
-                    onPress: () => teach(line, { piecesPerBox, billedIn: 'boxes' }),
-                },
-                {
-                    icon: 'barcode',
-                    label: 'The pieces inside it',
-                    detail: `Expect ${billed} in all`,
-                    onPress: () => teach(line, { piecesPerBox, billedIn: 'pieces' }),
-                },
-            ],
+            choices: packing === 1 ? [pieces, boxes] : [boxes, { icon: 'layers', ...cases }, pieces],
         };
     },
+
+    pieceOfCase: ({ step: { line }, go, teach }) => ({
+        title: 'One piece, or a case?',
+        subtitle: line.description,
+        choices: [
+            {
+                icon: 'barcode',
+                label: 'One piece from a case',
+                detail: 'Each scan adds 1 piece',
+                onPress: () => go('caseSize', { line }),
+            },
+            {
+                icon: 'cube',
+                tone: 'warning',
+                label: 'A case of several pieces',
+                detail: 'Each scan adds them all',
+                onPress: () => go('caseSize', { line, isScanned: true }),
+            },
+            {
+                icon: 'pricetag',
+                tone: 'neutral',
+                label: 'A case that is one item',
+                detail: `Expect ${formatQuantity(line.expectedQty)} in all`,
+                onPress: () => teach(line, { packSize: 1 }),
+            },
+        ],
+    }),
+
+    caseSize: ({ step: { line, piecesPerBox, isScanned }, teach }) => ({
+        title: 'How many in a case?',
+        subtitle: line.description,
+        children: (
+            <EntryForm
+                label="Pieces per case"
+                icon="cube-outline"
+                hint={`The invoice bills ${formatAmount(line.expectedQty, 'case')}.`}
+                inputMode="numeric"
+                action="Save"
+                onEnter={(text) => {
+                    const packSize = typedPieces(text);
+                    return teach(line, { packSize, piecesPerBox: isScanned ? packSize : piecesPerBox });
+                }}
+            />
+        ),
+    }),
 
     extra: ({ code, matchUnit }) => ({
         title: 'Extra item',

@@ -1,0 +1,52 @@
+import { packingOf } from './invoiceLines.js';
+
+// A product's `packSize` is the size of its own supplier's case. Its `packings` hold people's corrections by
+// supplier: `{ size, replaces }` says that what is read in any packing of `replaces` really holds `size`.
+
+/** Another supplier may sell the same goods in other cases. An imported list may name its supplier loosely. */
+const isOwnSupplier = (product, supplierId) =>
+    product.isListed || !product.supplierId || product.supplierId === supplierId;
+
+const correctionFor = (product, supplierId) => product.packings?.[supplierId ?? ''];
+
+/**
+ * The packing in which a line is to be counted, by what is known of its product and of the `box` that it
+ * prints. An amount that `isTyped` was not misread, so it only gets a missing size filled in.
+ */
+export function learnedPacking(line, { product, supplierId, box, isTyped }) {
+    const packing = packingOf(line);
+    if (!product) return packing;
+    const { size, replaces = [] } = correctionFor(product, supplierId) ?? {};
+    if (packing !== 0 && (isTyped || !replaces.includes(packing))) return packing;
+    return size || box?.piecesPerBox || (isOwnSupplier(product, supplierId) && product.packSize) || 0;
+}
+
+function withCorrection(product, supplierId, from, size) {
+    const earlier = correctionFor(product, supplierId) ?? { replaces: [] };
+    // What an earlier correction put there was not read, so it is no misreading.
+    const misread = from && from !== earlier.size ? [from] : [];
+    const replaces = [...new Set([...earlier.replaces, ...misread])].filter((packing) => packing !== size);
+    return { ...product, packings: { ...product.packings, [supplierId ?? '']: { size, replaces } } };
+}
+
+/** The product with what a confirmed line says of its cases. The same object if nothing is new. */
+export function learnPacking(product, line, supplierId) {
+    const from = line.casesArePieces ? 0 : line.packedAs;
+    const size = packingOf(line);
+    const isCorrected = from !== undefined && size !== undefined;
+    const learned = isCorrected ? withCorrection(product, supplierId, from, size) : product;
+    if (!isOwnSupplier(product, supplierId) || !(isCorrected || size > 1)) return learned;
+    const packSize = size || null;
+    return packSize === product.packSize ? learned : { ...learned, packSize };
+}
+
+/** A case that was the size of a box follows when a manager corrects that box. */
+export function learnFromBoxEdit(product, link, { piecesPerBox }) {
+    if (!piecesPerBox || link.productId !== product.id) return product;
+    const follow = (size) => (size === link.piecesPerBox ? piecesPerBox : size);
+    const packings = Object.entries(product.packings ?? {}).map(([supplierId, { size, replaces }]) => [
+        supplierId,
+        { size: follow(size), replaces },
+    ]);
+    return { ...product, packSize: follow(product.packSize), packings: Object.fromEntries(packings) };
+}
