@@ -22,6 +22,12 @@ const codeMail = (code, { heading, instruction }) =>
         footnote: 'If you did not ask for a code, ignore this mail. Nothing happens without it.',
     });
 
+/** A code that the mail server could not take does not use up the address's share, unless it was guessed at. */
+async function takeBack({ database, rateLimits }, email, issued) {
+    if (!(await database.sequelize.models.SignInCode.destroy({ where: { ...issued, tries: 0 } }))) return;
+    for (const rule of CODES_PER_ADDRESS) await rateLimits.refund(rule, email);
+}
+
 /**
  * Mails a new code in place of any earlier one. It never looks whether the address has an account, and it
  * is no job, since the queue would have to hold the code.
@@ -37,7 +43,10 @@ export async function sendCode({ services, ip }, email, purpose) {
         const expiresAt = dayjs(now).add(SIGN_IN_CODE.minutes, 'minute').toDate();
         return models.SignInCode.upsert({ ...issued, expiresAt }, { transaction });
     });
-    await deliver(services, email, codeMail(code, purpose));
+    await deliver(services, email, codeMail(code, purpose)).catch(async (failure) => {
+        if (failure.code === 'mail_failed') await takeBack(services, email, issued);
+        throw failure;
+    });
 }
 
 const locked = () => new ApiError(429, 'code_locked', 'Too many wrong tries. Ask for a new code.');

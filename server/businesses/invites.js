@@ -73,5 +73,9 @@ export async function mailInvitation(business, { services, user, ip, body: { ema
     await services.rateLimits.spend(INVITATIONS_PER_BUSINESS, business.id);
     await services.rateLimits.spend(MAILS_PER_CLIENT, clientOf(ip));
     await services.rateLimits.spend(INVITATIONS_PER_ADDRESS, email);
-    await deliver(services, email, { ...invitationMail(business, user.email), replyTo: user.email });
+    const mail = { ...invitationMail(business, user.email), replyTo: user.email };
+    await deliver(services, email, mail).catch(async (failure) => {
+        if (failure.code === 'mail_failed') await services.rateLimits.refund(INVITATIONS_PER_ADDRESS, email);
+        throw failure;
+    });
 }

@@ -54,21 +54,24 @@ export function createRateLimits({ pool }) {
         }
     }
 
+    const refund = (rule, subject) => limiter(rule).reward(hashOf(subject));
+
     /**
      * Runs `attempt`, and counts it only if it fails with one of the rule's `wrongCodes`. It is paid for first
      * and refunded after, so that parallel guesses cannot slip by.
      */
     async function guess(rule, subject, attempt) {
-        const refund = () => limiter(rule).reward(hashOf(subject));
         const result = await spend(rule, subject)
             .then(attempt)
             .catch(async (failure) => {
-                if (failure instanceof ApiError && !rule.wrongCodes.includes(failure.code)) await refund();
+                if (failure instanceof ApiError && !rule.wrongCodes.includes(failure.code)) {
+                    await refund(rule, subject);
+                }
                 throw failure;
             });
-        await refund();
+        await refund(rule, subject);
         return result;
     }
 
-    return { spend, guess, forget: (rule, subject) => limiter(rule).delete(hashOf(subject)) };
+    return { spend, refund, guess, forget: (rule, subject) => limiter(rule).delete(hashOf(subject)) };
 }

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { clearExpired } from '@tallybay/server/accounts/clearExpired.js';
-import { apiClient, newAddress, signIn } from '../support/client.js';
+import { apiClient, newAddress, openShop, signIn } from '../support/client.js';
 import { dumpDatabase } from '../support/dump.js';
 import { startTestServer } from '../support/server.js';
 
@@ -87,6 +87,29 @@ test('the database and the log hold no code, no token and no address of a strang
     for (const secret of [token, email, `>${code}<`, `"${code}"`, '127.0.0.1']) {
         assert.ok(!traces.includes(secret), secret);
     }
+});
+
+test('trying again while mail is down locks nobody out of signing in or being invited', async (t) => {
+    t.after(() => (server.inbox.refuse = () => null));
+    const manager = await openShop(server);
+    const email = newAddress();
+    server.inbox.refuse = () => 451;
+    for (let tries = 0; tries < 6; tries += 1) {
+        const answers = await Promise.all(
+            ['/auth/code', '/business/invitations'].map((path) => manager.call('POST', path, { email })),
+        );
+        for (const { status } of answers) assert.equal(status, 503);
+    }
+    server.inbox.refuse = () => null;
+    assert.ok((await signIn(server, email)).token);
+});
+
+test('a code that was guessed at still counts, though its mail failed', async (t) => {
+    t.after(() => (server.inbox.refuse = () => null));
+    const email = newAddress();
+    server.inbox.refuse = () => refusalOf(email, '000000').then(() => 451);
+    for (let tries = 0; tries < 5; tries += 1) await stranger.call('POST', '/auth/code', { email });
+    assert.equal((await stranger.call('POST', '/auth/code', { email })).status, 429);
 });
 
 test('a mail that cannot go out says why, and the log does not name the address', async (t) => {
