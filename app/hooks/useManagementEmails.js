@@ -1,4 +1,4 @@
-import { businessEditSchema, readAddressList } from '@tallybay/rules';
+import { businessEditSchema, notAnAddress, readAddressList } from '@tallybay/rules';
 import { useState } from 'react';
 import { useConfirm } from '../components/modals/index.js';
 import { useShift } from '../contexts/ShiftContext.js';
@@ -19,7 +19,7 @@ export function useManagementEmails() {
 
     const [add, isAdding] = useSinglePress(async () => {
         const { addresses: added, bad } = readAddressList(typed);
-        if (bad.length) return setError(`“${bad[0]}” is not an e-mail address`);
+        if (bad.length) return setError(notAnAddress(bad[0]));
         if (!added.length) return setError('Enter an e-mail address');
         const list = businessEditSchema.safeParse({ managementEmails: [...addresses, ...added] });
         if (list.error) return setError(list.error.issues[0].message);

@@ -1,9 +1,11 @@
-import { readAddressList, reportFieldsSchema } from '@tallybay/rules';
+import { notAnAddress, readAddressList, reportFieldsSchema } from '@tallybay/rules';
 import { useState } from 'react';
 import { listOf } from '../utils/wording.js';
 
 const describeBad = (bad) =>
-    `${listOf(bad.map((text) => `“${text}”`))} ${bad.length > 1 ? 'are not e-mail addresses' : 'is not an e-mail address'}`;
+    bad.length > 1
+        ? `${listOf(bad.map((text) => `“${text}”`))} are not e-mail addresses`
+        : notAnAddress(bad[0]);
 
 /** A list of addresses and the text that is being typed to add to it. */
 export function useRecipients(prefilled) {

@@ -33,12 +33,12 @@ const plainAddress = (text) =>
         .replace(/’/g, "'")
         .toLowerCase();
 
-// A Greek “ο” among Latin letters cannot be seen, so it is named.
-function addressProblem({ input }) {
-    const [foreign] = /[^ -~]/u.exec(input) ?? [];
-    return foreign
-        ? `Write the address in plain Latin letters, without “${foreign}”`
-        : 'Enter an e-mail address such as name@shop.com';
+/** Names a letter that no address may hold, since a Greek “ο” among Latin letters cannot be seen. */
+function foreignLetterProblem(text) {
+    const [letter] = /[^ -~]/u.exec(plainAddress(text)) ?? [];
+    return letter && text.includes('@')
+        ? `Write the address in plain Latin letters, without “${letter}”`
+        : null;
 }
 
 export const emailField = z
@@ -46,7 +46,16 @@ export const emailField = z
     .overwrite(plainAddress)
     .min(1, { error: 'Enter an e-mail address', abort: true })
     .max(254, { error: 'That e-mail address is too long', abort: true })
-    .check(z.email({ error: addressProblem }));
+    .check(
+        z.email({
+            error: ({ input }) =>
+                foreignLetterProblem(input) ?? 'Enter an e-mail address such as name@shop.com',
+        }),
+    );
+
+/** Why an entry in a list of addresses is refused. */
+export const notAnAddress = (text) =>
+    [`“${text}” is not an e-mail address`, foreignLetterProblem(text)].filter(Boolean).join('. ');
 
 export const unitField = textField(16).overwrite((unit) => recogniseUnit(unit) ?? (unit || 'pcs'));
 

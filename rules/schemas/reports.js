@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { emailField, idField } from './fields.js';
+import { emailField, idField, notAnAddress } from './fields.js';
 
 const MOST_RECIPIENTS = 25;
 
@@ -11,7 +11,7 @@ export const reportFieldsSchema = z.object({
         .pipe(
             z.array(
                 z.string().refine((address) => emailField.safeParse(address).success, {
-                    error: ({ input }) => `“${input}” is not an e-mail address`,
+                    error: ({ input }) => notAnAddress(input),
                 }),
             ),
         )

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { emailField, readAddressList } from '@tallybay/rules';
+import { emailField, notAnAddress, readAddressList } from '@tallybay/rules';
 import fc from 'fast-check';
 
 const [A, B] = ['ana@example.com', 'ben@example.org'];
@@ -11,6 +11,7 @@ test('one address is taken as it is pasted, and a letter from another keyboard i
     }
     assert.equal(emailField.parse('O’Neill@example.com'), "o'neill@example.com");
     assert.throws(() => emailField.parse('ana@example.cοm'), /Latin letters, without “ο”/);
+    assert.match(notAnAddress('ana@example.cοm'), /not an e-mail address.* without “ο”/);
     assert.throws(() => emailField.parse(`${A}, Ben <${B}>`), /such as/);
 });
 
