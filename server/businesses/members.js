@@ -79,7 +79,7 @@ export async function leaveBusiness(call) {
     if (endsBusiness && (await books.table('Receipt').count({ removed: false }))) {
         throw conflict(
             'only_member',
-            'You are the only member, so the receipts would be lost. Invite someone first, or use “Delete my data”.',
+            'You are the only member, so the receipts would be lost. Discard them or invite someone first, or use “Delete my data”.',
         );
     }
     await endMembership(call, member, body.successorId);

@@ -39,7 +39,7 @@ export function LeaveSheet({ onClose }) {
                     title="You are its only member"
                     message={
                         mustStay
-                            ? 'Its receipts would be lost. Invite someone to take over, or use “Delete my data” to erase the business.'
+                            ? 'Its receipts would be lost. If they were only trials, discard them first. Or invite someone to take over, or use “Delete my data” to erase the business.'
                             : 'It has no receipts, so it is deleted when you leave, with its suppliers, products and box links. You keep your account.'
                     }
                 />
