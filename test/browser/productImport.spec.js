@@ -8,7 +8,7 @@ const LIST = `Stock list;;;;;
 
 CODE;DESCRIPTION;BARCODE;SUPPLIER;BOX BARCODE;PIECES
 CF-10;Crème fraîche 200 g;${ean(1)};Northern Dairy;${ean(90)};12
-TH-20;Thyme honey 450 g;${ean(2)};;;
+TH-20;Thyme honey 450 g;${ean(2)};;;6
 GT-30;Green tea;5.2E+12;;;
 `;
 
@@ -29,6 +29,7 @@ test('after an import, the first delivery already scans', async ({ openPhone, ma
     await expect(page.getByRole('alert')).toContainText('Line 4 of this file is not UTF-8 text');
     await chooseList('utf8');
     await expect(text('Importing brings 2 new products, 1 box link and 1 new supplier.')).toBeVisible();
+    await expect(text(/Box of 6$/)).toBeVisible();
     await expect(text('Row 6 · Green tea')).toBeVisible();
     await expect(text(/shortened the barcode to “5.2E\+12”/)).toBeVisible();
     await expectAccessible(page);

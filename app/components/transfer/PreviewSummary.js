@@ -20,7 +20,7 @@ export const changesIn = ({ added, updated, boxLinks, suppliers }) =>
 const detailOf = ({ code, barcodes, supplier, boxBarcode, pieces }) =>
     [
         [code, ...barcodes].filter(Boolean).join(' · '),
-        boxBarcode && `Box of ${pieces} · ${boxBarcode}`,
+        [pieces && `Box of ${pieces}`, boxBarcode].filter(Boolean).join(' · '),
         supplier,
     ]
         .filter(Boolean)
