@@ -11,7 +11,8 @@ const SPREADSHEET = new URL('./spreadsheet.js', import.meta.url);
 
 const linesOf = (receipts) => `
     SELECT to_char(closed_at AT TIME ZONE $timeZone, 'YYYY-MM-DD HH24:MI') AS closed,
-        supplier_name AS "supplierName", supplier_vat AS "supplierVat", invoice_number AS "invoiceNumber",
+        supplier_name AS "supplierName", invoice_number AS "invoiceNumber",
+        coalesce(supplier_vat, (SELECT vat_number FROM suppliers WHERE business_id = $businessId AND id = supplier_id)) AS "supplierVat",
         invoice_date::text AS "invoiceDate", code, description, unit, note, is_extra AS "isExtra",
         expected_qty::float8 AS "expectedQty", received_qty::float8 AS "receivedQty",
         coalesce(barcode, (SELECT barcodes[1] FROM products WHERE business_id = $businessId AND id = product_id)) AS barcode

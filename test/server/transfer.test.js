@@ -98,8 +98,9 @@ test('an export keeps codes and text as they are in a spreadsheet', async () => 
         { invoiceNumber: '3-4', invoiceDate: '2024-01-30', closedAt: '2024-01-31T22:30:00Z' },
     );
     await receiveDelivery(manager, [{}], { closedAt: '2024-01-31T21:30:00Z' });
+    await manager.patch(`/suppliers/${receipt.supplierId}`, { vatNumber: 'PL8567346215' });
     const linesOf = async (path) => (await manager.get(path)).toString().split('\r\n');
-    const start = '2024-02-01 00:30,"Olive Grove Foods",,"=""3-4""",2024-01-30';
+    const start = '2024-02-01 00:30,"Olive Grove Foods","PL8567346215","=""3-4""",2024-01-30';
 
     const [headings, ...rows] = await linesOf(`/receipts/${receipt.id}/export`);
     assert.match(headings, /^\ufeff"Closed","Supplier",/);
