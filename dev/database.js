@@ -1,6 +1,11 @@
 import pg from 'pg';
 
 const NO_SUCH_DATABASE = '3D000';
+const LOCAL_SERVER = 'postgres://postgres:postgres@localhost:5432';
+
+/** An address that names only a server gets a database, or the demo would fill the user's own. */
+export const developmentDatabase = ({ DATABASE_URL }) =>
+    (DATABASE_URL || LOCAL_SERVER).replace(/^(\w+:\/\/[^/?]*)\/?(?=\?|$)/, '$1/tallybay_dev');
 
 export async function queryOnce(connectionString, sql, values) {
     const client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000 });

@@ -3,7 +3,7 @@ import { createMailer } from '@tallybay/server/mail/mailer.js';
 import { readSettings } from '@tallybay/server/settings.js';
 import { startServer } from '@tallybay/server/startServer.js';
 import getPort from 'get-port';
-import { ensureDatabase } from './database.js';
+import { developmentDatabase, ensureDatabase } from './database.js';
 import { demoPages } from './demo/pages.js';
 import { seedDemo } from './demo/seed.js';
 import { startMailbox } from './inbox/mailbox.js';
@@ -12,8 +12,6 @@ import { LOOPBACK } from './listen.js';
 import { servePreview } from './previewHost/serve.js';
 import { taxServicesFetch } from './standIns/taxServices.js';
 
-const LOCAL_DATABASE = 'postgres://postgres:postgres@localhost:5432/tallybay_dev';
-
 const usualOrFree = (port) => getPort({ port, host: LOOPBACK });
 
 /**
@@ -21,7 +19,7 @@ const usualOrFree = (port) => getPort({ port, host: LOOPBACK });
  * `beforePreview` is awaited each time the app's page is asked for.
  */
 export async function startDesk(environment, { beforePreview } = {}) {
-    const databaseUrl = environment.DATABASE_URL || LOCAL_DATABASE;
+    const databaseUrl = developmentDatabase(environment);
     await ensureDatabase(databaseUrl);
 
     const stops = [];

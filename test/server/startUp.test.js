@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { developmentDatabase } from '@tallybay/dev/database.js';
 import { checkMailer, createMailer } from '@tallybay/server/mail/mailer.js';
 import { startServer } from '@tallybay/server/startServer.js';
 import { createDatabase } from '../support/database.js';
@@ -33,4 +34,15 @@ test('an empty database that could not hold a Greek name is refused at the start
         startServer({ settings: { databaseUrl: database.url, databasePoolSize: 2 } }),
         /UTF8, not LATIN1/,
     );
+});
+
+test('the demo gets a database of its own, unless one is named', () => {
+    const server = 'postgres://ana:secret@db:5433';
+    const urlFor = (rest) => developmentDatabase({ DATABASE_URL: server + rest }).slice(server.length);
+    assert.deepEqual(['', '/', '?sslmode=disable', '/mine'].map(urlFor), [
+        '/tallybay_dev',
+        '/tallybay_dev',
+        '/tallybay_dev?sslmode=disable',
+        '/mine',
+    ]);
 });
