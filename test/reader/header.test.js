@@ -186,3 +186,15 @@ for (const [what, typed, name] of [
 ]) {
     test(`the supplier's name is not ${what}`, () => assert.equal(headerOf(typed).supplierName, name));
 }
+
+for (const [typed, number] of [
+    ['«ALBARÁN DE EXPEDICIÓN E-118.442»', 'E-118.442'],
+    ['«INVOICE»\nBilling No.     562094418\nPage            1 / 2', '562094418'],
+    ['«FACTURA»\nDocumento      Forma de pago\nAF26/0188      RECIBO 15 DIAS', 'AF26/0188'],
+    ['«FACTURE»\nN° 26-018873\n\nLivraison avant midi, clé n° 140', '26-018873'],
+    ['«Faktura»\n\n\nNr 27 1140 2004 0000 3102 7711 8420', null],
+]) {
+    test(`the number of "${typed.replace(/\s+/g, ' ')}" is ${number}`, () => {
+        assert.equal(headerOf(typed).invoiceNumber, number);
+    });
+}

@@ -14,7 +14,7 @@ export const LANGUAGES = {
         delivery:
             'delivery note, delivery, delivery order, delivery docket, docket, despatch note, dispatch note, packing slip, packing list, delivery challan, challan, advice note, shipment, sales shipment, pack slip, delivery ticket, delivery slip',
         document:
-            'document, doc, receipt, rcpt, sales receipt, official receipt, cash receipt, ticket, slip, voucher, vch, transaction, trans, txn, bill of lading',
+            'document, doc, receipt, rcpt, sales receipt, official receipt, cash receipt, ticket, slip, voucher, vch, transaction, trans, txn, bill of lading, billing, billing document',
         number: 'number, nbr',
         reference: 'id, identifier, ref, reference, our reference, serial no',
         date: 'date, dated, dt',
@@ -55,7 +55,7 @@ export const LANGUAGES = {
     },
     de: {
         invoice:
-            'rechnung, rechnungs, handelsrechnung, warenrechnung, sammelrechnung, wochenrechnung, monatsrechnung, teilrechnung, schlussrechnung, abschlagsrechnung, ausgangsrechnung, proformarechnung, rechnungskopie, rechnungsduplikat, barrechnung, rechn, rech, rg, re',
+            'rechnung, rechnungs, handelsrechnung, warenrechnung, sammelrechnung, wochenrechnung, monatsrechnung, teilrechnung, schlussrechnung, abschlagsrechnung, ausgangsrechnung, proformarechnung, rechnungskopie, rechnungsduplikat, barrechnung, barverkaufsrechnung, verkaufsrechnung, lieferrechnung, sofortrechnung, vorkasserechnung, exportrechnung, einzelrechnung, rechn, rech, rg, re',
         credit: 'gutschrift, gutschrifts, rechnungskorrektur, korrekturrechnung, stornorechnung',
         delivery: 'lieferschein, liefer, ls',
         document: 'beleg, bel, dokument, dokumenten, quittung, kassenbon, kassenbeleg',

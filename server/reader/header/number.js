@@ -6,6 +6,7 @@ import { bestOf, wordsBefore } from './sheet.js';
 import { spelling } from './spelling.js';
 import { parseTaxNumber } from './taxNumbers.js';
 
+const REST_OF_A_TITLE = /^\.?(( \p{L}{2,3})? \p{L}{5,}\.?){1,2}( n[ro°º]?(?!\p{L}))?/iu;
 const LONE_CODE = /^(?=.*\d{3})(?=.*[\p{Lu}/])[\p{Lu}\d/-]{5,24}$/u;
 
 /** Whether a phrase is a line of a block, such as an address, that merely runs past the label. */
@@ -47,10 +48,13 @@ function candidateAt({ place, phrase, text }, label, sheet) {
         const mayBeNumber = place === 'inline' || sheet.labels.some(({ key }) => key === 'datawystawienia');
         doubt += mayBeNumber && /\//.test(value) ? 2 : 6;
     }
+    const isShort = spelling(value).length < 3;
+    const after = text.slice(text.indexOf(value) + value.length);
+    // A number with more words after it is rather an address, a row of the table or the term of "Bill 30 days".
+    if ((place !== 'inline' || isShort) && /^[\s,]*\p{L}{3}/u.test(after) && !findDates(after).length) {
+        doubt += 4;
+    }
     if (place !== 'inline') {
-        const after = text.slice(text.indexOf(value) + value.length);
-        // A number with more words after it is rather an address or a row of the table.
-        if (/^[\s,]*\p{L}{3}/u.test(after) && !findDates(after).length) doubt += 4;
         if (/\p{L}{3}/u.test(rest) && !findLabels(rest).some(({ of }) => of !== 'other')) {
             doubt += label.of && !isTitle ? 2 : 5;
         }
@@ -62,7 +66,7 @@ function candidateAt({ place, phrase, text }, label, sheet) {
         doubt += 4 * Math.max(0, gap - 0.1) + (isInOtherBlock(phrase, label, sheet) ? 1 : 0);
     }
     if (place === 'below') doubt += doubtBelow({ value, phrase }, label, sheet);
-    if (spelling(value).length < 3) doubt += 1;
+    if (isShort) doubt += 1;
     return { value, phrase, doubt };
 }
 
@@ -80,9 +84,7 @@ function headlineCandidate(phrase, sheet) {
 /** A last resort: a code in the title after words we do not know, or standing by itself near the title. */
 function unlabelledCandidates(sheet, title) {
     if (!title) return sheet.headlines.flatMap((phrase) => headlineCandidate(phrase, sheet));
-    const inTitle = leadingNumber(
-        title.phrase.text.slice(title.end).replace(/^( \p{L}{5,}){1,2}( n[ro°º]?(?!\p{L}))?/iu, ''),
-    );
+    const inTitle = leadingNumber(title.phrase.text.slice(title.end).replace(REST_OF_A_TITLE, ''));
     const isLoneCode = (phrase) =>
         LONE_CODE.test(phrase.text) &&
         isNear(phrase, title, sheet) &&

@@ -117,7 +117,8 @@ export function scoreLabel(label, sheet, title) {
               (other) =>
                   other.field === 'title' &&
                   other.end <= label.start &&
-                  label.start - other.end < MOST_CHARACTERS_TO_A_TITLE,
+                  label.start - other.end < MOST_CHARACTERS_TO_A_TITLE &&
+                  !/, \p{Ll}+ $/u.test(phrase.text.slice(other.end, label.start)),
           );
     const strayWords = wordsBefore({ phrase, start: (paper ?? label).start }).length;
     const standing = 1.5 * sheet.prominenceOf(phrase) - 3 * sheet.depthOf(phrase);

@@ -7,6 +7,7 @@ const SERIES = /^\p{Lu}{1,5}[-/.]?$|^(Fa|Fv|Inv)$|^\p{Lu}+([-/]\p{Lu}+)+[-/]?$/u
 const JOINER = /^[-–/]$/;
 const AMOUNT = /^(?!20\d\d\.)[\d.,]*\d[.,]\d\d$|[%€$£@]|^\d\d?:\d\d|^\d\.\d$/;
 const PAGE_COUNT = /^(- \d\/\d|\d\d? (of|de|di|von|van|sur|z) \d\d?)$/;
+const ACCOUNT_OR_KEY = /( \d{4}){4}/;
 const JOINED_DATE = /\/\d\d\.\d\d\.\d{4}$/;
 
 export const startsWithDate = (text) => findDates(text.replace(LEAD_IN, ''))[0]?.start === 0;
@@ -54,9 +55,8 @@ export function leadingNumber(text) {
         .replace(/[.,;:*/|\]-]+$/, '')
         .replace(JOINED_DATE, '')
         .replace(/^([^(]*)\)$/, '$1');
-    return number.length <= LIMITS.invoiceNumberLength && !/:|^\/|^\((?!\p{L}\))/u.test(number)
-        ? number
-        : null;
+    const isOther = ACCOUNT_OR_KEY.test(number) || /:|^\/|^\((?!\p{L}\))/u.test(number);
+    return number.length <= LIMITS.invoiceNumberLength && !isOther ? number : null;
 }
 
 const ASIDE =

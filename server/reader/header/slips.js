@@ -13,8 +13,8 @@ const shortened = (word) => [...word].map((_, at) => word.slice(0, at) + word.sl
 const languages = Object.values(LANGUAGES);
 const KNOWN = new Set(languages.flatMap((language) => wordsOf(Object.values(language))));
 const VITAL = languages
-    .flatMap(({ invoice, delivery, number, date }) =>
-        wordsOf([invoice.split(',')[0], delivery.split(',')[0], number, date]),
+    .flatMap(({ invoice, delivery, document, number, date }) =>
+        wordsOf([invoice.split(',')[0], delivery.split(',')[0], ...document.split(',', 3), number, date]),
     )
     .filter((word) => word.length >= SHORTEST);
 
