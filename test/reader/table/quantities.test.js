@@ -234,3 +234,18 @@ VG40-MON    Valley gutter            2        4,800       9.600`,
         'VG40-MON | Valley gutter | 2 pcs',
     ],
 );
+
+reads(
+    'thousands and decimals in one column, each by its mark',
+    `
+Lieferschein 80417
+Material    Bezeichnung                 Menge
+100-4471    O-Ring 24,99 x 3,53         2.500 ST
+220-0918    Wellendichtring               120 ST
+510-0032    Rundschnur                 75,000 M`,
+    [
+        '100-4471 | O-Ring 24,99 x 3,53 | 2500 pcs',
+        '220-0918 | Wellendichtring | 120 pcs',
+        '510-0032 | Rundschnur | 75 pcs',
+    ],
+);

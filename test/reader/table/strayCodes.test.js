@@ -281,3 +281,54 @@ IM0816 (Cod. art. fornitore)
 TC0020 (Cod. art. fornitore)`,
     ['IM0816 | Interruttore | 12 pcs', 'TC0020 | Tubo corrugato | 30 pcs'],
 );
+
+finds(
+    'a code of letters alone, where the other items open with theirs',
+    `
+Quantity   Product details                Price     Total
+      20   CEM025P                         7.00    140.00
+           General purpose cement
+       2   AGGBSBB                        58.00    116.00
+           Building sand
+      12   PB125SE                        13.00    156.00
+           Square edge wallboard`,
+    [
+        'CEM025P | General purpose cement | 20 pcs',
+        'AGGBSBB | Building sand | 2 pcs',
+        'PB125SE | Square edge wallboard | 12 pcs',
+    ],
+);
+
+finds(
+    'short codes before the vintages that open the names',
+    `
+Nr.     Artikel                        Flaschen     Preis     Betrag
+19B     2022 Grüner Veltliner                72      8,00     576,00
+49T     2023 Riesling Alte Reben              6      9,50      57,00
+59H     2021 Zweigelt Reserve                60     12,00     720,00`,
+    [
+        '19B | 2022 Grüner Veltliner | 72 pcs',
+        '49T | 2023 Riesling Alte Reben | 6 pcs',
+        '59H | 2021 Zweigelt Reserve | 60 pcs',
+    ],
+);
+
+finds(
+    'a name that is only a type and a size',
+    `
+Code      Qty    U/Price   Amount
+3012       10       0.60     6.00
+PVC ELBOW 20MM
+11874       5       0.80     4.00
+SEAL TAPE YELLOW
+41108       2      14.90    29.80
+WD-40 277ML
+90312       6       1.00     6.00
+SAND PAPER FINE`,
+    [
+        '3012 | PVC ELBOW 20MM | 10 pcs',
+        '11874 | SEAL TAPE YELLOW | 5 pcs',
+        '41108 | WD-40 277ML | 2 pcs',
+        '90312 | SAND PAPER FINE | 6 pcs',
+    ],
+);

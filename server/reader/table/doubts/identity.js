@@ -1,6 +1,6 @@
 import { countOf, median, mostOf, shareOf, tally } from '../lists.js';
-import { UNLIKELY } from '../opinion/chances.js';
-import { hasText, shapeOf } from '../page/tokens.js';
+import { LIKELY, meanChanceOf, UNLIKELY } from '../opinion/chances.js';
+import { isWord, shapeOf } from '../page/tokens.js';
 import { spell } from '../vocabulary/lexicon.js';
 
 const LEAST_CODES_ALIKE = { count: 3, share: 0.7 };
@@ -17,7 +17,8 @@ function doubtAboutCode({ code, overruledCode, review }) {
     return code ? 'It is not clear that this is the code.' : 'No code was found, but the line may have one.';
 }
 
-const textRowsOf = ({ rows }) => countOf(rows, ({ tokens }) => hasText(tokens));
+const nameRowsOf = ({ rows }) =>
+    countOf(rows, ({ tokens }) => meanChanceOf(tokens.filter(isWord), 'name') > LIKELY);
 
 /** One word under a heading for codes, in text that cannot be misread, is the code whatever its shape. */
 const isPlainlyStated = ({ code, codeSource, row }) =>
@@ -44,7 +45,7 @@ function oddCodes(items) {
 
 /** What is usual for a table's codes and names, and which codes stand out. */
 export const namingHabitsOf = (items) => ({
-    usualTextRows: median(items.map(textRowsOf)),
+    usualNameRows: median(items.map(nameRowsOf)),
     sharedCodes: sharedCodes(items),
     oddCodes: oddCodes(items),
     stacksCodes: mostOf(items, (item) => item.hasMoreInCodeCell),
@@ -95,7 +96,8 @@ export const IDENTITY_CHECKS = [
         doubt: () => 'The description may belong to the line above or below.',
     },
     {
-        applies: (item, table) => table.total === 'differs' && textRowsOf(item) > table.usualTextRows,
+        applies: (item, table) =>
+            table.total === 'differs' && nameRowsOf(item) > Math.max(1, table.usualNameRows),
         confidence: 0.75,
         doubt: () => 'This may be two lines read as one.',
     },

@@ -1,5 +1,6 @@
 import { isYear, looksLikeCode, withoutPunctuation } from '../items/codes.js';
 import { best, mostOf, shareOf } from '../lists.js';
+import { meanChanceOf, LIKELY } from '../opinion/chances.js';
 import { textOf } from '../page/tokens.js';
 import { isVaried } from './cells.js';
 import { countsUp } from './contents.js';
@@ -21,7 +22,7 @@ const CODE_PREFERENCE = {
     position: 1,
     buyerCode: 0.5,
 };
-const PREFERENCE = { filled: 3.5, shared: -1.2, late: -2, unknownWord: -0.5 };
+const PREFERENCE = { filled: 3.5, unlikely: -2, shared: -1.2, late: -2, unknownWord: -0.5 };
 
 const isShort = (cell) => cell.length <= MOST_WORDS_IN_A_CODE;
 const isSmallNumber = (cell) => /^\d\d?$/.test(textOf(cell));
@@ -38,6 +39,8 @@ function holdsCodes({ column, cells }, { name, quantity, isNameHeaded }) {
     const numbersRows = cells.length > 2 && cells.every((cell, at) => textOf(cell) === String(at + 1));
     if (OWN_ROLES.includes(column.role)) return !numbersRows && !mostOf(cells, isFlag);
     if (column.role === 'buyerCode' && column.isEmpty) return true;
+    const mayNumberGoods = ['item', 'number'].includes(column.role);
+    if (mostOf(cells, ([{ text }]) => isYear(text)) && (name?.isTight || !mayNumberGoods)) return false;
     const isPriceOrBase = ([{ text }]) => /^(\d{1,3}[.,]\d+|10*)$/.test(text);
     if (
         !column.role &&
@@ -48,13 +51,8 @@ function holdsCodes({ column, cells }, { name, quantity, isNameHeaded }) {
         return false;
     }
     const isCoded = shareOf(cells, (cell) => isCode(cell, column)) >= 0.5;
-    if (!['item', 'number'].includes(column.role)) {
-        return (
-            isCoded &&
-            (cells.length <= 2 || isVaried(cells)) &&
-            !countsUp(cells, column) &&
-            !mostOf(cells, ([{ text }]) => isYear(text))
-        );
+    if (!mayNumberGoods) {
+        return isCoded && (cells.length <= 2 || isVaried(cells)) && !countsUp(cells, column);
     }
     if (column.isEmpty) return column.role === 'item' && Boolean(name || isNameHeaded);
     if (isCoded || !name) return isCoded;
@@ -95,10 +93,11 @@ function sourceOf({ role, left, hasUnknownWord }, name) {
 /** Picks the column of the supplier's codes. */
 export function chooseCodeColumn(options, seeds, known) {
     const { name, quantity, price } = known;
-    const scoreOf = ({ column, fill, shared }) =>
+    const scoreOf = ({ column, cells, fill, shared }) =>
         CODE_PREFERENCE[column.role] +
         PREFERENCE.filled * fill +
         PREFERENCE.shared * shared +
+        (meanChanceOf(cells.flat(), 'code') < LIKELY ? PREFERENCE.unlikely : 0) +
         (column.left > quantity?.left && column.left > name?.left
             ? PREFERENCE.late / (column.role && fill > 0.5 ? 2 : 1)
             : 0) +

@@ -19,6 +19,8 @@ export function decimalsOf(figures, { role }, { isOcr, isPerThousand, isWeighed 
     const clear = numbers.filter((number) => !number.otherwise);
     const isMoney = MONEY_ROLES.includes(role);
     if (!unclear.length || (isPerThousand && !isMoney && !clear.length)) return {};
+    // Of "2.500" and "75,000" only one can be thousands, and the document's decimal mark says which.
+    if (!isOcr && unclear.some(({ mark }) => mark !== unclear[0].mark)) return {};
     // Where every cell reads like "12,000", few are thousands.
     const areMostlyRound = !clear.length && unclear.length > 2 && countOf(unclear, isRound) > 1 && !isMoney;
     if (areMostlyRound || (isOcr && clear.some(hasThree))) return { decimals: 3, isSettled: true };

@@ -44,6 +44,7 @@ function chooseName(options) {
 
 /** The name's column with those beside it that are only more of its words, lined up by chance. */
 function widenName(name, columns, options) {
+    const at = columns.indexOf(name);
     const isMore = (column) => {
         const option = options.find((one) => one.column === column);
         if (!option) return false;
@@ -53,13 +54,15 @@ function widenName(name, columns, options) {
         }
         if (column.role === 'unit' && column.isTight && !column.isHeaded) return column.left > name.left;
         if (column.isHeaded || column.role) {
-            return column.role === 'description' || (column.role === 'item' && column.holdsWords);
+            const opensName = name.isTight && !name.isHeaded && column === columns[at - 1];
+            return (
+                column.role === 'description' || (column.role === 'item' && (column.holdsWords || opensName))
+            );
         }
         return column.left < name.left
             ? columns[columns.indexOf(column) + 1].isTight && !option.areBareCounts
             : column.isTight || isWordy(option) || option.fill < 1 / 3;
     };
-    const at = columns.indexOf(name);
     const before = takeWhile(columns.slice(0, at).reverse(), isMore).reverse();
     const near = [...before, name, ...takeWhile(columns.slice(at + 1), isMore)];
     return columns.filter((column) => near.includes(column) || (column.role === 'item' && isMore(column)));

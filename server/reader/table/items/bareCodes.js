@@ -1,4 +1,4 @@
-import { best, countOf } from '../lists.js';
+import { best, countOf, mostOf } from '../lists.js';
 import { lettersIn, textOf, withoutMarks } from '../page/tokens.js';
 import { isLoneCapitals, isYear, looksLikeCode, withoutPunctuation } from './codes.js';
 
@@ -65,6 +65,7 @@ function markedCode([line, ...more]) {
  * @returns {(object[] | undefined)[]} for each item, the tokens of its code
  */
 export function findBareCodes(items) {
+    const opensWithCode = mostOf(items, ({ lines }) => lines[0]?.length === 1 && markedCode(lines));
     const codesAt = (place) =>
         items.map(({ lines, code, asides, hasLabelledValue, expectsCode, isCharge }) => {
             if (
@@ -76,8 +77,10 @@ export function findBareCodes(items) {
                 return undefined;
             }
             const tokens = markedCode(lines) ??
-                lines.find(
-                    (line, at) => expectsCode && (isLoneCapitals(line) || (at === 0 && isCodeInGroups(line))),
+                lines.find((line, at) =>
+                    expectsCode
+                        ? isLoneCapitals(line) || (at === 0 && isCodeInGroups(line))
+                        : opensWithCode && at === 0 && isLoneCapitals(line),
                 ) ?? [place(lines)];
             return tokens[0] &&
                 !asides.includes(tokens[0]) &&

@@ -1,8 +1,8 @@
 import { descriptionOf } from '../items/identity.js';
 import { sum } from '../lists.js';
 import { heightOf } from '../page/geometry.js';
-import { lettersIn } from '../page/tokens.js';
-import { chanceOf, LIKELY, meanChanceOf, UNLIKELY } from './chances.js';
+import { lettersIn, phrasesOf } from '../page/tokens.js';
+import { chanceOf, FAINT, LIKELY, meanChanceOf, UNLIKELY } from './chances.js';
 
 // So that a description of which no letter is likely a name does not pass for want of a better one.
 const LEAST_LETTERS_MISSED = 0.5;
@@ -39,7 +39,7 @@ function isSetApart({ row, tokens: [word] }, { tokens: [first] }) {
     );
 }
 
-/** An item without the titles and remarks above and below its name. */
+/** An item without the titles and remarks above and below its name. A photo shows no type to go by. */
 export function withoutStrayRows(item) {
     const lines = [...new Set(item.rows)].map((row) => {
         const tokens = item.nameTokens.filter((token) => row.tokens.includes(token));
@@ -47,8 +47,9 @@ export function withoutStrayRows(item) {
     });
     const name = lines.find(({ chance }) => chance > LIKELY);
     if (!name) return item;
-    const isKept = (line) =>
-        line.tokens.length && (line.row === item.row || line.chance > UNLIKELY || !isSetApart(line, name));
+    const isStray = (line) =>
+        (line.chance < UNLIKELY && isSetApart(line, name)) || (line.chance < FAINT && line.row.isOcr);
+    const isKept = (line) => line.tokens.length && (line.row === item.row || !isStray(line));
     const strays = [
         ...lines.slice(0, lines.findIndex(isKept)),
         ...lines.slice(lines.findLastIndex(isKept) + 1),
@@ -57,4 +58,14 @@ export function withoutStrayRows(item) {
     const nameTokens = item.nameTokens.filter((token) => !strays.includes(token));
     if (lettersIn(nameTokens) < LEAST_LETTERS_KEPT) return item;
     return { ...item, nameTokens, description: descriptionOf(nameTokens) };
+}
+
+/** An item with the name that the network sees, if its description has next to nothing of that. */
+export function withLikelierName(item) {
+    const free = item.review.places.filter(({ part }) => ['name', 'other'].includes(part));
+    const nameTokens = phrasesOf(free.map(({ token }) => token))
+        .filter((phrase) => meanChanceOf(phrase, 'name') > LIKELY)
+        .flat();
+    const isBetter = nameTokens.length && !item.isDitto && meanChanceOf(item.nameTokens, 'name') < UNLIKELY;
+    return isBetter ? { ...item, nameTokens, description: descriptionOf(nameTokens) } : item;
 }

@@ -2,7 +2,7 @@ import { mean, tally } from '../lists.js';
 import { reviewCode } from './code.js';
 import { withLikelierCount } from './count.js';
 import { withLikelierCode } from './likelierCode.js';
-import { reviewName, withoutStrayRows } from './name.js';
+import { reviewName, withLikelierName, withoutStrayRows } from './name.js';
 import { placesOf } from './places.js';
 
 function withReviews(items) {
@@ -34,4 +34,10 @@ function withReviews(items) {
  * `name`: an `agreement` from 0 to 1, beside the `usual` one of the table.
  */
 export const reviewed = (items) =>
-    withReviews(withReviews(items).map(withLikelierCode).map(withLikelierCount).map(withoutStrayRows));
+    withReviews(
+        withReviews(items)
+            .map(withLikelierCode)
+            .map(withLikelierCount)
+            .map(withLikelierName)
+            .map(withoutStrayRows),
+    );

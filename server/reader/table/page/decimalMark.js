@@ -58,8 +58,9 @@ export function settleNumbers(rows) {
         if (mark && token.number.mark !== mark) {
             token.number = readOtherwise(token.number);
             // Other languages' programs may print a quantity the English way, but not the reverse.
-            if (shown === '.' && usual === '.' && token.confidence === 1)
+            if (shown === '.' && usual === '.' && token.confidence === 1) {
                 token.number = asGrouped(token.number);
+            }
         }
         token.number.guessed =
             Boolean(token.number.otherwise) && (!shown || mark !== shown || clear.length === 1);
