@@ -18,11 +18,11 @@ const FREE =
 
 // "Lot 3", "lot 2x250" and "lot 500g" are how the goods are packed.
 const LOT_NUMBER = '(?!\\d+ ?(?:x|k?g\\b|[mc]?l\\b))[a-z\\d/-]*\\d{3}[a-z\\d/-]*';
+const UNNAMED_LOT = '(?:[a-z]+:[a-z\\d]+|[a-z]+\\d{3}[a-z\\d]*|\\d{5,})';
 const REMARKS = [
     `${LOT}[ .:#-]*(?:(?:no|nr|n°)[ .:]*)?${LOT_NUMBER}`,
     `${EXPIRY}[ .:]*\\d{1,4}(?:[./-]\\d{1,4}){1,2}`,
-    '\\d\\d?[./-]\\d\\d?[./-]20\\d\\d',
-    '20\\d\\d-\\d\\d-\\d\\d',
+    `(?:${UNNAMED_LOT} )?(?:\\d\\d?[./-]\\d\\d?[./-]20\\d\\d|20\\d\\d-\\d\\d-\\d\\d)`,
     FREE,
 ];
 const REMARK = new RegExp(`(?:^|[ ([,;])(?:${REMARKS.join('|')})(?=$|[ )\\],;.])|\\(free\\)`, 'g');
@@ -46,7 +46,11 @@ const LOOK_ALIKES = new Map(
 export const shapeOf = (text) =>
     [...foldText(text).replace(/[ .,/_-]/g, '')].map((sign) => LOOK_ALIKES.get(sign) ?? sign).join('');
 
-const wordsOf = (description) => goodsName(description).match(/\p{L}+|\p{N}+/gu) ?? [];
+// A long number is a serial or an order's, not a size.
+const wordsOf = (description) =>
+    goodsName(description)
+        .replace(/\p{L}*\d{5,}\p{L}*/gu, ' ')
+        .match(/\p{L}+|\p{N}+/gu) ?? [];
 
 /** A long word may have one letter misread. */
 const isSameWord = (a, b) =>

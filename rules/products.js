@@ -134,17 +134,21 @@ export function learnFromLine(product, line, supplierId) {
     return learned;
 }
 
-/** The product after a person corrected one of its lines. A barcode or pack size struck out is forgotten. */
+/** The product after a person corrected one of its lines. A barcode struck out is forgotten. */
 export function learnFromEdit(product, before, after, supplierId) {
-    const struckOut = before.barcode && before.barcode !== after.barcode;
+    const packedAs = replacedPacking(before, after);
+    // If what were taken for pieces are cases, the barcode beside them may be a case's.
+    const [was, is] = [before, after].map((line) =>
+        packedAs === undefined ? line.barcode : pieceBarcodeOf(line),
+    );
     const { code, description } = before;
     const reworded = code !== after.code || description !== after.description;
     const lessons = {
-        packedAs: replacedPacking(before, after),
-        barcode: before.barcode === after.barcode ? null : after.barcode,
+        packedAs,
+        barcode: was === is ? null : is,
         readAs: reworded ? { code, description } : null,
     };
-    const kept = struckOut ? withoutBarcode(product, before.barcode) : product;
+    const kept = was && was !== is ? withoutBarcode(product, was) : product;
     return learnFromLine(kept, { ...after, ...lessons }, supplierId);
 }
 

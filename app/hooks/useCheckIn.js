@@ -79,7 +79,9 @@ export function useCheckIn(receiptId) {
             tone: 'warning',
             icon: 'help',
             title: 'Not counted',
-            message: 'The last code matched no line.',
+            message: result.caseLine
+                ? 'Its line is in cases of unknown size.'
+                : 'The last code matched no line.',
         });
         return setQuestion((waiting) => waiting ?? { ...result, text });
     }

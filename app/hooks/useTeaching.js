@@ -14,14 +14,15 @@ import { useFeedback } from './useFeedback.js';
 import { useStore } from './useStore.js';
 
 /** What the receipt and the catalogue say of a code. Taken once, so that no row moves while it is chosen. */
-function cluesTo({ code, boxLink }, delivery, catalogue) {
+function cluesTo({ code, boxLink, caseLine }, delivery, catalogue) {
     const candidates = likelyLines(code, delivery.lines.filter(isPartOfDelivery));
     const likely = candidates[0]?.related ? candidates[0].line : null;
     const isPrinted = likely?.packSize && barcodeLookupKey(likely.barcode) === barcodeLookupKey(code);
     const product = boxLink
         ? catalogue.product(boxLink.productId)
         : catalogue.productsAt(barcodeLookupKey(code))[0];
-    const firstStep = (boxLink && 'strayBox') || (isPrinted && 'pieceOrCase') || 'options';
+    const firstStep =
+        (caseLine && 'pieceOfCase') || (boxLink && 'strayBox') || (isPrinted && 'pieceOrCase') || 'options';
     return { candidates, likely, product, scale: scaleLabelChoices(code), firstStep };
 }
 
@@ -43,7 +44,7 @@ export function useTeaching({ receiptId, question, onCounted, onClose }) {
     const signal = useFeedback();
     const explain = useFailureWords();
     const [clues] = useState(() => cluesTo(question, store.delivery(receiptId), store.catalogue));
-    const [trail, setTrail] = useState([{ name: clues.firstStep }]);
+    const [trail, setTrail] = useState([{ name: clues.firstStep, line: question.caseLine }]);
     const isAnswered = useRef(false);
     const go = (name, details) => setTrail([...trail, { name, ...details }]);
 

@@ -28,6 +28,7 @@ export function linesToConfirm(rows) {
             ...{ id, code, description, expectedQty, unit, packSize, billedCases, packedAs, note },
             barcode: row.barcode ?? row.boxBarcode,
             ...(teachesWording && { readAs: { code: origin.code, description: origin.description } }),
+            ...(row.isCodeShared && { isCodeShared: true }),
             ...(row.struckOutBarcode && { struckOutBarcode: row.struckOutBarcode }),
         };
     });

@@ -1,10 +1,10 @@
-import { areVariants, shareAWord } from '../goodsNames.js';
 import { packingOf, repacked, replacedPacking } from '../invoiceLines.js';
 import { TRUSTED_CONFIDENCE } from '../limits.js';
 import { learnedPacking } from '../packings.js';
 import { correctionOf, newestBarcode, wordingOf } from '../products.js';
 import { expectedQtyProblem, lineEditSchema } from '../schemas/index.js';
 import { foldText } from '../text.js';
+import { boxDoubts, packingDoubts, strangerDoubts } from './catalogueDoubts.js';
 import { fieldInDoubt } from './doubts.js';
 
 const UNEXPLAINED = 'This line was hard to read.';
@@ -14,45 +14,19 @@ function readersDoubts({ confidence = 1, doubts }) {
     return doubts?.length ? doubts : [UNEXPLAINED];
 }
 
+const isDoubted = (origin, field) => readersDoubts(origin).some((doubt) => fieldInDoubt(doubt) === field);
+
 /** A photo is misread differently each time, so under a clear code any description that a person gave it will do. */
 function rememberedWording(product, origin) {
-    const doubted = (field) => readersDoubts(origin).some((doubt) => fieldInDoubt(doubt) === field);
-    const isCodeEnough = origin.code && doubted('description') && !doubted('code');
+    const isCodeEnough = origin.code && isDoubted(origin, 'description') && !isDoubted(origin, 'code');
     const sameCode = ({ as }) => isCodeEnough && foldText(as.code) === foldText(origin.code);
     return correctionOf(product, origin) ?? product.misreadings.filter(sameCode).at(-1)?.as;
-}
-
-function boxDoubts({ unit, billedCases, expectedQty }, box) {
-    const mayMeanBoxes = box && unit === 'pcs' && !billedCases && expectedQty % box.piecesPerBox !== 0;
-    return mayMeanBoxes
-        ? [
-              `The invoice prints the label of a box of ${box.piecesPerBox}. Check whether it counts pieces or cases.`,
-          ]
-        : [];
-}
-
-/** A misread code can be another product's, whose barcodes and cases the line would then take. */
-function strangerDoubts({ code, description }, product, { catalogue, supplierId }) {
-    if (!code || foldText(code) !== foldText(product?.code)) return [];
-    const names = [product, ...product.misreadings.map(({ as }) => as)].map((known) => known.description);
-    if (!names.every((name) => areVariants(description, name))) return [];
-    const namesake = catalogue.matchProduct({ code: '', description }, supplierId);
-    if (namesake?.code && namesake.code !== product.code) return [`The code may be ${namesake.code}.`];
-    return names.some((name) => shareAWord(description, name))
-        ? []
-        : [`This code stood for “${product.description}” before.`];
 }
 
 function asLearned(line, knowledge) {
     const packing = learnedPacking(line, knowledge);
     return packing === packingOf(line) ? line : { ...line, ...repacked(line, packing) };
 }
-
-/** A number that fills whole cases may be the pieces this time. */
-const packingDoubts = (origin, { billedCases, packSize }) =>
-    packingOf(origin) === 1 && billedCases && billedCases % packSize === 0
-        ? [`Last time this quantity meant cases of ${packSize}. Check whether it counts pieces or cases.`]
-        : [];
 
 const problemOf = ({ productId, ...line }) =>
     lineEditSchema.safeParse(line).error?.issues[0].message ?? expectedQtyProblem(line);
@@ -66,11 +40,16 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
     const given = { ...origin, ...change };
     const wasTyped = (name) => Boolean(change) && name in change;
     const box = given.barcode && catalogue.boxLinkFor(given.barcode);
-    const product =
+    const matched =
         (box && catalogue.product(box.productId)) ||
         catalogue.matchProduct({ ...given, readAs: wasTyped('code') && origin }, supplierId);
+    const isAsRead = !origin.isTyped && !wasTyped('code');
+    const isNameClear = isAsRead && !box && !isDoubted(origin, 'description');
+    const codeDoubts =
+        matched && isNameClear ? strangerDoubts(given, matched, { catalogue, supplierId }) : [];
+    const product = codeDoubts.length ? null : matched;
 
-    const correction = product && !origin.isTyped && !wasTyped('code') && rememberedWording(product, origin);
+    const correction = product && isAsRead && rememberedWording(product, origin);
     const learnedBarcode = box || !given.barcode ? newestBarcode(product) : null;
     const isStruckOut = wasTyped('barcode') && !given.barcode;
     const knowledge = { product, supplierId, box, isTyped: origin.isTyped };
@@ -88,6 +67,7 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
     return {
         ...line,
         origin,
+        isCodeShared: codeDoubts.length > 0,
         boxBarcode: box ? given.barcode : null,
         struckOutBarcode: isStruckOut ? (origin.barcode ?? learnedBarcode) : null,
         wasInCases: origin.unit === 'case' || Boolean(line.billedCases),
@@ -102,7 +82,7 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
                   ...readersDoubts(origin).filter((doubt) => !isAnswered(doubt)),
                   ...boxDoubts(line, box),
                   ...packingDoubts(origin, line),
-                  ...strangerDoubts(line, product, { catalogue, supplierId }),
+                  ...codeDoubts,
               ],
         problem: problemOf(line),
     };

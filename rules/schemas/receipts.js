@@ -64,7 +64,7 @@ const line = z
             .max(LIMITS.piecesPerBox.max)
             .optional()
             .describe('The pieces per billed unit that a person corrected; 0 for cases of unknown size'),
-        isCodeShared: z.boolean().optional().describe('Other goods on the invoice have the same code'),
+        isCodeShared: z.boolean().optional().describe('Other goods of the supplier have the same code'),
         readAs: z
             .object({ code: lineFields.code, description: lineFields.description })
             .optional()

@@ -107,6 +107,35 @@ test('a known box that is not invoiced becomes an extra line, or is linked anew 
     await expect(bay.sheet).toContainText('12 × Olive oil');
 });
 
+test('pieces, cases and boxes are told apart by asking', async ({ openPhone, manager }) => {
+    await createReceipt(manager, [OIL]);
+    const receipt = await createReceipt(manager, [
+        { ...OIL, unit: 'case', expectedQty: 5 },
+        { description: 'Beans', barcode: null },
+    ]);
+    const bay = await openCheckIn(await openPhone({ as: manager, permissions: [] }), receipt);
+
+    await bay.scan(OIL.barcode);
+    await bay.tap(/^One piece from a case/);
+    await bay.page.getByLabel('Pieces per case').fill('6');
+    await bay.tap('Save');
+    await expect(bay.strip).toContainText('1 / 30');
+
+    await expect(bay.handheld).toBeFocused();
+    await bay.scan(STRANGER);
+    await bay.tap(/^Link as a box/);
+    await bay.tap(/^Beans/);
+    await bay.page.getByLabel('Pieces per box').fill('21');
+    await bay.tap('Link box');
+    await bay.tap(/^Boxes like this one/);
+    await bay.tap('Beans, 21 of 105 pcs, Partial');
+    await bay.tap('Correct this line');
+    await bay.page.getByLabel('Pieces per case').fill('12');
+    await bay.tap('Save');
+    await bay.tap(/^Change to 12/);
+    await expect.poll(() => countsOf(manager, receipt)).toEqual([1, 12]);
+});
+
 test('weighed goods take a confirmed scale label or a typed weight', async ({ openPhone, manager }) => {
     const receipt = await createReceipt(manager, [{ description: 'Feta', unit: 'kg' }]);
     const bay = await openCheckIn(await openPhone({ as: manager, permissions: [] }), receipt);

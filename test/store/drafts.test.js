@@ -117,7 +117,7 @@ test('a correction is applied next time and answers the doubts about wording, bu
     const unsure = openDraft(store, [
         { code: 'T-1', description: 'B1ack pepper', doubts: [CODE_DOUBT, NAME_DOUBT] },
     ]).row();
-    assert.deepEqual([unsure.description, unsure.doubts.length], ['B1ack pepper', 3]);
+    assert.deepEqual([unsure.description, unsure.doubts.length], ['B1ack pepper', 2]);
 });
 
 test('a correction that is put back is not applied again, and the two products stay apart', async () => {
@@ -241,6 +241,10 @@ test('a code that is known for other goods is doubted, and a shared one finds ea
         shirts.map((shirt) => openDraft(store, [shirt]).row().barcode),
         [ean(2), ean(3), null],
     );
+    const salt = await openDraft(store, [{ ...TEA, description: 'Rock salt' }])
+        .correct({})
+        .start();
+    assert.deepEqual([salt.adds(ean(0)), doubtsOf('Rock salt')], [[], []]);
 });
 
 test('a barcode printed beside cases never counts one piece until a person says that it is one', async () => {

@@ -124,3 +124,30 @@ test('a line that is corrected into another known product takes its codes, and l
         [[ean(1)], [ean(2)]],
     );
 });
+
+test('a known piece does not count as a case, and its code can turn out to be the case’s', async () => {
+    const { store } = await receive([{ barcode: CODE }]);
+    const { receipt } = await receiveOnPhone(store, [{ barcode: CODE, unit: 'case' }]);
+    const { adds, caseLine } = await store.scan(receipt.id, CODE);
+    assert.deepEqual(adds, []);
+    await store.teach(receipt.id, CODE, { lineId: caseLine.id, piecesPerBox: 6, packSize: 6 });
+    assert.equal((await store.scan(receipt.id, CODE)).adds[0].qty, 6);
+});
+
+test('a barcode printed beside pieces that turn out to be cases is asked about', async () => {
+    const { store, receiptId, lineId } = await receive([{ barcode: CODE }]);
+    await store.editLine(receiptId, lineId, { expectedQty: 60, billedCases: 5, packSize: 12 });
+    assert.equal(store.preview(receiptId, CODE).outcome, 'unknown');
+});
+
+test('taking back a match spares a total typed since, and a link that has been put right', async () => {
+    const { store, counts, receiptId, lineId } = await receive([{ expectedQty: 12 }, {}]);
+    await store.teach(receiptId, CODE, { lineId, piecesPerBox: 4 });
+    await store.setCount(receiptId, lineId, 12);
+    await store.scan(receiptId, CODE);
+    const { productId } = store.delivery(receiptId).lines[1];
+    await store.editBoxLink(store.catalogue.boxLinkFor(CODE).id, { productId });
+    await store.takeBackMatch(receiptId, { lineId, barcode: CODE });
+    await store.scan(receiptId, CODE);
+    assert.deepEqual(counts(), ['12/12 pcs', '4/5 pcs']);
+});

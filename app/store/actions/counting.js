@@ -2,6 +2,7 @@ import {
     addEvent,
     addQuantities,
     fitsUnit,
+    hasBarcode,
     LIMITS,
     formatQuantity,
     matchScan,
@@ -112,11 +113,19 @@ async function undoScan(context, receiptId, scanId) {
     return { adds: addsOf(reversals) };
 }
 
+/** The line of cases that a single piece's barcode matched. One piece must not count as a whole case. */
+function caseLineOf({ adds: [add], code }, delivery) {
+    const line = add && delivery.line(add.lineId);
+    return line?.unit === 'case' && !line.isExtra && hasBarcode(line, code) ? line : null;
+}
+
 export const countingActions = {
-    /** Gives what `matchScan` gives, and a `scanId` if the scan counted. */
+    /** Gives what `matchScan` gives, with a `scanId` if the scan counted, or a `caseLine` whose size it needs. */
     async scan(context, receiptId, text) {
         const delivery = await context.openDelivery(receiptId);
         const match = matchScan(text, context.scanTables(delivery));
+        const caseLine = caseLineOf(match, delivery);
+        if (caseLine) return { ...match, adds: [], caseLine };
         return match.adds.length ? recordMatch(context, delivery, match) : match;
     },
 

@@ -69,40 +69,49 @@ function repack(context, delivery, line, packSize) {
     return { lines, changes, amountsBefore };
 }
 
+const barcodeChange = (type, targetId, barcode) => ({ type, targetId, body: { barcode } });
+
 function remember(context, { productId }, barcode, piecesPerBox) {
-    if (!piecesPerBox) {
-        const product = context.catalogue.product(productId);
-        return product && hasBarcode(product, barcode)
-            ? { changes: [], lesson: { wasKnown: true } }
-            : { changes: [{ type: 'teachBarcode', targetId: productId, body: { barcode } }] };
-    }
-    const link = { boxBarcode: barcode, productId, piecesPerBox };
+    const product = context.catalogue.product(productId);
+    const isUnitBarcode = product && hasBarcode(product, barcode);
+    const link = piecesPerBox && { boxBarcode: barcode, productId, piecesPerBox };
     const known = context.catalogue.boxLinkFor(barcode);
-    return known?.productId === productId && known.piecesPerBox === piecesPerBox
-        ? { link, changes: [], lesson: { wasKnown: true } }
-        : { link, changes: [linkBoxChange(context, link)], lesson: { replacedLink: known } };
+    const wasKnown = link
+        ? known?.productId === productId && known.piecesPerBox === piecesPerBox
+        : isUnitBarcode;
+    if (wasKnown) return { link, changes: [], lesson: { wasKnown } };
+    if (!link) return { changes: [barcodeChange('teachBarcode', productId, barcode)] };
+    // A scan is tried as a single item first, so the link would never count beside that.
+    const forgetting = isUnitBarcode ? [barcodeChange('forgetBarcode', productId, barcode)] : [];
+    return { link, changes: [...forgetting, linkBoxChange(context, link)], lesson: { replacedLink: known } };
 }
 
-/** The `reversals` of the user's own events on a line that pass a test, as far as its count allows, and what is `left`. */
+/**
+ * The `reversals` of the user's own events on a line that pass a test, and the count that is `left`. A typed
+ * total has replaced whatever came before it.
+ */
 function reverseOn(line, { ledger }, userId, passes) {
     let left = line.receivedQty;
-    const reversals = ledger.history(line.id).flatMap((event) => {
+    const reversals = [];
+    for (const event of ledger.history(line.id)) {
+        if (event.typedQty != null && !event.isUndone) break;
         const after = addEvent(left, reversalOf(event), line);
-        if (!isUndoable(event, userId) || after < 0 || !passes(event)) return [];
+        if (!isUndoable(event, userId) || after < 0 || !passes(event)) continue;
         left = after;
-        return reversalOf(event);
-    });
+        reversals.push(reversalOf(event));
+    }
     return { line, reversals, left };
 }
 
 function forgettingChanges(context, { productId }, link, { barcode, replacedLink, wasKnown }) {
-    if (wasKnown) return [];
+    const isRelinked = link && context.catalogue.product(link.productId)?.id !== productId;
+    if (wasKnown || isRelinked) return [];
     return link
         ? [
               { type: 'takeBackBoxLink', targetId: link.id },
               replacedLink && linkBoxChange(context, replacedLink),
           ]
-        : [{ type: 'forgetBarcode', targetId: productId, body: { barcode } }];
+        : [barcodeChange('forgetBarcode', productId, barcode)];
 }
 
 /** A barcode that was learned earlier stands on the line too, and would go on counting from there. */
