@@ -17,27 +17,34 @@ export function learnedPacking(line, { product, supplierId, box, isTyped }) {
     const packing = packingOf(line);
     if (!product) return packing;
     const { size, replaces = [] } = correctionFor(product, supplierId) ?? {};
-    if (packing !== 0 && (isTyped || !replaces.includes(packing))) return packing;
-    return size || box?.piecesPerBox || (isOwnSupplier(product, supplierId) && product.packSize) || 0;
+    const isReplaced = replaces.includes(packing);
+    if (packing !== 0 && (isTyped || !isReplaced)) return packing;
+    const said = (isReplaced || size > 1) && size;
+    return said || box?.piecesPerBox || (isOwnSupplier(product, supplierId) && product.packSize) || 0;
 }
 
-function withCorrection(product, supplierId, from, size) {
-    const earlier = correctionFor(product, supplierId) ?? { replaces: [] };
-    // What an earlier correction put there was not read, so it is no misreading.
-    const misread = from && from !== earlier.size ? [from] : [];
-    const replaces = [...new Set([...earlier.replaces, ...misread])].filter((packing) => packing !== size);
-    return { ...product, packings: { ...product.packings, [supplierId ?? '']: { size, replaces } } };
+function corrected(earlier = { replaces: [] }, from, size) {
+    // What an earlier correction put there was not read, so putting it back teaches nothing, on any line.
+    const wasRead = from !== earlier.size && (size !== earlier.size || earlier.replaces.length > 0);
+    const replaced = new Set(wasRead || !from ? [...earlier.replaces, from] : earlier.replaces);
+    return { size, replaces: [...replaced].filter((packing) => packing !== size) };
 }
 
 /** The product with what a confirmed line says of its cases. The same object if nothing is new. */
 export function learnPacking(product, line, supplierId) {
     const from = line.casesArePieces ? 0 : line.packedAs;
     const size = packingOf(line);
-    const isCorrected = from !== undefined && size !== undefined;
-    const learned = isCorrected ? withCorrection(product, supplierId, from, size) : product;
-    if (!isOwnSupplier(product, supplierId) || !(isCorrected || size > 1)) return learned;
-    const packSize = size || null;
-    return packSize === product.packSize ? learned : { ...learned, packSize };
+    const isOwn = isOwnSupplier(product, supplierId);
+    if (from === undefined || size === undefined) {
+        return isOwn && size > 1 && size !== product.packSize ? { ...product, packSize: size } : product;
+    }
+    const correction = corrected(correctionFor(product, supplierId), from, size);
+    const packSize = size > 1 || correction.replaces.includes(0) ? size : null;
+    return {
+        ...product,
+        ...(isOwn && { packSize }),
+        packings: { ...product.packings, [supplierId ?? '']: correction },
+    };
 }
 
 /** A case that was the size of a box follows when a manager corrects that box. */

@@ -129,9 +129,19 @@ export function learnFromLine(product, line, supplierId) {
         ];
         learned = { ...learned, misreadings: misreadings.slice(-MISREADINGS_KEPT) };
         // A product that was made from the wrong wording takes the right one.
-        if (wordingOf(product) === key) learned = { ...learned, ...misreadings.at(-1).as };
+        const wrong = [key, wordingOf(correctionOf(product, line.readAs) ?? line.readAs)];
+        if (wrong.includes(wordingOf(product))) learned = { ...learned, ...misreadings.at(-1).as };
     }
     return learned;
+}
+
+/** What the reader gave for a line that is being reworded, also if this is not its first correction. */
+function readingBehind({ misreadings }, before, after) {
+    const isReworded = before.code !== after.code || before.description !== after.description;
+    if (!isReworded || before.productId !== after.productId) return null;
+    const { code, description } =
+        misreadings.filter(({ as }) => wordingOf(as) === wordingOf(before)).at(-1) ?? before;
+    return { code, description };
 }
 
 /** The product after a person corrected one of its lines. A barcode struck out is forgotten. */
@@ -141,12 +151,10 @@ export function learnFromEdit(product, before, after, supplierId) {
     const [was, is] = [before, after].map((line) =>
         packedAs === undefined ? line.barcode : pieceBarcodeOf(line),
     );
-    const { code, description } = before;
-    const reworded = code !== after.code || description !== after.description;
     const lessons = {
         packedAs,
         barcode: was === is ? null : is,
-        readAs: reworded ? { code, description } : null,
+        readAs: readingBehind(product, before, after),
     };
     const kept = was && was !== is ? withoutBarcode(product, was) : product;
     return learnFromLine(kept, { ...after, ...lessons }, supplierId);

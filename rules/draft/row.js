@@ -28,6 +28,13 @@ function asLearned(line, knowledge) {
     return packing === packingOf(line) ? line : { ...line, ...repacked(line, packing) };
 }
 
+/** The packing that a person corrected, if any. A size that was only filled in is no misreading. */
+function correctedPacking(origin, shown, line) {
+    if (origin.isTyped) return line.billedCases ? 0 : undefined;
+    const replaced = replacedPacking(shown, line);
+    return replaced && origin.unit === 'case' ? 0 : replaced;
+}
+
 const problemOf = ({ productId, ...line }) =>
     lineEditSchema.safeParse(line).error?.issues[0].message ?? expectedQtyProblem(line);
 
@@ -71,7 +78,7 @@ export function draftRow(origin, change, { catalogue, supplierId }) {
         boxBarcode: box ? given.barcode : null,
         struckOutBarcode: isStruckOut ? (origin.barcode ?? learnedBarcode) : null,
         wasInCases: origin.unit === 'case' || Boolean(line.billedCases),
-        packedAs: origin.isTyped ? (line.billedCases ? 0 : undefined) : replacedPacking(uncorrected, line),
+        packedAs: correctedPacking(origin, uncorrected, line),
         isReworded: wasTyped('code') && !origin.isTyped,
         isCorrectedAsBefore:
             (Boolean(correction) && wordingOf(correction) !== wordingOf(origin)) ||

@@ -192,6 +192,24 @@ test('pieces are taken for cases only if a person said so, and are doubted where
     assert.equal(openDraft(store, []).type(TEA).row().expectedQty, 1);
 });
 
+test('an answer or a correction that is taken back while receiving teaches nothing', async () => {
+    const store = await openLoneStore();
+    const { id, lines } = await openDraft(store, [TEA, TEA, JAM]).start();
+    const { lesson } = await store.teach(id, ean(9), { lineId: lines[0].id, piecesPerBox: 12, packSize: 12 });
+    await store.takeBackMatch(id, lesson);
+    for (const wording of [{ description: 'Black tea' }, TEA, JAM, TEA]) {
+        await store.editLine(id, lines[0].id, wording);
+    }
+
+    const cases = { ...TEA, unit: 'case' };
+    const next = openDraft(store, [TEA, cases, { ...cases, packSize: 12 }, JAM]).shown().lines;
+    assert.deepEqual(
+        next.map((row) => `${row.expectedQty} ${row.unit} ${row.description}`),
+        ['5 pcs Green tea', '5 case Green tea', '60 pcs Green tea', '5 pcs Apricot jam'],
+    );
+    assert.deepEqual(namesOf(store.catalogue.products), namesOf([TEA, JAM]));
+});
+
 test('each supplier of one product keeps its own case size', async () => {
     const store = await openLoneStore();
     const cases = [{ ...TEA, unit: 'case', barcode: ean(1) }];

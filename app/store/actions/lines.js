@@ -1,6 +1,7 @@
 import {
     AMOUNT_FIELDS,
     amountOf,
+    hasBarcode,
     LIMITS,
     lineEditProblem,
     lineEditSchema,
@@ -72,14 +73,17 @@ export function lineAfterEdit({ catalogue }, { ledger }, line, fields) {
 
 /** A line whose wording is corrected to that of another known product becomes that product's. */
 function relinking({ catalogue }, { receipt, outline }, line, fields) {
-    const edited = { ...line, ...fields, barcode: null, readAs: line };
-    if (wordingOf(edited) === wordingOf(line)) return null;
+    if (line.isExtra || wordingOf({ ...line, ...fields }) === wordingOf(line)) return null;
+    // Unless the first product was made from this very line, the line's barcode came from it.
+    const isBorrowed = wordingOf(catalogue.product(line.productId) ?? line) !== wordingOf(line);
+    const edited = { ...line, ...(isBorrowed && { barcode: null }), ...fields, readAs: line };
     const others = outline.filter(({ id }) => id !== line.id);
     const product = catalogue.matchProduct(markSharedCodes([...others, edited]).at(-1), receipt.supplierId);
     if (!product || product.id === line.productId) return null;
-    // Unless the first product was made from this very line, the line's barcode came from it.
-    const isBorrowed = wordingOf(catalogue.product(line.productId) ?? line) !== wordingOf(line);
-    return { productId: product.id, ...(isBorrowed && { barcode: null }) };
+    return {
+        productId: product.id,
+        barcode: hasBarcode(product, line.barcode) ? line.barcode : edited.barcode,
+    };
 }
 
 export const lineActions = {
