@@ -16,7 +16,7 @@ const NAMES = [
 const goods = (from, to) =>
     NAMES.map((name, index) => ({ code: `AB-10${index}`, name, quantity: index + 2 })).slice(from, to);
 
-function page(rows, { origin = 'ocr', mark = '' } = {}) {
+function page(rows, { origin = 'ocr', mark = '', foot = '' } = {}) {
     const columns = (...cells) => cells.map((cell) => String(cell).padEnd(20)).join('');
     const typed = [
         columns('Fenwick Dairies Ltd', '', 'Invoice no. 7731', mark),
@@ -25,6 +25,8 @@ function page(rows, { origin = 'ocr', mark = '' } = {}) {
         ...rows.map(({ code, name, quantity }) =>
             columns(code, name, quantity, '1.50', (quantity * 1.5).toFixed(2)),
         ),
+        '',
+        foot,
     ];
     return { ...typedPage(typed.join('\n')), origin };
 }
@@ -79,6 +81,22 @@ test('lines on two overlapping photos are highlighted the second time', () => {
         ],
     );
     assert.match(doubted[0].doubts[0], /another page/);
+});
+
+test('a last page whose few lines are like earlier ones is kept, and they are highlighted', () => {
+    const foot = 'Goods received in good order\nDriver\nSignature and stamp';
+    const lines = linesOf(page(goods(0, 6)), page(goods(1, 3), { foot }));
+    assert.equal(lines.length, 8);
+    assert.deepEqual(doubtedNames(lines), ['Apricot jam', 'Rye crackers']);
+});
+
+test('a page number is what stands beside "Page", in whatever order OCR gives the words', () => {
+    const withNext = (next) => {
+        const { words, ...rest } = page(goods(0, 6), { mark: 'Page' });
+        const rank = ({ text }) => ['Page', next].indexOf(text);
+        return { ...rest, words: words.toSorted((a, b) => rank(a) - rank(b)) };
+    };
+    assert.equal(linesOf(withNext('2'), withNext('3')).length, 6);
 });
 
 test('an original and its copy in one PDF count once', () => {

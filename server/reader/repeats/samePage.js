@@ -1,4 +1,11 @@
+import { shareOf } from '../table/lists.js';
+import { groupWords } from '../table/page/grouping.js';
+import { textOf } from '../table/page/tokens.js';
 import { compareLines, isTrusted, keyOf } from './compareLines.js';
+
+const LEAST_SHARE = { equal: 0.3, alike: 0.7 };
+const MOST_SHARE = { conflicts: 0.34, otherQuantities: 0.05, newWords: 0.2, marks: 0.3 };
+const TELLING_WORD = { length: 4, confidence: 0.95 };
 
 const COPY_MARK =
     /^(origina|oryginal|origineel|cop(y|ia|ie)$|kopi[ae]$|(du|tri|quadru)pli[ck]|zweitschrift|durchschlag|exempla|ejemplar|πρωτοτυπο|αντιγραφο)/;
@@ -21,7 +28,7 @@ function isPrintedAgain(kept, other) {
     const differences = differingWords(kept.page, other.page).filter((text) => !CLOCK_TIME.test(text));
     if (!differences.length) return true;
     const isMarked =
-        differences.length < 0.3 * other.page.words.length &&
+        differences.length < MOST_SHARE.marks * other.page.words.length &&
         (differences.every((text) => !/\d/.test(text)) ||
             differences.some((text) => COPY_COUNT.test(text) || COPY_MARK.test(keyOf(text))));
     return (
@@ -30,7 +37,18 @@ function isPrintedAgain(kept, other) {
     );
 }
 
-const pageNumberOf = ({ page }) => PAGE_NUMBER.exec(page.words.map(({ text }) => text).join(' '))?.[1];
+const pageNumberOf = ({ page }) => PAGE_NUMBER.exec(groupWords(page).map(textOf).join('\n'))?.[1];
+
+/** A last page may have only a few lines, all like earlier ones. Its totals and its foot tell it from a part of a page. */
+function isShorterPage(kept, other) {
+    if (other.lines.length >= LEAST_SHARE.alike * kept.lines.length) return false;
+    const seen = kept.page.words.map(({ text }) => keyOf(text)).join('');
+    const telling = other.page.words
+        .filter(({ confidence }) => confidence > TELLING_WORD.confidence)
+        .map(({ text }) => keyOf(text))
+        .filter((key) => key.length >= TELLING_WORD.length);
+    return shareOf([...new Set(telling)], (key) => !seen.includes(key)) > MOST_SHARE.newWords;
+}
 
 function isPhotographedAgain(kept, other) {
     const numbers = [kept, other].map(pageNumberOf);
@@ -41,10 +59,11 @@ function isPhotographedAgain(kept, other) {
     const inQuantity = conflicts.filter(([a, b]) => a.quantity !== b.quantity);
     const share = (pairs) => pairs.length / other.lines.length;
     return (
-        share(equal) >= 0.3 &&
-        share(equal) + share(alike) >= 0.7 &&
-        share(conflicts) <= 0.34 &&
-        share(inQuantity) <= 0.05
+        share(equal) >= LEAST_SHARE.equal &&
+        share(equal) + share(alike) >= LEAST_SHARE.alike &&
+        share(conflicts) <= MOST_SHARE.conflicts &&
+        share(inQuantity) <= MOST_SHARE.otherQuantities &&
+        !isShorterPage(kept, other)
     );
 }
 
