@@ -249,3 +249,17 @@ Material    Bezeichnung                 Menge
         '510-0032 | Rundschnur | 75 pcs',
     ],
 );
+
+reads(
+    'the unit from its column, not from the letter that opens the next cell',
+    `
+Code        Description        Unit    Quantity    Batch
+DC-0112     Cold rolled coil   KG           318    H 26 441
+S2-8020     Zinc coated coil   KG           294    A 26 450
+HR-3000     Hot rolled coil    KG           300    B 26 462`,
+    [
+        'DC-0112 | Cold rolled coil | 318 kg',
+        'S2-8020 | Zinc coated coil | 294 kg',
+        'HR-3000 | Hot rolled coil | 300 kg',
+    ],
+);

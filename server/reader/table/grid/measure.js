@@ -10,20 +10,23 @@ const MEASURE_BY_MEANING = { cases: 'case', pieces: 'pcs', weight: 'kg' };
 /** The unit as printed: glued to the count, beside it, or in the nearest column of units. */
 function printedUnit({ row, cells, cellBelow }, count, layout) {
     if (count.unit) return count.unit;
-    const next = count.token && row.tokens.find((token) => token.left > count.token.left);
-    const startsName = !next?.tight && layout.names.some((column) => cells.get(column).includes(next));
-    if (next?.kind === 'unit' && !startsName) return next.text;
-    const [before] = cells.get(count.column) ?? [];
-    if (before?.kind === 'unit' && !before.tight) return before.text;
-    if (count.column !== layout.quantity || count.role === 'weight') return undefined;
-    if (cellBelow?.length === 1 && cellBelow[0].kind === 'unit') return cellBelow[0].text;
     const column = best(
         layout.columns.filter(
             ({ role, isHeaded }, at, all) => role === 'unit' && (isHeaded || all[at - 1]?.role !== 'weight'),
         ),
         (one) => overlap(one, count.column ?? one),
     );
-    return cells.get(column)?.findLast((token) => token.kind === 'unit' || token.kind === 'word')?.text;
+    const listed = cells.get(column)?.findLast((token) => token.kind === 'unit' || token.kind === 'word');
+    const [next, more] = row.tokens.filter((token) => token.left > count.token?.left);
+    const startsOtherCell =
+        !next?.tight &&
+        (layout.names.some((name) => cells.get(name).includes(next)) ||
+            (listed?.kind === 'unit' && listed.left < count.token?.left && more?.tight));
+    if (next?.kind === 'unit' && !startsOtherCell) return next.text;
+    const [before] = cells.get(count.column) ?? [];
+    if (before?.kind === 'unit' && !before.tight) return before.text;
+    if (count.column !== layout.quantity || count.role === 'weight') return undefined;
+    return cellBelow?.length === 1 && cellBelow[0].kind === 'unit' ? cellBelow[0].text : listed?.text;
 }
 
 /** What the count is multiplied by to give pieces: in the row's arithmetic, in the table's, or as in "2 x 6". */
