@@ -4,14 +4,21 @@ import nodemailer from 'nodemailer';
 // Shorter than the 15 s that a phone waits for its sign-in code to be sent.
 const GREETING_TIMEOUT_MS = 6000;
 
-// A relay on this machine offers STARTTLS with a certificate that is self-signed, or for its public name.
-const THIS_MACHINE = ['localhost', '127.0.0.1', '[::1]'];
+const LOOPBACK = ['localhost', '127.0.0.1', '[::1]'];
+
+function protectionFor({ protocol, hostname, password, searchParams }) {
+    if (searchParams.has('requireTLS')) return {};
+    if (!LOOPBACK.includes(hostname)) return { requireTLS: Boolean(password) };
+    // A local relay may be used unencrypted, so it may also offer STARTTLS with a self-signed certificate.
+    const isOptional = protocol === 'smtp:' && !searchParams.size;
+    return isOptional ? { tls: { rejectUnauthorized: false } } : {};
+}
 
 export const createMailer = ({ smtpUrl, mailFrom }) =>
     nodemailer.createTransport(
         {
             url: smtpUrl,
-            ...(THIS_MACHINE.includes(new URL(smtpUrl).hostname) && { tls: { rejectUnauthorized: false } }),
+            ...protectionFor(new URL(smtpUrl)),
             connectionTimeout: GREETING_TIMEOUT_MS,
             greetingTimeout: GREETING_TIMEOUT_MS,
             socketTimeout: 60_000,

@@ -8,11 +8,22 @@ import { startInbox } from '../support/inbox.js';
 
 const mailFrom = 'tallybay@example.com';
 
-test('mail goes through a relay on this machine that has a self-signed certificate', async (t) => {
+test('mail goes through a local relay that has a self-signed certificate', async (t) => {
     const inbox = await startInbox({ disabledCommands: ['AUTH'] });
     t.after(inbox.close);
     await createMailer({ smtpUrl: inbox.url, mailFrom }).sendMail({ to: 'ana@example.com', text: 'Hello' });
     assert.equal(inbox.mailsTo('ana@example.com').length, 1);
+
+    const strict = createMailer({ smtpUrl: `${inbox.url}?requireTLS=true`, mailFrom });
+    await assert.rejects(strict.verify(), /certificate/);
+});
+
+test('a password goes to another host only encrypted, unless the address says otherwise', () => {
+    const insists = (address) => createMailer({ smtpUrl: `smtp://${address}`, mailFrom }).options.requireTLS;
+    assert.deepEqual(
+        ['ana:secret@mail.example', 'mail.example', 'ana:secret@mail.example?requireTLS=false'].map(insists),
+        [true, false, false],
+    );
 });
 
 test('a mail server that turns the password down is named in the log, without the account', async (t) => {
