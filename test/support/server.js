@@ -27,8 +27,9 @@ export async function prepareSurroundings(overrides) {
 }
 
 /** The real server in this process. `logs` holds its log lines and `advanceClock(ms)` moves its clock. */
-export async function startTestServer({ environment, fetch = noNetwork } = {}) {
+export async function startTestServer({ environment, fetch = noNetwork, fillDatabase } = {}) {
     const surroundings = await prepareSurroundings(environment);
+    await fillDatabase?.(surroundings.sql);
     const settings = readSettings(surroundings.environment);
     const logs = [];
     let clockOffset = 0;
