@@ -192,6 +192,7 @@ for (const [typed, number] of [
     ['«INVOICE»\nBilling No.     562094418\nPage            1 / 2', '562094418'],
     ['«FACTURA»\nDocumento      Forma de pago\nAF26/0188      RECIBO 15 DIAS', 'AF26/0188'],
     ['«FACTURE»\nN° 26-018873\n\nLivraison avant midi, clé n° 140', '26-018873'],
+    ['L I E F E R S C H E I N\n\nRechnung-Nr: 4471\nLieferschein-Nr: 8802', '8802'],
     ['«Faktura»\n\n\nNr 27 1140 2004 0000 3102 7711 8420', null],
 ]) {
     test(`the number of "${typed.replace(/\s+/g, ' ')}" is ${number}`, () => {

@@ -1,10 +1,13 @@
 import { tidyText } from '@tallybay/rules';
+import { splitRuns } from '../table/lists.js';
 import { centreOf, heightOf, overlap, widthOf } from '../table/page/geometry.js';
 import { findLabels } from './labels.js';
 
 // No real header comes near these; they keep a hostile page from taking quadratic time.
 const MOST_WORDS = 4000;
 const LONGEST_WORD = 200;
+
+const LEAST_SPACED_LETTERS = 5;
 
 export const shareRow = (a, b) =>
     Math.min(a.bottom, b.bottom) - Math.max(a.top, b.top) > 0.5 * Math.min(heightOf(a), heightOf(b));
@@ -19,6 +22,16 @@ function continues(last, word) {
         gap > -small &&
         large < 2.2 * small &&
         shareRow(last, word)
+    );
+}
+
+/** OCR gives a title such as "I N V O I C E" as one word for each letter. */
+function withoutLetterSpacing(words) {
+    const isLetter = ({ text }) => /^\p{L}$/u.test(text);
+    return splitRuns(words, (word, before) => !isLetter(word) || !isLetter(before)).flatMap((run) =>
+        run.length < LEAST_SPACED_LETTERS
+            ? run
+            : { ...run[0], right: run.at(-1).right, text: run.map(({ text }) => text).join('') },
     );
 }
 
@@ -81,7 +94,7 @@ export function phrasesOf(words, isOcr) {
         else chains.push([word]);
     }
     return chains
-        .flatMap((chain) => partedHeadings(toPhrase(chain, isOcr), tidied, isOcr))
+        .flatMap((chain) => partedHeadings(toPhrase(withoutLetterSpacing(chain), isOcr), tidied, isOcr))
         .filter(({ text }) => /[\p{L}\d#]/u.test(text))
         .sort((a, b) => a.top - b.top);
 }

@@ -1,3 +1,4 @@
+import { isCodeStated } from './items/identity.js';
 import { headingCells } from './headings/cells.js';
 import { gtinIn } from './items/codes.js';
 import { takeWhile } from './lists.js';
@@ -25,7 +26,7 @@ export function withAnnex(tables, headings, rows) {
         return {
             ...item,
             ...(code &&
-                item.codeSource !== 'stated' && {
+                !isCodeStated(item) && {
                     code: textOf(code),
                     codeSource: 'stated',
                     codeConfidence: code[0].confidence,

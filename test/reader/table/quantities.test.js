@@ -263,3 +263,13 @@ HR-3000     Hot rolled coil    KG           300    B 26 462`,
         'HR-3000 | Hot rolled coil | 300 kg',
     ],
 );
+
+test('reads a single line whose class is 1, as its count is', () => {
+    const { lines } = readTyped(`
+Colis   Désignation             Cat   Provenance    P.U. TTC    MT TTC
+    1   Piques à brochette        1   THAILANDE       17.000     17.00`);
+    assert.deepEqual(
+        lines.map(({ quantity, unit }) => [quantity, unit]),
+        [[1, 'case']],
+    );
+});

@@ -332,3 +332,31 @@ SAND PAPER FINE`,
         '90312 | SAND PAPER FINE | 6 pcs',
     ],
 );
+
+reads(
+    'the code that a label calls the supplier’s, under the buyer’s',
+    `
+Pos    Referenzen           Beschreibung      Preis    Menge    Betrag
+1      Art-Nr-Kunde:        Laserdrucker     300,00        2    600,00
+       700041882
+       Art-Nr-Lieferant:
+       552019473
+2      Art-Nr-Kunde:        Farbdrucker      150,00        3    450,00
+       700041907
+       Art-Nr-Lieferant:
+       552027718`,
+    ['552019473 | Laserdrucker | 2 pcs', '552027718 | Farbdrucker | 3 pcs'],
+);
+
+finds(
+    'codes that stand under the positions',
+    `
+Pos      Beschreibung        Preis    Menge    Betrag
+1        Kunstrasen           3,00        3      9,00
+KR3M
+2        Gartenschlauch       5,50        5     27,50
+GS25
+3        Pflanzkübel          5,00       20    100,00
+PKT5`,
+    ['KR3M | Kunstrasen | 3 pcs', 'GS25 | Gartenschlauch | 5 pcs', 'PKT5 | Pflanzkübel | 20 pcs'],
+);

@@ -1,3 +1,4 @@
+import { isCodeStated } from '../items/identity.js';
 import { countOf, median, mostOf, shareOf, tally } from '../lists.js';
 import { LIKELY, meanChanceOf, UNLIKELY } from '../opinion/chances.js';
 import { isWord, shapeOf } from '../page/tokens.js';
@@ -21,8 +22,7 @@ const nameRowsOf = ({ rows }) =>
     countOf(rows, ({ tokens }) => meanChanceOf(tokens.filter(isWord), 'name') > LIKELY);
 
 /** One word under a heading for codes, in text that cannot be misread, is the code whatever its shape. */
-const isPlainlyStated = ({ code, codeSource, row }) =>
-    codeSource === 'stated' && !row.isOcr && !/[ \p{Ll}]/u.test(code);
+const isPlainlyStated = (item) => isCodeStated(item) && !item.row.isOcr && !/[ \p{Ll}]/u.test(item.code);
 
 /** The codes that stand beside unlike names, as a lot or a tax class would. */
 function sharedCodes(items) {

@@ -158,7 +158,11 @@ export function chooseFigureColumns(columns, seedNumbers) {
         quantity === ordered || !(isWorked || ['shipped', 'quantity'].includes(quantity?.role));
     const delivered = ordered && isMakeshift && twinOf(ordered, columns, rows);
     if (delivered) return { ...figures, quantity: delivered, twin: ordered };
-    if (isWorked) return figures;
+    // In a table of one line, a class or a flag of 1 multiplies out as well as the count does.
+    const isSameCount = (column) =>
+        COUNT_ROLES.includes(column.role) &&
+        rows.every((numbers) => numbers.get(column)?.value === numbers.get(quantity)?.value);
+    if (isWorked) return { ...figures, quantity: (!quantity.role && columns.find(isSameCount)) || quantity };
 
     const looked = byLooks(columns, rows);
     if (quantity?.role === 'weight' && looked?.isHeaded && isVaried(looked.leaders.map((token) => [token]))) {

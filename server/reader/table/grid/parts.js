@@ -1,4 +1,5 @@
 import { pairs } from 'd3-array';
+import { isPositionOrFlag } from '../items/bareCodes.js';
 import { entriesOf } from '../items/cuts.js';
 import { gtinIn, isLoneCapitals, looksLikeCode } from '../items/codes.js';
 import { isMoney } from '../items/times.js';
@@ -81,7 +82,7 @@ function fromOwnCode(entries, { code, usual }) {
 const lotsOverCodes = ({ columns }) =>
     columns.find(({ role, lowerRole }) => role === 'aside' && lowerRole === 'code');
 
-/** With no column of their own, codes may share the barcode's, or stand under a lot as their heading does. */
+/** With no column of their own, codes may share the barcode's, or stand under a lot or a position. */
 function lodgedCodes(entries, layout) {
     const [shared, barcode] = [lotsOverCodes(layout), layout.barcode];
     const isPromised = (shared ?? barcode)?.meanings.includes('code');
@@ -91,13 +92,12 @@ function lodgedCodes(entries, layout) {
         (!more || namesKind(more)) &&
         (looksLikeCode(text) || (isPromised && /^\d{4}/.test(text))) &&
         !/\d{11}/.test(text);
-    return [
-        ...linesIn(
-            shared,
-            entries.filter(({ isItem }) => !isItem),
-        ),
-        ...linesIn(barcode, entries),
-    ]
+    const [first] = layout.columns;
+    const others = entries.filter(({ isItem }) => !isItem);
+    const underPositions = linesIn(first.meanings.includes('position') && first, others).filter(
+        ([token]) => !isPositionOrFlag(token),
+    );
+    return [...linesIn(shared, others), ...linesIn(barcode, entries), ...underPositions]
         .filter(isCode)
         .map((line) => line.slice(0, 1));
 }

@@ -46,7 +46,7 @@ export function strandedIn(gap, claimed) {
 
 /** If only the first item lacks a kind of row above it and only the last has one below, each took its neighbour's. */
 const isShifted = (blocks) =>
-    blocks.length > 2 &&
+    blocks.length > 1 &&
     ['hasName', 'hasCode', 'isIdentified'].some((trait) => {
         const has = (entries) => entries.some((entry) => entry[trait]);
         return blocks.every(

@@ -12,10 +12,12 @@ const mayBeModel = (token) => token.tight && chanceOf(token, 'name') > LIKELY / 
 
 export const descriptionOf = (tokens) => textOf(tokens).replace(/^[-–—•*:|/\s]+|[-–—•:|/,@\s]+$/g, '');
 
+export const isCodeStated = ({ codeSource }) => ['owned', 'stated'].includes(codeSource);
+
 /**
- * Reads the code, barcode and description of each item of a table. `codeSource` says how a code is known: `stated`
- * by a heading or label, `placed` under a vaguer heading or in square brackets, `bare` where codes usually
- * stand, or `guessed`.
+ * Reads the code, barcode and description of each item of a table. `codeSource` says how a code is known: `owned`
+ * by a label that calls it the supplier's, `stated` by a heading or another label, `placed` under a vaguer heading
+ * or in square brackets, `bare` where codes usually stand, or `guessed`.
  * @param {{nameLines: object[][], runs: object[][], codeLines?, codeCell?, barcodeCell?}[]} items
  *     `runs` holds all of an item's tokens, in the orders in which a label may precede its value
  */

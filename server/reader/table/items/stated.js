@@ -108,7 +108,8 @@ export function readStated(parts) {
             .filter((line) => line.some((token) => token.kind !== 'mark') && !/^\(\D*$/.test(textOf(line))),
         (line) => Number(!isOfOtherKind(line)),
     );
-    const named = labelledAs('supplierCode') ?? labelledAs('code', 'item');
+    const suppliers = labelledAs('supplierCode');
+    const named = suppliers ?? labelledAs('code', 'item');
     const inCell = cell && {
         ...asCode(cell),
         source: /^\d\d?$/.test(textOf(cell)) ? 'placed' : parts.codeSource,
@@ -117,7 +118,7 @@ export function readStated(parts) {
         cell &&
         !parts.isCodeWeak &&
         !(named && (taken.has(parts.codeLines[0][0]) || /^\d{1,3}$/.test(inCell.text)));
-    const code = isSure ? inCell : named && { ...named, source: 'stated' };
+    const code = isSure ? inCell : named && { ...named, source: suppliers ? 'owned' : 'stated' };
     const lines = nameLinesWithout(taken, parts.nameLines, { barcodeToken, hasCodeCell: isSure });
     // A supplier may use the barcode as its code, and one long code in ten passes for a barcode.
     const barcodeAsCode = parts.codeCell?.includes(barcodeToken) ? barcodeToken : undefined;

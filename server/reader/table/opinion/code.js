@@ -35,6 +35,7 @@ function rivalIn(places, { code, barcode, position }, isCommon) {
 }
 
 function agreementOn({ codeSource }, support, rivalry) {
+    if (codeSource === 'owned') return 1;
     if (codeSource === 'guessed') return Math.min(support, 1 - rivalry);
     return codeSource === 'stated'
         ? shareAgainst(support + WITNESS, rivalry)
