@@ -127,3 +127,11 @@ test('text copies whose marks differ only in whom they are for count once', () =
         4,
     );
 });
+
+test('a scanned original and its copy count once, though their pages are numbered through', () => {
+    const marks = ['Original Page 1', 'Original Page 2', 'Copy Page 3', 'Copy Page 4'];
+    const pagesWith = (markOf) =>
+        marks.map((mark, at) => page(at % 2 ? goods(4, 8) : goods(0, 4), { mark: markOf(mark) }));
+    assert.equal(linesOf(...pagesWith((mark) => mark)).length, 8);
+    assert.deepEqual(doubtedNames(linesOf(...pagesWith((mark) => mark.slice(-6)))), NAMES);
+});

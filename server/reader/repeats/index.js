@@ -39,17 +39,20 @@ function findRepeats(sheets) {
     return repeats;
 }
 
-/** The lines at the top of a photo that also end the one before, as when a long roll is taken in parts. */
+/** The lines that a photo shares with an earlier one: most of its own, or those where two parts of a long roll meet. */
 function overlappingLines(sheets) {
     const photos = sheets.filter(({ page }) => page.origin === 'ocr');
-    return photos.slice(1).flatMap(({ lines }, index) => {
-        const earlier = photos[index].lines;
+    const shared = (earlier, lines, areNeighbours) => {
         const { equal } = compareLines(earlier, lines);
         const meetAtEdge =
+            areNeighbours &&
             equal.some(([line]) => earlier.slice(-2).includes(line)) &&
             equal.some(([, line]) => lines.slice(0, 2).includes(line));
         return meetAtEdge || equal.length >= lines.length / 2 ? equal.map(([, line]) => line) : [];
-    });
+    };
+    return photos.flatMap(({ lines }, at) =>
+        photos.slice(0, at).flatMap((earlier, index) => shared(earlier.lines, lines, index === at - 1)),
+    );
 }
 
 /** Reads the table once from each page, however often the page was photographed or printed. */

@@ -23,14 +23,15 @@ function differingWords(a, b) {
     return [...counts].filter(([, count]) => count).map(([text]) => text);
 }
 
+const marksCopy = (text) => COPY_COUNT.test(text) || COPY_MARK.test(keyOf(text));
+
 /** Exact text may differ only by a time of printing, or by a mark such as "Copy" or "Office" over the same lines. */
 function isPrintedAgain(kept, other) {
     const differences = differingWords(kept.page, other.page).filter((text) => !CLOCK_TIME.test(text));
     if (!differences.length) return true;
     const isMarked =
         differences.length < MOST_SHARE.marks * other.page.words.length &&
-        (differences.every((text) => !/\d/.test(text)) ||
-            differences.some((text) => COPY_COUNT.test(text) || COPY_MARK.test(keyOf(text))));
+        (differences.every((text) => !/\d/.test(text)) || differences.some(marksCopy));
     return (
         isMarked &&
         compareLines(kept.lines, other.lines).equal.length === Math.max(kept.lines.length, other.lines.length)
@@ -38,6 +39,9 @@ function isPrintedAgain(kept, other) {
 }
 
 const pageNumberOf = ({ page }) => PAGE_NUMBER.exec(groupWords(page).map(textOf).join('\n'))?.[1];
+
+const copyMarksOf = ({ page }) =>
+    [...new Set(page.words.map(({ text }) => COPY_MARK.exec(keyOf(text))?.[1]))].sort().join('');
 
 /** A last page may have only a few lines, all like earlier ones. Its totals and its foot tell it from a part of a page. */
 function isShorterPage(kept, other) {
@@ -50,9 +54,13 @@ function isShorterPage(kept, other) {
     return shareOf([...new Set(telling)], (key) => !seen.includes(key)) > MOST_SHARE.newWords;
 }
 
+/** The pages of an original and its copy may be numbered through. */
+function isNumberedApart(kept, other) {
+    const [first, second] = [kept, other].map(pageNumberOf);
+    return first && second && first !== second && copyMarksOf(kept) === copyMarksOf(other);
+}
+
 function isPhotographedAgain(kept, other) {
-    const numbers = [kept, other].map(pageNumberOf);
-    if (!other.lines.length || (numbers.every(Boolean) && numbers[0] !== numbers[1])) return false;
     const { equal, alike } = compareLines(kept.lines, other.lines);
     // OCR is seldom sure and wrong, so more than a few sure differences make it another page.
     const conflicts = alike.filter((pair) => pair.every(isTrusted));
@@ -63,6 +71,7 @@ function isPhotographedAgain(kept, other) {
         share(equal) + share(alike) >= LEAST_SHARE.alike &&
         share(conflicts) <= MOST_SHARE.conflicts &&
         share(inQuantity) <= MOST_SHARE.otherQuantities &&
+        !isNumberedApart(kept, other) &&
         !isShorterPage(kept, other)
     );
 }

@@ -126,12 +126,15 @@ function withoutSideTables(tables) {
     const fullness = ({ heading }) => Math.min(heading?.topics.size ?? Infinity, TOPICS_OF_A_FULL_HEADING);
     const isOddlyHeaded = ({ heading, isCountHeaded }) =>
         heading && !(isCountHeaded && ['name', 'count'].every((topic) => heading.topics.has(topic)));
+    const isLikely = (table) => chanceOf(table) > LEAST_CHANCE_OF_A_SIDE_TABLE;
+    const multipliesOut = (table) =>
+        isOddlyHeaded(table)
+            ? countOf(table.items, isProven) > 1 && (isLikely(table) || table.items.some(reasonToLeaveOut))
+            : table.items.some(isProven);
     const listsGoods = (table) =>
         mostOf(table.items, isNamed) &&
-        (countOf(table.items, isProven) > (isOddlyHeaded(table) ? 1 : 0) ||
-            (table.isCountHeaded &&
-                fullness(table) >= fullness(main) &&
-                chanceOf(table) > LEAST_CHANCE_OF_A_SIDE_TABLE));
+        (multipliesOut(table) ||
+            (table.isCountHeaded && fullness(table) >= fullness(main) && isLikely(table)));
     return tables.filter((table) => table === main || listsGoods(table));
 }
 

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { readTable } from '../../../server/reader/table/index.js';
-import { inShort, reads, typedPage } from './typedPage.js';
+import { inShort, reads, readTyped, typedPage } from './typedPage.js';
 
 reads(
     "a line printer's rules",
@@ -233,3 +233,22 @@ Nr.   Artikel                 Menge
 Stück gesamt                    125`,
     ['112 | Brioche | 120 pcs', '340 | Bauernkruste | 5 pcs'],
 );
+
+test('reads no goods in the tax summary on the last of two photos', () => {
+    const heading = 'Code     Désignation          Quantité     Prix     Montant';
+    const first = `${heading}
+10442    Crème liquide              12     3,00       36,00
+10871    Beurre doux                10     6,40       64,00`;
+    const last = `${heading}
+20118    Liquide vaisselle           4    25,00      100,00
+20377    Sacs poubelle               5    20,00      100,00
+
+
+Code     Base HT       Taux     Montant TVA     Total HT
+2         200,00      20,00           40,00     TVA normale
+1         100,00       5,50            5,50     TVA réduite`;
+    assert.deepEqual(
+        readTyped([first, last], 'ocr').lines.map(({ code }) => code),
+        ['10442', '10871', '20118', '20377'],
+    );
+});
