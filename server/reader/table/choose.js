@@ -129,7 +129,7 @@ function withoutSideTables(tables) {
     const isLikely = (table) => chanceOf(table) > LEAST_CHANCE_OF_A_SIDE_TABLE;
     const multipliesOut = (table) =>
         isOddlyHeaded(table)
-            ? countOf(table.items, isProven) > 1 && (isLikely(table) || table.items.some(reasonToLeaveOut))
+            ? countOf(table.items, isProven) > 1 && (isLikely(table) || mostOf(table.items, reasonToLeaveOut))
             : table.items.some(isProven);
     const listsGoods = (table) =>
         mostOf(table.items, isNamed) &&
