@@ -3,6 +3,7 @@ import { addQuantities, LIMITS, lineState } from '@tallybay/rules';
 import { useCallback, useState } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { useCovered, useToast } from '../components/modals/index.js';
+import { Watched } from '../store/Watched.js';
 import { signed, spoken } from '../utils/lineWords.js';
 import { useFailureWords } from './useFailureWords.js';
 import { useFeedback } from './useFeedback.js';
@@ -31,28 +32,40 @@ const whyUnreadable = (text) =>
         : 'That scan could not be read. Scan it again.';
 
 /**
- * What happens at the Scan screen. `latest` is `{ line, added, result }` for the last change of a count, or
- * `{ title, message }`; `question` is a scan that waits for the user to say what it is.
+ * Holds `{ line, added, result }` for the last change of a count, or `{ title, message }`. As React state it
+ * would redraw the whole screen, a pass later than the row.
  */
+class LastScan extends Watched {
+    #latest = null;
+
+    read = () => this.#latest;
+
+    show(latest) {
+        this.#latest = latest;
+        this.announce();
+    }
+}
+
+/** What happens at the Scan screen. `question` is a scan that waits for the user to say what it is. */
 export function useCheckIn(receiptId) {
     const store = useStore();
     const explain = useFailureWords();
     const signal = useFeedback();
     const toast = useToast();
     const covered = useCovered();
-    const [latest, setLatest] = useState(null);
+    const [lastScan] = useState(() => new LastScan());
     const [question, setQuestion] = useState(null);
 
     // Another screen may change the count that the strip shows.
-    useFocusEffect(useCallback(() => () => setLatest(null), []));
+    useFocusEffect(useCallback(() => () => lastScan.show(null), [lastScan]));
 
     const refuse = useCallback(
         (message) => {
             signal('error');
-            setLatest({ tone: 'danger', icon: 'alert', title: 'Not counted', message });
+            lastScan.show({ tone: 'danger', icon: 'alert', title: 'Not counted', message });
             AccessibilityInfo.announceForAccessibility(`Not counted. ${message}`);
         },
-        [signal],
+        [signal, lastScan],
     );
 
     /** Reports a result of the store's, which it gives only once the count is on disk. */
@@ -60,14 +73,14 @@ export function useCheckIn(receiptId) {
         (result) => {
             const lineIds = new Set(result.adds.map(({ lineId }) => lineId));
             const lines = [...lineIds].map(store.delivery(receiptId).line).filter(Boolean);
-            if (!lines.length) return setLatest(TAKEN_BACK);
+            if (!lines.length) return lastScan.show(TAKEN_BACK);
             const [line, added] = [together(lines), sumOf(result.adds, 'qty')];
             if (result.scanId) signal(SIGNALS[lineState(line)] ?? 'counted');
-            setLatest({ line, added, result });
+            lastScan.show({ line, added, result });
             AccessibilityInfo.announceForAccessibility(`${signed(added)}. ${spoken(line)}`);
             return true;
         },
-        [store, receiptId, signal],
+        [store, receiptId, signal, lastScan],
     );
 
     async function count(text) {
@@ -75,7 +88,7 @@ export function useCheckIn(receiptId) {
         if (result.adds.length) return confirm(result);
         if (result.code === null) return refuse(whyUnreadable(text));
         signal('error');
-        setLatest({
+        lastScan.show({
             tone: 'warning',
             icon: 'help',
             title: 'Not counted',
@@ -95,8 +108,7 @@ export function useCheckIn(receiptId) {
         return toast('Scan not counted. Finish this first, then scan it again.', { tone: 'danger' });
     }
 
-    function undo() {
-        const { lesson, scanId } = latest.result;
+    function undo({ lesson, scanId }) {
         const undone = lesson ? store.takeBackMatch(receiptId, lesson) : store.undoScan(receiptId, scanId);
         return undone.then(
             (result) => confirm({ ...result, forgotMatch: Boolean(lesson) && !lesson.wasKnown }),
@@ -110,7 +122,7 @@ export function useCheckIn(receiptId) {
     );
 
     return {
-        latest,
+        lastScan,
         question,
         covered,
         scan,

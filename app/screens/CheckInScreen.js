@@ -21,12 +21,6 @@ import { usePreference } from '../hooks/usePreference.js';
 import { useScreenAwake } from '../hooks/useScreenAwake.js';
 
 const CAMERA_SHARE = 0.24;
-const CLOSED = {
-    tone: 'neutral',
-    icon: 'lock-closed',
-    title: 'This receipt is closed',
-    message: 'A manager can reopen it in Review.',
-};
 const UNFINISHED = 'That code did not end with Enter. Set your scanner to send it after each code.';
 
 /** The Scan screen: goods are counted in with the camera or a handheld. */
@@ -67,7 +61,8 @@ function CheckIn({ receiptId }) {
                 style={{ minHeight: height * CAMERA_SHARE }}
             />
             <ScanStrip
-                latest={isClosed ? CLOSED : checkIn.latest}
+                lastScan={checkIn.lastScan}
+                isClosed={isClosed}
                 onUndo={checkIn.undo}
                 onAmend={() => setSheet('amend')}
             />
@@ -87,7 +82,7 @@ function CheckIn({ receiptId }) {
             {sheet === 'barcode' && (
                 <TypedBarcodeSheet {...inSheet} isKnown={checkIn.isKnown} onEnter={checkIn.enter} />
             )}
-            {sheet === 'amend' && <AmendSheet {...inSheet} latest={checkIn.latest} />}
+            {sheet === 'amend' && <AmendSheet {...inSheet} lastScan={checkIn.lastScan} />}
             {sheet === 'line' && <MissedLineSheet {...inSheet} />}
             {checkIn.question && (
                 <UnknownCodeSheet {...inSheet} question={checkIn.question} onClose={checkIn.dropQuestion} />

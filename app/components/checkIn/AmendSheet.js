@@ -8,9 +8,9 @@ import { EntryForm } from './EntryForm.js';
 const LABELS = { kg: 'Weight in kg', l: 'Volume in litres' };
 
 /** Takes the real quantity of a scan that carried none, in place of the 1 that it added. */
-export function AmendSheet({ receiptId, latest, onCounted, onClose }) {
+export function AmendSheet({ receiptId, lastScan, onCounted, onClose }) {
     const store = useStore();
-    const [{ line, result }] = useState(latest);
+    const [{ line, result }] = useState(lastScan.read);
 
     async function enter(text) {
         const { quantity, error } = parseQuantity(text, line.unit);

@@ -1,4 +1,5 @@
 import { allowsDecimals, lineState } from '@tallybay/rules';
+import { useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fraction, lookOf, signed, unitName } from '../../utils/lineWords.js';
 import { themed, useColors } from '../../utils/themed.js';
@@ -15,10 +16,17 @@ const READY = {
     title: 'Ready to scan',
     message: 'A beep means counted and saved.',
 };
+const CLOSED = {
+    tone: 'neutral',
+    icon: 'lock-closed',
+    title: 'This receipt is closed',
+    message: 'A manager can reopen it in Review.',
+};
 
 /** The last scan, large enough for arm's length: the product, what was added, the count, and Undo. */
-export function ScanStrip({ latest, onUndo, onAmend }) {
+export function ScanStrip({ lastScan, isClosed, onUndo, onAmend }) {
     const styles = useStyles();
+    const latest = useSyncExternalStore(lastScan.subscribe, () => (isClosed ? CLOSED : lastScan.read()));
     const backgroundColor = groundOf(latest, useColors());
     return (
         <View style={[styles.strip, { backgroundColor }]}>
@@ -118,7 +126,9 @@ function Counted({ line, added, result, onUndo, onAmend }) {
                         onPress={onAmend}
                     />
                 )}
-                {result.scanId && <ToolButton onSolid icon="arrow-undo" word="Undo" onPress={onUndo} />}
+                {result.scanId && (
+                    <ToolButton onSolid icon="arrow-undo" word="Undo" onPress={() => onUndo(result)} />
+                )}
             </View>
         </View>
     );
