@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { compareLines } from '@tallybay/server/reader/repeats/compareLines.js';
 import { readDistinctPages } from '@tallybay/server/reader/repeats/index.js';
 import { typedPage } from '../fixtures/headers/index.js';
 
@@ -43,6 +44,62 @@ test('a page photographed twice counts once, even where OCR read it differently'
     const lines = linesOf(page(goods(0, 6)), page(misread));
     assert.equal(lines.length, 6);
     assert.deepEqual(doubtedNames(lines), ['Olive oil']);
+});
+
+const BLURRED_NAMES = [
+    'Greeu lca',
+    'Aprlcol jarn',
+    'Ryc crackcts',
+    'Ollve oll',
+    'Sca sall',
+    'Browu rlcc',
+    'Drled flgs',
+    'Oal mllk',
+];
+
+function blurred(rows) {
+    const { words, ...rest } = page(
+        rows.map(({ code, name, quantity }) => ({
+            code: code.replace('AB', 'A8'),
+            name: BLURRED_NAMES[NAMES.indexOf(name)],
+            quantity,
+        })),
+    );
+    return { ...rest, words: words.map((word) => ({ ...word, confidence: 0.6 })) };
+}
+
+test('a blurred photo adds nothing to a sharp one of the same page', () => {
+    const [poor, sharp] = [blurred(goods(0, 8)), page(goods(0, 8))];
+    for (const lines of [linesOf(poor, sharp), linesOf(sharp, poor)]) {
+        assert.deepEqual(
+            lines.map(({ description }) => description),
+            NAMES,
+        );
+        assert.deepEqual(doubtedNames(lines), []);
+    }
+});
+
+test('a blurred photo of the same goods in other quantities or another order is another page', () => {
+    const nextDay = goods(0, 8).map((row, at) => ({ ...row, quantity: row.quantity + (at < 6 ? 0 : 10) }));
+    const shuffled = [3, 0, 6, 2, 7, 4, 1, 5].map((at) => goods(0, 8)[at]);
+    for (const rows of [nextDay, shuffled]) {
+        assert.equal(linesOf(page(goods(0, 8)), blurred(rows)).length, 16);
+    }
+});
+
+test('two readings of a line agree if one counts the cases and the other their pieces', () => {
+    const line = (quantity, unit, packSize) => ({
+        code: 'AB-100',
+        description: NAMES[0],
+        quantity,
+        unit,
+        packSize,
+    });
+    const agree = (a, b) => compareLines([a], [b]).equal.length === 1;
+    assert.ok(agree(line(10, 'case', 6), line(60, 'pcs')));
+    assert.ok(agree(line(60, 'pcs', 6), line(10, 'case')));
+    assert.ok(!agree(line(10, 'case', 6), line(60, 'case', 6)));
+    assert.ok(!agree(line(10, 'case'), line(60, 'pcs')));
 });
 
 test('a line that only the dropped photo shows is kept and highlighted', () => {

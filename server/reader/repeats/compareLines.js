@@ -16,15 +16,22 @@ function fingerprint(line) {
 const likeness = (a, b) =>
     [...a.pairs].filter((pair) => b.pairs.has(pair)).length / Math.max(a.pairs.size, b.pairs.size);
 const shareId = (a, b) => a.id !== '' && a.id === b.id;
-const shareQuantity = (a, b) => a.line.quantity === b.line.quantity;
+const isCasesOf = (cases, pieces) =>
+    cases.unit === 'case' &&
+    pieces.unit !== 'case' &&
+    cases.quantity * (cases.packSize ?? pieces.packSize) === pieces.quantity;
+export const countTheSame = (a, b) => a.quantity === b.quantity || isCasesOf(a, b) || isCasesOf(b, a);
+const shareQuantity = (a, b) => countTheSame(a.line, b.line);
 
 const areEqual = (a, b) =>
     shareQuantity(a, b) && (a.id && b.id ? shareId(a, b) : a.digits === b.digits && likeness(a, b) > 0.8);
 const areAlike = (a, b) => shareId(a, b) || likeness(a, b) > (shareQuantity(a, b) ? 0.6 : 0.85);
+const areFaintlyAlike = (a, b) => likeness(a, b) > 0.3;
 
 /**
  * Pairs off the lines of two pages. `equal` pairs agree, `alike` pairs name the same goods but differ in
- * quantity or code, and `own` holds the second page's lines that have no partner.
+ * quantity or code, and `own` holds the second page's lines that have no partner. Some of those may
+ * be in `faint` pairs, which share a little of the name.
  */
 export function compareLines(firstLines, secondLines) {
     const free = new Set(firstLines.map(fingerprint));
@@ -37,5 +44,8 @@ export function compareLines(firstLines, secondLines) {
             own.delete(second);
             return [[first.line, second.line]];
         });
-    return { equal: pairOff(areEqual), alike: pairOff(areAlike), own: [...own].map(({ line }) => line) };
+    const [equal, alike] = [pairOff(areEqual), pairOff(areAlike)];
+    const unpaired = [...own].map(({ line }) => line);
+    const faint = [(a, b) => shareQuantity(a, b) && areFaintlyAlike(a, b), areFaintlyAlike].flatMap(pairOff);
+    return { equal, alike, own: unpaired, faint };
 }

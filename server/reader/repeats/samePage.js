@@ -1,7 +1,8 @@
 import { shareOf } from '../table/lists.js';
 import { groupWords } from '../table/page/grouping.js';
 import { textOf } from '../table/page/tokens.js';
-import { compareLines, isTrusted, keyOf } from './compareLines.js';
+import { isBlurredPhotoOf } from './blurredPhoto.js';
+import { compareLines, countTheSame, isTrusted, keyOf } from './compareLines.js';
 
 const LEAST_SHARE = { equal: 0.3, alike: 0.7 };
 const MOST_SHARE = { conflicts: 0.34, otherQuantities: 0.05, newWords: 0.2, marks: 0.3 };
@@ -60,21 +61,24 @@ function isNumberedApart(kept, other) {
     return first && second && first !== second && copyMarksOf(kept) === copyMarksOf(other);
 }
 
-function isPhotographedAgain(kept, other) {
+function hasSameLines(kept, other) {
     const { equal, alike } = compareLines(kept.lines, other.lines);
     // OCR is seldom sure and wrong, so more than a few sure differences make it another page.
     const conflicts = alike.filter((pair) => pair.every(isTrusted));
-    const inQuantity = conflicts.filter(([a, b]) => a.quantity !== b.quantity);
+    const inQuantity = conflicts.filter((pair) => !countTheSame(...pair));
     const share = (pairs) => pairs.length / other.lines.length;
     return (
         share(equal) >= LEAST_SHARE.equal &&
         share(equal) + share(alike) >= LEAST_SHARE.alike &&
         share(conflicts) <= MOST_SHARE.conflicts &&
-        share(inQuantity) <= MOST_SHARE.otherQuantities &&
-        !isNumberedApart(kept, other) &&
-        !isShorterPage(kept, other)
+        share(inQuantity) <= MOST_SHARE.otherQuantities
     );
 }
+
+const isPhotographedAgain = (kept, other) =>
+    (hasSameLines(kept, other) || isBlurredPhotoOf(kept, other)) &&
+    !isNumberedApart(kept, other) &&
+    !isShorterPage(kept, other);
 
 /** Whether two `{page, lines}` are one page of the invoice. */
 export const isSamePage = (kept, other) =>
