@@ -1,7 +1,7 @@
 import { countOf, shareOf, tally } from '../table/lists.js';
 import { boxAround, middleOf } from '../table/page/geometry.js';
 import { groupWords } from '../table/page/grouping.js';
-import { compareLines, countTheSame, isTrusted } from './compareLines.js';
+import { countTheSame, isTrusted, pairLoosely } from './compareLines.js';
 
 const MOST_TRUSTED = 0.2;
 const LEAST_SHARE = { lines: 0.3, quantities: 0.8, numbers: 0.25, inOrder: 0.85 };
@@ -21,8 +21,7 @@ function tellingNumbers({ page, lines }) {
 
 /** A week's invoice lists the same goods and prices on every page, and only the quantities tell them apart. */
 function agreeInQuantities(kept, other) {
-    const { equal, alike, faint } = compareLines(kept.lines, other.lines);
-    const pairs = [...equal, ...alike, ...faint];
+    const pairs = pairLoosely(kept.lines, other.lines);
     return (
         countOf(pairs, (pair) => countTheSame(...pair)) >=
         Math.max(LEAST.lines, LEAST_SHARE.lines * other.lines.length, LEAST_SHARE.quantities * pairs.length)

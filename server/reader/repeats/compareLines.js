@@ -28,12 +28,11 @@ const areEqual = (a, b) =>
 const areAlike = (a, b) => shareId(a, b) || likeness(a, b) > (shareQuantity(a, b) ? 0.6 : 0.85);
 const areFaintlyAlike = (a, b) => likeness(a, b) > 0.3;
 
-/**
- * Pairs off the lines of two pages. `equal` pairs agree, `alike` pairs name the same goods but differ in
- * quantity or code, and `own` holds the second page's lines that have no partner. Some of those may
- * be in `faint` pairs, which share a little of the name.
- */
-export function compareLines(firstLines, secondLines) {
+const CLOSE = [areEqual, areAlike];
+const LOOSE = [...CLOSE, (a, b) => shareQuantity(a, b) && areFaintlyAlike(a, b), areFaintlyAlike];
+
+/** Pairs off the lines that fit each test in turn. Gives each test's `pairs`, and the second page's `own` lines. */
+function pairInTurn(firstLines, secondLines, tests) {
     const free = new Set(firstLines.map(fingerprint));
     const own = new Set(secondLines.map(fingerprint));
     const pairOff = (fits) =>
@@ -44,8 +43,19 @@ export function compareLines(firstLines, secondLines) {
             own.delete(second);
             return [[first.line, second.line]];
         });
-    const [equal, alike] = [pairOff(areEqual), pairOff(areAlike)];
-    const unpaired = [...own].map(({ line }) => line);
-    const faint = [(a, b) => shareQuantity(a, b) && areFaintlyAlike(a, b), areFaintlyAlike].flatMap(pairOff);
-    return { equal, alike, own: unpaired, faint };
+    return { pairs: tests.map(pairOff), own: [...own].map(({ line }) => line) };
 }
+
+/**
+ * Pairs off the lines of two pages. `equal` pairs agree, `alike` pairs name the same goods but differ in
+ * quantity or code, and `own` holds the second page's lines that have no partner.
+ */
+export function compareLines(firstLines, secondLines) {
+    const { pairs, own } = pairInTurn(firstLines, secondLines, CLOSE);
+    const [equal, alike] = pairs;
+    return { equal, alike, own };
+}
+
+/** The pairs of `compareLines`, and then those that share only a little of the name. */
+export const pairLoosely = (firstLines, secondLines) =>
+    pairInTurn(firstLines, secondLines, LOOSE).pairs.flat();
