@@ -1,5 +1,6 @@
-import { median, shareOf, sum } from '../lists.js';
+import { median, shareOf } from '../lists.js';
 import { middleOf } from '../page/geometry.js';
+import { meanByLength } from '../page/tokens.js';
 
 // OCR scores below which a field is doubted.
 const LEAST_SCORE = { count: 0.97, code: 0.9, name: 0.65, word: 0.85 };
@@ -7,8 +8,7 @@ const MOST_SHARE_UNCLEAR = 0.25;
 // In text heights, between a line's quantity and the start of its name.
 const MOST_DRIFT = { one: 0.55, several: 0.4 };
 
-const meanScore = (tokens) =>
-    sum(tokens, (token) => token.confidence * token.text.length) / sum(tokens, (token) => token.text.length);
+const meanScore = (tokens) => meanByLength(tokens, ({ confidence }) => confidence);
 
 const driftOf = ({ row, count: { token }, nameTokens: [name] }) =>
     row.isOcr && [token, name].every((one) => row.tokens.includes(one))

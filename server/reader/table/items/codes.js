@@ -27,6 +27,10 @@ export const isLoneCapitals = ([{ text }, more]) =>
 
 export const withoutPunctuation = (text) => text.replace(/^[^\p{L}\d]+|[^\p{L}\d]+$/gu, '');
 
+/** Eight digits may pass for a barcode by chance, so one with no heading or label needs more. */
+export const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
+export const isBareGtin = (text) => text.length >= LEAST_DIGITS_OF_A_BARE_GTIN && isGtin(text);
+
 /** The GTIN that a word spells, or null. Its check digit vouches for any letters read back as digits. */
 export function gtinIn(text) {
     const digits = asDigits(withoutPunctuation(text)).replace(/[ -]/g, '');

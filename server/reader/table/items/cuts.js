@@ -1,6 +1,6 @@
-import { isGtin } from '@tallybay/rules';
 import { best, sum } from '../lists.js';
 import { sideChanceOf } from '../opinion/chances.js';
+import { isBareGtin } from './codes.js';
 import { aboveBySpace, chainFrom } from './gaps.js';
 
 const MERIT = {
@@ -75,8 +75,7 @@ function meritOfCut(gap, claimed, { stranding, leanWeight }) {
         aboveBySpace(gap) === claimed;
     const unclaimed = gap.upper ? [] : gap.up.slice(0, gap.up.length - claimed).slice(-2);
     const strandsBarcode = unclaimed.some(
-        ({ row }) =>
-            row.tokens.length <= 3 && row.tokens.some(({ text }) => text.length > 11 && isGtin(text)),
+        ({ row }) => row.tokens.length <= 3 && row.tokens.some(({ text }) => isBareGtin(text)),
     );
     const lean = sum(
         gap.between.slice(gap.between.length - claimed),

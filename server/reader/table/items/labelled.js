@@ -1,11 +1,10 @@
-import { isGtin } from '@tallybay/rules';
 import { meaningsIn, roleOf, termsOf } from '../headings/roles.js';
 import { takeWhile } from '../lists.js';
 import { openingOf } from '../page/openings.js';
 import { lettersIn, textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
 import { spell } from '../vocabulary/lexicon.js';
-import { gtinIn, isSize, looksLikeCode, withoutPunctuation } from './codes.js';
+import { isBareGtin, gtinIn, isSize, looksLikeCode, withoutPunctuation } from './codes.js';
 
 const MOST_WORDS_IN_A_LABEL = 3;
 
@@ -106,5 +105,5 @@ export const opensWithAside = (run) =>
 /** Whether a row opens with a code that stands alone, or holds a barcode or a labelled code. */
 export const holdsCode = (tokens) =>
     (looksLikeCode(tokens[0].text) && tokens[0].text.length > 3 && !tokens[1]?.tight) ||
-    tokens.some(({ text }) => text.length > 11 && isGtin(text)) ||
+    tokens.some(({ text }) => isBareGtin(text)) ||
     labelledValues(tokens).some(({ role }) => role !== 'aside');

@@ -5,12 +5,11 @@ import { asDigits } from '../page/numbers.js';
 import { isNote } from '../page/openings.js';
 import { textOf } from '../page/tokens.js';
 import { HEADING_WORDS } from '../vocabulary/headingWords.js';
-import { gtinIn, withoutPunctuation } from './codes.js';
+import { gtinIn, LEAST_DIGITS_OF_A_BARE_GTIN, withoutPunctuation } from './codes.js';
 import { isNaming, labelledValues } from './labelled.js';
 import { chargeNamed } from './notGoods.js';
 
 const NOTE_ON_KIND = /(?<=.) ?\(\p{L}{3}.*$/u;
-const LEAST_DIGITS_OF_A_BARE_GTIN = 12;
 
 const asOne = (tokens) => ({
     text: textOf(tokens),

@@ -1,6 +1,7 @@
 import { isProduct, multiplies } from '../arithmetic.js';
 import { takeWhile } from '../lists.js';
 import { readingsOf } from '../page/numbers.js';
+import { unitOfCount } from '../page/tokens.js';
 
 export const isTimesSign = (token) => /^([x×χ*@àa]|at)$/i.test(token.text);
 export const isFigure = (token) => token?.kind === 'number' && !token.number.percent;
@@ -46,8 +47,7 @@ export function findTimes(tokens) {
         second.number.timesBefore;
     const [count, price] =
         isMoney(first) && (!second.number.decimals || isWeighedLast) ? [second, first] : [first, second];
-    const next = tokens[tokens.indexOf(count) + 1];
-    return { count, price, unit: count.number.unit ?? (next?.kind === 'unit' ? next.text : undefined) };
+    return { count, price, unit: unitOfCount(count, tokens) };
 }
 
 /** The reading of the count that makes the amount, if one does. */

@@ -1,4 +1,4 @@
-import { sum } from '../lists.js';
+import { meanByLength } from '../page/tokens.js';
 import { PARTS } from './network.js';
 
 export const FAINT = 0.02;
@@ -19,8 +19,7 @@ export const countChanceOf = ({ chances }) => chances[PLACE_OF_COUNTS];
 
 /** The chance of several tokens, of which the longer count for more. */
 export const meanChanceOf = (tokens, part, side) =>
-    sum(tokens, (token) => token.text.length * chanceOf(token, part, side)) /
-        sum(tokens, ({ text }) => text.length) || 0;
+    meanByLength(tokens, (token) => chanceOf(token, part, side)) || 0;
 
 /** The chance that a row names or codes an item, standing on this side of its main row. */
 export const sideChanceOf = ({ tokens }, side) =>

@@ -1,5 +1,4 @@
-import { isGtin } from '@tallybay/rules';
-import { withoutPunctuation } from '../items/codes.js';
+import { isBareGtin, withoutPunctuation } from '../items/codes.js';
 import { best, mean, splitRuns } from '../lists.js';
 import { textOf } from '../page/tokens.js';
 import { chanceOf, CLEAR, FAINT, LIKELY, shareAgainst, UNLIKELY } from './chances.js';
@@ -13,9 +12,7 @@ const codeChance = ({ token, side }) => chanceOf(token, 'code', side);
 /** The likeliest code other than the one that was read, with any further groups that a space parts from it. */
 function rivalIn(places, { code, barcode, position }, isCommon) {
     const isOfBarcode = (text) =>
-        (text.length > 11 && isGtin(text)) ||
-        text === barcode ||
-        (!code && text.length > 2 && barcode?.includes(text));
+        isBareGtin(text) || text === barcode || (!code && text.length > 2 && barcode?.includes(text));
     const isNew = ({ token, part }) => {
         const text = withoutPunctuation(token.text);
         const isKnown = part === 'code' || token === position || text === code || isOfBarcode(text);

@@ -1,13 +1,13 @@
 import { isFigure, isMoney } from '../items/times.js';
 import { best } from '../lists.js';
 import { signed } from '../page/numbers.js';
+import { unitOfCount } from '../page/tokens.js';
 import { measureOf } from '../vocabulary/measures.js';
 import { CLEAR, countChanceOf, UNLIKELY } from './chances.js';
 
 /** An item's count, as one token of a row gives it. */
 export function countFrom(token, { tokens }) {
-    const next = tokens[tokens.indexOf(token) + 1];
-    const unit = token.number.unit ?? (next?.kind === 'unit' ? next.text : undefined);
+    const unit = unitOfCount(token, tokens);
     return {
         quantity: signed(token.number),
         count: { ...token.number, token },

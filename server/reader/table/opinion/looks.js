@@ -1,4 +1,11 @@
-import { gtinIn, isDate, isSize, looksLikeCode, withoutPunctuation } from '../items/codes.js';
+import {
+    gtinIn,
+    isDate,
+    isSize,
+    LEAST_DIGITS_OF_A_BARE_GTIN,
+    looksLikeCode,
+    withoutPunctuation,
+} from '../items/codes.js';
 import { countOf } from '../lists.js';
 import { isNote, openingOf } from '../page/openings.js';
 import { lettersIn, phrasesOf } from '../page/tokens.js';
@@ -16,7 +23,7 @@ function sortOfNumber({ percent, unit, decimals, value }, digits) {
 
 function sortOf({ text, kind, number }) {
     const bare = withoutPunctuation(text);
-    if (bare.length > 11 && gtinIn(bare)) return 'barcode';
+    if (bare.length >= LEAST_DIGITS_OF_A_BARE_GTIN && gtinIn(bare)) return 'barcode';
     if (kind === 'number') return sortOfNumber(number, bare);
     if (kind === 'unit') return measureOf(text);
     if (looksLikeCode(bare)) return 'likelyCode';

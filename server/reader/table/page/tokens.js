@@ -47,6 +47,16 @@ export const textOf = (tokens) => tokens.map((token) => token.text).join(' ');
 export const lettersIn = (tokens) => sum(tokens, (token) => (isWord(token) ? token.spelling.length : 0));
 export const hasText = (tokens) => lettersIn(tokens) > 2;
 
+/** The mean of a value of tokens, of which the longer count for more. */
+export const meanByLength = (tokens, valueOf) =>
+    sum(tokens, (token) => token.text.length * valueOf(token)) / sum(tokens, ({ text }) => text.length);
+
+/** The unit that is glued to a count, or follows it among the tokens. */
+export function unitOfCount(count, tokens) {
+    const next = tokens[tokens.indexOf(count) + 1];
+    return count.number.unit ?? (next?.kind === 'unit' ? next.text : undefined);
+}
+
 const LEAST_LETTERS_OF_A_TYPE = 12;
 
 /** Whether tokens could name goods, if only by a type such as "H07RN-F 3G2,5 R100" or "NUT-HEX-DIN934-ZINC-M8". */
